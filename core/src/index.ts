@@ -1,0 +1,15 @@
+export * from './limits.ts';
+export * from './rules/days.ts';
+export * from './rules/streak.ts';
+export * from './schemas/account.ts';
+export * from './schemas/bot.ts';
+export * from './schemas/chat.ts';
+export * from './schemas/error.ts';
+export { pageOf, pageQuerySchema, type Page, type PageQuery } from './schemas/list.ts';
+export * from './schemas/message.ts';
+export * from './schemas/progress.ts';
+export * from './schemas/sync.ts';
+export * from './text/length.ts';
+export * from './text/search.ts';
+export * from './validation/parse.ts';
+export * from './validation/problems.ts';

@@ -1,0 +1,55 @@
+import { boolean, object, string, type InferType } from 'yup';
+import { CONTEXT_MESSAGES, MAX_LENGTH } from '../limits.ts';
+import { choice, listOf, rawString, record, requiredText, uuid } from '../validation/fields.ts';
+import { problem } from '../validation/problems.ts';
+import type { ApiErrorBody } from './error.ts';
+import { MESSAGE_ROLES, messageSchema } from './message.ts';
+import { streakSchema, usageSchema } from './progress.ts';
+
+const userText = requiredText(MAX_LENGTH.message);
+
+const turnMessage = record({
+  id: uuid(),
+  role: choice(MESSAGE_ROLES).defined(problem('required')),
+  // A reply that a client sends back may be longer than anything a user can type.
+  text: rawString()
+    .defined(problem('required'))
+    .when('role', { is: 'user', then: () => userText }),
+});
+
+const isFromBot = (message: unknown) =>
+  typeof message === 'object' && message !== null && 'role' in message && message.role === 'bot';
+
+/** The last message is the new one. The model's context comes from the server's own record. */
+export const chatRequestSchema = record({
+  messages: listOf(turnMessage, 1, CONTEXT_MESSAGES).test(
+    'last',
+    problem('wrong_type', "a list that ends with the user's new message"),
+    (messages) => !isFromBot(messages.at(-1)),
+  ),
+});
+
+const turnFields = {
+  userMessage: messageSchema.defined(),
+  usage: usageSchema.defined(),
+  streak: streakSchema.defined(),
+};
+
+export const chatReplySchema = object({ ...turnFields, reply: messageSchema.defined() });
+
+export const chatRefusalSchema = object({
+  ...turnFields,
+  refusal: boolean().isTrue().defined(),
+  text: string().defined(),
+});
+
+export type ChatRequest = InferType<typeof chatRequestSchema>;
+export type ChatReply = InferType<typeof chatReplySchema>;
+export type ChatRefusal = InferType<typeof chatRefusalSchema>;
+export type ChatAnswer = ChatReply | ChatRefusal;
+
+/** The server-sent events of a streamed turn. */
+export type ChatEvent =
+  | { event: 'delta'; data: { text: string } }
+  | { event: 'done'; data: ChatAnswer }
+  | { event: 'error'; data: ApiErrorBody };

@@ -1,0 +1,30 @@
+export interface ModelMessage {
+  role: 'user' | 'assistant';
+  text: string;
+}
+
+export interface ModelRequest {
+  system: string;
+  /** Oldest first. Roles need not alternate. */
+  messages: ModelMessage[];
+  signal: AbortSignal;
+  /** Called with each piece of the answer as it arrives. Reasoning is left out. */
+  onText?: (text: string) => void;
+}
+
+export interface ModelResult {
+  /** `cut`: the model ran out of tokens. `stopped`: the signal aborted the call. */
+  ending: 'complete' | 'cut' | 'stopped' | 'refused';
+  /** All that `onText` was given or, for a refusal, the provider's words, which may be none. */
+  text: string;
+}
+
+/** The provider gave no usable answer. The message is safe to log: it quotes no conversation. */
+export class ModelUnavailableError extends Error {
+  override readonly name = 'ModelUnavailableError';
+}
+
+export abstract class LanguageModel {
+  /** @throws ModelUnavailableError */
+  abstract complete(request: ModelRequest): Promise<ModelResult>;
+}
