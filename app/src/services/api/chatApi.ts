@@ -1,0 +1,31 @@
+import type { ChatAnswer, ChatEvent, ChatRequest } from '@lorefinch/core';
+import { createParser } from 'eventsource-parser';
+import { Failure } from '../failure';
+import type { Http } from './http';
+
+type Ending = Extract<ChatEvent, { event: 'done' | 'error' }>;
+export type TurnProgress = Exclude<ChatEvent, Ending>;
+
+export const chatApi = ({ stream }: Http) => ({
+  async ask(
+    botId: string,
+    body: ChatRequest,
+    stop: AbortSignal,
+    onProgress: (progress: TurnProgress) => void,
+  ): Promise<ChatAnswer> {
+    const endings: Ending[] = [];
+    const parser = createParser({
+      onEvent: ({ event, data }) => {
+        const received = { event, data: JSON.parse(data) as unknown } as ChatEvent;
+        if (received.event === 'done' || received.event === 'error') endings.push(received);
+        else onProgress(received);
+      },
+    });
+    await stream(`/bots/${botId}/chat`, body, stop, (text) => parser.feed(text));
+
+    const [ending] = endings;
+    if (!ending) throw new Failure('network');
+    if (ending.event === 'error') throw new Failure(ending.data.code, ending.data);
+    return ending.data;
+  },
+});

@@ -1,0 +1,21 @@
+import { accountApi } from './accountApi';
+import { botsApi } from './botsApi';
+import { chatApi } from './chatApi';
+import { createHttp, type HttpOptions } from './http';
+import { messagesApi } from './messagesApi';
+import { syncApi } from './syncApi';
+
+export type { Credentials } from './http';
+
+export function createApi(options: HttpOptions) {
+  const http = createHttp(options);
+  return {
+    account: accountApi(http),
+    bots: botsApi(http),
+    chat: chatApi(http),
+    messages: messagesApi(http),
+    sync: syncApi(http),
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

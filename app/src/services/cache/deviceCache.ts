@@ -1,0 +1,57 @@
+import type { Session, Usage, User } from '@lorefinch/core';
+import { Database, type SqlConnection } from './database';
+import { migrate } from './migrations';
+import { UserCache } from './userCache';
+
+export interface SavedSession extends Session {
+  usage: Usage | null;
+  cursor: string | null;
+}
+
+/** The device's database: who is signed in, and a cache for each user who has data here. */
+export class DeviceCache {
+  private readonly database: Database;
+
+  private constructor(database: Database) {
+    this.database = database;
+  }
+
+  static async open(connection: SqlConnection): Promise<DeviceCache> {
+    // secure_delete overwrites what signing out removes.
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    const database = new Database(connection);
+    await migrate(database);
+    return new DeviceCache(database);
+  }
+
+  forUser(userId: string): UserCache {
+    return new UserCache(this.database, userId);
+  }
+
+  async savedSession(): Promise<SavedSession | undefined> {
+    const [row] = await this.database.read<{
+      token: string;
+      user: string;
+      usage: string | null;
+      cursor: string | null;
+    }>('SELECT token, user, usage, cursor FROM accounts WHERE token IS NOT NULL');
+    return (
+      row && {
+        ...row,
+        user: JSON.parse(row.user) as User,
+        usage: JSON.parse(row.usage ?? 'null') as Usage | null,
+      }
+    );
+  }
+
+  saveSession({ token, user }: Session): Promise<void> {
+    return this.database.write(async (sql) => {
+      await sql.execAsync('UPDATE accounts SET token = NULL');
+      await sql.runAsync(
+        `INSERT INTO accounts (userId, token, user) VALUES (?, ?, ?)
+         ON CONFLICT DO UPDATE SET token = excluded.token, user = excluded.user`,
+        [user.id, token, JSON.stringify(user)],
+      );
+    });
+  }
+}

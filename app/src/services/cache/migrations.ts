@@ -1,0 +1,32 @@
+import type { Database } from './database';
+
+// The schema's version is the number of steps applied. A released step is never edited. A step
+// that brings a new synced kind also clears `cursor`, so that the records skipped so far arrive.
+const STEPS = [
+  `CREATE TABLE accounts (
+     userId TEXT PRIMARY KEY,
+     token TEXT,
+     user TEXT NOT NULL,
+     usage TEXT,
+     cursor TEXT
+   );
+   CREATE TABLE records (
+     userId TEXT NOT NULL REFERENCES accounts ON DELETE CASCADE,
+     kind TEXT NOT NULL,
+     id TEXT NOT NULL,
+     botId TEXT,
+     position INTEGER,
+     body TEXT NOT NULL,
+     PRIMARY KEY (userId, kind, id)
+   );
+   CREATE INDEX records_of_bot ON records (userId, botId, kind, position);`,
+];
+
+export async function migrate(database: Database): Promise<void> {
+  const [row] = await database.read<{ user_version: number }>('PRAGMA user_version');
+  const pending = STEPS.slice(row?.user_version);
+  if (pending.length === 0) return;
+  await database.write((sql) =>
+    sql.execAsync(`${pending.join('\n')} PRAGMA user_version = ${STEPS.length};`),
+  );
+}

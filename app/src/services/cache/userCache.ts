@@ -1,0 +1,118 @@
+import type { Message } from '@lorefinch/core';
+import {
+  deletedIds,
+  filingOf,
+  KINDS,
+  type Changes,
+  type DeviceRecords,
+  type Kind,
+  type Stored,
+} from '../records';
+import type { Database } from './database';
+
+function rowsOf<K extends Kind>(kind: K, records: Stored<K>[] = []) {
+  return records.map((record) => ({
+    kind,
+    id: record.id,
+    ...filingOf(kind, record),
+    body: record,
+  }));
+}
+
+const allRows = (changed: DeviceRecords = {}) =>
+  KINDS.flatMap((kind) => rowsOf(kind, changed[kind]));
+
+const jsonOrNull = (value: object | undefined) => (value ? JSON.stringify(value) : null);
+
+/** One user's records on this device. Every statement here is bound to that user as `?1`. */
+export class UserCache {
+  private readonly database: Database;
+  private readonly userId: string;
+
+  constructor(database: Database, userId: string) {
+    this.database = database;
+    this.userId = userId;
+  }
+
+  // Rows travel as one JSON value, since each statement is a trip to another thread.
+  apply(changes: Changes): Promise<void> {
+    const { deleted = [], user, usage, cursor } = changes;
+    const rows = allRows(changes.changed);
+    return this.database.write(async (sql) => {
+      const run = (statement: string, ...values: (string | null)[]) =>
+        sql.runAsync(statement, [this.userId, ...values]);
+      if (rows.length > 0) {
+        await run(
+          `INSERT OR REPLACE INTO records (userId, kind, id, botId, position, body)
+           SELECT ?1, value ->> 'kind', value ->> 'id', value ->> 'botId', value ->> 'position',
+                  value -> 'body'
+           FROM json_each(?2)`,
+          JSON.stringify(rows),
+        );
+      }
+      if (deleted.length > 0) {
+        await run(
+          `DELETE FROM records WHERE (userId, kind, id) IN
+             (SELECT ?1, value ->> 'kind', value ->> 'id' FROM json_each(?2))`,
+          JSON.stringify(deleted),
+        );
+      }
+      for (const botId of deletedIds(changes, 'bots')) {
+        await run('DELETE FROM records WHERE userId = ?1 AND botId = ?2', botId);
+      }
+      if (user ?? usage ?? cursor) {
+        await run(
+          `UPDATE accounts
+           SET user = coalesce(?2, user), usage = coalesce(?3, usage), cursor = coalesce(?4, cursor)
+           WHERE userId = ?1`,
+          jsonOrNull(user),
+          jsonOrNull(usage),
+          cursor ?? null,
+        );
+      }
+    });
+  }
+
+  all<K extends Kind>(kind: K): Promise<Stored<K>[]> {
+    return this.bodies('SELECT body FROM records WHERE userId = ?1 AND kind = ?2', kind);
+  }
+
+  /** Newest first. */
+  messagesBefore(botId: string, seq: number, limit: number): Promise<Message[]> {
+    return this.bodies(
+      `SELECT body FROM records
+       WHERE userId = ?1 AND botId = ?2 AND kind = 'messages' AND position < ?3
+       ORDER BY position DESC LIMIT ?4`,
+      botId,
+      seq,
+      limit,
+    );
+  }
+
+  latestMessageOfEachBot(): Promise<Message[]> {
+    return this.bodies(
+      `SELECT latest.body FROM records bot JOIN records latest ON latest.rowid = (
+         SELECT rowid FROM records WHERE userId = ?1 AND botId = bot.id AND kind = 'messages'
+         ORDER BY position DESC LIMIT 1)
+       WHERE bot.userId = ?1 AND bot.kind = 'bots'`,
+    );
+  }
+
+  /** Ends the session and keeps the records, unsent work among them, for the next sign-in. */
+  forgetToken(): Promise<void> {
+    return this.database.write((sql) =>
+      sql.runAsync('UPDATE accounts SET token = NULL WHERE userId = ?1', [this.userId]),
+    );
+  }
+
+  wipe(): Promise<void> {
+    return this.database.write((sql) =>
+      sql.runAsync('DELETE FROM accounts WHERE userId = ?1', [this.userId]),
+    );
+  }
+
+  private async bodies<Body>(query: string, ...values: (string | number)[]): Promise<Body[]> {
+    const rows = await this.database.read<{ body: string }>(query, this.userId, ...values);
+    return rows.map(({ body }) => JSON.parse(body) as Body);
+  }
+}

@@ -1,0 +1,38 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { fetch } from 'expo/fetch';
+import { AppState } from 'react-native';
+import { createApi } from './api';
+import { DeviceCache } from './cache/deviceCache';
+import { holdDatabaseLock } from './cache/databaseLock';
+import type { Services } from './services';
+
+const DATABASE_NAME = 'lorefinch.db';
+
+export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
+  // Left alone, netinfo would check reachability against a third party's address.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
+  });
+
+  return {
+    api: (credentials) => createApi({ apiUrl, fetch, credentials }),
+    openCache: async (onWaiting) => {
+      await holdDatabaseLock(onWaiting);
+      return DeviceCache.open(await openDatabaseAsync(DATABASE_NAME));
+    },
+    newId: randomUUID,
+    timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    onConnectionChange: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    onForeground: (listener) => {
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { RecordSet, Usage, User } from '@lorefinch/core';
+import type { FailureCode } from './failure';
+
+/** A message of this device's whose outcome the server has not yet confirmed. */
+export interface Turn {
+  id: string;
+  botId: string;
+  text: string;
+  createdAt: string;
+  state: 'sending' | 'stopped' | 'failed';
+  /** The `seq` of the message that it is shown after. */
+  afterSeq: number;
+  /** As much of the reply as has come. */
+  replyText: string;
+  failure?: FailureCode;
+}
+
+/** The server's records, and the kinds that never leave the device. */
+export type DeviceRecords = RecordSet & { turns?: Turn[] };
+export type Kind = keyof DeviceRecords;
+export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
+
+/** What a record is found by. One with a `botId` is deleted with that bot. */
+interface Filing {
+  botId?: string;
+  position?: number;
+}
+
+const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
+  bots: () => ({}),
+  studyDays: () => ({}),
+  messages: ({ botId, seq }) => ({ botId, position: seq }),
+  turns: ({ botId }) => ({ botId }),
+};
+
+export const KINDS = Object.keys(FILING) as Kind[];
+
+export const filingOf = <K extends Kind>(kind: K, record: Stored<K>): Filing =>
+  FILING[kind](record);
+
+/** One step of the user's data. The cache takes it whole or not at all, and then the store does. */
+export interface Changes {
+  changed?: DeviceRecords;
+  deleted?: { kind: Kind; id: string }[];
+  user?: User;
+  usage?: Usage;
+  cursor?: string;
+}
+
+export const deletedIds = ({ deleted = [] }: Changes, kind: Kind): string[] =>
+  deleted.filter((deletion) => deletion.kind === kind).map(({ id }) => id);

@@ -1,0 +1,10 @@
+import { mirrorRecords } from '../mirrorRecords';
+
+export const bots = mirrorRecords(
+  'bots',
+  (a, b) => Date.parse(b.lastUsedAt) - Date.parse(a.lastUsedAt),
+);
+
+/** The last used first. */
+export const selectBots = bots.selectAll;
+export const selectBot = bots.selectById;

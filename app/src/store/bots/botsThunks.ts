@@ -1,0 +1,37 @@
+import type { Bot, BotInput, BotPatch } from '@lorefinch/core';
+import { toFailure } from '@/services/failure';
+import { commitAnswer } from '../commit';
+import { signedInAccount, type AsyncThunk } from '../context';
+
+/** The form keeps one `id` across its tries, so a lost answer can't make a second bot. */
+export const createBot =
+  (input: BotInput & { id: string }): AsyncThunk<Bot> =>
+  async (dispatch, _, context) => {
+    const account = signedInAccount(context);
+    const bot = await account.api.bots.create(input);
+    const fields = Object.keys(input) as (keyof BotInput)[];
+    // An earlier try got through unanswered, and the form has been edited since.
+    if (fields.some((field) => bot[field] !== input[field]))
+      return dispatch(updateBot(bot.id, input));
+    await dispatch(commitAnswer(account, { changed: { bots: [bot] } }));
+    return bot;
+  };
+
+export const updateBot =
+  (id: string, patch: BotPatch): AsyncThunk<Bot> =>
+  async (dispatch, _, context) => {
+    const account = signedInAccount(context);
+    const bot = await account.api.bots.update(id, patch);
+    await dispatch(commitAnswer(account, { changed: { bots: [bot] } }));
+    return bot;
+  };
+
+export const deleteBot =
+  (id: string): AsyncThunk =>
+  async (dispatch, _, context) => {
+    const account = signedInAccount(context);
+    await account.api.bots.remove(id).catch((error: unknown) => {
+      if (toFailure(error).code !== 'not_found') throw error;
+    });
+    await dispatch(commitAnswer(account, { deleted: [{ kind: 'bots', id }] }));
+  };

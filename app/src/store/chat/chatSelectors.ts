@@ -1,0 +1,25 @@
+import type { Message } from '@lorefinch/core';
+import type { RootState } from '../rootReducer';
+import { selectLiveTurn } from './repliesSlice';
+import { selectThread } from './threadsSlice';
+import { turns } from './turnsSlice';
+
+export const selectLatestMessage = (state: RootState, botId: string): Message | undefined =>
+  selectThread(state, botId).messages[0];
+
+export const selectIsReplying = (state: RootState, botId: string) =>
+  selectLiveTurn(state, botId) !== undefined;
+
+export const selectHasFailedMessage = (state: RootState, botId: string) =>
+  turns.selectAll(state).some((turn) => turn.botId === botId && turn.state === 'failed');
+
+/** How many things signing out would lose. */
+export const selectUnsentCount = (state: RootState) =>
+  turns.selectAll(state).filter((turn) => turn.state !== 'stopped').length;
+
+/** The server is still at work on a turn whose end this device will only learn of by syncing. */
+export const selectAwaitsServer = (state: RootState) =>
+  Object.keys(state.threads).some(
+    (botId) =>
+      selectLatestMessage(state, botId)?.status === 'sending' && !selectIsReplying(state, botId),
+  );

@@ -1,0 +1,92 @@
+import type { Message } from '@lorefinch/core';
+import { createSelector } from '@reduxjs/toolkit';
+import type { FailureCode } from '@/services/failure';
+import type { Turn } from '@/services/records';
+import type { RootState } from '../rootReducer';
+import { selectLiveTurn } from './repliesSlice';
+import { selectThread } from './threadsSlice';
+import { turns } from './turnsSlice';
+
+/** A user's message with whatever answered it: one row of a chat. */
+export interface Exchange {
+  /** The id of the user's message. */
+  id: string;
+  text: string;
+  createdAt: string;
+  /** `live`: this device is receiving the reply. `waiting`: the server is making it for another. */
+  state: 'live' | 'waiting' | 'failed' | 'done';
+  failure?: FailureCode | undefined;
+  refusal?: string | null;
+  replyId?: string | undefined;
+  replyText?: string | undefined;
+  stopped?: boolean | undefined;
+}
+
+const STATE_OF_MESSAGE = { sending: 'waiting', failed: 'failed', sent: 'done' } as const;
+
+function ofMessage({ id, text, createdAt, status, refusal }: Message, reply?: Message): Exchange {
+  return {
+    id,
+    text,
+    createdAt,
+    refusal,
+    state: STATE_OF_MESSAGE[status],
+    replyId: reply?.id,
+    replyText: reply?.text,
+    stopped: reply?.stopped,
+  };
+}
+
+function ofTurn({ id, text, createdAt, state, failure, replyText }: Turn): Exchange {
+  return state === 'stopped'
+    ? { id, text, createdAt, state: 'done', replyText, stopped: true }
+    : { id, text, createdAt, state: 'failed', failure };
+}
+
+/** Oldest first. Where this device knows more of a turn than the server's record, it goes by that. */
+export function exchangesOf(messages: Message[], unsettled: Turn[]): Exchange[] {
+  const replies = new Map(messages.map((message) => [message.replyToId, message]));
+  const placed = new Map<string, { place: number; exchange: Exchange }>();
+  for (const message of messages) {
+    if (message.role !== 'user') continue;
+    placed.set(message.id, {
+      place: message.seq,
+      exchange: ofMessage(message, replies.get(message.id)),
+    });
+  }
+  for (const turn of unsettled) {
+    placed.set(turn.id, {
+      place: placed.get(turn.id)?.place ?? turn.afterSeq + 0.5,
+      exchange: ofTurn(turn),
+    });
+  }
+  return [...placed.values()].sort((a, b) => a.place - b.place).map(({ exchange }) => exchange);
+}
+
+const ofLive =
+  <Field extends keyof Turn>(field: Field) =>
+  (state: RootState, botId: string) =>
+    selectLiveTurn(state, botId)?.[field];
+
+/** A live exchange comes without its reply, so that the list stands still while that grows. */
+export const selectExchanges = createSelector(
+  [
+    (state: RootState, botId: string) => selectThread(state, botId).messages,
+    (state: RootState) => turns.selectAll(state),
+    (_: RootState, botId: string) => botId,
+    ofLive('id'),
+    ofLive('text'),
+    ofLive('createdAt'),
+  ],
+  (messages, allTurns, botId, id, text = '', createdAt = ''): Exchange[] => {
+    const exchanges = exchangesOf(
+      messages,
+      allTurns.filter((turn) => turn.botId === botId),
+    );
+    if (id === undefined) return exchanges;
+    return [
+      ...exchanges.filter((exchange) => exchange.id !== id),
+      { id, text, createdAt, state: 'live' },
+    ];
+  },
+);

@@ -1,0 +1,41 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Api } from '@/services/api';
+import type { DeviceCache } from '@/services/cache/deviceCache';
+import type { UserCache } from '@/services/cache/userCache';
+import { Failure } from '@/services/failure';
+import type { Services } from '@/services/services';
+import type { RootState } from './rootReducer';
+
+/**
+ * The live parts of a signed-in session. A thunk keeps the one it began with, so an answer that
+ * comes late can't reach whoever has signed in since.
+ */
+export interface Account {
+  api: Api;
+  cache: UserCache;
+  cursor: string | null;
+  /** Counts the server's answers to this device's own writes. */
+  writes: number;
+  /** Stops the reply under way, by bot. */
+  replies: Map<string, AbortController>;
+  sync: {
+    running?: Promise<void>;
+    again: boolean;
+    failures: number;
+    timer?: ReturnType<typeof setTimeout>;
+  };
+}
+
+export interface StoreContext {
+  services: Services;
+  device?: DeviceCache;
+  account?: Account;
+}
+
+export type Thunk<Result = void> = ThunkAction<Result, RootState, StoreContext, UnknownAction>;
+export type AsyncThunk<Result = void> = Thunk<Promise<Result>>;
+
+export function signedInAccount({ account }: StoreContext): Account {
+  if (!account) throw new Failure('unauthorized');
+  return account;
+}

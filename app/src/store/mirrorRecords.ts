@@ -1,0 +1,43 @@
+import { createEntityAdapter, createReducer, type Comparer } from '@reduxjs/toolkit';
+import {
+  deletedIds,
+  filingOf,
+  type DeviceRecords,
+  type Kind,
+  type Stored,
+} from '@/services/records';
+import { accountOpened, changesApplied } from './events';
+
+/** Mirrors in the store all that the cache holds of one kind. */
+export function mirrorRecords<K extends Kind>(kind: K, sortComparer?: Comparer<Stored<K>>) {
+  const adapter = createEntityAdapter<Stored<K>, string>({
+    selectId: ({ id }) => id,
+    sortComparer,
+  });
+  type State = ReturnType<typeof adapter.getInitialState<object>>;
+  const ofKind = (records: DeviceRecords = {}): Stored<K>[] => records[kind] ?? [];
+  const { selectAll } = adapter.getSelectors();
+
+  const reducer = createReducer(adapter.getInitialState(), (builder) =>
+    builder
+      .addCase(accountOpened, (state, { payload }) =>
+        adapter.setAll(state as State, ofKind(payload.records)),
+      )
+      .addCase(changesApplied, (draft, { payload }) => {
+        const state = draft as State;
+        adapter.setMany(state, ofKind(payload.changed));
+        adapter.removeMany(state, deletedIds(payload, kind));
+        for (const botId of deletedIds(payload, 'bots')) {
+          const orphans = selectAll(state).filter(
+            (record) => filingOf(kind, record).botId === botId,
+          );
+          adapter.removeMany(
+            state,
+            orphans.map(({ id }) => id),
+          );
+        }
+      }),
+  );
+
+  return { reducer, ...adapter.getSelectors((root: Record<K, State>) => root[kind]) };
+}

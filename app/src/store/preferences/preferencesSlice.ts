@@ -1,0 +1,49 @@
+import type { ThemeChoice, User } from '@lorefinch/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { accountClosed, accountOpened, changesApplied } from '../events';
+
+interface Preferences {
+  theme: ThemeChoice;
+  /** The server has yet to hear of `theme`, so its own must not replace it. */
+  themeIsUnsent: boolean;
+  /** Whose session ran out, for Welcome to say so. */
+  expiredEmail: string | null;
+}
+
+const initialState: Preferences = { theme: 'system', themeIsUnsent: false, expiredEmail: null };
+
+function followAccount(state: Preferences, { theme }: User) {
+  if (theme === state.theme) state.themeIsUnsent = false;
+  else if (!state.themeIsUnsent) state.theme = theme;
+}
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    themeChosen(state, { payload }: PayloadAction<ThemeChoice>) {
+      state.theme = payload;
+      state.themeIsUnsent = true;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountOpened, (state, { payload }) => {
+        state.expiredEmail = null;
+        followAccount(state, payload.user);
+      })
+      .addCase(changesApplied, (state, { payload }) => {
+        if (payload.user) followAccount(state, payload.user);
+      })
+      .addCase(accountClosed, (state, { payload }) => {
+        state.expiredEmail = payload.expiredEmail;
+        state.themeIsUnsent = false;
+      }),
+  selectors: {
+    selectThemeChoice: (state) => state.theme,
+    selectExpiredEmail: (state) => state.expiredEmail,
+  },
+});
+
+export const { themeChosen } = preferencesSlice.actions;
+export const { selectThemeChoice, selectExpiredEmail } = preferencesSlice.selectors;

@@ -1,0 +1,33 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { bots } from './bots/botsSlice';
+import { repliesSlice } from './chat/repliesSlice';
+import { threadsSlice } from './chat/threadsSlice';
+import { turns } from './chat/turnsSlice';
+import { accountClosed } from './events';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { studyDays } from './progress/studyDaysSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { syncSlice } from './sync/syncSlice';
+import { usageSlice } from './usage/usageSlice';
+
+const slices = combineReducers({
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+  usage: usageSlice.reducer,
+  bots: bots.reducer,
+  studyDays: studyDays.reducer,
+  threads: threadsSlice.reducer,
+  turns: turns.reducer,
+  replies: repliesSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof slices>;
+
+/** Only what belongs to the device outlives an account, so a new slice can't leak by oversight. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return slices(
+    accountClosed.match(action) ? { preferences: state?.preferences, sync: state?.sync } : state,
+    action,
+  );
+}

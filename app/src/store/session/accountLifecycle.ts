@@ -1,0 +1,61 @@
+import type { DeviceCache } from '@/services/cache/deviceCache';
+import type { UserCache } from '@/services/cache/userCache';
+import type { DeviceRecords, Turn } from '@/services/records';
+import type { Account, AsyncThunk, Thunk } from '../context';
+import { accountClosed, accountOpened } from '../events';
+import { sync } from '../sync/syncThunks';
+import { phaseChanged } from './sessionSlice';
+
+const afterRestart = (turn: Turn): Turn =>
+  turn.state === 'sending' ? { ...turn, state: 'failed' } : turn;
+
+async function openingRecords(cache: UserCache): Promise<DeviceRecords> {
+  return {
+    bots: await cache.all('bots'),
+    studyDays: await cache.all('studyDays'),
+    messages: await cache.latestMessageOfEachBot(),
+    turns: (await cache.all('turns')).map(afterRestart),
+  };
+}
+
+export const closeAccount =
+  (account: Account, expiredEmail: string | null): Thunk =>
+  (dispatch, _, context) => {
+    if (context.account !== account) return;
+    context.account = undefined;
+    clearTimeout(account.sync.timer);
+    account.replies.forEach((reply) => reply.abort());
+    dispatch(accountClosed({ expiredEmail }));
+  };
+
+/** Shows what the device holds for its signed-in user, if it has one, and then syncs. */
+export const openSavedAccount =
+  (device: DeviceCache): AsyncThunk =>
+  async (dispatch, _, context) => {
+    const saved = await device.savedSession();
+    if (!saved) {
+      dispatch(phaseChanged('signedOut'));
+      return;
+    }
+
+    const { token, user, usage, cursor } = saved;
+    const cache = device.forUser(user.id);
+    const onRejected = () => {
+      if (context.account !== account) return;
+      dispatch(closeAccount(account, user.email));
+      // A token left on the disk is only rejected again at the next launch.
+      cache.forgetToken().catch(() => undefined);
+    };
+    const account: Account = {
+      api: context.services.api({ token, onRejected }),
+      cache,
+      cursor,
+      writes: 0,
+      replies: new Map(),
+      sync: { again: false, failures: 0 },
+    };
+    const records = await openingRecords(cache);
+    context.account = account;
+    dispatch(accountOpened({ user, usage, hasSynced: cursor !== null, records }));
+    void dispatch(sync());
+  };

@@ -1,0 +1,63 @@
+import type { ResetConfirmInput, ResetRequestInput, SignInInput, UserPatch } from '@lorefinch/core';
+import { Failure } from '@/services/failure';
+import { commitAnswer } from '../commit';
+import { signedInAccount, type AsyncThunk } from '../context';
+import { closeAccount, openSavedAccount } from './accountLifecycle';
+import { phaseChanged } from './sessionSlice';
+
+/** Opens the device's database and the account saved in it. After `storageFailed`, tries again. */
+export const launch = (): AsyncThunk => async (dispatch, _, context) => {
+  dispatch(phaseChanged('starting'));
+  try {
+    context.device ??= await context.services.openCache(() =>
+      dispatch(phaseChanged('waitingForOtherTab')),
+    );
+    await dispatch(openSavedAccount(context.device));
+  } catch {
+    dispatch(phaseChanged('storageFailed'));
+  }
+};
+
+const enterBy =
+  (route: 'signUp' | 'signIn') =>
+  ({ email, password }: SignInInput): AsyncThunk =>
+  async (dispatch, _, { services, device }) => {
+    if (!device) throw new Failure('storage');
+    const session = await services
+      .api()
+      .account[route]({ email, password, timeZone: services.timeZone() });
+    await device.saveSession(session);
+    await dispatch(openSavedAccount(device));
+  };
+
+export const signUp = enterBy('signUp');
+export const signIn = enterBy('signIn');
+
+/** Wipes the user's data from the device, whether or not the server can be reached. */
+export const signOut = (): AsyncThunk => async (dispatch, _, context) => {
+  const account = signedInAccount(context);
+  await account.cache.wipe();
+  dispatch(closeAccount(account, null));
+  // Offline, the token's only copy is gone all the same, and it lapses on the server.
+  await account.api.account.signOut().catch(() => undefined);
+};
+
+export const requestResetCode =
+  (input: ResetRequestInput): AsyncThunk =>
+  (_dispatch, _getState, { services }) =>
+    services.api().account.requestReset(input);
+
+/** Sets the new password and signs in with it. */
+export const resetPassword =
+  (input: ResetConfirmInput): AsyncThunk =>
+  async (dispatch, _, { services }) => {
+    await services.api().account.confirmReset(input);
+    await dispatch(signIn(input));
+  };
+
+export const updateUser =
+  (patch: UserPatch): AsyncThunk =>
+  async (dispatch, _, context) => {
+    const account = signedInAccount(context);
+    await dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
+  };

@@ -1,0 +1,75 @@
+import type { UserPatch } from '@lorefinch/core';
+import { toFailure } from '@/services/failure';
+import { selectAwaitsServer } from '../chat/chatSelectors';
+import { turns, turnsSettledBy } from '../chat/turnsSlice';
+import { commit, commitAnswer } from '../commit';
+import type { Account, AsyncThunk } from '../context';
+import { syncFailed } from './syncSlice';
+
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 60_000;
+const UNSETTLED_POLL_MS = 1_500;
+
+const pullChanges =
+  (account: Account): AsyncThunk =>
+  async (dispatch, getState, context) => {
+    let hasMore = true;
+    while (hasMore && context.account === account) {
+      const { writes } = account;
+      const page = await account.api.sync.page(account.cursor);
+      // The page may have been read before a write whose answer is already on the screen.
+      if (writes !== account.writes) continue;
+      const settled = turnsSettledBy(page.changed.messages ?? [], turns.selectAll(getState()));
+      await dispatch(commit(account, { ...page, deleted: [...page.deleted, ...settled] }));
+      account.cursor = page.cursor;
+      hasMore = page.hasMore;
+    }
+  };
+
+const reportDeviceSettings =
+  (account: Account): AsyncThunk =>
+  async (dispatch, getState, context) => {
+    const { preferences, session } = getState();
+    if (context.account !== account) return;
+    const timeZone = context.services.timeZone();
+    const patch: UserPatch = {
+      ...(timeZone !== session.user?.timeZone && { timeZone }),
+      ...(preferences.themeIsUnsent && { theme: preferences.theme }),
+    };
+    if (Object.keys(patch).length === 0) return;
+    await dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
+  };
+
+const runSync =
+  (account: Account): AsyncThunk =>
+  async (dispatch, getState, context) => {
+    const state = account.sync;
+    let nextInMs: number | undefined;
+    try {
+      while (state.again) {
+        state.again = false;
+        await dispatch(reportDeviceSettings(account));
+        await dispatch(pullChanges(account));
+      }
+      state.failures = 0;
+      if (selectAwaitsServer(getState())) nextInMs = UNSETTLED_POLL_MS;
+    } catch (error) {
+      nextInMs = Math.min(FIRST_RETRY_MS * 2 ** state.failures, LONGEST_RETRY_MS);
+      state.failures += 1;
+      if (context.account === account) dispatch(syncFailed(toFailure(error).code));
+    }
+    state.running = undefined;
+    if (nextInMs !== undefined && context.account === account) {
+      state.timer = setTimeout(() => void dispatch(sync()), nextInMs);
+    }
+  };
+
+/** Brings the cache up to date. It never rejects: a failure is put in the store and retried. */
+export function sync(): AsyncThunk {
+  return async (dispatch, _, { account }) => {
+    if (!account) return;
+    clearTimeout(account.sync.timer);
+    account.sync.again = true;
+    await (account.sync.running ??= dispatch(runSync(account)));
+  };
+}

@@ -1,0 +1,32 @@
+import type { Thunk } from './context';
+import { connectionChanged } from './sync/syncSlice';
+import { sync } from './sync/syncThunks';
+import { dayChanged, deviceDay } from './usage/usageSlice';
+
+// A timer set for midnight would miss it after a sleep or a change of zone, so the day is polled.
+const DAY_CHECK_MS = 5_000;
+
+/** Follows the connection, the foreground and the date. Returns the function that ends it. */
+export const watchDevice =
+  (): Thunk<() => void> =>
+  (dispatch, getState, { services }) => {
+    const refresh = () => {
+      dispatch(dayChanged(deviceDay()));
+      void dispatch(sync());
+    };
+    const dayCheck = setInterval(() => {
+      if (deviceDay() !== getState().usage.deviceDay) refresh();
+    }, DAY_CHECK_MS);
+    const leaveForeground = services.onForeground(refresh);
+    const leaveConnection = services.onConnectionChange((connected) => {
+      if (connected === getState().sync.connected) return;
+      dispatch(connectionChanged(connected));
+      if (connected) refresh();
+    });
+
+    return () => {
+      clearInterval(dayCheck);
+      leaveForeground();
+      leaveConnection();
+    };
+  };
