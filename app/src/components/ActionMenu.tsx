@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import { Platform } from 'react-native';
+import { Dialog } from './Dialog';
+import type { IconName } from './Icon';
+import { ListCard, ListRow } from './ListRow';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  destructive?: boolean;
+  onPress: () => void;
+}
+
+interface ActionMenuProps {
+  /** Hide the menu with this and keep it mounted, or on iOS its action would never run. */
+  visible: boolean;
+  title: string;
+  actions: MenuAction[];
+  onClose: () => void;
+}
+
+export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps) {
+  const waitingAction = useRef<MenuAction>(undefined);
+
+  const choose = (action: MenuAction) => {
+    onClose();
+    // iOS refuses to present a dialog while another is still leaving.
+    if (Platform.OS === 'ios') waitingAction.current = action;
+    else action.onPress();
+  };
+
+  const runWaitingAction = () => {
+    waitingAction.current?.onPress();
+    waitingAction.current = undefined;
+  };
+
+  return (
+    <Dialog visible={visible} title={title} onClose={onClose} onDismiss={runWaitingAction}>
+      <ListCard role="menu" aria-label={title}>
+        {actions.map((action) => (
+          <ListRow
+            key={action.label}
+            role="menuitem"
+            title={action.label}
+            icon={action.icon}
+            destructive={action.destructive}
+            trailing={null}
+            onPress={() => choose(action)}
+          />
+        ))}
+      </ListCard>
+    </Dialog>
+  );
+}

@@ -1,0 +1,44 @@
+import { makeStyles } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  /** Given for one of a set of choices, and left out for an action. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, style, ...props }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      {...props}
+      style={[styles.chip, selected && styles.selected, style]}
+    >
+      {icon && <Icon name={icon} size={16} tone={selected ? 'onBrand' : 'brand'} />}
+      <Text variant="smallMedium" tone={selected ? 'onBrand' : 'default'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  chip: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  /** What would be lost. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** True while the confirmed action runs. */
+  loading?: boolean;
+  /** Why the confirmed action failed. */
+  error?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before something that can't be undone. The safe answer comes first, and takes the focus. */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  loading,
+  error,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Dialog kind="alert" visible={visible} title={title} onClose={onCancel}>
+      <Text tone="muted">{message}</Text>
+      <Notice message={error} />
+      <View style={styles.answers}>
+        <Button
+          variant="tint"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={onCancel}
+          style={styles.answer}
+        />
+        <Button
+          variant="danger"
+          label={confirmLabel}
+          loading={loading}
+          onPress={onConfirm}
+          style={styles.answer}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '@/hooks/useIsWide';
+import { makeStyles, space } from '@/theme';
+import { FadeIn } from './FadeIn';
+import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  /**
+   * A `sheet` has a close button, and on a phone it rises from the foot, within a thumb's reach.
+   * An `alert` stands in the middle and is closed by its own buttons.
+   */
+  kind?: 'sheet' | 'alert';
+  onClose: () => void;
+  /** On iOS, called once the dialog has left the screen. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({
+  visible,
+  title,
+  kind = 'sheet',
+  onClose,
+  onDismiss,
+  children,
+}: DialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isDocked = !useIsWide() && kind === 'sheet';
+
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <Scrim onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <KeyboardAvoidingView
+        style={[styles.stage, isDocked ? styles.atFoot : styles.inMiddle, { marginTop: top }]}
+      >
+        <FadeIn style={[styles.panel, styles[kind], isDocked && styles.docked]}>
+          <View style={styles.titleRow}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {kind === 'sheet' && (
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            )}
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.body, isDocked && { paddingBottom: bottom + space.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </FadeIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, floating }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  atFoot: { justifyContent: 'flex-end' },
+  inMiddle: { justifyContent: 'center', paddingHorizontal: space.gutter },
+  panel: {
+    ...floating,
+    width: '100%',
+    maxWidth: size.narrowColumn,
+    maxHeight: '92%',
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  sheet: { backgroundColor: colors.background },
+  alert: { padding: space.xs, backgroundColor: colors.card },
+  docked: {
+    maxWidth: size.column,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: space.md,
+    paddingHorizontal: space.sm,
+  },
+  title: { flex: 1, padding: space.sm },
+  body: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+}));

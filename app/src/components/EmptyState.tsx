@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { FadeIn } from './FadeIn';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  /** An icon's name, or a picture to stand in its place. */
+  icon: IconName | ReactElement;
+  title: string;
+  message: string;
+  /** The action that leads on from here. */
+  children?: ReactNode;
+}
+
+/** Stands where content would be: when there is none yet, or when it couldn't be loaded. */
+export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <FadeIn style={styles.state}>
+      {typeof icon === 'string' ? (
+        <View style={styles.tile}>
+          <Icon name={icon} size={32} tone="brand" />
+        </View>
+      ) : (
+        icon
+      )}
+      <View style={styles.words}>
+        <Text role="heading" aria-level={2} variant="title" centered>
+          {title}
+        </Text>
+        <Text variant="small" tone="muted" centered>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </FadeIn>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.lg,
+  },
+  tile: { padding: 20, borderRadius: radius.sheet, backgroundColor: colors.brandTint },
+  words: { width: '100%', maxWidth: 340, gap: space.xs },
+}));

@@ -1,0 +1,39 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { problemText } from '@/i18n';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'error' | 'onChangeText' | 'onBlur' | 'ref'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string | undefined>;
+}
+
+/** A text field of a react-hook-form form, which words the problem that its schema reports. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      error={error && problemText(error.message ?? '')}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { toneColor, useTheme, type Tone } from '@/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Screen readers skip an icon, so the control around it carries the name. */
+export function Icon({ name, size = 20, tone = 'default' }: IconProps) {
+  const color = toneColor(useTheme().colors, tone);
+  // The box keeps the icon's place while its font loads.
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} />
+    </View>
+  );
+}

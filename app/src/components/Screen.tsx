@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { makeStyles, space } from '@/theme';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+
+interface ScreenProps {
+  /** Stays at the top. */
+  header?: ReactNode;
+  /** Stays at the foot, above the keyboard and inside the gutters. */
+  footer?: ReactNode;
+  /** False for a screen with a list of its own, which then gets the column with no padding. */
+  scroll?: boolean;
+  /** A slimmer column, for a short form. */
+  narrow?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  narrow,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const foot = { paddingBottom: useBottomInset() + space.lg };
+  const column = [styles.column, narrow && styles.narrow];
+
+  return (
+    <KeyboardAvoidingView
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={column}>{header}</View>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scroller}
+        >
+          <View style={[column, styles.content, !footer && foot, contentStyle]}>{children}</View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[column, styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? <View style={[column, styles.footer, foot]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, column, size }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column,
+  narrow: { maxWidth: size.narrowColumn },
+  fill: { flex: 1 },
+  scroller: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
+}));

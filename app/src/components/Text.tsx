@@ -1,0 +1,24 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles, toneColor, useTheme, type TextVariant, type Tone } from '@/theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'default', centered, style, ...props }: TextProps) {
+  const styles = useStyles();
+  const color = toneColor(useTheme().colors, tone);
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], { color }, centered && styles.centered, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ typography }) => ({
+  ...typography,
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,3 @@
+export * from './bots';
+export * from './dates';
+export * from './errors';

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthStackParamList = {
+  Welcome: undefined;
+  ResetPassword: undefined;
+};
+
+export type TabParamList = {
+  Home: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type AppStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Chat: { botId: string };
+  /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */
+  BotEditor: { botId?: string; starter?: string } | undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
+  AuthStackParamList,
+  Name
+>;
+
+export type AppScreenProps<Name extends keyof AppStackParamList> = NativeStackScreenProps<
+  AppStackParamList,
+  Name
+>;

@@ -1,0 +1,5 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { AppStackParamList } from './types';
+
+/** Navigation for a part that isn't itself a screen. */
+export const useAppNavigation = () => useNavigation<NavigationProp<AppStackParamList>>();

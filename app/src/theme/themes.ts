@@ -1,0 +1,20 @@
+import { darkColors, lightColors, type Colors } from './colors';
+import { radius, size, space } from './metrics';
+import { typography } from './typography';
+
+const themeOf = (scheme: 'light' | 'dark', colors: Colors) => ({
+  scheme,
+  colors,
+  space,
+  radius,
+  size,
+  typography,
+  /** The style of what floats above the page. */
+  floating: { boxShadow: `0 6px 24px ${colors.shadow}` },
+  /** The style that centres content in a readable column. */
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const,
+});
+
+export const THEMES = { light: themeOf('light', lightColors), dark: themeOf('dark', darkColors) };
+
+export type Theme = ReturnType<typeof themeOf>;
