@@ -1,0 +1,34 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(({ colors, space, radius }) => ({
+  thread: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  exchange: { gap: space.md },
+  bubble: { paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: radius.card },
+  own: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    borderTopEndRadius: space.xs,
+    backgroundColor: colors.brand,
+  },
+  unsent: { backgroundColor: colors.brandTint },
+  reply: {
+    alignSelf: 'flex-start',
+    maxWidth: '96%',
+    paddingVertical: space.md,
+    borderTopStartRadius: space.xs,
+    backgroundColor: colors.card,
+  },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  atEnd: { alignSelf: 'flex-end' },
+  cause: { alignSelf: 'flex-end', maxWidth: '85%', marginTop: -space.sm, textAlign: 'right' },
+  refusal: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.inset,
+  },
+  shrinks: { flexShrink: 1 },
+}));

@@ -1,0 +1,66 @@
+import type { Bot } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { BotAvatar } from '@/components/BotAvatar';
+import { FadeIn } from '@/components/FadeIn';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { sendMessage } from '@/store/chat/turnThunks';
+import { useAppDispatch } from '@/store/hooks';
+import { makeStyles } from '@/theme';
+import { useStyles as useChatStyles } from './Chat.styles';
+
+const OPENERS = ['diagnose', 'map', 'homework'] as const;
+
+/** The empty chat. It is written here, so it costs no AI call until an opener is tapped. */
+export function Greeting({ bot }: { bot: Bot }) {
+  const { t } = useTranslation();
+  const [styles, chat] = [useStyles(), useChatStyles()];
+  const dispatch = useAppDispatch();
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <FadeIn style={chat.thread}>
+        <View style={styles.avatar}>
+          <BotAvatar bot={bot} size={92} ringed />
+        </View>
+        <View style={[chat.bubble, chat.reply, styles.words]}>
+          <Text>
+            {t(`chat.greeting.${bot.style}`, { course: `${bot.level} ${bot.subject}`.trim() })}
+          </Text>
+        </View>
+        {OPENERS.map((opener) => t(`chat.openers.${opener}`)).map((text) => (
+          <Touchable
+            key={text}
+            style={styles.opener}
+            onPress={() => void dispatch(sendMessage(bot.id, text))}
+          >
+            <Text variant="small" style={styles.openerText}>
+              {text}
+            </Text>
+            <Icon name="arrow-forward" size={16} tone="brand" />
+          </Touchable>
+        ))}
+      </FadeIn>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  avatar: { alignItems: 'center', paddingTop: space.xxl, paddingBottom: space.md },
+  words: { alignSelf: 'stretch', maxWidth: '100%' },
+  opener: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  openerText: { flex: 1 },
+}));

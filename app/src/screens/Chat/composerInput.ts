@@ -1,0 +1,4 @@
+import type { TextInputProps } from 'react-native';
+
+/** On a phone the field grows by itself, and Return starts a new line. */
+export const composerInputProps: (send: () => void) => TextInputProps = () => ({});
