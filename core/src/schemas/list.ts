@@ -3,7 +3,10 @@ import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../limits.ts';
 import { patterned, record } from '../validation/fields.ts';
 import { problem } from '../validation/problems.ts';
 
-export const cursor = patterned(/^[\w-]{0,400}$/, 'a cursor from an earlier answer');
+const A_CURSOR = 'a cursor from an earlier answer';
+
+export const BAD_CURSOR = problem('wrong_type', A_CURSOR);
+export const cursor = patterned(/^[\w-]{0,400}$/, A_CURSOR);
 
 /** The fields of every list's query string, where a number arrives as text. */
 export const pagingFields = {

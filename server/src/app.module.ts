@@ -1,0 +1,32 @@
+import { Module } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { AuthModule } from './auth/auth.module.ts';
+import { BotsModule } from './bots/bots.module.ts';
+import { ChatModule } from './chat/chat.module.ts';
+import { HealthController } from './health/health.controller.ts';
+import { ErrorFilter } from './http/error.filter.ts';
+import { ValidationPipe } from './http/validation.pipe.ts';
+import { MessagesModule } from './messages/messages.module.ts';
+import { ProgressModule } from './progress/progress.module.ts';
+import { SyncModule } from './sync/sync.module.ts';
+import { UsageModule } from './usage/usage.module.ts';
+import { UsersModule } from './users/users.module.ts';
+
+@Module({
+  imports: [
+    AuthModule,
+    UsersModule,
+    BotsModule,
+    MessagesModule,
+    ChatModule,
+    UsageModule,
+    ProgressModule,
+    SyncModule,
+  ],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_PIPE, useClass: ValidationPipe },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule {}

@@ -1,0 +1,61 @@
+import {
+  resetConfirmSchema,
+  resetRequestSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  type ResetConfirmInput,
+  type ResetRequestInput,
+  type SignInInput,
+  type SignUpInput,
+} from '@lorefinch/core';
+import { Body, Controller, HttpStatus, Post } from '@nestjs/common';
+import { Answers, AnswersNothing } from '../http/openapi.ts';
+import { CallerSession, Public } from './access.decorators.ts';
+import { AuthService } from './auth.service.ts';
+import { PasswordResetService } from './password-reset.service.ts';
+import type { SessionEntity } from './session.entity.ts';
+import { SessionsService } from './sessions.service.ts';
+
+@Controller('auth')
+export class AuthController {
+  constructor(
+    private readonly auth: AuthService,
+    private readonly sessions: SessionsService,
+    private readonly resets: PasswordResetService,
+  ) {}
+
+  @Post('signup')
+  @Public()
+  @Answers(sessionSchema, HttpStatus.CREATED)
+  signUp(@Body({ schema: signUpSchema }) input: SignUpInput) {
+    return this.auth.signUp(input);
+  }
+
+  @Post('login')
+  @Public()
+  @Answers(sessionSchema)
+  signIn(@Body({ schema: signInSchema }) input: SignInInput) {
+    return this.auth.signIn(input);
+  }
+
+  @Post('logout')
+  @AnswersNothing()
+  signOut(@CallerSession() session: SessionEntity) {
+    return this.sessions.end(session);
+  }
+
+  @Post('reset')
+  @Public()
+  @AnswersNothing()
+  requestReset(@Body({ schema: resetRequestSchema }) { email }: ResetRequestInput) {
+    return this.resets.request(email);
+  }
+
+  @Post('reset/confirm')
+  @Public()
+  @AnswersNothing()
+  confirmReset(@Body({ schema: resetConfirmSchema }) input: ResetConfirmInput) {
+    return this.resets.confirm(input);
+  }
+}

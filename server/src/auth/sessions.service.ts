@@ -1,0 +1,65 @@
+import { hash, randomBytes } from 'node:crypto';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { EntityManager, LessThan, MoreThan } from 'typeorm';
+import { Clock } from '../runtime/clock.ts';
+import { PendingWork } from '../runtime/pending-work.ts';
+import { SessionEntity } from './session.entity.ts';
+
+const TOKEN_BYTES = 32;
+const MAX_IDLE_DAYS = 90;
+
+// A random token can't be guessed from its hash, so a fast one is enough.
+const hashToken = (token: string) => hash('sha256', token);
+
+@Injectable()
+export class SessionsService implements OnModuleInit {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly clock: Clock,
+    private readonly work: PendingWork,
+  ) {}
+
+  onModuleInit(): void {
+    this.work.every(millisecondsInHour, 'removing idle sessions', () =>
+      this.db.delete(SessionEntity, { lastUsedAt: LessThan(this.daysAgo(MAX_IDLE_DAYS)) }),
+    );
+  }
+
+  /** Returns the token, of which only the hash is kept. */
+  async start(db: EntityManager, userId: string): Promise<string> {
+    const token = randomBytes(TOKEN_BYTES).toString('base64url');
+    await db.insert(SessionEntity, {
+      tokenHash: hashToken(token),
+      userId,
+      lastUsedAt: this.clock.now(),
+    });
+    return token;
+  }
+
+  /** The live session with its user: one query, and a second once a day to note the use. */
+  async resume(token: string): Promise<SessionEntity | null> {
+    const tokenHash = hashToken(token);
+    const session = await this.db
+      .createQueryBuilder(SessionEntity, 'session')
+      .innerJoinAndSelect('session.user', 'user')
+      .where({ tokenHash, lastUsedAt: MoreThan(this.daysAgo(MAX_IDLE_DAYS)) })
+      .getOne();
+    if (session && session.lastUsedAt <= this.daysAgo(1)) {
+      await this.db.update(SessionEntity, { tokenHash }, { lastUsedAt: this.clock.now() });
+    }
+    return session;
+  }
+
+  async end({ tokenHash }: SessionEntity): Promise<void> {
+    await this.db.delete(SessionEntity, { tokenHash });
+  }
+
+  async endAll(db: EntityManager, userId: string): Promise<void> {
+    await db.delete(SessionEntity, { userId });
+  }
+
+  private daysAgo(days: number): Date {
+    return new Date(this.clock.now().getTime() - days * millisecondsInDay);
+  }
+}

@@ -1,0 +1,48 @@
+import type { BotIcon, BotStyle } from '@lorefinch/core';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { UserEntity } from '../users/user.entity.ts';
+
+@Entity('bots')
+export class BotEntity {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  @ForeignKey(() => UserEntity, { onDelete: 'CASCADE' })
+  @Index()
+  ownerId!: string;
+
+  @Column('text')
+  name!: string;
+
+  @Column('text')
+  subject!: string;
+
+  @Column('text')
+  level!: string;
+
+  @Column('text')
+  style!: BotStyle;
+
+  @Column('text')
+  goals!: string;
+
+  @Column('text')
+  instructions!: string;
+
+  @Column('text')
+  colour!: string;
+
+  @Column('text')
+  icon!: BotIcon;
+
+  @Column('boolean', { default: false })
+  isLesson!: boolean;
+
+  /** A bot is published while it has a code. */
+  @Column('text', { nullable: true, unique: true })
+  joinCode!: string | null;
+
+  @Column('timestamptz')
+  createdAt!: Date;
+}

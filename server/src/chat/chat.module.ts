@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { BotsModule } from '../bots/bots.module.ts';
+import { ChangesModule } from '../changes/changes.module.ts';
+import { MessagesModule } from '../messages/messages.module.ts';
+import { UsageModule } from '../usage/usage.module.ts';
+import { ChatController } from './chat.controller.ts';
+import { ChatService } from './chat.service.ts';
+import { ClaimsService } from './claims.service.ts';
+import { TurnsService } from './turns.service.ts';
+
+@Module({
+  imports: [BotsModule, ChangesModule, MessagesModule, UsageModule],
+  controllers: [ChatController],
+  providers: [ChatService, ClaimsService, TurnsService],
+})
+export class ChatModule {}

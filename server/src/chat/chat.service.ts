@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import {
+  problem,
+  streakOf,
+  type ChatAnswer,
+  type ChatRequest,
+  type Message,
+} from '@lorefinch/core';
+import { Inject, Injectable } from '@nestjs/common';
+import type { UserWrite } from '../changes/change-feed.service.ts';
+import { ApiError } from '../http/api-error.ts';
+import { Transcript, type Exchange } from '../messages/transcript.service.ts';
+import { LanguageModel, type ModelResult } from '../model/language-model.ts';
+import { chatPrompt } from '../prompts/chat-prompt.ts';
+import { SETTINGS, type Settings } from '../runtime/settings.ts';
+import { UsageService } from '../usage/usage.service.ts';
+import type { UserEntity } from '../users/user.entity.ts';
+import { TurnsService, type OpenTurn } from './turns.service.ts';
+
+const WORDLESS_REFUSAL = "The AI model can't help with that request.";
+
+export interface ChatListener {
+  /** Fires when the user stops the turn. */
+  signal: AbortSignal;
+  /** The message is stored, and the request can no longer be turned down. */
+  onAccepted?: () => void;
+  onText?: (text: string) => void;
+}
+
+@Injectable()
+export class ChatService {
+  constructor(
+    private readonly turns: TurnsService,
+    private readonly transcript: Transcript,
+    private readonly usage: UsageService,
+    private readonly model: LanguageModel,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
+
+  /** Undefined if the turn was stopped before its first word. */
+  async answer(
+    user: UserEntity,
+    botId: string,
+    { messages }: ChatRequest,
+    listener: ChatListener,
+  ): Promise<ChatAnswer | undefined> {
+    const newest = messages.at(-1);
+    if (!newest) throw ApiError.ofFields({ messages: problem('too_few', 1) });
+    const message = { id: newest.id ?? randomUUID(), text: newest.text };
+
+    const opened = await this.turns.open({
+      userId: user.id,
+      botId,
+      message,
+      signal: listener.signal,
+    });
+    listener.onAccepted?.();
+    if ('claim' in opened) return this.toAnswer(user, await this.reply(user, opened, listener));
+    if (opened.reply) listener.onText?.(opened.reply.text);
+    return this.toAnswer(user, opened);
+  }
+
+  private async reply(user: UserEntity, turn: OpenTurn, listener: ChatListener): Promise<Exchange> {
+    const { bot, memorySummary } = turn.thread;
+    const brief = { bot, memorySummary, learnerGoal: user.goal };
+    const prompt = chatPrompt(brief, turn.context, this.settings.promptBudgetChars);
+    const result = await this.turns.produce(turn, listener.signal, (signal) =>
+      this.model.complete({ ...prompt, signal, onText: listener.onText }),
+    );
+    return this.turns.settle(turn, (write) => this.store(write, turn.userMessage, result));
+  }
+
+  private async store(write: UserWrite, asked: Message, result: ModelResult): Promise<Exchange> {
+    const { text, ending } = result;
+    const refusal = ending === 'refused' ? text.trim() || WORDLESS_REFUSAL : null;
+    const outcome = { status: 'sent', refusal } as const;
+    await this.transcript.mark(write, asked, outcome);
+
+    const userMessage = { ...asked, ...outcome };
+    const stopped = ending === 'stopped';
+    if (refusal || (stopped && !text.trim())) return { userMessage };
+    return { userMessage, reply: await this.transcript.addReply(write, asked, { text, stopped }) };
+  }
+
+  private async toAnswer(
+    user: UserEntity,
+    { userMessage, reply }: Exchange,
+  ): Promise<ChatAnswer | undefined> {
+    const [usage, studiedDays] = await Promise.all([
+      this.usage.today(user),
+      this.usage.studiedDays(user.id),
+    ]);
+    const turn = { userMessage, usage, streak: streakOf(studiedDays, usage.date) };
+    if (userMessage.refusal) return { refusal: true, text: userMessage.refusal, ...turn };
+    return reply && { reply, ...turn };
+  }
+}

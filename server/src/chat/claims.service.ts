@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { Message } from '@lorefinch/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { EntityManager, LessThanOrEqual } from 'typeorm';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { Transcript } from '../messages/transcript.service.ts';
+import { Clock } from '../runtime/clock.ts';
+import { PendingWork } from '../runtime/pending-work.ts';
+import { UsageService } from '../usage/usage.service.ts';
+import { ClaimEntity } from './claim.entity.ts';
+
+const LEASE_MS = 15_000;
+const RENEW_EVERY_MS = 5_000;
+const SWEEP_EVERY_MS = 3_000;
+
+/** Claims let servers share a database, and let any of them clear up after one that died. */
+@Injectable()
+export class ClaimsService implements OnModuleInit {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly transcript: Transcript,
+    private readonly usage: UsageService,
+    private readonly clock: Clock,
+    private readonly work: PendingWork,
+  ) {}
+
+  onModuleInit(): void {
+    this.work.every(SWEEP_EVERY_MS, 'sweeping lapsed claims', () => this.sweep());
+  }
+
+  /** Claims a message at the cost of one of the user's daily calls. */
+  async take(write: UserWrite, { id: messageId, userId, botId }: Message): Promise<ClaimEntity> {
+    const chargedDay = await this.usage.reserveCall(write);
+    const expiresAt = this.leaseEnd();
+    const claim = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
+    await write.db.insert(ClaimEntity, claim);
+    return claim;
+  }
+
+  /** Renews the lease while `task` runs. Its signal fires if the claim turns out to be gone. */
+  async hold<Result>(
+    { id }: ClaimEntity,
+    task: (lost: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const lost = new AbortController();
+    const renew = async () => {
+      const renewed = await this.db.update(ClaimEntity, { id }, { expiresAt: this.leaseEnd() });
+      if (!renewed.affected) lost.abort();
+    };
+    const timer = setInterval(
+      () => this.work.inBackground('renewing a claim', renew()),
+      RENEW_EVERY_MS,
+    );
+    try {
+      return await task(lost.signal);
+    } finally {
+      clearInterval(timer);
+    }
+  }
+
+  /** False if the claim was gone already: it had lapsed, or its bot was deleted. */
+  async release({ db }: UserWrite, { id }: ClaimEntity): Promise<boolean> {
+    return (await db.delete(ClaimEntity, { id })).affected === 1;
+  }
+
+  /** Refunds the call and marks the message failed, once however many servers try. */
+  async fail(write: UserWrite, claim: ClaimEntity): Promise<void> {
+    if (!(await this.release(write, claim))) return;
+    const { messageId: id, botId, chargedDay } = claim;
+    await this.usage.refundCall(write, chargedDay);
+    await this.transcript.mark(write, { id, botId }, { status: 'failed' });
+  }
+
+  /** Fails the user's claims that have lapsed, and returns those that are live. */
+  async prune(write: UserWrite): Promise<ClaimEntity[]> {
+    const live = [];
+    for (const claim of await write.db.findBy(ClaimEntity, { userId: write.user.id })) {
+      if (claim.expiresAt > this.clock.now()) live.push(claim);
+      else await this.fail(write, claim);
+    }
+    return live;
+  }
+
+  private async sweep(): Promise<void> {
+    const expiresAt = LessThanOrEqual(this.clock.now());
+    const lapsed = await this.db.findBy(ClaimEntity, { expiresAt });
+    for (const userId of new Set(lapsed.map((claim) => claim.userId))) {
+      await this.feed.write(userId, (write) => this.prune(write));
+    }
+  }
+
+  private leaseEnd(): Date {
+    return addMilliseconds(this.clock.now(), LEASE_MS);
+  }
+}

@@ -1,0 +1,115 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import type { Message } from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { BotsService } from '../bots/bots.service.ts';
+import type { ThreadEntity } from '../bots/thread.entity.ts';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { ApiError } from '../http/api-error.ts';
+import { Transcript, type Exchange, type Utterance } from '../messages/transcript.service.ts';
+import type { ClaimEntity } from './claim.entity.ts';
+import { ClaimsService } from './claims.service.ts';
+
+// After "Stop, then send", the stopped reply is stored within moments. A reply that takes longer
+// is still running on another device, and the new turn goes ahead without it.
+const THREAD_WAIT_MS = 1_000;
+const FIRST_PAUSE_MS = 15;
+const LONGEST_PAUSE_MS = 250;
+
+export interface TurnRequest {
+  userId: string;
+  botId: string;
+  message: Pick<Message, 'id' | 'text'>;
+  /** Fires when the user stops the turn. */
+  signal: AbortSignal;
+}
+
+/** A stored message, paid for, which this server alone may answer. */
+export interface OpenTurn {
+  claim: ClaimEntity;
+  thread: ThreadEntity;
+  userMessage: Message;
+  /** Ends with the user's message. */
+  context: Utterance[];
+}
+
+const isAnswered = ({ userMessage, reply }: Exchange) =>
+  userMessage.refusal !== null || reply?.stopped === false;
+
+/**
+ * The three steps of a turn, whatever it makes: `open` and `settle` are a short transaction each,
+ * and `produce`, between them, holds no connection.
+ */
+@Injectable()
+export class TurnsService {
+  constructor(
+    private readonly feed: ChangeFeed,
+    private readonly bots: BotsService,
+    private readonly transcript: Transcript,
+    private readonly claims: ClaimsService,
+  ) {}
+
+  /** A message that was answered before opens no turn: its exchange comes back at no cost. */
+  async open(request: TurnRequest): Promise<OpenTurn | Exchange> {
+    const { userId, signal } = request;
+    let waited = 0;
+    for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
+      const isStopped = signal.aborted;
+      const waitsForThread = waited < THREAD_WAIT_MS && !isStopped;
+      const opened = await this.feed.write(userId, (write) =>
+        this.tryOpen(write, request, waitsForThread),
+      );
+      if (opened) return opened;
+      if (isStopped) throw new ApiError('conflict', 'This message is being answered already.');
+      await delay(pause);
+      waited += pause;
+    }
+  }
+
+  /** Runs the slow part. If it throws, the call is refunded and the message marked failed. */
+  async produce<Product>(
+    { claim }: OpenTurn,
+    stop: AbortSignal,
+    make: (signal: AbortSignal) => Promise<Product>,
+  ): Promise<Product> {
+    try {
+      return await this.claims.hold(claim, (lost) => make(AbortSignal.any([stop, lost])));
+    } catch (error) {
+      await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
+      throw error;
+    }
+  }
+
+  /** Stores what was produced, provided that the turn is still this server's. */
+  settle<Stored>(
+    { claim }: OpenTurn,
+    store: (write: UserWrite) => Promise<Stored>,
+  ): Promise<Stored> {
+    return this.feed.write(claim.userId, async (write) => {
+      if (await this.claims.release(write, claim)) return store(write);
+      // The claim went with its bot, which is a 404, or else it lapsed.
+      await this.bots.requireThread(write.db, claim.userId, claim.botId);
+      throw new ApiError('unavailable', 'The reply was interrupted. Send the message again.');
+    });
+  }
+
+  /** Undefined while another turn stands in the way. */
+  private async tryOpen(
+    write: UserWrite,
+    { userId, botId, message }: TurnRequest,
+    waitsForThread: boolean,
+  ): Promise<OpenTurn | Exchange | undefined> {
+    const thread = await this.bots.requireThread(write.db, userId, botId);
+    const stored = await this.transcript.find(write, thread, message.id);
+    if (stored && isAnswered(stored)) return stored;
+
+    const isInTheWay = (claim: ClaimEntity) =>
+      claim.messageId === message.id || (waitsForThread && claim.botId === botId);
+    if ((await this.claims.prune(write)).some(isInTheWay)) return undefined;
+
+    const userMessage = stored
+      ? await this.transcript.reopen(write, thread, stored)
+      : await this.transcript.append(write, thread, { ...message, status: 'sending' });
+    const claim = await this.claims.take(write, userMessage);
+    return { claim, thread, userMessage, context: await this.transcript.context(write, thread) };
+  }
+}

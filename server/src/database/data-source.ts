@@ -1,0 +1,74 @@
+import { DataSource, MigrationExecutor } from 'typeorm';
+import { ResetCodeEntity } from '../auth/reset-code.entity.ts';
+import { SessionEntity } from '../auth/session.entity.ts';
+import { BotEntity } from '../bots/bot.entity.ts';
+import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ChangeEntity } from '../changes/change.entity.ts';
+import { ClaimEntity } from '../chat/claim.entity.ts';
+import { MessageEntity } from '../messages/message.entity.ts';
+import type { Logger } from '../runtime/logger.ts';
+import { SettingsError, type Settings } from '../runtime/settings.ts';
+import { ThrottleEntity } from '../throttle/throttle.entity.ts';
+import { UsageDayEntity } from '../usage/usage-day.entity.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import { AccountsBotsAndChat1799366400000 } from './migrations/1799366400000-accounts-bots-and-chat.ts';
+import { PostgresNaming } from './postgres-naming.ts';
+
+const ENTITIES = [
+  UserEntity,
+  SessionEntity,
+  ResetCodeEntity,
+  ThrottleEntity,
+  BotEntity,
+  ThreadEntity,
+  MessageEntity,
+  ClaimEntity,
+  UsageDayEntity,
+  ChangeEntity,
+];
+const MIGRATIONS = [AccountsBotsAndChat1799366400000];
+
+const CONNECT_TIMEOUT_MS = 10_000;
+// A server that vanishes inside a transaction must not keep its user's row locked.
+const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(
+  { url, poolSize }: Settings['database'],
+  logger: Logger,
+): Promise<DataSource> {
+  const database = new DataSource({
+    type: 'postgres',
+    url,
+    poolSize,
+    applicationName: 'lorefinch',
+    entities: ENTITIES,
+    migrations: MIGRATIONS,
+    namingStrategy: new PostgresNaming(),
+    installExtensions: false,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    poolErrorHandler: (error: unknown) => logger.warn({ error }, 'lost a database connection'),
+    extra: {
+      // Idle connections stay open, so that a message after a quiet spell doesn't wait for one.
+      min: poolSize,
+      keepAlive: true,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
+  });
+  try {
+    await database.initialize();
+    await migrate(database);
+    return database;
+  } catch (error) {
+    if (database.isInitialized) await database.destroy();
+    throw SettingsError.unusable('DATABASE_URL', error);
+  }
+}
+
+/** The lock makes servers that start together take turns. */
+function migrate(database: DataSource): Promise<void> {
+  return database.transaction(async (db) => {
+    await db.query(`SELECT pg_advisory_xact_lock(hashtext('lorefinch migrations'))`);
+    await new MigrationExecutor(database, db.queryRunner).executePendingMigrations();
+  });
+}

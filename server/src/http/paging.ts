@@ -1,0 +1,37 @@
+import { BAD_CURSOR, type Page } from '@lorefinch/core';
+import { number, type Schema } from 'yup';
+import { ApiError } from './api-error.ts';
+
+/** A sequence number inside a cursor, within the range of its column. */
+export const seqSchema = number()
+  .integer()
+  .min(0)
+  .max(2 ** 31 - 1)
+  .required();
+
+export function encodeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor<Position>(schema: Schema<Position>, cursor: string): Position {
+  try {
+    const position: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    return schema.validateSync(position, { strict: true });
+  } catch {
+    throw ApiError.ofFields({ cursor: BAD_CURSOR });
+  }
+}
+
+/** `found` is read with one item more than `limit`, which tells whether a next page exists. */
+export function toPage<Item>(
+  found: Item[],
+  limit: number,
+  positionOf: (item: Item) => unknown,
+): Page<Item> {
+  const items = found.slice(0, limit);
+  const last = items.at(-1);
+  return {
+    items,
+    nextCursor: last && found.length > limit ? encodeCursor(positionOf(last)) : null,
+  };
+}

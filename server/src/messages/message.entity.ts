@@ -1,0 +1,45 @@
+import type { Message, MessageRole, MessageStatus } from '@lorefinch/core';
+import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
+import { ThreadEntity } from '../bots/thread.entity.ts';
+
+@Entity('messages')
+@Unique(['userId', 'botId', 'seq'])
+@ForeignKey(() => ThreadEntity, ['userId', 'botId'], ['userId', 'botId'], { onDelete: 'CASCADE' })
+export class MessageEntity {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  userId!: string;
+
+  @Column('uuid')
+  botId!: string;
+
+  @Column('integer')
+  seq!: number;
+
+  @Column('text')
+  role!: MessageRole;
+
+  @Column('text')
+  text!: string;
+
+  @Column('text')
+  status!: MessageStatus;
+
+  @Column('uuid', { nullable: true, unique: true })
+  replyToId!: string | null;
+
+  @Column('boolean')
+  stopped!: boolean;
+
+  @Column('text', { nullable: true })
+  refusal!: string | null;
+
+  @Column('timestamptz')
+  createdAt!: Date;
+}
+
+export function toMessage({ createdAt, ...fields }: MessageEntity): Message {
+  return { ...fields, createdAt: createdAt.toISOString() };
+}

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import type { Message, MessageInput, MessageQuery, Page } from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { EntityManager, In, LessThan } from 'typeorm';
+import { BotsService } from '../bots/bots.service.ts';
+import { ChangeFeed } from '../changes/change-feed.service.ts';
+import { decodeCursor, seqSchema, toPage } from '../http/paging.ts';
+import { MessageEntity, toMessage } from './message.entity.ts';
+import { Transcript } from './transcript.service.ts';
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly bots: BotsService,
+    private readonly transcript: Transcript,
+  ) {}
+
+  async list(userId: string, { botId, cursor, ...query }: MessageQuery): Promise<Page<Message>> {
+    await this.bots.requireThread(this.db, userId, botId);
+    const limit = Number(query.limit);
+    const older = cursor ? { seq: LessThan(decodeCursor(seqSchema, cursor)) } : {};
+    const found = await this.db.find(MessageEntity, {
+      where: { userId, botId, ...older },
+      order: { seq: 'DESC' },
+      take: limit + 1,
+    });
+    return toPage(found.map(toMessage), limit, ({ seq }) => seq);
+  }
+
+  async load(userId: string, ids: string[]): Promise<Message[]> {
+    return (await this.db.findBy(MessageEntity, { userId, id: In(ids) })).map(toMessage);
+  }
+
+  /** Stores a message without asking the model. */
+  create(userId: string, { id = randomUUID(), botId, text }: MessageInput): Promise<Message> {
+    return this.feed.write(userId, async (write) => {
+      const thread = await this.bots.requireThread(write.db, userId, botId);
+      const stored = await this.transcript.find(write, thread, id);
+      return (
+        stored?.userMessage ?? this.transcript.append(write, thread, { id, text, status: 'sent' })
+      );
+    });
+  }
+}

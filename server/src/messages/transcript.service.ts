@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { CONTEXT_MESSAGES, problem, type Message } from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { BotsService } from '../bots/bots.service.ts';
+import type { ThreadEntity } from '../bots/thread.entity.ts';
+import type { UserWrite } from '../changes/change-feed.service.ts';
+import { insertIfNew } from '../database/insert-if-new.ts';
+import { ApiError } from '../http/api-error.ts';
+import { Clock } from '../runtime/clock.ts';
+import { UsageService } from '../usage/usage.service.ts';
+import { MessageEntity, toMessage } from './message.entity.ts';
+
+/** A user's message, and its reply if it has one. */
+export interface Exchange {
+  userMessage: Message;
+  reply?: Message;
+}
+
+export type Utterance = Pick<Message, 'role' | 'text'>;
+type Outcome = Pick<Message, 'status'> & Partial<Pick<Message, 'refusal'>>;
+
+/** The place after a user's message is kept for its reply, however late that comes. */
+const replySeq = (seq: number) => seq + 1;
+
+/** The steps by which a thread's messages change, each within the caller's transaction. */
+@Injectable()
+export class Transcript {
+  constructor(
+    private readonly bots: BotsService,
+    private readonly usage: UsageService,
+    private readonly clock: Clock,
+  ) {}
+
+  /** What the thread holds under an id that a client may have sent before. */
+  async find({ db }: UserWrite, thread: ThreadEntity, id: string): Promise<Exchange | undefined> {
+    const found = (await db.findBy(MessageEntity, [{ id }, { replyToId: id }])).map(toMessage);
+    const userMessage = found.find((message) => message.id === id);
+    if (!userMessage) return undefined;
+    if (userMessage.userId !== thread.userId) throw ApiError.notFound('message');
+    if (userMessage.botId !== thread.botId || userMessage.role !== 'user') {
+      throw ApiError.ofFields({ id: problem('wrong_type', 'unique to this message') }, 'conflict');
+    }
+    return { userMessage, reply: found.find((message) => message.replyToId === id) };
+  }
+
+  async append(
+    write: UserWrite,
+    { userId, botId, lastSeq }: ThreadEntity,
+    fields: Pick<Message, 'id' | 'text' | 'status'>,
+  ): Promise<Message> {
+    const message = await this.insert(write, {
+      ...fields,
+      userId,
+      botId,
+      seq: lastSeq + 1,
+      role: 'user',
+      replyToId: null,
+      stopped: false,
+    });
+    await this.noteSent(write, message);
+    return message;
+  }
+
+  /** Readies a message to be answered afresh: at the end of its thread, without its old reply. */
+  async reopen(
+    write: UserWrite,
+    thread: ThreadEntity,
+    { userMessage, reply }: Exchange,
+  ): Promise<Message> {
+    if (reply) {
+      await write.db.delete(MessageEntity, { id: reply.id });
+      write.changed('messages', reply.id, reply.botId);
+    }
+    const message: Message = { ...userMessage, status: 'sending' };
+    if (replySeq(message.seq) < thread.lastSeq) {
+      message.seq = thread.lastSeq + 1;
+      message.createdAt = this.clock.now().toISOString();
+    }
+    const { id, botId, status, seq, createdAt } = message;
+    await write.db.update(MessageEntity, { id }, { status, seq, createdAt: new Date(createdAt) });
+    write.changed('messages', id, botId);
+    await this.noteSent(write, message);
+    return message;
+  }
+
+  addReply(
+    write: UserWrite,
+    { id, userId, botId, seq }: Message,
+    fields: Pick<Message, 'text' | 'stopped'>,
+  ): Promise<Message> {
+    return this.insert(write, {
+      ...fields,
+      id: randomUUID(),
+      userId,
+      botId,
+      seq: replySeq(seq),
+      role: 'bot',
+      status: 'sent',
+      replyToId: id,
+    });
+  }
+
+  async mark(
+    write: UserWrite,
+    { id, botId }: Pick<Message, 'id' | 'botId'>,
+    outcome: Outcome,
+  ): Promise<void> {
+    await write.db.update(MessageEntity, { id }, outcome);
+    write.changed('messages', id, botId);
+  }
+
+  /** The latest messages, oldest first. A refused one would draw a refusal again, so it is left out. */
+  async context({ db }: UserWrite, { userId, botId }: ThreadEntity): Promise<Utterance[]> {
+    const latest = await db.sql<Utterance[]>`
+      SELECT role, text FROM messages
+      WHERE "userId" = ${userId} AND "botId" = ${botId} AND refusal IS NULL
+      ORDER BY seq DESC LIMIT ${CONTEXT_MESSAGES}`;
+    return latest.reverse();
+  }
+
+  private async insert(
+    write: UserWrite,
+    fields: Omit<Message, 'refusal' | 'createdAt'>,
+  ): Promise<Message> {
+    const row = { ...fields, refusal: null, createdAt: this.clock.now() };
+    // Only another user, whose lock we don't hold, can have taken the id since it was looked up.
+    if (!(await insertIfNew(write.db, MessageEntity, row))) throw ApiError.notFound('message');
+    write.changed('messages', row.id, row.botId);
+    return toMessage(row);
+  }
+
+  private async noteSent(write: UserWrite, { botId, seq }: Message): Promise<void> {
+    await this.bots.markUsed(write, botId, replySeq(seq));
+    await this.usage.markStudied(write);
+  }
+}

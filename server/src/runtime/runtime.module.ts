@@ -1,0 +1,34 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { EntityManager, type DataSource } from 'typeorm';
+import { Mailer } from '../mail/mailer.ts';
+import { LanguageModel } from '../model/language-model.ts';
+import { Clock } from './clock.ts';
+import { LOGGER, type Logger } from './logger.ts';
+import { PendingWork } from './pending-work.ts';
+import { SETTINGS, type Settings } from './settings.ts';
+
+/** What an entry point hands in. */
+export interface ServerParts {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  model: LanguageModel;
+  logger: Logger;
+}
+
+/** Lets any service inject the parts that the server was started with. */
+@Module({})
+export class RuntimeModule {
+  static of(parts: ServerParts, database: DataSource, work: PendingWork): DynamicModule {
+    const providers = [
+      { provide: SETTINGS, useValue: parts.settings },
+      { provide: Clock, useValue: parts.clock },
+      { provide: Mailer, useValue: parts.mailer },
+      { provide: LanguageModel, useValue: parts.model },
+      { provide: LOGGER, useValue: parts.logger },
+      { provide: EntityManager, useValue: database.manager },
+      { provide: PendingWork, useValue: work },
+    ];
+    return { module: RuntimeModule, global: true, providers, exports: providers };
+  }
+}

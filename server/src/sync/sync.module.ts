@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { BotsModule } from '../bots/bots.module.ts';
+import { ChangesModule } from '../changes/changes.module.ts';
+import { MessagesModule } from '../messages/messages.module.ts';
+import { UsageModule } from '../usage/usage.module.ts';
+import { SyncController } from './sync.controller.ts';
+import { SyncService } from './sync.service.ts';
+
+@Module({
+  imports: [BotsModule, ChangesModule, MessagesModule, UsageModule],
+  controllers: [SyncController],
+  providers: [SyncService],
+})
+export class SyncModule {}

@@ -1,0 +1,17 @@
+import { usageSchema } from '@lorefinch/core';
+import { Controller, Get } from '@nestjs/common';
+import { Caller } from '../auth/access.decorators.ts';
+import { Answers } from '../http/openapi.ts';
+import type { UserEntity } from '../users/user.entity.ts';
+import { UsageService } from './usage.service.ts';
+
+@Controller('usage')
+export class UsageController {
+  constructor(private readonly usage: UsageService) {}
+
+  @Get()
+  @Answers(usageSchema)
+  today(@Caller() user: UserEntity) {
+    return this.usage.today(user);
+  }
+}

@@ -1,0 +1,8 @@
+import { localDay, type Day } from '@lorefinch/core';
+import type { UserEntity } from './user.entity.ts';
+
+/** The user's local day, except that a change of time zone never moves it backwards. */
+export function countedDay({ timeZone, dayAtZoneChange }: UserEntity, now: Date): Day {
+  const day = localDay(now, timeZone);
+  return dayAtZoneChange && dayAtZoneChange > day ? dayAtZoneChange : day;
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { problem, type User, type UserPatch } from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { insertIfNew } from '../database/insert-if-new.ts';
+import { ApiError } from '../http/api-error.ts';
+import { Clock } from '../runtime/clock.ts';
+import { countedDay } from './counted-day.ts';
+import { toUser, UserEntity } from './user.entity.ts';
+
+interface NewUser {
+  email: string;
+  passwordHash: string;
+  timeZone?: string;
+}
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly clock: Clock,
+  ) {}
+
+  findByEmail(email: string): Promise<UserEntity | null> {
+    return this.db.findOneBy(UserEntity, { email });
+  }
+
+  async create(db: EntityManager, { timeZone = 'UTC', ...login }: NewUser): Promise<UserEntity> {
+    const user: UserEntity = {
+      ...login,
+      id: randomUUID(),
+      role: 'learner',
+      onboarded: false,
+      goal: '',
+      theme: 'system',
+      plan: 'free',
+      timeZone,
+      dayAtZoneChange: null,
+      lastChangeSeq: 0,
+      createdAt: this.clock.now(),
+    };
+    if (await insertIfNew(db, UserEntity, user)) return user;
+    throw ApiError.ofFields({ email: problem('email_taken') }, 'conflict');
+  }
+
+  async update(userId: string, { plan, ...patch }: UserPatch): Promise<User> {
+    if (plan) throw new ApiError('forbidden', "Only this server's operator can change a plan.");
+    return this.feed.write(userId, (write) => this.applyPatch(write, patch));
+  }
+
+  async applyPatch({ db, user }: UserWrite, patch: Omit<UserPatch, 'plan'>): Promise<User> {
+    const changes: Partial<UserEntity> = { ...patch, onboarded: user.onboarded || !!patch.role };
+    if (patch.timeZone && patch.timeZone !== user.timeZone) {
+      changes.dayAtZoneChange = countedDay(user, this.clock.now());
+    }
+    await db.update(UserEntity, { id: user.id }, changes);
+    return toUser(db.merge<UserEntity>(UserEntity, user, changes));
+  }
+}
