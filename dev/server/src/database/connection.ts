@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { loadEnv } from '../env/index.ts';
 import { adviceFor, codeOf, DatabaseSetupError, HOW_TO_SET_URL } from './advice.ts';
 
 const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432';
@@ -7,6 +8,7 @@ const NO_SUCH_DATABASE = '3D000';
 const CONNECT_TIMEOUT_MS = 15_000;
 
 function configuredUrl(): URL {
+  loadEnv();
   const url = URL.parse(process.env.DATABASE_URL || DEFAULT_URL);
   if (url?.protocol === 'postgres:' || url?.protocol === 'postgresql:') return url;
   throw new DatabaseSetupError(`DATABASE_URL is no PostgreSQL address.\nPlease ${HOW_TO_SET_URL}`);

@@ -1,0 +1,7 @@
+import { Faults } from '../stack/faults.ts';
+import { serve } from '../stack/serve.ts';
+import { obeyApiConditions } from './api-conditions.ts';
+
+const faults = new Faults();
+await serve({ LOG_LEVEL: 'warn', ...process.env }, { middleware: faults.middleware });
+obeyApiConditions(faults);

@@ -1,0 +1,50 @@
+import type { ServerOptions } from '@lorefinch/server';
+import { LOOPBACK } from '../loopback.ts';
+import { Faults } from './faults.ts';
+import { MovableClock } from './movable-clock.ts';
+import { serve } from './serve.ts';
+import { settingsFor, startSurroundings } from './surroundings.ts';
+
+export { settingsFor, startSurroundings };
+
+export interface StackOptions extends Partial<Pick<ServerOptions, 'logger' | 'webRoot'>> {
+  /** Settings to add or replace, by their names in the environment. */
+  env?: Record<string, string>;
+}
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
+
+/** Starts the real server in this process, on a scratch database and the stand-ins. */
+export async function startStack({ env, ...parts }: StackOptions = {}) {
+  const surroundings = await startSurroundings();
+  const { database, mailbox, model } = surroundings;
+  const clock = new MovableClock();
+  const faults = new Faults();
+  const server = await serve(
+    { ...settingsFor(surroundings), HOST: LOOPBACK, PORT: '0', LOG_LEVEL: 'error', ...env },
+    { ...parts, clock, middleware: faults.middleware },
+  ).catch(async (error: unknown) => {
+    await surroundings.close();
+    throw error;
+  });
+
+  return {
+    url: `http://${LOOPBACK}:${server.port}`,
+    databaseUrl: database.url,
+    model,
+    mailbox,
+    clock,
+    faults,
+    /** Undoes what a test did to the model, the clock and the faults. Records stay. */
+    reset: () => {
+      model.reset();
+      clock.reset();
+      faults.clear();
+    },
+    close: async () => {
+      // The server would wait for any reply that the model still holds.
+      await Promise.all([model.close(), server.close()]);
+      await surroundings.close();
+    },
+  };
+}

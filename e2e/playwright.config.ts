@@ -1,0 +1,21 @@
+import { loadEnv } from '@lorefinch/dev-server/env';
+import { defineConfig } from '@playwright/test';
+import { installedChromium, PHONE } from './support/browser.ts';
+
+loadEnv();
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    launchOptions: installedChromium(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

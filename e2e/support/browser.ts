@@ -1,0 +1,30 @@
+import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'UTC',
+} satisfies BrowserContextOptions;
+
+export function installedChromium(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (executablePath) return { executablePath };
+  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to it or to Chrome.');
+}
+
+/** Opens the app and signs in through Welcome. Resolves once Welcome has gone. */
+export async function signIn(page: Page, account: { email: string; password: string }) {
+  if (page.url() === 'about:blank') await page.goto('/app/');
+  const password = page.getByLabel('Password', { exact: true });
+  await page.getByLabel('E-mail', { exact: true }).fill(account.email);
+  await password.fill(account.password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await password.waitFor({ state: 'hidden' });
+}
