@@ -37,3 +37,13 @@ export function FormField<Values extends FieldValues, Output>({
     />
   );
 }
+
+/** Props that make a field's Enter key move on, with the keyboard staying up. */
+export const onNext = (onSubmitEditing: () => void) =>
+  // react-native-web knows only the older `blurOnSubmit`.
+  ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+    onSubmitEditing,
+  }) as const;

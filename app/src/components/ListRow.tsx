@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'onPress'> {
+interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-expanded' | 'onPress'> {
   title: string;
   subtitle?: string;
   /** The present value of a setting. */
@@ -25,9 +25,9 @@ export function ListRow({
   icon,
   leading,
   destructive,
-  role,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={16} tone="muted" />,
+  ...control
 }: ListRowProps) {
   const styles = useStyles();
   const content = (
@@ -58,7 +58,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable role={role} feedback="wash" onPress={onPress} style={styles.row}>
+    <Touchable {...control} feedback="wash" onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

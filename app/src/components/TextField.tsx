@@ -53,6 +53,7 @@ export function TextField({
         ]}
       >
         <TextInput
+          autoComplete="off"
           {...input}
           aria-label={label}
           aria-invalid={hasError}

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthStackParamList = {
   Welcome: undefined;
-  ResetPassword: undefined;
+  ResetPassword: { email?: string } | undefined;
 };
 
 export type TabParamList = {

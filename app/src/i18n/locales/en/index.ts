@@ -1,7 +1,26 @@
+import account from './account.json';
 import bots from './bots.json';
 import chat from './chat.json';
 import common from './common.json';
+import editor from './editor.json';
 import errors from './errors.json';
+import home from './home.json';
+import profile from './profile.json';
+import progress from './progress.json';
+import settings from './settings.json';
+import startUp from './startUp.json';
 
 /** One file a feature. A key starts with its file's name, as in `t('common.save')`. */
-export const en = { bots, chat, common, errors };
+export const en = {
+  account,
+  bots,
+  chat,
+  common,
+  editor,
+  errors,
+  home,
+  profile,
+  progress,
+  settings,
+  startUp,
+};

@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.lorefinch';
+
+const config: ExpoConfig = {
+  name: 'Lorefinch',
+  slug: 'lorefinch',
+  scheme: 'lorefinch',
+  version: '0.1.0',
+  description: 'A study bot for every subject.',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // The device's database holds the session token and the user's chats.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6A4DFF' },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-localization',
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 88,
+        backgroundColor: '#F4F3F8',
+        dark: { backgroundColor: '#16151B' },
+      },
+    ],
+  ],
+  // The server has its API at the root, and the web build under this path.
+  experiments: { baseUrl: '/app' },
+};
+
+export default config;

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { KeyboardProvider } from '@/components/keyboard';
+import { ToastProvider } from '@/components/Toast';
+import { i18n } from '@/i18n/config';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { CrashBoundary } from '@/screens/StartUp/CrashBoundary';
+import { StartUpGate } from '@/screens/StartUp/StartUpGate';
+import { createDeviceServices } from '@/services/deviceServices';
+import { createStore } from '@/store/createStore';
+import { useAppSelector } from '@/store/hooks';
+import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
+import { ThemeProvider } from '@/theme';
+
+function ThemedApp() {
+  const choice = useAppSelector(selectThemeChoice);
+  return (
+    <ThemeProvider choice={choice}>
+      <ToastProvider>
+        <StartUpGate>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+        </StartUpGate>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}
+
+export function App({ apiUrl }: { apiUrl: string }) {
+  const [{ store, persistor }] = useState(() =>
+    createStore(createDeviceServices({ apiUrl }), AsyncStorage),
+  );
+
+  return (
+    <StoreProvider store={store}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <PersistGate persistor={persistor}>
+              <ThemedApp />
+            </PersistGate>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import { FirstSignInScreen } from '@/screens/FirstSignIn/FirstSignInScreen';
+import { useAppSelector } from '@/store/hooks';
+import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';
+import { selectUser } from '@/store/session/sessionSlice';
+import { AppNavigator } from './AppNavigator';
+import { AuthNavigator } from './AuthNavigator';
+
+export function RootNavigator() {
+  const isSignedIn = useAppSelector((state) => selectUser(state) !== null);
+  const isOnboarded = useAppSelector((state) => selectUser(state)?.onboarded);
+  const hasExpired = useAppSelector(selectExpiredEmail) !== null;
+  const [wasSignedIn, setWasSignedIn] = useState(isSignedIn);
+  if (isSignedIn && !wasSignedIn) setWasSignedIn(true);
+
+  if (!isSignedIn) return <AuthNavigator afterSignOut={wasSignedIn && !hasExpired} />;
+  return isOnboarded ? <AppNavigator /> : <FirstSignInScreen />;
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandGradient } from '@/components/BrandGradient';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { makeStyles, radius, space } from '@/theme';
+import type { TabParamList } from './types';
+
+type Tab = keyof TabParamList;
+
+const ICONS = {
+  Home: 'chatbubbles',
+  Progress: 'stats-chart',
+  Settings: 'settings',
+} as const satisfies Record<Tab, IconName>;
+
+// A label has a fifth of a phone's width, so it can follow the system's text size only so far.
+const MAX_LABEL_SCALE = 1.2;
+
+interface TabBarProps {
+  activeTab: string | undefined;
+  onSelect: (tab: Tab) => void;
+  onCreate: () => void;
+  /** Told how much of the screen the bar covers. */
+  onHeightChange?: (height: number) => void;
+}
+
+export function TabBar({ activeTab, onSelect, onCreate, onHeightChange }: TabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  const renderTab = (tab: Tab) => {
+    const isActive = tab === activeTab;
+    const tone = isActive ? 'brand' : 'muted';
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={isActive}
+        feedback="wash"
+        onPress={() => onSelect(tab)}
+        style={styles.slot}
+      >
+        <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} size={22} tone={tone} />
+        <Text
+          variant={isActive ? 'captionStrong' : 'caption'}
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {t(`common.tabs.${tab}`)}
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {renderTab('Home')}
+        <Touchable aria-label={t('bots.new')} onPress={onCreate} style={styles.slot}>
+          <View style={styles.create}>
+            <BrandGradient borderRadius={radius.button} />
+            <Icon name="add" size={26} tone="onBrand" />
+          </View>
+        </Touchable>
+        {renderTab('Progress')}
+        {renderTab('Settings')}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, floating }) => ({
+  dock: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    alignItems: 'center',
+    paddingHorizontal: space.gutter,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    ...floating,
+    width: '100%',
+    maxWidth: size.narrowColumn,
+    flexDirection: 'row',
+    padding: space.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.raised,
+  },
+  slot: {
+    flex: 1,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
+  create: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,48 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useHasSidebar } from '@/hooks/useHasSidebar';
+import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { ProgressScreen } from '@/screens/Progress/ProgressScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+// A browser's Back retraces each step. Android's returns to Home, and then leaves the app.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
+function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  // The sidebar has the tab bar at its own foot.
+  if (useHasSidebar()) return null;
+  return (
+    <TabBar
+      activeTab={state.routes[state.index]?.name}
+      onSelect={(tab) => navigation.navigate(tab)}
+      onCreate={() => navigation.navigate('BotEditor')}
+      onHeightChange={reportHeight}
+    />
+  );
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <NavigatorTabBar {...props} />}
+      backBehavior={BACK_BEHAVIOR}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`common.tabs.${route.name}`) })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import type { AppStackParamList, AuthStackParamList } from './types';
+
+const prefixes = ['lorefinch://'];
+
+// Where on its server the web build lives. Expo fills it in from the app config's `baseUrl`.
+const path = Platform.OS === 'web' ? process.env.EXPO_BASE_URL : undefined;
+
+/**
+ * Welcome shows at whatever address was asked for, and leaves it as it is. So a link outlives
+ * signing in, a reload and an expired session, and opens once the app's own screens take over.
+ */
+export const authLinking: LinkingOptions<AuthStackParamList> = {
+  prefixes,
+  config: {
+    path,
+    initialRouteName: 'Welcome',
+    screens: { Welcome: { path: '', alias: ['*'] }, ResetPassword: 'reset-password' },
+  },
+  // Keeps the user's e-mail address out of the browser's history.
+  getPathFromState: (state, options) => getPathFromState(state, options).replace(/\?.*/, ''),
+};
+
+export const appLinking: LinkingOptions<AppStackParamList> = {
+  prefixes,
+  config: {
+    path,
+    // Puts Home beneath a linked screen, for Back to return to.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Progress: 'progress', Settings: 'settings' } },
+      Chat: 'bots/:botId',
+      BotEditor: 'editor/:botId?',
+    },
+  },
+  // On a phone: the latest link, also one that came while Welcome was showing.
+  getInitialURL: () => {
+    const url = getLinkingURL();
+    clearInitialURL();
+    return url;
+  },
+};

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
+import { useToast } from '@/components/Toast';
+import { starterBot, STARTERS } from '@/config/starters';
+import { useStyles } from './BotEditor.styles';
+import type { BotFormPart } from './useBotForm';
+
+export function StarterChips({ form }: BotFormPart) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+
+  const startFrom = (bot: ReturnType<typeof starterBot>) => {
+    const before = form.getValues();
+    const fill = (values: typeof before) => form.reset(values, { keepDefaultValues: true });
+    fill({ ...before, ...bot });
+    if (before.name || before.subject || before.level) {
+      showToast({
+        message: t('editor.filledFrom', { name: bot.name }),
+        action: { label: t('common.undo'), onPress: () => fill(before) },
+      });
+    }
+  };
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.starterScroller}
+      contentContainerStyle={styles.starters}
+    >
+      <Text variant="smallMedium" tone="muted">
+        {t('editor.startFrom')}
+      </Text>
+      {STARTERS.map(starterBot).map((bot) => (
+        <Chip key={bot.name} label={bot.name} icon={bot.icon} onPress={() => startFrom(bot)} />
+      ))}
+    </ScrollView>
+  );
+}

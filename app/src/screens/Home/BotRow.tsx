@@ -1,0 +1,110 @@
+import { clip, type Bot } from '@lorefinch/core';
+import { parseISO } from 'date-fns/parseISO';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BotAvatar } from '@/components/BotAvatar';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { RowDivider } from '@/components/ListRow';
+import { plainText } from '@/components/RichText/plainText';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { botTagline, formatWhen } from '@/i18n';
+import {
+  selectHasFailedMessage,
+  selectIsReplying,
+  selectLatestMessage,
+} from '@/store/chat/chatSelectors';
+import { useAppSelector } from '@/store/hooks';
+import { useStyles } from './Home.styles';
+
+// One line is all that shows, so only a reply's opening is parsed.
+const PARSED_LENGTH = 600;
+const PREVIEW_LENGTH = 120;
+
+function usePreview(bot: Bot) {
+  const { t } = useTranslation();
+  const latest = useAppSelector((state) => selectLatestMessage(state, bot.id));
+  const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
+  const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
+
+  const lastWords = useMemo(() => {
+    if (!latest) return '';
+    const text = clip(latest.text, PARSED_LENGTH);
+    const words = latest.role === 'bot' ? plainText(text) : t('home.fromYou', { text });
+    return clip(words.replace(/\s+/g, ' '), PREVIEW_LENGTH);
+  }, [latest, t]);
+
+  if (isReplying) return { text: t('home.replying'), tone: 'brand' } as const;
+  if (hasFailed) return { text: t('home.notSent'), tone: 'wrong' } as const;
+  return { text: lastWords || botTagline(bot), tone: 'muted' } as const;
+}
+
+interface BotRowProps {
+  bot: Bot;
+  isFirst: boolean;
+  isLast: boolean;
+  isOpen: boolean;
+  onOpen: (botId: string) => void;
+  onMenu: (bot: Bot) => void;
+}
+
+export const BotRow = memo(function BotRow({
+  bot,
+  isFirst,
+  isLast,
+  isOpen,
+  onOpen,
+  onMenu,
+}: BotRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const preview = usePreview(bot);
+  // From the store, so that a time turns into a weekday at midnight.
+  const today = useAppSelector((state) => state.usage.deviceDay);
+
+  return (
+    <View
+      role="listitem"
+      style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}
+    >
+      {!isFirst && <RowDivider />}
+      <View>
+        <Touchable
+          aria-current={isOpen}
+          feedback={isOpen ? 'dim' : 'wash'}
+          onPress={() => onOpen(bot.id)}
+          onLongPress={() => onMenu(bot)}
+          style={[styles.row, isOpen && styles.openRow]}
+        >
+          <BotAvatar bot={bot} />
+          <View style={styles.fill}>
+            <View style={styles.nameLine}>
+              <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+                {bot.name}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {formatWhen(bot.lastUsedAt, parseISO(today))}
+              </Text>
+            </View>
+            <View style={styles.previewLine}>
+              {preview.tone === 'wrong' && <Icon name="alert-circle" size={16} tone="wrong" />}
+              <Text variant="small" tone={preview.tone} numberOfLines={1} style={styles.fill}>
+                {preview.text}
+              </Text>
+            </View>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('bots.options', { name: bot.name })}
+          size={18}
+          tone="muted"
+          onPress={() => onMenu(bot)}
+          style={styles.options}
+        />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,47 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  streak: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 36,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.streakTint,
+  },
+
+  search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  list: { flexGrow: 1, paddingHorizontal: space.gutter },
+
+  // Only the rows in view exist, so each draws its own slice of the card.
+  slice: { paddingHorizontal: space.xs, backgroundColor: colors.card },
+  firstSlice: {
+    paddingTop: space.xs,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastSlice: {
+    paddingBottom: space.xs,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.button,
+    userSelect: 'none',
+  },
+  openRow: { backgroundColor: colors.brandTint },
+  fill: { flex: 1 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xxl },
+  options: { position: 'absolute', end: 0, bottom: space.xs },
+  skeletonLines: { flex: 1, gap: space.md },
+
+  noBots: { width: '100%', maxWidth: size.narrowColumn, alignSelf: 'center', gap: space.md },
+  emblem: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  startersTitle: { marginTop: space.sm },
+}));

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { FirstSyncGate } from '@/components/FirstSyncGate';
+import { Header } from '@/components/Header';
+import { OfflineLine } from '@/components/OfflineLine';
+import { Screen } from '@/components/Screen';
+import { selectBots } from '@/store/bots/botsSlice';
+import { useAppSelector } from '@/store/hooks';
+import { BotList, type BotListProps } from './BotList';
+import { BotListSkeleton } from './BotListSkeleton';
+import { NoBots } from './NoBots';
+import { StreakBadge } from './StreakBadge';
+
+/** All of Home. It fills a phone's screen, and is the sidebar of a wide window. */
+export function HomePane(props: Omit<BotListProps, 'bots'>) {
+  const { t } = useTranslation();
+  const bots = useAppSelector(selectBots);
+  const isEmpty = bots.length === 0;
+
+  const header = (
+    <>
+      <Header large title={t('home.title')} trailing={<StreakBadge />} />
+      <OfflineLine />
+    </>
+  );
+
+  return (
+    <Screen header={header} scroll={isEmpty}>
+      {isEmpty ? (
+        <FirstSyncGate skeleton={<BotListSkeleton />} failureTitle={t('home.loadFailed')}>
+          <NoBots />
+        </FirstSyncGate>
+      ) : (
+        <BotList {...props} bots={bots} />
+      )}
+    </Screen>
+  );
+}

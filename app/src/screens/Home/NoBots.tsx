@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BotAvatar } from '@/components/BotAvatar';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { ListCard, ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { starterBot, STARTERS } from '@/config/starters';
+import { botTagline } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Emblem } from './Emblem';
+import { useStyles } from './Home.styles';
+
+export function NoBots() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+
+  return (
+    <View style={styles.noBots}>
+      <EmptyState
+        icon={<Emblem />}
+        title={t('home.empty.title')}
+        message={t('home.empty.message')}
+      />
+      <Button label={t('home.empty.create')} onPress={() => navigation.navigate('BotEditor')} />
+      <Text role="heading" aria-level={2} variant="label" style={styles.startersTitle}>
+        {t('home.empty.starters')}
+      </Text>
+      <ListCard>
+        {STARTERS.map((starter) => {
+          const bot = starterBot(starter);
+          return (
+            <ListRow
+              key={starter}
+              title={bot.name}
+              subtitle={botTagline(bot)}
+              leading={<BotAvatar bot={bot} size={40} />}
+              trailing={<Icon name="add-circle-outline" size={22} tone="brand" />}
+              onPress={() => navigation.navigate('BotEditor', { starter })}
+            />
+          );
+        })}
+      </ListCard>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { RESET_CODE_DIGITS, resetRequestSchema } from '@lorefinch/core';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EMAIL_FIELD } from '@/components/credentialFields';
+import { EmptyState } from '@/components/EmptyState';
+import { FormField } from '@/components/FormField';
+import { Notice } from '@/components/Notice';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useAppDispatch } from '@/store/hooks';
+import { requestResetCode } from '@/store/session/sessionThunks';
+
+interface RequestCodeFormProps {
+  email: string;
+  onSent: (email: string) => void;
+}
+
+export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email } });
+  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+    await dispatch(requestResetCode(values));
+    onSent(values.email);
+  });
+
+  return (
+    <>
+      <View>
+        <EmptyState
+          icon="key-outline"
+          title={t('account.reset.askTitle')}
+          message={t('account.reset.askMessage', { digits: RESET_CODE_DIGITS })}
+        />
+      </View>
+      <Card>
+        <FormField
+          {...EMAIL_FIELD}
+          control={form.control}
+          name="email"
+          label={t('account.email')}
+          placeholder={t('account.emailExample')}
+          enterKeyHint="send"
+          onSubmitEditing={submit}
+        />
+      </Card>
+      <Notice message={error} />
+      <Button label={t('account.reset.send')} loading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(({ space }) => ({
+  main: { flexGrow: 1, gap: space.md },
+  // The room above the form takes no account of the form's height, so that the controls hold
+  // still when an error or a hint appears.
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingVertical: space.lg,
+  },
+  name: { marginTop: space.md, fontSize: 30, lineHeight: 40 },
+  forgot: { alignSelf: 'flex-end', margin: -space.sm },
+  promise: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
+  promiseText: { flexShrink: 1 },
+}));

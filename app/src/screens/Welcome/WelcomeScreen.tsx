@@ -1,0 +1,94 @@
+import { MIN_PASSWORD_LENGTH } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EMAIL_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/credentialFields';
+import { FadeIn } from '@/components/FadeIn';
+import { FormField, onNext } from '@/components/FormField';
+import { Icon } from '@/components/Icon';
+import { Mark } from '@/components/Mark';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import type { AuthScreenProps } from '@/navigation/types';
+import { useAppSelector } from '@/store/hooks';
+import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';
+import { MODES, useWelcomeForm } from './useWelcomeForm';
+import { useStyles } from './Welcome.styles';
+
+const HERO_SHARE_OF_HEIGHT = 0.37;
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useSafeAreaFrame();
+  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const { form, mode, changeMode, submit, isSubmitting, error } = useWelcomeForm(
+    expiredEmail ?? '',
+  );
+  const isNew = mode === 'signUp';
+
+  return (
+    <Screen narrow>
+      <FadeIn style={styles.main}>
+        <View style={[styles.hero, { minHeight: height * HERO_SHARE_OF_HEIGHT }]}>
+          <Mark size={88} />
+          <Text role="heading" variant="display" style={styles.name}>
+            {t('common.appName')}
+          </Text>
+          <Text tone="muted" centered>
+            {t('account.tagline')}
+          </Text>
+        </View>
+        {expiredEmail !== null && <Notice kind="info" message={t('account.sessionExpired')} />}
+        <SegmentedControl
+          label={t('account.modes')}
+          options={MODES}
+          labelOf={(option) => t(`account.${option}`)}
+          value={mode}
+          onChange={changeMode}
+        />
+        <Card>
+          <FormField
+            {...EMAIL_FIELD}
+            {...onNext(() => form.setFocus('password'))}
+            control={form.control}
+            name="email"
+            label={t('account.email')}
+            placeholder={t('account.emailExample')}
+          />
+          <FormField
+            {...(isNew ? NEW_PASSWORD_FIELD : PASSWORD_FIELD)}
+            control={form.control}
+            name="password"
+            label={t('account.password')}
+            hint={isNew ? t('account.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+          {!isNew && (
+            <Button
+              variant="link"
+              label={t('account.forgotPassword')}
+              onPress={() =>
+                navigation.navigate('ResetPassword', { email: form.getValues('email') })
+              }
+              style={styles.forgot}
+            />
+          )}
+        </Card>
+        <Notice message={error} />
+        <Button label={t(`account.${mode}`)} loading={isSubmitting} onPress={submit} />
+      </FadeIn>
+      <View style={styles.promise}>
+        <Icon name="lock-closed-outline" size={14} tone="muted" />
+        <Text variant="caption" tone="muted" style={styles.promiseText}>
+          {t('account.promise')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
