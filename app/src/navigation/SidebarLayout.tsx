@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import {
   CommonActions,
   getFocusedRouteNameFromRoute,
@@ -7,7 +7,7 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { HomePane } from '@/screens/Home/HomePane';
 import { makeStyles } from '@/theme';
@@ -21,7 +21,7 @@ interface SidebarProps {
 
 function Sidebar({ state, navigation }: SidebarProps) {
   const styles = useStyles();
-  const [tabBarHeight, setTabBarHeight] = useState(0);
+  const [tabBarLayout, setTabBarLayout] = useState<LayoutRectangle>();
   const route = state.routes[state.index];
   const openBotId = route?.params && 'botId' in route.params ? route.params.botId : undefined;
   const activeTab =
@@ -43,14 +43,14 @@ function Sidebar({ state, navigation }: SidebarProps) {
 
   return (
     <View role="navigation" style={styles.sidebar}>
-      <BottomTabBarHeightContext value={tabBarHeight}>
+      <TabBarLayoutContext value={tabBarLayout}>
         <HomePane openBotId={openBotId} onOpen={openChat} onDeleted={closeIfOpen} />
-      </BottomTabBarHeightContext>
+      </TabBarLayoutContext>
       <TabBar
         activeTab={activeTab}
         onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
         onCreate={() => open('BotEditor')}
-        onHeightChange={setTabBarHeight}
+        onLayout={setTabBarLayout}
       />
     </View>
   );

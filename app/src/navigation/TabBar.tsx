@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandGradient } from '@/components/BrandGradient';
 import { Icon, type IconName } from '@/components/Icon';
@@ -24,10 +24,10 @@ interface TabBarProps {
   onSelect: (tab: Tab) => void;
   onCreate: () => void;
   /** Told how much of the screen the bar covers. */
-  onHeightChange?: (height: number) => void;
+  onLayout?: (layout: LayoutRectangle) => void;
 }
 
-export function TabBar({ activeTab, onSelect, onCreate, onHeightChange }: TabBarProps) {
+export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -58,7 +58,7 @@ export function TabBar({ activeTab, onSelect, onCreate, onHeightChange }: TabBar
 
   return (
     <View
-      onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => onLayout?.(nativeEvent.layout)}
       style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
       <View role="tablist" style={styles.bar}>

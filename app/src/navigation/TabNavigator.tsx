@@ -1,5 +1,5 @@
 import {
-  BottomTabBarHeightCallbackContext,
+  TabBarLayoutCallbackContext,
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
@@ -19,7 +19,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
   // The sidebar has the tab bar at its own foot.
   if (useHasSidebar()) return null;
   return (
@@ -27,7 +27,7 @@ function NavigatorTabBar({ state, navigation }: BottomTabBarProps) {
       activeTab={state.routes[state.index]?.name}
       onSelect={(tab) => navigation.navigate(tab)}
       onCreate={() => navigation.navigate('BotEditor')}
-      onHeightChange={reportHeight}
+      onLayout={reportLayout}
     />
   );
 }

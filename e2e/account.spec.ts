@@ -1,0 +1,191 @@
+import type { Page } from '@playwright/test';
+import { expect, signIn, test } from './support/index.ts';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+test('a newcomer signs up, says why they came, and stays signed in', async ({ page }) => {
+  await page.goto('');
+  await page.getByRole('radio', { name: 'Create account' }).click();
+  await field(page, 'E-mail').fill(` New-${crypto.randomUUID()}@Example.com `);
+  await field(page, 'E-mail').press('Enter');
+  await expect(field(page, 'Password')).toBeFocused();
+  await field(page, 'Password').fill('tide pools at dawn');
+  await field(page, 'Password').press('Enter');
+
+  await page.getByRole('radio', { name: 'I’m teaching' }).click();
+  await field(page, 'Your goal (optional)').fill('Get Year 11 through their mocks');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Create your first study bot')).toBeVisible();
+
+  await page.goto('settings');
+  await expect(button(page, 'Role Teacher')).toBeVisible();
+  await expect(button(page, 'Study goal Get Year 11 through their mocks')).toBeVisible();
+});
+
+test('Welcome says what is wrong and keeps what was typed', async ({ page, account }) => {
+  await page.goto('');
+  await page.getByRole('radio', { name: 'Create account' }).click();
+  await field(page, 'E-mail').fill('nobody');
+  await field(page, 'Password').fill('short');
+  await button(page, 'Create account').click();
+  await expect(field(page, 'E-mail')).toHaveAccessibleDescription(/Enter an address/);
+  await expect(field(page, 'Password')).toHaveAccessibleDescription('Use at least 8 characters.');
+
+  await field(page, 'E-mail').fill(account.email);
+  await field(page, 'Password').fill('not their password');
+  await button(page, 'Create account').click();
+  await expect(field(page, 'E-mail')).toHaveAccessibleDescription(/already has an account/);
+
+  await page.getByRole('radio', { name: 'Sign in' }).click();
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password');
+  await expect(field(page, 'E-mail')).toHaveValue(account.email);
+
+  await field(page, 'Password').fill(account.password);
+  await button(page, 'Sign in').click();
+  await expect(heading(page, 'Your bots')).toBeVisible();
+});
+
+test('a mailed code resets a forgotten password', async ({ page, account, stack }) => {
+  await page.goto('');
+  await field(page, 'E-mail').fill(account.email);
+  await button(page, 'Forgot password?').click();
+  await expect(page).toHaveURL(/\/app\/reset-password$/);
+  await button(page, 'Send code').click();
+  const [code = ''] = /\b\d{6}\b/.exec((await stack.mailbox.nextMail(account.email)).text) ?? [];
+
+  await field(page, '6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await field(page, 'New password').fill('a brand new password');
+  await button(page, 'Save and sign in').click();
+  await expect(field(page, '6-digit code')).toHaveAccessibleDescription(/wrong or has expired/);
+
+  await field(page, '6-digit code').fill(code);
+  await button(page, 'Save and sign in').click();
+  await expect(heading(page, 'Your bots')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('a link outlives a reload and signing in, and Back leads Home', async ({ page, account }) => {
+  const bot = await account.createBot({ name: 'Cold War' });
+  await page.goto(`bots/${bot.id}`);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await signIn(page, account);
+
+  await expect(heading(page, 'Cold War')).toBeVisible();
+  await expect(page).toHaveTitle('Cold War · Lorefinch');
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Your bots')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('each tab has an address, and the browser’s Back retraces them', async ({ page, account }) => {
+  await signIn(page, account);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await expect(heading(page, 'Your streak starts here')).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page).toHaveURL(/\/app\/settings$/);
+
+  await page.goBack();
+  await expect(page).toHaveTitle('Progress · Lorefinch');
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Progress', selected: true })).toBeVisible();
+});
+
+test('an ended session says so, and signing in returns to the same screen', async ({
+  page,
+  account,
+  stack,
+}) => {
+  await page.goto('settings');
+  await signIn(page, account);
+  stack.clock.advance(91 * 24 * 60 * 60 * 1000);
+  await page.reload();
+
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(account.email);
+  await signIn(page, account);
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test('a goal that fails to save is kept, and settings reach the account', async ({
+  page,
+  account,
+  stack,
+}) => {
+  await page.goto('settings');
+  await signIn(page, account);
+  await button(page, 'Study goal Not set').click();
+  await field(page, 'What are you working towards?').fill('AAB in June');
+  stack.faults.add({ route: /^PATCH \/me/, error: 'internal', times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Try again');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Role Learner').click();
+  await page.getByRole('radio', { name: 'I’m learning' }).press('ArrowDown');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Role Teacher')).toBeVisible();
+  expect(await account.call('GET', '/me')).toMatchObject({ goal: 'AAB in June', role: 'teacher' });
+});
+
+test('the dark theme applies at once, and from the first paint of a relaunch', async ({
+  page,
+  account,
+}) => {
+  const DARK_GROUND = 'rgb(22, 21, 27)';
+  await page.goto('settings');
+  await signIn(page, account);
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.locator('html')).toHaveCSS('background-color', DARK_GROUND);
+  await expect.poll(() => account.call('GET', '/me')).toMatchObject({ theme: 'dark' });
+
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+
+  await page.route('**/_expo/static/js/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.locator('html')).toHaveCSS('background-color', DARK_GROUND);
+});
+
+test('signing out warns of unsent work and leaves nothing for the next user', async ({
+  page,
+  account,
+  createAccount,
+  stack,
+}) => {
+  const bot = await account.createBot({ name: 'Private revision' });
+  await page.goto(`bots/${bot.id}`);
+  await signIn(page, account);
+  stack.faults.add({ route: /\/chat$/, drop: 'request' });
+  await field(page, 'Message').fill('What is a mole?');
+  await button(page, 'Send').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('listitem')).toContainText('A message wasn’t sent');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 message hasn’t been sent');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(field(page, 'E-mail')).toBeEmpty();
+
+  await signIn(page, await createAccount());
+  await expect(button(page, 'Create your first study bot')).toBeVisible();
+});
+
+test('a second tab waits, and takes over when the first closes', async ({
+  page,
+  context,
+  account,
+}) => {
+  await signIn(page, account);
+  const second = await context.newPage();
+  await second.goto('');
+  await expect(heading(second, 'Lorefinch is open in another tab')).toBeVisible();
+  await page.close();
+  await expect(heading(second, 'Your bots')).toBeVisible();
+});
