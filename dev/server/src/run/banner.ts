@@ -1,5 +1,5 @@
+import { networkInterfaces } from 'node:os';
 import { styleText } from 'node:util';
-import { lanNetwork } from 'lan-network';
 import { renderUnicodeCompact } from 'uqr';
 import type { ReceivedMail } from '../mail/index.ts';
 import { COMMANDS } from '../model/index.ts';
@@ -17,9 +17,19 @@ const bold = (text: string) => styleText('bold', text);
 const indent = (text: string, margin: string) => text.replace(/^/gm, margin);
 const row = (label: string, value: string) => bold(label.padEnd(9)) + value;
 
-async function phoneLines(port: number): Promise<string[]> {
-  const { address, internal } = await lanNetwork({ noProbe: true, noDhcp: true });
-  if (internal) return [row('Phone', 'This computer is on no network that a phone could share.')];
+/** Home and campus ranges come first, since a container's or a VPN's is no use to a phone. */
+function lanAddress(): string | undefined {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((entries) => entries ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  const within = (range: string) => addresses.find((address) => address.startsWith(range));
+  return within('192.168.') ?? within('10.') ?? addresses[0];
+}
+
+function phoneLines(port: number): string[] {
+  const address = lanAddress();
+  if (!address) return [row('Phone', 'This computer is on no network that a phone could share.')];
   const url = `exp://${address}:${port}`;
   return [renderUnicodeCompact(url), '', row('Phone', `${url} in Expo Go, or scan the code`)];
 }
@@ -33,12 +43,12 @@ function modelLines(model: Running['realModel']): string[] {
   ];
 }
 
-export async function printBanner({ ports, logins, realModel }: Running): Promise<void> {
+export function printBanner({ ports, logins, realModel }: Running): void {
   const lines = [
     bold('Lorefinch is running'),
     '',
-    ...(await phoneLines(ports.app)),
-    row('Browser', `http://localhost:${ports.app}`),
+    ...phoneLines(ports.app),
+    row('Browser', `http://localhost:${ports.app}/app/`),
     row('API', `http://localhost:${ports.api}`),
     '',
     ...logins.map(({ label, email, password }) => row(label, `${email}  ${password}`)),

@@ -1,16 +1,22 @@
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import { inProject } from '../env/index.ts';
 
-// Expo serves public files only from inside its own project.
 const PUBLIC_COPY = '.expo/public';
 
-const SMALL_TALK =
-  /^\s*$|Starting |Found 0 errors|Networking has been disabled|Waiting on|Logs for your project/;
+const SMALL_TALK = [
+  /^\s*$/,
+  /Starting (project|Metro|compilation|incremental)/,
+  /Found 0 errors/,
+  /Networking has been disabled/,
+  /Waiting on|Logs for your project/,
+  // Offline, Expo can't look up which fields of the config are pictures.
+  /Unable to resolve manifest assets/,
+];
 
 function* withoutSmallTalk(line: unknown) {
-  if (!SMALL_TALK.test(String(line))) yield line;
+  if (!SMALL_TALK.some((talk) => talk.test(String(line)))) yield line;
 }
 
 const options = (stop: AbortSignal) =>
@@ -41,8 +47,21 @@ export function startApi(stop: AbortSignal, env: Record<string, string>) {
   });
 }
 
+/** Expo serves public files only from inside its own project. */
+function copyPublicFiles(): void {
+  const template = inProject('app/public/index.html');
+  const copy = inProject(`dev/app/${PUBLIC_COPY}`);
+  rmSync(copy, { recursive: true, force: true });
+  cpSync(template, `${copy}/index.html`);
+  // The page asks for the others under /app/, where production has them.
+  cpSync(inProject('app/public'), `${copy}/app`, {
+    recursive: true,
+    filter: (file) => file !== template,
+  });
+}
+
 export function startBundler(stop: AbortSignal, ports: { app: number; api: number }) {
-  cpSync(inProject('app/public'), inProject(`dev/app/${PUBLIC_COPY}`), { recursive: true });
+  copyPublicFiles();
   return execa('expo', ['start', '--port', String(ports.app)], {
     ...options(stop),
     cwd: inProject('dev/app'),

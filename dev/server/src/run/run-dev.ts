@@ -38,7 +38,7 @@ export async function runDev(): Promise<void> {
     await untilAnswering(`${apiUrl}/health`, stop.signal);
     const logins = await seed(apiUrl, database.url);
     await untilAnswering(`http://localhost:${ports.app}/status`, stop.signal);
-    await printBanner({ ports, logins, realModel: MODEL_BASE_URL ? settings.model : undefined });
+    printBanner({ ports, logins, realModel: MODEL_BASE_URL ? settings.model : undefined });
   }
 
   relayApiConditions(api);
