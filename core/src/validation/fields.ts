@@ -27,7 +27,7 @@ export const text = (max: number) =>
     .transform(onString((value) => value.trim()))
     .test('length', problem('too_long', max), (value) => !isLongerThan(value?.trim() ?? '', max))
     .test('storable', problem('bad_characters'), (value) => !NOT_TEXT.test(value ?? ''))
-    .meta({ description: `At most ${max} characters.` });
+    .meta({ jsonSchema: { description: `At most ${max} characters.` } });
 
 export const requiredText = (max: number) =>
   text(max)

@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { readProblem } from '@lorefinch/core';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { PASSWORD, startSite } from './support/site.ts';
+
+const { learnerWithBot, visitor, clock } = await startSite();
+const { learner, bot } = await learnerWithBot();
+
+// The routes come from the OpenAPI document, so a new one is tried without an edit here.
+const operations = Object.entries((await visitor.read('/openapi.json')).paths).flatMap(
+  ([path, methods]) =>
+    Object.entries(methods).map(([method, { parameters, requestBody }]) => ({
+      method: method.toUpperCase(),
+      path,
+      parameters,
+      schema: requestBody?.content['application/json']?.schema,
+    })),
+);
+
+/** A good value for each required field, so that a fault can only be in the field under test. */
+const GOOD = {
+  email: 'fuzz@example.org',
+  password: PASSWORD,
+  code: '123456',
+  name: 'Tides',
+  subject: 'Geography',
+  style: 'simple',
+  botId: bot.id,
+  text: 'Hello',
+  messages: [{ role: 'user', text: 'Hello' }],
+};
+
+const AWKWARD_TEXT = ['', ' ', 'a\0b', '\ud83c', '-1', '1e3', '9'.repeat(30), '${path}', "'; --"];
+const AWKWARD_JSON = [
+  null,
+  true,
+  7,
+  [],
+  [[]],
+  {},
+  { toString: 1 },
+  JSON.parse('{"__proto__":{"a":1},"constructor":1}'),
+];
+const AWKWARD = [...AWKWARD_TEXT, ...AWKWARD_JSON];
+const anything = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: 'binary' }));
+
+// Each try gets a day of its own, so that no throttle or limit turns it away unread.
+let days = 0;
+const nextDay = () => void clock.set(new Date(2031, 3, ++days).toISOString());
+
+/** Tries each awkward value, then a few random ones. */
+const forAnyValue = (check) =>
+  fc.assert(fc.asyncProperty(anything, check).beforeEach(nextDay), {
+    examples: AWKWARD.map((value) => [value]),
+    numRuns: AWKWARD.length + 8,
+  });
+
+function expectTakenOrNamed({ status, body }, field = '') {
+  expect(status).toBeLessThan(500);
+  if (status !== 400 || body.problems.code === 'wrong_reset_code') return;
+  expect(Object.keys(body.fields)).toContainEqual(expect.stringContaining(field));
+  expect(body.message).toContain(field);
+  for (const code of Object.values(body.problems)) expect(readProblem(code), code).toBeDefined();
+}
+
+describe.each(operations.filter(({ schema }) => schema))(
+  'the body of $method $path',
+  ({ method, path, schema }) => {
+    const send = (body, init?) => learner.request(method, path.replace('{id}', bot.id), body, init);
+    const good = Object.fromEntries((schema.required ?? []).map((field) => [field, GOOD[field]]));
+
+    it('can be any JSON', () => forAnyValue(async (body) => expectTakenOrNamed(await send(body))));
+
+    it.each(Object.keys(schema.properties))('can have anything as %s', async (field) => {
+      expect((await send({ ...good, [field]: { toString: 1 } })).status).toBe(400);
+      await forAnyValue(async (value) =>
+        expectTakenOrNamed(await send({ ...good, [field]: value }), field),
+      );
+    });
+
+    it.each([
+      ['malformed', { body: '{"name": ' }],
+      ['a form', { body: 'a=1', headers: { 'Content-Type': 'application/x-www-form-urlencoded' } }],
+      [
+        'in another charset',
+        { body: '{}', headers: { 'Content-Type': 'application/json; charset=latin1' } },
+      ],
+      ['falsely said to be gzip', { body: '{}', headers: { 'Content-Encoding': 'gzip' } }],
+    ])('is named when it is %s', async (_name, init) => {
+      expect((await send(undefined, init)).body).toMatchObject({
+        statusCode: 400,
+        fields: { body: expect.any(String) },
+      });
+    });
+  },
+);
+
+describe.each(operations.filter(({ parameters }) => parameters.length))(
+  'the URL of $method $path',
+  ({ method, path, parameters, schema }) => {
+    it.each(parameters)('can have anything as $name', async ({ name, in: place }) => {
+      const send = (text) => {
+        const others = name === 'botId' ? '' : `botId=${bot.id}&`;
+        const url =
+          place === 'path'
+            ? path.replace(`{${name}}`, `x${text}`)
+            : `${path}?${others}${name}=${text}`;
+        return learner.request(method, url, schema && GOOD);
+      };
+
+      expect((await send(`1&${name}=2`)).body.fields).toHaveProperty(name);
+      await forAnyValue(async (value) => {
+        const text = typeof value === 'string' ? value : JSON.stringify(value);
+        expectTakenOrNamed(await send(encodeURIComponent(text.toWellFormed())), name);
+      });
+    });
+  },
+);
+
+it.each(['id', 'role', 'text'])('takes or names anything as the %s of a chat message', (field) =>
+  forAnyValue(async (value) => {
+    const messages = [{ ...GOOD.messages[0], [field]: value }];
+    expectTakenOrNamed(
+      await learner.post(`/bots/${bot.id}/chat`, { messages }),
+      `messages[0].${field}`,
+    );
+  }),
+);
+
+it.each([
+  ['/bots?', (value) => ({ id: value, usedAt: 0 })],
+  ['/bots?', (value) => ({ id: randomUUID(), usedAt: value })],
+  ['/messages?botId={id}&', (value) => value],
+  ['/sync?', (value) => ({ seen: value, backfill: null })],
+  ['/sync?', (value) => ({ seen: 0, backfill: value })],
+  ['/sync?', (value) => ({ seen: 0, backfill: { head: value, kind: 'bots', upTo: value } })],
+])('takes or names a cursor for %s with anything inside', async (path, positionWith) => {
+  const check = async (value) => {
+    const cursor = Buffer.from(JSON.stringify(positionWith(value))).toString('base64url');
+    expectTakenOrNamed(
+      await learner.get(`${path.replace('{id}', bot.id)}cursor=${cursor}`),
+      'cursor',
+    );
+  };
+  for (const number of [-1, 0, 0.5, 2 ** 31 - 1, 2 ** 31, 8.7e15, 1e300]) await check(number);
+  await forAnyValue(check);
+});
+
+it("names a path that can't be decoded", async () => {
+  expect((await learner.read('/bots/%E0%A4%A')).fields).toHaveProperty('path');
+});
+
+describe('limits', () => {
+  it('count characters as people see them', async () => {
+    const family = '👨‍👩‍👧';
+
+    expect((await learner.makeBot({ name: family.repeat(60) })).name).toBe(family.repeat(60));
+    expect(await learner.makeBot({ name: family.repeat(61), subject: '' })).toEqual({
+      statusCode: 400,
+      code: 'invalid_input',
+      message: 'name must be at most 60 characters; subject is required',
+      fields: { name: 'name must be at most 60 characters', subject: 'subject is required' },
+      problems: { name: 'too_long:60', subject: 'required' },
+    });
+  });
+
+  it('refuse a long message, a long list and a large page', async () => {
+    const messages = Array(100_000).fill({});
+
+    expect((await learner.chat(bot, 'x'.repeat(16_001))).body.problems).toEqual({
+      'messages[0].text': 'too_long:16000',
+    });
+    expect((await learner.post(`/bots/${bot.id}/chat`, { messages })).body.problems).toEqual({
+      messages: 'too_many:20',
+    });
+    expect((await learner.read('/bots?limit=201')).problems).toEqual({ limit: 'too_high:200' });
+  });
+
+  it('refuse a body over 2 MB', async () => {
+    expect(await learner.makeBot({ name: 'x'.repeat(2 * 1024 * 1024) })).toMatchObject({
+      statusCode: 413,
+      code: 'too_large',
+      fields: { body: expect.any(String) },
+    });
+  });
+
+  it('refuse a value nested deeper than the call stack', async () => {
+    const body = `{"name":${'['.repeat(50_000)}${']'.repeat(50_000)}}`;
+
+    expect(
+      (await learner.request('POST', '/bots', undefined, { body })).body.fields,
+    ).toHaveProperty('name');
+  });
+});

@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import { createScratchDatabase } from '@lorefinch/dev-server/database';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { openDatabase } from '../src/database/data-source.ts';
+import { createLogger } from '../src/index.ts';
+import { eventually, times } from './support/client.ts';
+import { startSite } from './support/site.ts';
+
+const { database, addServer, signUp, sql, port } = await startSite();
+
+async function open({ url }) {
+  const source = await openDatabase({ url, poolSize: 1 }, createLogger('silent'));
+  onTestFinished(() => source.destroy());
+  return source;
+}
+
+/** A way to the site's database that a test can cut and mend. */
+async function startRelay() {
+  const url = new URL(database.url);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const sockets = [];
+  let isCut = false;
+  const relay = createServer((socket) => {
+    sockets.push(socket);
+    if (isCut) socket.resetAndDestroy();
+    else pipeline(socket, connect(target), socket, () => undefined);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void relay.close());
+  url.host = `127.0.0.1:${relay.address().port}`;
+  return {
+    url: url.href,
+    mend: () => (isCut = false),
+    cut() {
+      isCut = true;
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+}
+
+describe('migrations', () => {
+  it('make the schema that the entities describe', async () => {
+    const { upQueries } = await (await open(database)).driver.createSchemaBuilder().log();
+
+    expect(upQueries.map(({ query }) => query)).toEqual([]);
+  });
+
+  it('run once when servers start together, and can be undone', async () => {
+    const empty = await createScratchDatabase();
+    onTestFinished(empty.drop);
+    const [source] = await times(3, () => open(empty));
+
+    expect(await source.query('SELECT FROM migrations')).toHaveLength(source.migrations.length);
+    for (let left = source.migrations.length; left > 0; left--) await source.undoLastMigration();
+    expect(
+      await source.query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`),
+    ).toEqual([{ tablename: 'migrations' }]);
+  });
+});
+
+it('answers 503 while the database is out of reach, even in mid-transaction, and recovers alone', async () => {
+  const relay = await startRelay();
+  const server = await addServer({ env: { DATABASE_URL: relay.url } });
+  onTestFinished(server.close);
+  const account = await signUp();
+  const learner = account.at(server);
+
+  await sql('BEGIN');
+  await sql('SELECT FROM users WHERE id = $1 FOR UPDATE', [account.id]);
+  const blocked = learner.patch('/me', { goal: 'Lost' });
+  await eventually(() =>
+    sql('SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))'),
+  ).toHaveLength(1);
+  relay.cut();
+  await sql('ROLLBACK');
+
+  for (const { body } of [await blocked, await learner.get('/me'), await learner.get('/health')]) {
+    expect(body).toMatchObject({ statusCode: 503, code: 'unavailable' });
+  }
+  relay.mend();
+  expect(await learner.read('/health')).toEqual({ status: 'ok' });
+  expect((await learner.read('/me')).goal).toBe('');
+});
+
+it("names the setting when it can't start", async () => {
+  await expect(
+    addServer({ env: { DATABASE_URL: database.url.replace('scratch', 'absent') } }),
+  ).rejects.toThrow(/DATABASE_URL .* does not exist/);
+  await expect(addServer({ env: { PORT: String(port) } })).rejects.toThrow(/PORT .* in use/);
+});

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { createScratchDatabase } from '@lorefinch/dev-server/database';
+import { startMailbox } from '@lorefinch/dev-server/mail';
+import { Hold, startStandInModel } from '@lorefinch/dev-server/model';
+import pg from 'pg';
+import { afterAll, beforeEach } from 'vitest';
+import {
+  createLogger,
+  OpenAiCompatibleModel,
+  readSettings,
+  SmtpMailer,
+  startServer,
+} from '../../src/index.ts';
+import { clientOf } from './client.ts';
+
+export const PASSWORD = 'neap tide at noon';
+const START = '2031-03-10T12:00:00Z';
+
+export function manualClock() {
+  let time = Date.parse(START);
+  return {
+    now: () => new Date(time),
+    set: (instant) => (time = Date.parse(instant)),
+    advance: ({ days = 0, minutes = 0, seconds = 0 }) =>
+      (time += ((days * 24 * 60 + minutes) * 60 + seconds) * 1000),
+  };
+}
+
+/** The real server for one test file, with a database, a model and a mailbox of its own. */
+export async function startSite(options = {}) {
+  const [database, model, mailbox] = await Promise.all([
+    createScratchDatabase(),
+    startStandInModel(),
+    startMailbox(),
+  ]);
+  const postgres = new pg.Client(database.url);
+  await postgres.connect();
+  const clock = manualClock();
+  const logs = [];
+  const running = new Set();
+
+  /** Starts a server on the site's database. */
+  async function addServer({ env = {}, ...overrides } = {}) {
+    const settings = readSettings({
+      DATABASE_URL: database.url,
+      DATABASE_POOL_SIZE: '4',
+      HOST: '127.0.0.1',
+      PORT: '0',
+      MODEL_BASE_URL: model.url,
+      MODEL_NAME: 'stand-in',
+      SMTP_URL: mailbox.url,
+      MAIL_FROM: 'Lorefinch <hello@lorefinch.test>',
+      ...env,
+    });
+    const server = await startServer({
+      settings,
+      clock,
+      mailer: new SmtpMailer(settings.mail),
+      model: new OpenAiCompatibleModel(settings.model),
+      logger: createLogger('trace', { write: (line) => logs.push(JSON.parse(line)) }),
+      ...overrides,
+    });
+    running.add(server);
+    return {
+      port: server.port,
+      origin: `http://127.0.0.1:${server.port}`,
+      close: () => running.delete(server) && server.close(),
+    };
+  }
+
+  beforeEach(() => {
+    clock.set(START);
+    model.reset();
+  });
+  afterAll(async () => {
+    await model.close();
+    await Promise.all([...running].map((server) => server.close()));
+    await Promise.all([mailbox.close(), postgres.end()]);
+    await database.drop();
+  });
+
+  const { origin, port } = await addServer(options);
+  const visitor = clientOf(origin);
+
+  async function signUp(fields = {}) {
+    const account = { email: `${randomUUID()}@example.org`, password: PASSWORD, ...fields };
+    const { token, user } = (await visitor.post('/auth/signup', account)).body;
+    return { ...clientOf(origin, token), id: user.id, email: user.email };
+  }
+
+  return {
+    origin,
+    port,
+    database,
+    model,
+    mailbox,
+    clock,
+    logs,
+    visitor,
+    addServer,
+    signUp,
+    sql: async (text, values?) => (await postgres.query(text, values)).rows,
+    signIn: (email, password = PASSWORD) => visitor.post('/auth/login', { email, password }),
+
+    async learnerWithBot(account = {}) {
+      const learner = await signUp(account);
+      return { learner, bot: await learner.makeBot() };
+    },
+
+    async mailedCode(email) {
+      await visitor.post('/auth/reset', { email });
+      return /\d{6}/.exec((await mailbox.nextMail(email)).text)[0];
+    },
+
+    /** A turn that has streamed "The Moon " and says "pulls." once it is told to finish. */
+    async halfAnswered(learner, bot) {
+      const hold = new Hold();
+      model.queue({ chunks: ['The Moon ', hold, 'pulls.'] });
+      const turn = await learner.stream(bot, 'Why tides?');
+      await turn.next();
+      return {
+        ...turn,
+        async finish() {
+          hold.release();
+          return (await turn.rest()).at(-1);
+        },
+      };
+    },
+  };
+}
