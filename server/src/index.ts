@@ -1,13 +1,13 @@
-export type { Mail, Mailer } from './mail/mailer.ts';
+export { Mailer, type Mail } from './mail/mailer.ts';
 export { SmtpMailer } from './mail/smtp-mailer.ts';
 export {
+  LanguageModel,
   ModelUnavailableError,
-  type LanguageModel,
   type ModelRequest,
   type ModelResult,
 } from './model/language-model.ts';
 export { OpenAiCompatibleModel, type ModelSettings } from './model/openai-compatible-model.ts';
-export { systemClock, type Clock } from './runtime/clock.ts';
+export { Clock, systemClock } from './runtime/clock.ts';
 export { createLogger, type Logger } from './runtime/logger.ts';
 export { readSettings, SettingsError, type Settings } from './runtime/settings.ts';
 export { startServer, type RunningServer, type ServerOptions } from './server.ts';

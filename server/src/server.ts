@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
+import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
@@ -20,6 +21,12 @@ const SHUTDOWN_GRACE_MS = 120_000;
 // Longer than a proxy's usual minute, so that it never reuses a connection as we close it.
 const KEEP_ALIVE_MS = 65_000;
 
+const NEST_OPTIONS: Readonly<NestApplicationOptions> = {
+  logger: false,
+  abortOnError: false,
+  bodyParser: false,
+};
+
 export interface ServerOptions extends ServerParts {
   /** Runs in front of every route, once the CORS headers are set. */
   middleware?: RequestHandler;
@@ -39,7 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const work = new PendingWork(logger);
   const app = await NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [RuntimeModule.of(options, database, work)] },
-    { logger: false, abortOnError: false, bodyParser: false },
+    NEST_OPTIONS,
   );
   configureHttp(app, options, work);
   const httpServer = app.getHttpServer();

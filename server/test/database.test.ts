@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { createScratchDatabase } from '@lorefinch/dev-server/database';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openDatabase } from '../src/database/data-source.ts';
 import { createLogger } from '../src/index.ts';
 import { eventually, times } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
-const { database, addServer, signUp, sql, port } = await startSite();
+const { database, addServer, signUp, learnerWithBot, fillThread, sql, port } = await startSite();
 
 async function open({ url }) {
   const source = await openDatabase({ url, poolSize: 1 }, createLogger('silent'));
@@ -58,6 +59,32 @@ describe('migrations', () => {
       await source.query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`),
     ).toEqual([{ tablename: 'migrations' }]);
   });
+});
+
+it('reads no more than a page of a long thread, whatever the route', async () => {
+  const { learner, bot } = await learnerWithBot();
+  const { cursor } = await learner.read('/sync');
+  await fillThread(learner, bot, 30_000);
+
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  await learner.chat(bot, 'Hello');
+  await Promise.all(
+    [`/messages?botId=${bot.id}`, '/sync', `/sync?cursor=${cursor}`].map(learner.get),
+  );
+  const reads = query.mock.calls.filter(([text]) => text.startsWith('SELECT'));
+  query.mockRestore();
+
+  const rowsRead = (step) =>
+    Math.max(
+      step['Actual Rows'] + (step['Rows Removed by Filter'] ?? 0),
+      ...(step.Plans ?? []).map(rowsRead),
+    );
+  const source = await open(database);
+  expect(reads.length).toBeGreaterThan(10);
+  for (const [text, values] of reads) {
+    const [explained] = await source.query(`EXPLAIN (ANALYZE, FORMAT JSON) ${text}`, values);
+    expect(rowsRead(explained['QUERY PLAN'][0].Plan), text).toBeLessThanOrEqual(500);
+  }
 });
 
 it('answers 503 while the database is out of reach, even in mid-transaction, and recovers alone', async () => {

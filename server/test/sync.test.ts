@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { eventually, textsOf, times } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
-const { signUp, learnerWithBot, halfAnswered, addServer, model, sql } = await startSite();
+const { signUp, learnerWithBot, halfAnswered, fillThread, addServer, model, sql } =
+  await startSite();
 
 /** Keeps what /sync says, as the app's cache does. */
 function deviceOf(client) {
@@ -23,21 +24,6 @@ function deviceOf(client) {
   const catchUp = async () => ((await pull()).hasMore ? catchUp() : records);
   return { pull, catchUp };
 }
-
-/** Gives a new thread messages "1" to "count", faster than the API could. */
-const fillThread = (learner, bot, count) =>
-  sql(
-    `WITH made AS (
-       INSERT INTO messages (id, "userId", "botId", seq, role, text, status, stopped, "createdAt")
-       SELECT gen_random_uuid(), $1, $2, n, 'user', n, 'sent', false, now()
-       FROM generate_series(1, $3::int) n RETURNING id, seq
-     ), head AS (
-       UPDATE users SET "lastChangeSeq" = "lastChangeSeq" + $3 WHERE id = $1
-       RETURNING "lastChangeSeq" - $3 AS seq
-     ), thread AS (UPDATE threads SET "lastSeq" = $3 WHERE "botId" = $2)
-     INSERT INTO changes SELECT $1, 'messages', id, head.seq + made.seq, $2 FROM made, head`,
-    [learner.id, bot.id, count],
-  );
 
 it('gives a new device everything, and after that only what changed', async () => {
   const { learner, bot } = await learnerWithBot();

@@ -32,9 +32,10 @@ export class ClaimsService implements OnModuleInit {
 
   /** Claims a message at the cost of one of the user's daily calls. */
   async take(write: UserWrite, { id: messageId, userId, botId }: Message): Promise<ClaimEntity> {
-    const chargedDay = await this.usage.reserveCall(write);
+    const chargedDay = await this.usage.recordStudy(write, 1);
     const expiresAt = this.leaseEnd();
-    const claim = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
+    const fields = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
+    const claim = write.db.create(ClaimEntity, fields);
     await write.db.insert(ClaimEntity, claim);
     return claim;
   }

@@ -1,3 +1,4 @@
+import type { ClientBase } from 'pg';
 import { DataSource, MigrationExecutor } from 'typeorm';
 import { ResetCodeEntity } from '../auth/reset-code.entity.ts';
 import { SessionEntity } from '../auth/session.entity.ts';
@@ -29,8 +30,14 @@ const ENTITIES = [
 const MIGRATIONS = [AccountsBotsAndChat1799366400000];
 
 const CONNECT_TIMEOUT_MS = 10_000;
-// A server that vanishes inside a transaction must not keep its user's row locked.
-const IDLE_TRANSACTION_TIMEOUT_MS = 15_000;
+
+const SESSION_SETUP = `
+  -- A server that vanishes inside a transaction must not keep its user's row locked.
+  SET idle_in_transaction_session_timeout = '15s';
+  -- The planner takes every thread for a short one. At the default cost, meant for spinning disks,
+  -- it would read and sort all of a long thread to find the latest page.
+  SET random_page_cost = 1.1;
+`;
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(
@@ -52,7 +59,7 @@ export async function openDatabase(
       // Idle connections stay open, so that a message after a quiet spell doesn't wait for one.
       min: poolSize,
       keepAlive: true,
-      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+      onConnect: (client: ClientBase) => client.query(SESSION_SETUP),
     },
   });
   try {

@@ -2,7 +2,7 @@ import { MAX_JSON_BYTES, problem } from '@lorefinch/core';
 import { json, type RequestHandler } from 'express';
 import { ApiError } from './api-error.ts';
 
-const parseJson = json({ limit: MAX_JSON_BYTES });
+const parseJson: RequestHandler = json({ limit: MAX_JSON_BYTES });
 
 function refusalOf(error: Error): ApiError {
   return 'type' in error && error.type === 'entity.too.large'

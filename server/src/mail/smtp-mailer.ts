@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import type { Mail, Mailer } from './mailer.ts';
+import { Mailer, type Mail } from './mailer.ts';
 
 // Nodemailer would wait minutes for a silent server, and a shutdown with it.
 const TIMEOUT_MS = 15_000;
@@ -9,10 +9,11 @@ export interface MailSettings {
   from: string;
 }
 
-export class SmtpMailer implements Mailer {
+export class SmtpMailer extends Mailer {
   private readonly transport;
 
   constructor({ url, from }: MailSettings) {
+    super();
     this.transport = createTransport(
       {
         url,

@@ -5,6 +5,7 @@ import { EntityManager, In, LessThan } from 'typeorm';
 import { BotsService } from '../bots/bots.service.ts';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
 import { decodeCursor, seqSchema, toPage } from '../http/paging.ts';
+import { UsageService } from '../usage/usage.service.ts';
 import { MessageEntity, toMessage } from './message.entity.ts';
 import { Transcript } from './transcript.service.ts';
 
@@ -15,6 +16,7 @@ export class MessagesService {
     private readonly feed: ChangeFeed,
     private readonly bots: BotsService,
     private readonly transcript: Transcript,
+    private readonly usage: UsageService,
   ) {}
 
   async list(userId: string, { botId, cursor, ...query }: MessageQuery): Promise<Page<Message>> {
@@ -30,7 +32,9 @@ export class MessagesService {
   }
 
   async load(userId: string, ids: string[]): Promise<Message[]> {
-    return (await this.db.findBy(MessageEntity, { userId, id: In(ids) })).map(toMessage);
+    // Given the user as well, the planner may read all of their messages instead of these.
+    const found = await this.db.findBy(MessageEntity, { id: In(ids) });
+    return found.filter((message) => message.userId === userId).map(toMessage);
   }
 
   /** Stores a message without asking the model. */
@@ -38,9 +42,9 @@ export class MessagesService {
     return this.feed.write(userId, async (write) => {
       const thread = await this.bots.requireThread(write.db, userId, botId);
       const stored = await this.transcript.find(write, thread, id);
-      return (
-        stored?.userMessage ?? this.transcript.append(write, thread, { id, text, status: 'sent' })
-      );
+      if (stored) return stored.userMessage;
+      await this.usage.recordStudy(write);
+      return this.transcript.append(write, thread, { id, text, status: 'sent' });
     });
   }
 }

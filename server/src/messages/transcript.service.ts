@@ -7,7 +7,6 @@ import type { UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Clock } from '../runtime/clock.ts';
-import { UsageService } from '../usage/usage.service.ts';
 import { MessageEntity, toMessage } from './message.entity.ts';
 
 /** A user's message, and its reply if it has one. */
@@ -27,7 +26,6 @@ const replySeq = (seq: number) => seq + 1;
 export class Transcript {
   constructor(
     private readonly bots: BotsService,
-    private readonly usage: UsageService,
     private readonly clock: Clock,
   ) {}
 
@@ -57,7 +55,7 @@ export class Transcript {
       replyToId: null,
       stopped: false,
     });
-    await this.noteSent(write, message);
+    await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
   }
 
@@ -79,7 +77,7 @@ export class Transcript {
     const { id, botId, status, seq, createdAt } = message;
     await write.db.update(MessageEntity, { id }, { status, seq, createdAt: new Date(createdAt) });
     write.changed('messages', id, botId);
-    await this.noteSent(write, message);
+    await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
   }
 
@@ -122,15 +120,11 @@ export class Transcript {
     write: UserWrite,
     fields: Omit<Message, 'refusal' | 'createdAt'>,
   ): Promise<Message> {
-    const row = { ...fields, refusal: null, createdAt: this.clock.now() };
+    const createdAt = this.clock.now();
+    const row = write.db.create(MessageEntity, { ...fields, refusal: null, createdAt });
     // Only another user, whose lock we don't hold, can have taken the id since it was looked up.
     if (!(await insertIfNew(write.db, MessageEntity, row))) throw ApiError.notFound('message');
     write.changed('messages', row.id, row.botId);
     return toMessage(row);
-  }
-
-  private async noteSent(write: UserWrite, { botId, seq }: Message): Promise<void> {
-    await this.bots.markUsed(write, botId, replySeq(seq));
-    await this.usage.markStudied(write);
   }
 }

@@ -28,30 +28,28 @@ export class UsageService {
     return { ...allowance, aiCalls: day?.aiCalls ?? 0 };
   }
 
-  /** Counts one call, or refuses it at the limit. Returns the day that was charged. */
-  async reserveCall({ db, user }: UserWrite): Promise<Day> {
+  /**
+   * Marks today as studied and counts `aiCalls` against the limit, or refuses and does neither.
+   * Returns the day.
+   */
+  async recordStudy({ db, user, changed }: UserWrite, aiCalls = 0): Promise<Day> {
     const { date, limit, resetsAt } = this.allowanceOf(user);
-    const reserved = await db.sql<unknown[]>`
+    const recorded = await db.sql<unknown[]>`
       INSERT INTO usage_days AS used ("userId", date, "aiCalls", studied)
-      VALUES (${user.id}, ${date}, 1, false)
-      ON CONFLICT ("userId", date) DO UPDATE SET "aiCalls" = used."aiCalls" + 1
-        WHERE used."aiCalls" < ${limit}
+      VALUES (${user.id}, ${date}, ${aiCalls}, true)
+      ON CONFLICT ("userId", date) DO UPDATE
+        SET "aiCalls" = used."aiCalls" + excluded."aiCalls", studied = true
+        WHERE excluded."aiCalls" = 0 OR used."aiCalls" + excluded."aiCalls" <= ${limit}
       RETURNING 1`;
-    if (reserved.length > 0) return date;
-    throw new ApiError('daily_limit', `Today's ${limit} AI calls are used up.`, { resetsAt });
+    if (recorded.length === 0) {
+      throw new ApiError('daily_limit', `Today's ${limit} AI calls are used up.`, { resetsAt });
+    }
+    changed('studyDays', date);
+    return date;
   }
 
   async refundCall({ db, user }: UserWrite, date: Day): Promise<void> {
     await db.decrement(UsageDayEntity, { userId: user.id, date }, 'aiCalls', 1);
-  }
-
-  async markStudied({ db, user, changed }: UserWrite): Promise<void> {
-    const date = countedDay(user, this.clock.now());
-    const marked = await db.sql<unknown[]>`
-      INSERT INTO usage_days AS used ("userId", date, studied) VALUES (${user.id}, ${date}, true)
-      ON CONFLICT ("userId", date) DO UPDATE SET studied = true WHERE NOT used.studied
-      RETURNING 1`;
-    if (marked.length > 0) changed('studyDays', date);
   }
 
   async studiedDays(userId: string): Promise<Day[]> {

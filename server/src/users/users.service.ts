@@ -28,7 +28,7 @@ export class UsersService {
   }
 
   async create(db: EntityManager, { timeZone = 'UTC', ...login }: NewUser): Promise<UserEntity> {
-    const user: UserEntity = {
+    const user = db.create(UserEntity, {
       ...login,
       id: randomUUID(),
       role: 'learner',
@@ -40,7 +40,7 @@ export class UsersService {
       dayAtZoneChange: null,
       lastChangeSeq: 0,
       createdAt: this.clock.now(),
-    };
+    });
     if (await insertIfNew(db, UserEntity, user)) return user;
     throw ApiError.ofFields({ email: problem('email_taken') }, 'conflict');
   }

@@ -35,6 +35,7 @@ export async function startSite(options = {}) {
   ]);
   const postgres = new pg.Client(database.url);
   await postgres.connect();
+  const sql = async (text, values?) => (await postgres.query(text, values)).rows;
   const clock = manualClock();
   const logs = [];
   const running = new Set();
@@ -99,13 +100,28 @@ export async function startSite(options = {}) {
     visitor,
     addServer,
     signUp,
-    sql: async (text, values?) => (await postgres.query(text, values)).rows,
+    sql,
     signIn: (email, password = PASSWORD) => visitor.post('/auth/login', { email, password }),
 
     async learnerWithBot(account = {}) {
       const learner = await signUp(account);
       return { learner, bot: await learner.makeBot() };
     },
+
+    /** Gives a new thread messages "1" to "count", faster than the API could. */
+    fillThread: (learner, bot, count) =>
+      sql(
+        `WITH made AS (
+       INSERT INTO messages (id, "userId", "botId", seq, role, text, status, stopped, "createdAt")
+       SELECT gen_random_uuid(), $1, $2, n, 'user', n, 'sent', false, now()
+       FROM generate_series(1, $3::int) n RETURNING id, seq
+     ), head AS (
+       UPDATE users SET "lastChangeSeq" = "lastChangeSeq" + $3 WHERE id = $1
+       RETURNING "lastChangeSeq" - $3 AS seq
+     ), thread AS (UPDATE threads SET "lastSeq" = $3 WHERE "botId" = $2)
+     INSERT INTO changes SELECT $1, 'messages', id, head.seq + made.seq, $2 FROM made, head`,
+        [learner.id, bot.id, count],
+      ),
 
     async mailedCode(email) {
       await visitor.post('/auth/reset', { email });
