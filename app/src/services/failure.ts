@@ -23,3 +23,6 @@ export class Failure extends Error {
 
 export const toFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure('internal', { cause: error });
+
+/** Some devices name a zone that the server has never heard of. That must not lock anyone out. */
+export const isUnknownTimeZone = (error: unknown) => 'timeZone' in toFailure(error).problems;

@@ -3,8 +3,8 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { Failure } from '../failure';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-// The server sends a keep-alive every few seconds, however slow the model is.
-const STREAM_SILENCE_MS = 30_000;
+// The server sends a keep-alive every 15 s, however slow the model is.
+const STREAM_SILENCE_MS = 40_000;
 
 type ByteStream = ReadableStream<Uint8Array>;
 

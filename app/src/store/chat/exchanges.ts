@@ -44,8 +44,10 @@ function ofTurn({ id, text, createdAt, state, failure, replyText }: Turn): Excha
 }
 
 /** Oldest first. Where this device knows more of a turn than the server's record, it goes by that. */
-export function exchangesOf(messages: Message[], unsettled: Turn[]): Exchange[] {
-  const replies = new Map(messages.map((message) => [message.replyToId, message]));
+function exchangesOf(messages: Message[], unsettled: Turn[]): Exchange[] {
+  // A replaced reply lingers until the next sync, so the latest made is put in last.
+  const byAge = [...messages].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  const replies = new Map(byAge.map((message) => [message.replyToId, message]));
   const placed = new Map<string, { place: number; exchange: Exchange }>();
   for (const message of messages) {
     if (message.role !== 'user') continue;

@@ -1,5 +1,5 @@
 import type { ResetConfirmInput, ResetRequestInput, SignInInput, UserPatch } from '@lorefinch/core';
-import { Failure } from '@/services/failure';
+import { Failure, isUnknownTimeZone } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
 import { closeAccount, openSavedAccount } from './accountLifecycle';
@@ -23,9 +23,13 @@ const enterBy =
   ({ email, password }: SignInInput): AsyncThunk =>
   async (dispatch, _, { services, device }) => {
     if (!device) throw new Failure('storage');
-    const session = await services
-      .api()
-      .account[route]({ email, password, timeZone: services.timeZone() });
+    const enter = services.api().account[route];
+    const session = await enter({ email, password, timeZone: services.timeZone() }).catch(
+      (error: unknown) => {
+        if (!isUnknownTimeZone(error)) throw error;
+        return enter({ email, password });
+      },
+    );
     await device.saveSession(session);
     await dispatch(openSavedAccount(device));
   };

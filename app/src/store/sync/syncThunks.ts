@@ -1,5 +1,5 @@
 import type { UserPatch } from '@lorefinch/core';
-import { toFailure } from '@/services/failure';
+import { isUnknownTimeZone, toFailure } from '@/services/failure';
 import { selectAwaitsServer } from '../chat/chatSelectors';
 import { turns, turnsSettledBy } from '../chat/turnsSlice';
 import { commit, commitAnswer } from '../commit';
@@ -32,12 +32,14 @@ const reportDeviceSettings =
     const { preferences, session } = getState();
     if (context.account !== account) return;
     const timeZone = context.services.timeZone();
-    const patch: UserPatch = {
-      ...(timeZone !== session.user?.timeZone && { timeZone }),
-      ...(preferences.themeIsUnsent && { theme: preferences.theme }),
-    };
-    if (Object.keys(patch).length === 0) return;
-    await dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
+    const report = async (patch: UserPatch) =>
+      dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
+
+    if (preferences.themeIsUnsent) await report({ theme: preferences.theme });
+    if (timeZone === session.user?.timeZone) return;
+    await report({ timeZone }).catch((error: unknown) => {
+      if (!isUnknownTimeZone(error)) throw error;
+    });
   };
 
 const runSync =

@@ -1,0 +1,32 @@
+import initSqlJs from 'sql.js';
+
+const sqlite = await initSqlJs();
+
+/** A real SQLite database in memory, with expo-sqlite's methods. */
+export function openSqlite() {
+  const database = new sqlite.Database();
+  const connection = {
+    isFull: false,
+    execAsync: async (script) => void database.exec(script),
+    runAsync: async (statement, values) => {
+      if (connection.isFull) throw new Error('database or disk is full');
+      database.run(statement, values);
+    },
+    getAllAsync: async (query, values = []) => {
+      const rows = [];
+      database.each(query, values, (row) => rows.push(row));
+      return rows;
+    },
+    withTransactionAsync: async (work) => {
+      database.exec('BEGIN');
+      try {
+        await work();
+        database.exec('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
+    },
+  };
+  return connection;
+}

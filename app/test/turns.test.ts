@@ -1,0 +1,86 @@
+import { Hold, MISHAPS } from '@lorefinch/dev-server/model';
+import { expect, it } from 'vitest';
+import { selectUnsentCount } from '@/store/chat/chatSelectors';
+import { selectLiveTurn } from '@/store/chat/repliesSlice';
+import { sendMessage, stopReply } from '@/store/chat/turnThunks';
+import { selectSyncFailure } from '@/store/sync/syncSlice';
+import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
+
+/** Sends a message and resolves once `words` of its reply have reached the device. */
+async function sendUntil(device, bot, words) {
+  stack.model.queue({ chunks: [words, new Hold()] });
+  const sent = device.run(sendMessage(bot.id, 'Explain osmosis'));
+  await expect
+    .poll(() => device.select(selectLiveTurn, bot.id)?.replyText, { timeout: 20_000 })
+    .toBe(words);
+  return { sent };
+}
+
+it('keeps a stopped reply in order, here and on another device, and the model sees it', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  const { sent } = await sendUntil(device, bot, 'Water moves');
+  device.run(stopReply(bot.id));
+  await sent;
+  stack.model.queue('Toward more solute.');
+  await device.run(sendMessage(bot.id, 'Which way?'));
+
+  const expected = [
+    { text: 'Explain osmosis', replyText: 'Water moves', stopped: true },
+    { text: 'Which way?', replyText: 'Toward more solute.', stopped: false },
+  ];
+  expect(await device.chat(bot)).toMatchObject(expected);
+  expect(await (await deviceOf(account)).chat(bot)).toMatchObject(expected);
+  expect(stack.model.requests[1].messages[1].content).toBe('Water moves');
+});
+
+it('stores a message that was stopped before it had left', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  const sent = device.run(sendMessage(bot.id, 'Explain osmosis'));
+  device.run(stopReply(bot.id));
+  await sent;
+
+  expect(device.select(selectUnsentCount)).toBe(0);
+  expect((await account.call('GET', `/messages?botId=${bot.id}`)).items).toMatchObject([
+    { text: 'Explain osmosis' },
+  ]);
+});
+
+it('fails a message that was sending at a restart, and a retry answers it once', async () => {
+  const { bot, device } = await learnerOnDevice();
+  await sendUntil(device, bot, 'Water');
+  await device.restart();
+  const [failed] = await device.chat(bot);
+  expect(failed).toMatchObject({ text: 'Explain osmosis', state: 'failed' });
+
+  stack.model.queue('The whole answer.');
+  await device.run(sendMessage(bot.id, failed.text, failed.id));
+  expect(await device.chat(bot)).toMatchObject([
+    { id: failed.id, state: 'done', replyText: 'The whole answer.' },
+  ]);
+});
+
+it('says why a message failed, and leaves it in its place', async () => {
+  const { bot, device } = await learnerOnDevice();
+  stack.model.queue(MISHAPS.drop);
+  await device.run(sendMessage(bot.id, 'First'));
+  stack.faults.add({ route: /chat/, drop: 'request', times: 1 });
+  await device.run(sendMessage(bot.id, 'Second'));
+  await device.run(sendMessage(bot.id, 'Third'));
+
+  expect(await device.chat(bot)).toMatchObject([
+    { text: 'First', failure: 'model_unavailable' },
+    { text: 'Second', failure: 'network' },
+    { text: 'Third', state: 'done' },
+  ]);
+});
+
+it('goes on chatting on a full disk, and reports it', async () => {
+  const { bot, device } = await learnerOnDevice();
+  await device.chat(bot);
+  device.disk.isFull = true;
+  stack.model.queue('Still here.');
+  await device.run(sendMessage(bot.id, 'Hello?'));
+
+  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Still here.' }]);
+  expect(device.select(selectSyncFailure)).toBe('storage');
+});
