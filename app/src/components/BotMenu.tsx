@@ -28,7 +28,7 @@ export function BotMenu({ bot, visible, onClose, onDeleted }: BotMenuProps) {
   const deletion = useAction(async () => {
     await dispatch(deleteBot(bot.id));
     setConfirming(false);
-    showToast({ message: t('bots.deletion.done', { name: bot.name }) });
+    showToast({ message: t('bots.deletion.done') });
     onDeleted?.();
   });
 

@@ -10,15 +10,17 @@ interface EmptyStateProps {
   icon: IconName | ReactElement;
   title: string;
   message: string;
+  /** Takes only the room it needs, to head other content. */
+  compact?: boolean;
   /** The action that leads on from here. */
   children?: ReactNode;
 }
 
 /** Stands where content would be: when there is none yet, or when it couldn't be loaded. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, compact, children }: EmptyStateProps) {
   const styles = useStyles();
   return (
-    <FadeIn style={styles.state}>
+    <FadeIn style={[styles.state, !compact && styles.fill]}>
       {typeof icon === 'string' ? (
         <View style={styles.tile}>
           <Icon name={icon} size={32} tone="brand" />
@@ -40,8 +42,8 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
+  fill: { flexGrow: 1 },
   state: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,

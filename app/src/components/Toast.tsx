@@ -89,8 +89,8 @@ const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.button,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
+    borderColor: colors.brandText,
+    backgroundColor: colors.brandTint,
   },
   message: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.md },
 }));

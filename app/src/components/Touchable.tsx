@@ -57,7 +57,7 @@ export function Touchable({ feedback = 'dim', role = 'button', style, ...props }
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  dim: { opacity: 0.86 },
+  dim: { opacity: 0.92 },
   wash: { backgroundColor: colors.hover },
   ringOutside: { outlineOffset: 2 },
   ringInside: { outlineOffset: -2 },

@@ -17,6 +17,11 @@ body {
   outline: none;
 }
 
+/* Scrolling to a field brings its label and its error along. */
+:is(input, textarea) {
+  scroll-margin-block: 48px;
+}
+
 input:autofill {
   background-clip: text;
   -webkit-text-fill-color: var(--text);

@@ -26,9 +26,9 @@ export function LookPicker({ form: { control } }: BotFormPart) {
         onPress={() => setPicking(true)}
         style={styles.avatar}
       >
-        <BotAvatar bot={{ colour, icon }} size={80} />
+        <BotAvatar bot={{ colour, icon }} size={72} />
         <View style={styles.avatarBadge}>
-          <Icon name="pencil" size={16} tone="brand" />
+          <Icon name="brush" size={14} tone="brand" />
         </View>
       </Touchable>
 

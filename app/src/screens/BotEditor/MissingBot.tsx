@@ -15,7 +15,7 @@ export function MissingBot({ onLeave }: { onLeave: () => void }) {
 
   const skeleton = (
     <View style={styles.skeleton}>
-      <Skeleton width={80} height={80} />
+      <Skeleton width={72} height={72} />
       <Skeleton height={188} style={styles.skeletonCard} />
       <Skeleton height={220} style={styles.skeletonCard} />
     </View>

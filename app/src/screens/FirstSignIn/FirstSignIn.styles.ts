@@ -1,5 +1,6 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ space }) => ({
-  main: { gap: space.lg, paddingTop: space.xxl },
+  centred: { justifyContent: 'center' },
+  main: { gap: space.lg, paddingVertical: space.xxl },
 }));

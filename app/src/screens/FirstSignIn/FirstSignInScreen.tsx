@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { RolePicker } from '@/components/RolePicker';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useAppDispatch } from '@/store/hooks';
 import { updateUser } from '@/store/session/sessionThunks';
@@ -19,6 +20,7 @@ import { useStyles } from './FirstSignIn.styles';
 export function FirstSignInScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWide();
   const dispatch = useAppDispatch();
   const form = useForm({
     resolver: yupResolver(userPatchSchema),
@@ -26,7 +28,8 @@ export function FirstSignInScreen() {
   });
   const { submit, isSubmitting, error } = useSubmit(form, (values) => dispatch(updateUser(values)));
 
-  const footer = (
+  // Under the thumb on a phone, but next to the form in a wide window.
+  const action = (
     <>
       <Notice message={error} />
       <Button label={t('profile.continue')} loading={isSubmitting} onPress={submit} />
@@ -34,7 +37,7 @@ export function FirstSignInScreen() {
   );
 
   return (
-    <Screen narrow footer={footer}>
+    <Screen narrow footer={!isWide && action} contentStyle={isWide && styles.centred}>
       <FadeIn style={styles.main}>
         <Mark size={48} />
         <Text role="heading" variant="display">
@@ -57,6 +60,7 @@ export function FirstSignInScreen() {
             onSubmitEditing={submit}
           />
         </Card>
+        {isWide && action}
       </FadeIn>
     </Screen>
   );

@@ -97,9 +97,9 @@ export const BotRow = memo(function BotRow({
           </View>
         </Touchable>
         <IconButton
-          icon="ellipsis-horizontal"
+          icon="ellipsis-vertical"
           label={t('bots.options', { name: bot.name })}
-          size={18}
+          size={16}
           tone="muted"
           onPress={() => onMenu(bot)}
           style={styles.options}

@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+export const useStyles = makeStyles(({ colors, space, radius }) => ({
   streak: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,11 +37,11 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   openRow: { backgroundColor: colors.brandTint },
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xxl },
-  options: { position: 'absolute', end: 0, bottom: space.xs },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xl },
+  options: { position: 'absolute', end: -space.xs, bottom: space.xs },
   skeletonLines: { flex: 1, gap: space.md },
 
-  noBots: { width: '100%', maxWidth: size.narrowColumn, alignSelf: 'center', gap: space.md },
+  noBots: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingBottom: space.xxl },
   emblem: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   startersTitle: { marginTop: space.sm },
 }));

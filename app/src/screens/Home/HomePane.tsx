@@ -24,7 +24,7 @@ export function HomePane(props: Omit<BotListProps, 'bots'>) {
   );
 
   return (
-    <Screen header={header} scroll={isEmpty}>
+    <Screen header={header} scroll={isEmpty} narrow={isEmpty}>
       {isEmpty ? (
         <FirstSyncGate skeleton={<BotListSkeleton />} failureTitle={t('home.loadFailed')}>
           <NoBots />

@@ -20,6 +20,7 @@ export function NoBots() {
   return (
     <View style={styles.noBots}>
       <EmptyState
+        compact
         icon={<Emblem />}
         title={t('home.empty.title')}
         message={t('home.empty.message')}

@@ -7,7 +7,6 @@ import {
 } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NEW_PASSWORD_FIELD } from '@/components/credentialFields';
@@ -39,13 +38,13 @@ export function NewPasswordForm({ email }: { email: string }) {
 
   return (
     <>
-      <View>
-        <EmptyState
-          icon="mail-unread-outline"
-          title={t('account.reset.sentTitle')}
-          message={t('account.reset.sentMessage', { email, minutes: RESET_CODE_MINUTES })}
-        />
-      </View>
+      <EmptyState
+        compact
+        icon="mail-unread-outline"
+        title={t('account.reset.sentTitle')}
+        message={t('account.reset.sentMessage', { email, minutes: RESET_CODE_MINUTES })}
+      />
+
       <Card>
         <FormField
           {...onNext(() => form.setFocus('password'))}

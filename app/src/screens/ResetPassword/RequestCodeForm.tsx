@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { RESET_CODE_DIGITS, resetRequestSchema } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EMAIL_FIELD } from '@/components/credentialFields';
@@ -29,13 +28,13 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
 
   return (
     <>
-      <View>
-        <EmptyState
-          icon="key-outline"
-          title={t('account.reset.askTitle')}
-          message={t('account.reset.askMessage', { digits: RESET_CODE_DIGITS })}
-        />
-      </View>
+      <EmptyState
+        compact
+        icon="key-outline"
+        title={t('account.reset.askTitle')}
+        message={t('account.reset.askMessage', { digits: RESET_CODE_DIGITS })}
+      />
+
       <Card>
         <FormField
           {...EMAIL_FIELD}

@@ -46,7 +46,7 @@ export function SettingsScreen() {
         <RoleSetting role={user.role} />
       </ListCard>
       <ListCard>
-        <ListRow icon="mail-outline" title={t('account.email')} value={user.email} />
+        <ListRow icon="mail-outline" title={user.email} />
         <SignOutRow />
       </ListCard>
     </Screen>

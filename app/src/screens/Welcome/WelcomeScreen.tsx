@@ -20,11 +20,14 @@ import { MODES, useWelcomeForm } from './useWelcomeForm';
 import { useStyles } from './Welcome.styles';
 
 const HERO_SHARE_OF_HEIGHT = 0.37;
+// Below this height, a full-size hero would push the button off the screen.
+const ROOMY_HEIGHT = 640;
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useSafeAreaFrame();
+  const isRoomy = height >= ROOMY_HEIGHT;
   const expiredEmail = useAppSelector(selectExpiredEmail);
   const { form, mode, changeMode, submit, isSubmitting, error } = useWelcomeForm(
     expiredEmail ?? '',
@@ -34,8 +37,8 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   return (
     <Screen narrow>
       <FadeIn style={styles.main}>
-        <View style={[styles.hero, { minHeight: height * HERO_SHARE_OF_HEIGHT }]}>
-          <Mark size={88} />
+        <View style={[styles.hero, isRoomy && { minHeight: height * HERO_SHARE_OF_HEIGHT }]}>
+          <Mark size={isRoomy ? 88 : 48} />
           <Text role="heading" variant="display" style={styles.name}>
             {t('common.appName')}
           </Text>
