@@ -87,9 +87,11 @@ test('each tab has an address, and the browser’s Back retraces them', async ({
   await expect(heading(page, 'Your streak starts here')).toBeVisible();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page).toHaveURL(/\/app\/settings$/);
+  await button(page, 'Role Learner').click();
 
   await page.goBack();
   await expect(page).toHaveTitle('Progress · Lorefinch');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
   await expect(page.getByRole('tab', { name: 'Progress', selected: true })).toBeVisible();
 });
@@ -175,6 +177,15 @@ test('signing out warns of unsent work and leaves nothing for the next user', as
 
   await signIn(page, await createAccount());
   await expect(button(page, 'Create your first study bot')).toBeVisible();
+});
+
+test('storage that fails to open can be tried again', async ({ page, context }) => {
+  await context.route('**/*.wasm', (route) => route.abort());
+  await page.goto('');
+  await expect(heading(page, 'Couldn’t open this device’s storage')).toBeVisible();
+  await context.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 test('a second tab waits, and takes over when the first closes', async ({

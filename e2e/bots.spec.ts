@@ -125,10 +125,11 @@ test('a long press edits a bot, leaving alone what changed elsewhere', async ({
 }) => {
   const bot = await account.createBot({ name: 'Moles' });
   await signIn(page, account);
-  await page.getByText('Moles').hover();
-  await page.mouse.down();
+  const { x = 0, y = 0 } = (await page.getByText('Moles').boundingBox()) ?? {};
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
   await expect(page.getByRole('menu')).toBeVisible();
-  await page.mouse.up();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await page.getByRole('menuitem', { name: 'Edit bot' }).click();
 
   await field(page, 'Name').fill('Moles and masses');

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,13 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isDocked = !useIsWide() && kind === 'sheet';
+  const screen = use(NavigationContext);
+
+  // A browser's Back can change the screen beneath an open dialog.
+  useEffect(
+    () => (visible ? screen?.addListener('blur', onClose) : undefined),
+    [screen, visible, onClose],
+  );
 
   return (
     <Modal

@@ -46,7 +46,11 @@ export function Header({
       )}
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant={large ? 'display' : compactVariant} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={large ? 'display' : compactVariant}
+          numberOfLines={large ? 2 : 1}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -3,6 +3,9 @@ import { makeStyles } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Any larger, and a word would break inside a third of a small phone's width.
+const MAX_LABEL_SCALE = 1.5;
+
 interface SegmentedControlProps<Value extends string> {
   /** What a screen reader calls the whole control. */
   label: string;
@@ -37,6 +40,7 @@ export function SegmentedControl<Value extends string>({
                 variant={isChosen ? 'label' : 'smallMedium'}
                 tone={isChosen ? 'default' : 'muted'}
                 centered
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {labelOf(option)}
               </Text>
@@ -51,6 +55,11 @@ export function SegmentedControl<Value extends string>({
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.inset },
   segment: { flex: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.button },
-  face: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.field },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
   chosen: { backgroundColor: colors.thumb },
 }));

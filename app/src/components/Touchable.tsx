@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -16,7 +17,14 @@ const PRESS_MS = 120;
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut' | 'onHoverIn' | 'onHoverOut'
+  | 'style'
+  | 'children'
+  | 'onPressIn'
+  | 'onPressOut'
+  | 'onHoverIn'
+  | 'onHoverOut'
+  | 'onTouchStart'
+  | 'onTouchEnd'
 > {
   /** How hover and press show: `dim` suits a filled control, and `wash` one with no fill. */
   feedback?: 'dim' | 'wash';
@@ -25,16 +33,33 @@ export interface TouchableProps extends Omit<
 }
 
 /** The base of every control. It is a button unless it is given another role. */
-export function Touchable({ feedback = 'dim', role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({
+  feedback = 'dim',
+  role = 'button',
+  onLongPress,
+  style,
+  ...props
+}: TouchableProps) {
   const styles = useStyles();
   const isStill = useReducedMotion();
   const scale = useAnimatedValue(1);
   const [isHovered, setHovered] = useState(false);
   const [isPressed, setPressed] = useState(false);
+  const wasHeld = useRef(false);
 
   const showPress = (pressed: boolean) => {
     setPressed(pressed);
     if (!isStill) easeTo(scale, pressed ? PRESSED_SCALE : 1, PRESS_MS).start();
+  };
+
+  const hold = (event: GestureResponderEvent) => {
+    wasHeld.current = true;
+    onLongPress?.(event);
+  };
+
+  // A browser would follow the lifted finger with a click on whatever the long press has opened.
+  const lift = (event: GestureResponderEvent) => {
+    if (wasHeld.current) event.preventDefault();
   };
 
   return (
@@ -44,6 +69,9 @@ export function Touchable({ feedback = 'dim', role = 'button', style, ...props }
       role={role}
       onPressIn={() => showPress(true)}
       onPressOut={() => showPress(false)}
+      onLongPress={onLongPress && hold}
+      onTouchStart={() => (wasHeld.current = false)}
+      onTouchEnd={lift}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={[
