@@ -15,6 +15,15 @@ const USUAL_APP_PORT = 8081;
 
 const freePortFrom = (port: number) => getPort({ port: portNumbers(port, port + 20) });
 
+function onInterrupt(listener: () => void): void {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, listener);
+  // A signal sent to npm alone ends its shell, which doesn't pass it on.
+  const shell = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== shell) listener();
+  }, 500);
+}
+
 /** Runs everything until Ctrl-C, or until one part ends by itself. */
 export async function runDev(): Promise<void> {
   const database = { url: await ensureDevDatabase() };
@@ -29,7 +38,7 @@ export async function runDev(): Promise<void> {
   const ports = { api: await freePortFrom(settings.port), app: await freePortFrom(USUAL_APP_PORT) };
 
   const stop = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
+  onInterrupt(() => stop.abort());
   const api = startApi(stop.signal, { ...env, PORT: String(ports.api) });
   const parts = [api, startBundler(stop.signal, ports), startCompiler(stop.signal)];
 
