@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
+import { button, field, heading } from './locators.ts';
 import { expect, signIn, test } from './support/index.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 test('a newcomer signs up, says why they came, and stays signed in', async ({ page }) => {
   await page.goto('');

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
+import { button, field, heading } from './locators.ts';
 import { expect, signIn, test } from './support/index.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const rows = (page: Page) => page.getByRole('list', { name: 'Your bots' }).getByRole('listitem');
 
 test('a first bot opens its chat and appears first on Home', async ({ page, account }) => {

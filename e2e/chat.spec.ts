@@ -1,6 +1,6 @@
+import { button } from './locators.ts';
 import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const composer = (page) => page.getByRole('textbox', { name: 'Message' });
 const thread = (page) => page.getByRole('log', { name: 'Messages' });
 

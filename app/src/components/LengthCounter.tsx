@@ -1,19 +1,8 @@
-import { isLongerThan } from '@lorefinch/core';
+import { isLongerThan, lengthOf } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from './Text';
 
 const SHOWN_FROM = 0.8;
-
-/** The least limit that the text would pass, so that the counter and the schemas always agree. */
-function lengthOf(text: string): number {
-  let [low, high] = [0, text.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (isLongerThan(text, middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** Shows nothing until the text nears its limit. */
 export function LengthCounter({ text, limit }: { text: string; limit: number }) {

@@ -3,3 +3,8 @@ import type { AppStackParamList } from './types';
 
 /** Navigation for a part that isn't itself a screen. */
 export const useAppNavigation = () => useNavigation<NavigationProp<AppStackParamList>>();
+
+export function useGoHome() {
+  const navigation = useAppNavigation();
+  return () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+}

@@ -39,5 +39,11 @@ export function mirrorRecords<K extends Kind>(kind: K, sortComparer?: Comparer<S
       }),
   );
 
-  return { reducer, ...adapter.getSelectors((root: Record<K, State>) => root[kind]) };
+  // An id from a link can be any text, such as `constructor`.
+  const selectById = (
+    { [kind]: { entities } }: Record<K, State>,
+    id: string,
+  ): Stored<K> | undefined => (Object.hasOwn(entities, id) ? entities[id] : undefined);
+
+  return { reducer, ...adapter.getSelectors((root: Record<K, State>) => root[kind]), selectById };
 }

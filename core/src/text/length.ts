@@ -1,4 +1,4 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 // The longest emoji take 15 code units. Without a ceiling, one letter under a million accents
 // would count as a single character.
@@ -19,4 +19,9 @@ export function clip(text: string, max: number): string {
 
 export function isLongerThan(text: string, max: number): boolean {
   return clip(text, max).length < text.length;
+}
+
+/** The least limit that the text would pass. */
+export function lengthOf(text: string): number {
+  return Math.max(countGraphemes(text), Math.ceil(text.length / MAX_UNITS_PER_CHARACTER));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { clip, isLongerThan } from './length.ts';
+import { clip, isLongerThan, lengthOf } from './length.ts';
 import { matchesSearch } from './search.ts';
 
 describe('length', () => {
@@ -9,6 +9,7 @@ describe('length', () => {
     fc.assert(
       fc.property(characters, fc.nat(12), (parts, max) => {
         expect(clip(parts.join(''), max)).toBe(parts.slice(0, max).join(''));
+        expect(lengthOf(parts.join(''))).toBe(parts.length);
         expect(isLongerThan(parts.join(''), max)).toBe(parts.length > max);
       }),
     );

@@ -8,11 +8,12 @@ import { IconButton } from '@/components/IconButton';
 import { OfflineLine } from '@/components/OfflineLine';
 import { useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation, useGoHome } from '@/navigation/useAppNavigation';
 
-export function ChatHeader({ bot, onDeleted }: { bot: Bot; onDeleted: () => void }) {
+export function ChatHeader({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const goHome = useGoHome();
   const isWide = useIsWide();
   const [isMenuOpen, setMenuOpen] = useState(false);
 
@@ -36,7 +37,7 @@ export function ChatHeader({ bot, onDeleted }: { bot: Bot; onDeleted: () => void
         bot={bot}
         visible={isMenuOpen}
         onClose={() => setMenuOpen(false)}
-        onDeleted={onDeleted}
+        onDeleted={goHome}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingScreen } from '@/components/LoadingScreen';
@@ -10,6 +11,12 @@ import { selectSessionPhase } from '@/store/session/sessionSlice';
 import { launch } from '@/store/session/sessionThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { useFontsSettled } from '@/theme';
+
+const ICONS = {
+  needsHttps: 'lock-open-outline',
+  storageFailed: 'file-tray-full-outline',
+  waitingForOtherTab: 'browsers-outline',
+} as const;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,15 +39,16 @@ export function StartUpGate({ children }: { children: ReactNode }) {
   if (isStarting) return <LoadingScreen />;
   if (phase === 'signedIn' || phase === 'signedOut') return children;
 
-  const hasFailed = phase === 'storageFailed';
+  // Browsers give a page no database over plain http, except on localhost.
+  const obstacle = Platform.OS === 'web' && !window.isSecureContext ? 'needsHttps' : phase;
   return (
     <Screen>
       <EmptyState
-        icon={hasFailed ? 'file-tray-full-outline' : 'browsers-outline'}
-        title={t(`startUp.${phase}.title`)}
-        message={t(`startUp.${phase}.message`)}
+        icon={ICONS[obstacle]}
+        title={t(`startUp.${obstacle}.title`)}
+        message={t(`startUp.${obstacle}.message`)}
       >
-        {hasFailed && (
+        {obstacle === 'storageFailed' && (
           <Button small label={t('common.tryAgain')} onPress={() => void dispatch(launch())} />
         )}
       </EmptyState>

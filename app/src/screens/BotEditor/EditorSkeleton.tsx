@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { Skeleton } from '@/components/Skeleton';
+import { useStyles } from './BotEditor.styles';
+
+export function EditorSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width={72} height={72} />
+      <Skeleton height={188} style={styles.skeletonCard} />
+      <Skeleton height={220} style={styles.skeletonCard} />
+    </View>
+  );
+}
