@@ -157,6 +157,15 @@ test('deleting a bot says what goes with it, and shows a failure', async ({
   expect(await account.call('GET', '/bots')).toMatchObject({ items: [{ name: 'Spanish' }] });
 });
 
+test('a name of one long word wraps inside its dialog', async ({ page, account }) => {
+  const name = 'Pneumonoultramicroscopicsilicovolcanoconiosis';
+  await account.createBot({ name });
+  await signIn(page, account);
+  await button(page, `Options for ${name}`).click();
+  await expect(heading(page.getByRole('dialog'), name)).toBeInViewport({ ratio: 1 });
+  await expect(button(page.getByRole('dialog'), 'Close')).toBeInViewport({ ratio: 1 });
+});
+
 test('a first sync that fails is not taken for an empty account', async ({
   page,
   account,

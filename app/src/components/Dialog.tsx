@@ -110,7 +110,8 @@ const useStyles = makeStyles(({ colors, radius, size, floating }) => ({
     paddingTop: space.md,
     paddingHorizontal: space.sm,
   },
-  title: { flex: 1, padding: space.sm },
+  // Without a minimum width, a browser widens the title to its longest word.
+  title: { flex: 1, minWidth: 0, padding: space.sm },
   body: {
     gap: space.md,
     paddingHorizontal: space.lg,
