@@ -10,6 +10,7 @@ export * from './schemas/message.ts';
 export * from './schemas/params.ts';
 export * from './schemas/progress.ts';
 export * from './schemas/sync.ts';
+export * from './text/blank.ts';
 export * from './text/length.ts';
 export * from './text/search.ts';
 export * from './validation/parse.ts';

@@ -22,7 +22,10 @@ export type Role = (typeof ROLES)[number];
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 export type Plan = (typeof PLANS)[number];
 
-const emailFormat = string().email();
+// yup alone passes slips such as ana@gmail and ana..b@gmail.com, which no reset code would reach.
+const emailFormat = string()
+  .email()
+  .matches(/^[^.@]+(\.[^.@]+)*@[^.@]+(\.[^.@]+)+$/, { excludeEmptyString: true });
 const email = requiredText(MAX_LENGTH.email)
   .transform(onString((value) => value.toLowerCase()))
   .test('email', problem('bad_email'), (value) =>

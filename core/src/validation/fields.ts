@@ -1,4 +1,5 @@
 import { array, boolean, number, object, string, type ISchema, type ObjectShape } from 'yup';
+import { isBlank } from '../text/blank.ts';
 import { isLongerThan } from '../text/length.ts';
 import { problem } from './problems.ts';
 
@@ -32,7 +33,11 @@ export const text = (max: number) =>
 export const requiredText = (max: number) =>
   text(max)
     .defined(REQUIRED)
-    .test('filled', REQUIRED, (value: string | undefined) => value?.trim() !== '');
+    .test(
+      'filled',
+      REQUIRED,
+      (value: string | undefined) => value === undefined || !isBlank(value),
+    );
 
 export const choice = <Option extends string>(options: readonly Option[]) =>
   rawString().oneOf(options, problem('not_one_of', options.join(', ')));

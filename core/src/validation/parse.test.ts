@@ -85,6 +85,22 @@ describe('parseInput', () => {
     });
   });
 
+  it.each(['ana@gmail', 'ana..b@gmail.com', '.ana@gmail.com', 'ana.@gmail.com'])(
+    'refuses %s, which mail could not reach',
+    (email) => {
+      expect(parseInput(signUpSchema, { email, password: 'eight ch' }).problems).toEqual({
+        email: 'bad_email',
+      });
+    },
+  );
+
+  it.each(['\u200b', ' \u2060\u00ad ', '\u3164', '\u0007'])(
+    'takes the invisible name %j as missing',
+    (name) => {
+      expect(parseInput(botInputSchema, { ...bot, name }).problems).toEqual({ name: 'required' });
+    },
+  );
+
   it('refuses an oversized list as a whole', () => {
     expect(parseInput(chatRequestSchema, { messages: Array(30_000).fill(0) }).problems).toEqual({
       messages: 'too_many:20',

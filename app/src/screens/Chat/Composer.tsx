@@ -1,4 +1,4 @@
-import { isLongerThan, MAX_LENGTH } from '@lorefinch/core';
+import { isBlank, isLongerThan, MAX_LENGTH } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -21,7 +21,7 @@ export function Composer({ botId }: { botId: string }) {
   const [draft, setDraft] = useState('');
   const [isFocused, setFocused] = useState(false);
   const text = draft.trim();
-  const canSend = text !== '' && !isReplying && !isLongerThan(text, MAX_LENGTH.message);
+  const canSend = !isBlank(text) && !isReplying && !isLongerThan(text, MAX_LENGTH.message);
 
   const send = () => {
     if (!canSend) return;
