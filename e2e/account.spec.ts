@@ -58,7 +58,11 @@ test('a mailed code resets a forgotten password', async ({ page, account, stack 
   await button(page, 'Save and sign in').click();
   await expect(field(page, '6-digit code')).toHaveAccessibleDescription(/wrong or has expired/);
 
+  await page.reload();
+  await field(page, 'E-mail').fill(account.email);
+  await button(page, 'I already have a code').click();
   await field(page, '6-digit code').fill(code);
+  await field(page, 'New password').fill('a brand new password');
   await button(page, 'Save and sign in').click();
   await expect(heading(page, 'Your bots')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/?$/);

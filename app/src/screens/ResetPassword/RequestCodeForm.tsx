@@ -25,6 +25,8 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
     await dispatch(requestResetCode(values));
     onSent(values.email);
   });
+  // A phone may restart the app while the user is reading their mail.
+  const skip = form.handleSubmit((values) => onSent(values.email));
 
   return (
     <>
@@ -48,6 +50,7 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
       </Card>
       <Notice message={error} />
       <Button label={t('account.reset.send')} loading={isSubmitting} onPress={submit} />
+      <Button variant="link" label={t('account.reset.haveCode')} onPress={() => void skip()} />
     </>
   );
 }
