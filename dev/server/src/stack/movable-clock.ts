@@ -1,7 +1,7 @@
-import type { Clock } from '@lorefinch/server';
+import { Clock } from '@lorefinch/server';
 
 /** Runs at the real pace from wherever a test puts it. */
-export class MovableClock implements Clock {
+export class MovableClock extends Clock {
   private offsetMs = 0;
 
   now(): Date {
