@@ -1,3 +1,4 @@
+export * from './diagram/index.ts';
 export * from './limits.ts';
 export * from './rules/days.ts';
 export * from './rules/streak.ts';

@@ -2,11 +2,16 @@ import account from './account.json';
 import bots from './bots.json';
 import chat from './chat.json';
 import common from './common.json';
+import diagram from './diagram.json';
 import editor from './editor.json';
 import errors from './errors.json';
 import home from './home.json';
+import library from './library.json';
+import notes from './notes.json';
+import plans from './plans.json';
 import profile from './profile.json';
 import progress from './progress.json';
+import richText from './richText.json';
 import settings from './settings.json';
 import startUp from './startUp.json';
 
@@ -16,11 +21,16 @@ export const en = {
   bots,
   chat,
   common,
+  diagram,
   editor,
   errors,
   home,
+  library,
+  notes,
+  plans,
   profile,
   progress,
+  richText,
   settings,
   startUp,
 };
