@@ -1,13 +1,25 @@
 import type { Token } from 'marked';
 import { memo, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
+import type { TextVariant, Tone } from '@/theme';
 import { Text } from '../Text';
 import { Inlines } from './Inlines';
 import { nodesOf, parseMarkdown, type MarkdownNode } from './parseMarkdown';
 import { useStyles } from './RichText.styles';
 
+interface RichTextProps {
+  text: string;
+  /** More text is on its way. */
+  streaming?: boolean;
+  /** The text is a phrase, such as a quiz option, so "1990." or "- 5" starts no list. */
+  inline?: boolean;
+  variant?: TextVariant;
+  tone?: Tone;
+  centered?: boolean;
+}
+
 /** Draws Markdown. HTML stays text, and no image is loaded. */
-export function RichText({ text }: { text: string }) {
+export function RichText({ text }: RichTextProps) {
   const styles = useStyles();
   const blocks = useMemo(() => parseMarkdown(text), [text]);
   return (
