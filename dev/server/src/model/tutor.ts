@@ -1,16 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { obeyCommand } from './commands.ts';
+import { COURSES } from './courses.ts';
 import type { ReceivedRequest } from './received-request.ts';
 import type { ScriptedReply } from './script.ts';
 
 const LESSONS = new URL('../../lessons/', import.meta.url);
-
-/** A folder under lessons/ for each of the editor's starting points. */
-const COURSES = [
-  { folder: 'algebra', subject: /algebra|math/i, topic: /quadratic/i },
-  { folder: 'cell-biology', subject: /biology/i, topic: /osmosis|water potential/i },
-  { folder: 'microeconomics', subject: /economics/i, topic: /elasticity|inelastic/i },
-];
 
 /** The empty chat's chips, each with the page that answers it. */
 const OPENERS = [
