@@ -11,7 +11,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { makeStyles } from '@/theme';
 import { useStyles as useChatStyles } from './Chat.styles';
 
-const OPENERS = ['diagnose', 'map', 'homework'] as const;
+const OPENERS = ['first', 'second', 'third'] as const;
 
 /** The empty chat. It is written here, so it costs no AI call until an opener is tapped. */
 export function Greeting({ bot }: { bot: Bot }) {
@@ -30,7 +30,7 @@ export function Greeting({ bot }: { bot: Bot }) {
             {t(`chat.greeting.${bot.style}`, { course: `${bot.level} ${bot.subject}`.trim() })}
           </Text>
         </View>
-        {OPENERS.map((opener) => t(`chat.openers.${opener}`)).map((text) => (
+        {OPENERS.map((opener) => t(`chat.openers.${bot.style}.${opener}`)).map((text) => (
           <Touchable
             key={text}
             style={styles.opener}
