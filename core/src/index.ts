@@ -8,6 +8,7 @@ export * from './schemas/chat.ts';
 export * from './schemas/error.ts';
 export { BAD_CURSOR, pageOf, pageQuerySchema, type Page, type PageQuery } from './schemas/list.ts';
 export * from './schemas/message.ts';
+export * from './schemas/note.ts';
 export * from './schemas/params.ts';
 export * from './schemas/progress.ts';
 export * from './schemas/sync.ts';

@@ -10,6 +10,8 @@ export const MAX_LENGTH = {
   instructions: 2_000,
   memory: 1_500,
   message: 16_000,
+  note: 50_000,
+  search: 200,
 } as const;
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -22,5 +24,8 @@ export const MAX_PAGE_SIZE = 200;
 
 /** How many of a thread's latest messages the model is given. */
 export const CONTEXT_MESSAGES = 20;
+
+/** A bot's memory is rewritten after this many messages, counting both sides. */
+export const MEMORY_EVERY_MESSAGES = 20;
 
 export const DAILY_AI_CALLS = { free: 30, paid: 500 } as const;

@@ -87,6 +87,11 @@ export const botPatchSchema = record({
   icon,
 });
 
+/** An empty text clears the memory. */
+export const memoryInputSchema = record({
+  memorySummary: text(MAX_LENGTH.memory).defined(problem('required')),
+});
+
 /** A bot as one user sees it: `memorySummary`, `lastUsedAt` and `readOnly` are that user's own. */
 export const botSchema = object({
   id: requiredUuid(),
@@ -110,4 +115,5 @@ export const botSchema = object({
 
 export type BotInput = InferType<typeof botInputSchema>;
 export type BotPatch = InferType<typeof botPatchSchema>;
+export type MemoryInput = InferType<typeof memoryInputSchema>;
 export type Bot = InferType<typeof botSchema>;

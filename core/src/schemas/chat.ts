@@ -1,6 +1,14 @@
 import { boolean, object, string, type InferType } from 'yup';
 import { CONTEXT_MESSAGES, MAX_LENGTH } from '../limits.ts';
-import { choice, listOf, rawString, record, requiredText, uuid } from '../validation/fields.ts';
+import {
+  choice,
+  flag,
+  listOf,
+  rawString,
+  record,
+  requiredText,
+  uuid,
+} from '../validation/fields.ts';
 import { problem } from '../validation/problems.ts';
 import type { ApiErrorBody } from './error.ts';
 import { MESSAGE_ROLES, messageSchema } from './message.ts';
@@ -27,6 +35,8 @@ export const chatRequestSchema = record({
     problem('wrong_type', "a list that ends with the user's new message"),
     (messages) => !isFromBot(messages.at(-1)),
   ),
+  /** Asks for a new reply to the thread's last user message, which is sent again with its id. */
+  regenerate: flag(),
 });
 
 const turnFields = {

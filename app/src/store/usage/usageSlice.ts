@@ -1,7 +1,8 @@
-import type { Day, Usage } from '@lorefinch/core';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DAILY_AI_CALLS, endOfLocalDay, type Day, type Usage } from '@lorefinch/core';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { formatISO } from 'date-fns/formatISO';
 import { accountOpened, changesApplied } from '../events';
+import { selectUser } from '../session/sessionSlice';
 
 export const deviceDay = (instant: Date | string = new Date()): Day =>
   formatISO(instant, { representation: 'date' });
@@ -29,6 +30,7 @@ export const usageSlice = createSlice({
         if (payload.usage) state.latest = Object.assign(state.latest ?? {}, payload.usage);
       }),
   selectors: {
+    selectLatest: ({ latest }) => latest,
     /** The day being counted, which after a flight west is still ahead of the device's. */
     selectToday: ({ deviceDay, latest }): Day =>
       latest && latest.date > deviceDay ? latest.date : deviceDay,
@@ -37,3 +39,15 @@ export const usageSlice = createSlice({
 
 export const { dayChanged } = usageSlice.actions;
 export const { selectToday } = usageSlice.selectors;
+
+/** The AI calls of the day being counted. A new day starts from none without asking the server. */
+export const selectAllowance = createSelector(
+  [selectUser, usageSlice.selectors.selectLatest, selectToday],
+  (user, latest, today) => {
+    if (!user) return null;
+    const used = latest?.date === today ? latest.aiCalls : 0;
+    const limit: number = DAILY_AI_CALLS[user.plan];
+    const resetsAt = endOfLocalDay(today, user.timeZone).toISOString();
+    return { used, limit, left: Math.max(limit - used, 0), resetsAt };
+  },
+);
