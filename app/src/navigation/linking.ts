@@ -32,6 +32,8 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
     screens: {
       Tabs: { screens: { Home: '', Progress: 'progress', Settings: 'settings' } },
       Chat: 'bots/:botId',
+      Library: 'bots/:botId/library',
+      Plans: 'plans',
       BotEditor: 'editor/:botId?',
     },
   },

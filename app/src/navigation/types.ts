@@ -14,7 +14,10 @@ export type TabParamList = {
 
 export type AppStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Chat: { botId: string };
+  /** Opens at the message with `messageId`, or else at the newest. */
+  Chat: { botId: string; messageId?: string };
+  Library: { botId: string };
+  Plans: undefined;
   /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */
   BotEditor: { botId?: string; starter?: string } | undefined;
 };

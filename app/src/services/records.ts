@@ -1,4 +1,4 @@
-import type { RecordSet, Usage, User } from '@lorefinch/core';
+import { foldForSearch, type RecordSet, type Usage, type User } from '@lorefinch/core';
 import type { FailureCode } from './failure';
 
 /** A message of this device's whose outcome the server has not yet confirmed. */
@@ -15,8 +15,14 @@ export interface Turn {
   failure?: FailureCode;
 }
 
+export interface Draft {
+  id: string;
+  botId?: string;
+  text: string;
+}
+
 /** The server's records, and the kinds that never leave the device. */
-export type DeviceRecords = RecordSet & { turns?: Turn[] };
+export type DeviceRecords = RecordSet & { turns?: Turn[]; drafts?: Draft[] };
 export type Kind = keyof DeviceRecords;
 export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
 
@@ -24,12 +30,14 @@ export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
 interface Filing {
   botId?: string;
   position?: number;
+  search?: string;
 }
 
 const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
   bots: () => ({}),
   studyDays: () => ({}),
-  messages: ({ botId, seq }) => ({ botId, position: seq }),
+  messages: ({ botId, seq, text }) => ({ botId, position: seq, search: foldForSearch(text) }),
+  drafts: ({ botId }) => ({ botId }),
   turns: ({ botId }) => ({ botId }),
 };
 

@@ -1,6 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Api } from '@/services/api';
 import type { DeviceCache } from '@/services/cache/deviceCache';
+import type { Drafts } from '@/services/cache/drafts';
 import type { UserCache } from '@/services/cache/userCache';
 import { Failure } from '@/services/failure';
 import type { Services } from '@/services/services';
@@ -13,6 +14,7 @@ import type { RootState } from './rootReducer';
 export interface Account {
   api: Api;
   cache: UserCache;
+  drafts: Drafts;
   cursor: string | null;
   /** Counts the server's answers to this device's own writes. */
   writes: number;

@@ -16,6 +16,7 @@ const STEPS = [
      id TEXT NOT NULL,
      botId TEXT,
      position INTEGER,
+     search TEXT,
      body TEXT NOT NULL,
      PRIMARY KEY (userId, kind, id)
    );

@@ -1,4 +1,4 @@
-import type { Message } from '@lorefinch/core';
+import { searchTerms, type Message } from '@lorefinch/core';
 import {
   deletedIds,
   filingOf,
@@ -43,9 +43,9 @@ export class UserCache {
         sql.runAsync(statement, [this.userId, ...values]);
       if (rows.length > 0) {
         await run(
-          `INSERT OR REPLACE INTO records (userId, kind, id, botId, position, body)
+          `INSERT OR REPLACE INTO records (userId, kind, id, botId, position, search, body)
            SELECT ?1, value ->> 'kind', value ->> 'id', value ->> 'botId', value ->> 'position',
-                  value -> 'body'
+                  value ->> 'search', value -> 'body'
            FROM json_each(?2)`,
           JSON.stringify(rows),
         );
@@ -75,6 +75,28 @@ export class UserCache {
 
   all<K extends Kind>(kind: K): Promise<Stored<K>[]> {
     return this.bodies('SELECT body FROM records WHERE userId = ?1 AND kind = ?2', kind);
+  }
+
+  async find<K extends Kind>(kind: K, id: string): Promise<Stored<K> | undefined> {
+    const [record] = await this.bodies<Stored<K>>(
+      'SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND id = ?3',
+      kind,
+      id,
+    );
+    return record;
+  }
+
+  /** The messages that hold every word of the query, newest first. */
+  searchMessages(botId: string, query: string, limit: number): Promise<Message[]> {
+    return this.bodies(
+      `SELECT body FROM records
+       WHERE userId = ?1 AND botId = ?2 AND kind = 'messages'
+         AND NOT EXISTS (SELECT 1 FROM json_each(?3) WHERE instr(search, value) = 0)
+       ORDER BY position DESC LIMIT ?4`,
+      botId,
+      JSON.stringify(searchTerms(query)),
+      limit,
+    );
   }
 
   /** Newest first. */

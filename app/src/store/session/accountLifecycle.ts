@@ -1,4 +1,5 @@
 import type { DeviceCache } from '@/services/cache/deviceCache';
+import { Drafts } from '@/services/cache/drafts';
 import type { UserCache } from '@/services/cache/userCache';
 import type { DeviceRecords, Turn } from '@/services/records';
 import type { Account, AsyncThunk, Thunk } from '../context';
@@ -49,6 +50,7 @@ export const openSavedAccount =
     const account: Account = {
       api: context.services.api({ token, onRejected }),
       cache,
+      drafts: new Drafts(cache, await cache.all('drafts')),
       cursor,
       writes: 0,
       replies: new Map(),
