@@ -1,0 +1,86 @@
+import { diagramLines, parseDiagram } from '@lorefinch/core';
+import { memo, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { outlineOf } from './outline';
+import { OutlineList } from './OutlineList';
+
+const importFigure = () => import('./Figure');
+let loaded: Awaited<ReturnType<typeof importFigure>> | undefined;
+
+/** The web fetches the drawing code on first use, and again for the next diagram if that fails. */
+function useFigure() {
+  const [outcome, setOutcome] = useState<typeof loaded | 'failed'>(loaded);
+  useEffect(() => {
+    if (outcome) return;
+    importFigure().then(
+      (module) => setOutcome((loaded = module)),
+      () => setOutcome('failed'),
+    );
+  }, [outcome]);
+  return outcome;
+}
+
+interface DiagramProps {
+  /** The inside of a fenced `mermaid` block. */
+  source: string;
+  /** The fence is still open. Each new line would move every node, so the drawing waits. */
+  streaming?: boolean;
+}
+
+export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const code = useFigure();
+  const [width, setWidth] = useState(0);
+  const diagram = useMemo(
+    () => (streaming ? undefined : parseDiagram(source)),
+    [source, streaming],
+  );
+
+  if (!streaming && !diagram)
+    return <OutlineList items={diagramLines(source).map((text) => ({ text }))} />;
+  const outline = diagram ? outlineOf(diagram) : [];
+  const asText = <OutlineList items={outline} />;
+  if (code === 'failed') return asText;
+
+  return (
+    // A screen that is covered by another reports no width.
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      {diagram && code && width > 0 ? (
+        <code.Figure
+          diagram={diagram}
+          width={width}
+          asText={asText}
+          description={outline.map(({ text }) => text).join('. ')}
+        />
+      ) : (
+        <View style={styles.waiting}>
+          <Icon name="git-network-outline" size={24} tone="brand" />
+          <Text variant="caption" tone="muted">
+            {t('diagram.drawing')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  // It asks for all the room there is, so that its bubble doesn't widen as more text arrives.
+  frame: { width: size.column, maxWidth: '100%' },
+  waiting: {
+    minHeight: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: colors.inset,
+  },
+}));
