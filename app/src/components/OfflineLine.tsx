@@ -1,23 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsOffline } from '@/store/sync/syncSlice';
+import { selectSetAside, selectWaiting } from '@/store/outbox/outboxSlice';
+import { selectSyncFailure, selectIsOffline } from '@/store/sync/syncSlice';
 import { makeStyles } from '@/theme';
 import { Icon } from './Icon';
+import { SetAsideChanges } from './SetAsideChanges';
 import { Text } from './Text';
 
-/** One quiet line under a header, shown while the server is out of reach. */
+/** Stands under a header, while the server is out of reach or a change can't get through to it. */
 export function OfflineLine() {
+  const setAside = useAppSelector(selectSetAside);
+  return (
+    <>
+      <ConnectionLine />
+      {setAside.length > 0 && <SetAsideChanges entries={setAside} />}
+    </>
+  );
+}
+
+function ConnectionLine() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOffline = useAppSelector(selectIsOffline);
-  if (!isOffline) return null;
+  const hasFailed = useAppSelector(selectSyncFailure) !== null;
+  const count = useAppSelector((state) => selectWaiting(state).length);
+  if (!isOffline && !(hasFailed && count > 0)) return null;
 
   return (
     <View role="status" style={styles.line}>
       <Icon name="cloud-offline-outline" size={16} tone="muted" />
       <Text variant="caption" tone="muted" style={styles.words}>
-        {t('common.offline')}
+        {t(isOffline ? 'common.offline' : 'common.waiting', { count })}
       </Text>
     </View>
   );

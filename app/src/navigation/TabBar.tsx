@@ -12,6 +12,7 @@ type Tab = keyof TabParamList;
 
 const ICONS = {
   Home: 'chatbubbles',
+  Notes: 'document-text',
   Progress: 'stats-chart',
   Settings: 'settings',
 } as const satisfies Record<Tab, IconName>;
@@ -63,6 +64,7 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
     >
       <View role="tablist" style={styles.bar}>
         {renderTab('Home')}
+        {renderTab('Notes')}
         <Touchable aria-label={t('bots.new')} onPress={onCreate} style={styles.slot}>
           <View style={styles.create}>
             <BrandGradient borderRadius={radius.button} />

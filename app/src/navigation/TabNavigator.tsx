@@ -10,10 +10,12 @@ import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { ProgressScreen } from '@/screens/Progress/ProgressScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
+import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
+const NotesScreen = lazyScreen((screens) => screens.NotesScreen);
 
 // A browser's Back retraces each step. Android's returns to Home, and then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
@@ -41,6 +43,7 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({ headerShown: false, title: t(`common.tabs.${route.name}`) })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Notes" component={NotesScreen} />
       <Tabs.Screen name="Progress" component={ProgressScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

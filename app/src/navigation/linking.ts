@@ -30,7 +30,7 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
     // Puts Home beneath a linked screen, for Back to return to.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Home: '', Progress: 'progress', Settings: 'settings' } },
+      Tabs: { screens: { Home: '', Notes: 'notes', Progress: 'progress', Settings: 'settings' } },
       Chat: 'bots/:botId',
       Library: 'bots/:botId/library',
       Plans: 'plans',

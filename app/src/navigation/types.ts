@@ -8,6 +8,7 @@ export type AuthStackParamList = {
 
 export type TabParamList = {
   Home: undefined;
+  Notes: undefined;
   Progress: undefined;
   Settings: undefined;
 };

@@ -1,4 +1,4 @@
-import type { ApiErrorBody, ErrorCode, Problems } from '@lorefinch/core';
+import { ERROR_STATUS, type ApiErrorBody, type ErrorCode, type Problems } from '@lorefinch/core';
 
 /** `network`: no answer came from the server. `storage`: the device's database refused. */
 export type FailureCode = ErrorCode | 'network' | 'storage';
@@ -23,6 +23,17 @@ export class Failure extends Error {
 
 export const toFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure('internal', { cause: error });
+
+export function ignoreNotFound(error: unknown): undefined {
+  if (toFailure(error).code !== 'not_found') throw error;
+}
+
+/** The server refused the request itself, and neither waiting nor signing in will change that. */
+export function isPermanent(code: FailureCode): boolean {
+  if (code === 'network' || code === 'storage') return false;
+  const status = ERROR_STATUS[code];
+  return status < 500 && status !== ERROR_STATUS.unauthorized && status !== ERROR_STATUS.throttled;
+}
 
 /** Some devices name a zone that the server has never heard of. That must not lock anyone out. */
 export const isUnknownTimeZone = (error: unknown) => 'timeZone' in toFailure(error).problems;

@@ -1,4 +1,4 @@
-import { foldForSearch, type RecordSet, type Usage, type User } from '@lorefinch/core';
+import { foldForSearch, type Note, type RecordSet, type Usage, type User } from '@lorefinch/core';
 import type { FailureCode } from './failure';
 
 /** A message of this device's whose outcome the server has not yet confirmed. */
@@ -21,8 +21,26 @@ export interface Draft {
   text: string;
 }
 
+/** A change that is made on the device first and reaches the server when it can. */
+export type QueuedChange =
+  | { type: 'createNote'; note: Note }
+  | { type: 'editNote'; note: Note; baseRevision: string }
+  | { type: 'deleteNote'; note: Note };
+
+export interface OutboxEntry {
+  id: string;
+  position: number;
+  change: QueuedChange;
+  /** Why the server won't take it. Such an entry is set aside for the user to retry or discard. */
+  refusal?: FailureCode;
+}
+
 /** The server's records, and the kinds that never leave the device. */
-export type DeviceRecords = RecordSet & { turns?: Turn[]; drafts?: Draft[] };
+export type DeviceRecords = RecordSet & {
+  turns?: Turn[];
+  drafts?: Draft[];
+  outbox?: OutboxEntry[];
+};
 export type Kind = keyof DeviceRecords;
 export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
 
@@ -37,6 +55,9 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
   bots: () => ({}),
   studyDays: () => ({}),
   messages: ({ botId, seq, text }) => ({ botId, position: seq, search: foldForSearch(text) }),
+  outbox: () => ({}),
+  // Filed under no bot, so that they outlive theirs.
+  notes: () => ({}),
   drafts: ({ botId }) => ({ botId }),
   turns: ({ botId }) => ({ botId }),
 };

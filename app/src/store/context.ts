@@ -18,6 +18,8 @@ export interface Account {
   cursor: string | null;
   /** Counts the server's answers to this device's own writes. */
   writes: number;
+  /** The position of the newest entry in the outbox. */
+  lastQueued: number;
   /** Stops the reply under way, by bot. */
   replies: Map<string, AbortController>;
   sync: {

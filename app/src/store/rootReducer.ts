@@ -4,6 +4,8 @@ import { repliesSlice } from './chat/repliesSlice';
 import { threadsSlice } from './chat/threadsSlice';
 import { turns } from './chat/turnsSlice';
 import { accountClosed } from './events';
+import { notes, notesPhaseReducer } from './notes/notesSlice';
+import { outbox } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { studyDays } from './progress/studyDaysSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -17,6 +19,9 @@ const slices = combineReducers({
   usage: usageSlice.reducer,
   bots: bots.reducer,
   studyDays: studyDays.reducer,
+  notes: notes.reducer,
+  notesPhase: notesPhaseReducer,
+  outbox: outbox.reducer,
   threads: threadsSlice.reducer,
   turns: turns.reducer,
   replies: repliesSlice.reducer,

@@ -5,12 +5,18 @@ import { ListRow } from '@/components/ListRow';
 import { useAction } from '@/hooks/useAction';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { outbox } from '@/store/outbox/outboxSlice';
 import { signOut } from '@/store/session/sessionThunks';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const count = useAppSelector(selectUnsentCount);
+  const unsent = useAppSelector(selectUnsentCount);
+  const unsynced = useAppSelector(outbox.selectTotal);
+  const warnings = [
+    unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
+    unsynced > 0 && t('settings.signOut.unsynced', { count: unsynced }),
+  ].filter(Boolean);
   const [isAsking, setAsking] = useState(false);
   const leaving = useAction(() => dispatch(signOut()));
 
@@ -25,9 +31,7 @@ export function SignOutRow() {
       <ConfirmDialog
         visible={isAsking}
         title={t('settings.signOut.title')}
-        message={
-          count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.message')
-        }
+        message={warnings.join('\n\n') || t('settings.signOut.message')}
         confirmLabel={t('settings.signOut.action')}
         loading={leaving.isRunning}
         error={leaving.error}

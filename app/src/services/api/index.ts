@@ -3,6 +3,7 @@ import { botsApi } from './botsApi';
 import { chatApi } from './chatApi';
 import { createHttp, type HttpOptions } from './http';
 import { messagesApi } from './messagesApi';
+import { notesApi } from './notesApi';
 import { syncApi } from './syncApi';
 
 export type { Credentials } from './http';
@@ -14,6 +15,7 @@ export function createApi(options: HttpOptions) {
     bots: botsApi(http),
     chat: chatApi(http),
     messages: messagesApi(http),
+    notes: notesApi(http),
     sync: syncApi(http),
   };
 }

@@ -15,6 +15,7 @@ async function openingRecords(cache: UserCache): Promise<DeviceRecords> {
     bots: await cache.all('bots'),
     studyDays: await cache.all('studyDays'),
     messages: await cache.latestMessageOfEachBot(),
+    outbox: await cache.all('outbox'),
     turns: (await cache.all('turns')).map(afterRestart),
   };
 }
@@ -47,16 +48,17 @@ export const openSavedAccount =
       // A token left on the disk is only rejected again at the next launch.
       cache.forgetToken().catch(() => undefined);
     };
+    const records = await openingRecords(cache);
     const account: Account = {
       api: context.services.api({ token, onRejected }),
       cache,
       drafts: new Drafts(cache, await cache.all('drafts')),
       cursor,
       writes: 0,
+      lastQueued: records.outbox?.reduce((last, { position }) => Math.max(last, position), 0) ?? 0,
       replies: new Map(),
       sync: { again: false, failures: 0 },
     };
-    const records = await openingRecords(cache);
     context.account = account;
     dispatch(accountOpened({ user, usage, hasSynced: cursor !== null, records }));
     void dispatch(sync());

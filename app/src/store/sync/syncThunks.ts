@@ -4,6 +4,7 @@ import { selectAwaitsServer } from '../chat/chatSelectors';
 import { turns, turnsSettledBy } from '../chat/turnsSlice';
 import { commit, commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
+import { flushOutbox } from '../outbox/flushOutbox';
 import { syncFailed } from './syncSlice';
 
 const FIRST_RETRY_MS = 1_000;
@@ -24,6 +25,15 @@ const pullChanges =
       account.cursor = page.cursor;
       hasMore = page.hasMore;
     }
+  };
+
+const exchangeChanges =
+  (account: Account): AsyncThunk =>
+  async (dispatch) => {
+    const failure = await dispatch(flushOutbox(account)).then(() => undefined, toFailure);
+    // A change that the server can't take just now doesn't keep the server's own from coming.
+    if (failure?.code !== 'network') await dispatch(pullChanges(account));
+    if (failure) throw failure;
   };
 
 const reportDeviceSettings =
@@ -51,7 +61,7 @@ const runSync =
       while (state.again) {
         state.again = false;
         await dispatch(reportDeviceSettings(account));
-        await dispatch(pullChanges(account));
+        await dispatch(exchangeChanges(account));
       }
       state.failures = 0;
       if (selectAwaitsServer(getState())) nextInMs = UNSETTLED_POLL_MS;

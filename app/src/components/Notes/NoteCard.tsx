@@ -1,0 +1,53 @@
+import type { Note } from '@lorefinch/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBot } from '@/hooks/useBot';
+import { formatDay } from '@/i18n';
+import { makeStyles } from '@/theme';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { FoldedText } from './FoldedText';
+
+interface NoteCardProps {
+  note: Note;
+  namesBot: boolean;
+  onMenu: (note: Note) => void;
+}
+
+export const NoteCard = memo(function NoteCard({ note, namesBot, onMenu }: NoteCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bot = useBot(note.botId ?? undefined);
+  const origin = namesBot
+    ? (bot?.name ?? t('notes.fromDeletedBot'))
+    : note.messageId && t('notes.fromReply');
+  const day = formatDay(note.createdAt);
+
+  return (
+    <Card role="listitem" style={styles.card}>
+      <FoldedText text={note.text} />
+      <View style={styles.foot}>
+        {namesBot && bot && <View style={[styles.dot, { backgroundColor: bot.colour }]} />}
+        <Text variant="caption" tone="muted" style={styles.origin}>
+          {origin ? t('notes.originAndDay', { origin, day }) : day}
+        </Text>
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={18}
+          tone="muted"
+          label={t('notes.options')}
+          onPress={() => onMenu(note)}
+        />
+      </View>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ space, radius }) => ({
+  card: { gap: 0, marginBottom: space.md, paddingBottom: space.xs },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginEnd: -space.md },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  origin: { flex: 1, minWidth: 0 },
+}));

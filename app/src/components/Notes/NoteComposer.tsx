@@ -1,0 +1,92 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { MAX_LENGTH, notePatchSchema } from '@lorefinch/core';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useSubmit } from '@/hooks/useSubmit';
+import { problemText } from '@/i18n';
+import { makeStyles, useTheme } from '@/theme';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { LengthCounter } from '../LengthCounter';
+import { Notice } from '../Notice';
+
+interface NoteComposerProps {
+  label: string;
+  text: string;
+  /** Gives a long text more room, and takes the focus. */
+  isEditing?: boolean;
+  onChangeText: (text: string) => void;
+  onSave: (text: string) => Promise<void>;
+  /** Stands beside the button that saves. */
+  children?: ReactNode;
+}
+
+export function NoteComposer({
+  label,
+  text,
+  isEditing,
+  onChangeText,
+  onSave,
+  children,
+}: NoteComposerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const form = useForm({ resolver: yupResolver(notePatchSchema), values: { text } });
+  const { submit, isSubmitting, error } = useSubmit(form, (note) => onSave(note.text));
+  const problem = form.formState.errors.text?.message;
+
+  return (
+    <Card style={[styles.card, isFocused && styles.focused]}>
+      <TextInput
+        multiline
+        autoFocus={isEditing}
+        aria-label={label}
+        aria-invalid={problem !== undefined}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={text}
+        onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, isEditing && styles.tall]}
+      />
+      <Notice message={problem === undefined ? error : problemText(problem)} />
+      <View style={styles.actions}>
+        <LengthCounter text={text} limit={MAX_LENGTH.note} />
+        {children}
+        <Button
+          small
+          label={t('notes.save')}
+          disabled={text.trim() === ''}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, typography }) => ({
+  card: { gap: space.sm, paddingVertical: space.md, borderWidth: 1, borderColor: colors.line },
+  focused: { borderColor: colors.brandText },
+  input: {
+    ...typography.body,
+    minHeight: 72,
+    maxHeight: 144,
+    padding: 0,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+  tall: { minHeight: 216, maxHeight: 216 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+}));

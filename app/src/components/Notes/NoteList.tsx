@@ -1,0 +1,96 @@
+import type { Note } from '@lorefinch/core';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList } from 'react-native';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectNotesPhase } from '@/store/notes/notesSlice';
+import { loadNotes } from '@/store/notes/notesThunks';
+import { makeStyles, space, useTheme } from '@/theme';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { FirstSyncGate } from '../FirstSyncGate';
+import { NoteCard } from './NoteCard';
+import { NoteMenu, type NoteMenuProps } from './NoteMenu';
+
+const SCREENS_OF_NOTES_KEPT = 7;
+const NOTES_ON_A_SCREEN = 8;
+
+interface NoteListProps extends Pick<NoteMenuProps, 'onShowSource'> {
+  notes: Note[];
+  /** Says on each note which bot it belongs to. */
+  namesBots?: boolean;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+export function NoteList({ notes, namesBots = false, header, empty, onShowSource }: NoteListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector(selectNotesPhase);
+  const paddingBottom = useBottomInset() + space.xs;
+  const [menu, setMenu] = useState<{ note: Note; visible: boolean }>();
+  const showMenu = useCallback((note: Note) => setMenu({ note, visible: true }), []);
+  const load = useCallback(() => void dispatch(loadNotes()), [dispatch]);
+
+  useEffect(load, [load]);
+
+  const spinner = (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.brandText}
+      style={styles.spinner}
+    />
+  );
+  const inPlaceOfNotes = {
+    unread: spinner,
+    reading: spinner,
+    read: (
+      <FirstSyncGate skeleton={spinner} failureTitle={t('notes.loadFailed.title')}>
+        {empty}
+      </FirstSyncGate>
+    ),
+    failed: (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('notes.loadFailed.title')}
+        message={t('notes.loadFailed.message')}
+      >
+        <Button small label={t('common.tryAgain')} onPress={load} />
+      </EmptyState>
+    ),
+  };
+
+  return (
+    <>
+      <FlatList
+        role="list"
+        aria-label={t('common.tabs.Notes')}
+        data={phase === 'read' ? notes : []}
+        renderItem={({ item }) => <NoteCard note={item} namesBot={namesBots} onMenu={showMenu} />}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={inPlaceOfNotes[phase]}
+        initialNumToRender={NOTES_ON_A_SCREEN}
+        windowSize={SCREENS_OF_NOTES_KEPT}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+      {menu && (
+        <NoteMenu
+          {...menu}
+          onClose={() => setMenu({ ...menu, visible: false })}
+          onShowSource={onShowSource}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  list: { flexGrow: 1, paddingHorizontal: space.gutter, paddingTop: space.xs },
+  header: { paddingBottom: space.md },
+  spinner: { padding: space.xxl },
+}));

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction } from '@/hooks/useAction';
+import { useCopy } from '@/hooks/useCopy';
+import { failureText } from '@/i18n';
+import type { OutboxEntry } from '@/services/records';
+import { useAppDispatch } from '@/store/hooks';
+import { discardEntry, retryEntry } from '@/store/outbox/outboxThunks';
+import { makeStyles } from '@/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Dialog } from './Dialog';
+import { Icon } from './Icon';
+import { Notice } from './Notice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function SetAsideCard({ entry }: { entry: OutboxEntry }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const copy = useCopy();
+  const [isAsking, setAsking] = useState(false);
+  const retry = useAction(() => dispatch(retryEntry(entry)));
+  const discard = useAction(() => dispatch(discardEntry(entry)));
+  const { change, refusal } = entry;
+
+  return (
+    <Card>
+      <Text variant="label">{t(`common.setAside.${change.type}`)}</Text>
+      <Text variant="small" selectable numberOfLines={6}>
+        {change.note.text}
+      </Text>
+      <Notice message={retry.error ?? (refusal && failureText(refusal))} />
+      <View style={styles.actions}>
+        <Button variant="link" label={t('notes.copy')} onPress={() => copy(change.note.text)} />
+        <Button
+          variant="link"
+          label={t('common.setAside.discard')}
+          onPress={() => setAsking(true)}
+        />
+        <Button small label={t('common.tryAgain')} loading={retry.isRunning} onPress={retry.run} />
+      </View>
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('common.setAside.discardTitle')}
+        message={t('common.setAside.discardMessage')}
+        confirmLabel={t('common.setAside.discard')}
+        loading={discard.isRunning}
+        error={discard.error}
+        onConfirm={discard.run}
+        onCancel={() => setAsking(false)}
+      />
+    </Card>
+  );
+}
+
+/** A line that counts the changes which the server refused, and opens them. */
+export function SetAsideChanges({ entries }: { entries: OutboxEntry[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const title = t('common.setAside.count', { count: entries.length });
+
+  return (
+    <>
+      <Touchable onPress={() => setOpen(true)} style={styles.line}>
+        <Icon name="alert-circle" tone="wrong" />
+        <Text variant="smallMedium" tone="wrong" style={styles.words}>
+          {title}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="wrong" />
+      </Touchable>
+      <Dialog visible={isOpen} title={title} onClose={() => setOpen(false)}>
+        {entries.map((entry) => (
+          <SetAsideCard key={entry.id} entry={entry} />
+        ))}
+      </Dialog>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size, radius }) => ({
+  line: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: space.gutter,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.wrongTint,
+  },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+}));

@@ -1,0 +1,43 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+export interface SheetPanelProps {
+  height: number;
+  head: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+// The library takes its handle as a component, and a new one at each render would lose the focus.
+const HeadContext = createContext<ReactNode>(null);
+const Handle = () => use(HeadContext);
+
+/** Slides in, and is dragged away by its head, which leaves the content its own gestures. */
+export function SheetPanel({ height, head, onClose, children }: SheetPanelProps) {
+  const snapPoints = useMemo(() => [height], [height]);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <HeadContext value={head}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          handleComponent={Handle}
+          backgroundComponent={null}
+          onClose={onClose}
+        >
+          {children}
+        </BottomSheet>
+      </HeadContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, pointerEvents: 'box-none' } });

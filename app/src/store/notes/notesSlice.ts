@@ -1,0 +1,40 @@
+import type { Note } from '@lorefinch/core';
+import { createAction, createReducer, createSelector } from '@reduxjs/toolkit';
+import { mirrorRecords } from '../mirrorRecords';
+import { selectWaiting } from '../outbox/outboxSlice';
+import type { RootState } from '../rootReducer';
+
+/** The notes as the server last told them. */
+export const notes = mirrorRecords('notes');
+
+type NotesPhase = 'unread' | 'reading' | 'read' | 'failed';
+
+export const notesPhaseChanged = createAction<NotesPhase>('notes/phaseChanged');
+
+/** How far the notes have been read from the cache. */
+export const notesPhaseReducer = createReducer<NotesPhase>('unread', (builder) =>
+  builder.addCase(notesPhaseChanged, (_, { payload }) => payload),
+);
+
+export const selectNotesPhase = (state: RootState) => state.notesPhase;
+
+const newestFirst = (a: Note, b: Note) =>
+  (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? 1 : -1;
+
+/** The server's notes with this device's waiting changes laid over them, newest first. */
+export const selectNotes = createSelector(notes.selectAll, selectWaiting, (synced, waiting) => {
+  const byId = new Map(synced.map((note) => [note.id, note]));
+  for (const { change } of waiting) {
+    if (change.type === 'deleteNote') byId.delete(change.note.id);
+    else byId.set(change.note.id, change.note);
+  }
+  return [...byId.values()].sort(newestFirst);
+});
+
+const selectSavedMessageIds = createSelector(
+  selectNotes,
+  (all) => new Set(all.map(({ messageId }) => messageId)),
+);
+
+export const selectIsMessageSaved = (state: RootState, messageId: string): boolean =>
+  selectSavedMessageIds(state).has(messageId);

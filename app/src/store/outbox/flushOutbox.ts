@@ -1,0 +1,41 @@
+import type { Api } from '@/services/api';
+import { isPermanent, toFailure } from '@/services/failure';
+import type { Changes, OutboxEntry, QueuedChange } from '@/services/records';
+import { commitAnswer } from '../commit';
+import type { Account, AsyncThunk } from '../context';
+import { sendNewNote, sendNoteDeletion, sendNoteEdit } from '../notes/sendNote';
+import { selectWaiting } from './outboxSlice';
+
+/** Each of these must be safe to repeat, since its answer can be lost. */
+function send(api: Api, change: QueuedChange): Promise<Changes> {
+  switch (change.type) {
+    case 'createNote':
+      return sendNewNote(api, change.note);
+    case 'editNote':
+      return sendNoteEdit(api, change.note, change.baseRevision);
+    case 'deleteNote':
+      return sendNoteDeletion(api, change.note);
+  }
+}
+
+async function outcomeOf(api: Api, entry: OutboxEntry): Promise<Changes> {
+  try {
+    const { deleted = [], ...answer } = await send(api, entry.change);
+    return { ...answer, deleted: [...deleted, { kind: 'outbox', id: entry.id }] };
+  } catch (error) {
+    const { code } = toFailure(error);
+    if (!isPermanent(code)) throw error;
+    return { changed: { outbox: [{ ...entry, refusal: code }] } };
+  }
+}
+
+/** Sends what waits, in order, and rejects at the first failure that may pass. */
+export const flushOutbox =
+  (account: Account): AsyncThunk =>
+  async (dispatch, getState, context) => {
+    while (context.account === account) {
+      const [entry] = selectWaiting(getState());
+      if (!entry) return;
+      await dispatch(commitAnswer(account, await outcomeOf(account.api, entry)));
+    }
+  };
