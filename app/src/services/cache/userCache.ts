@@ -77,6 +77,16 @@ export class UserCache {
     return this.bodies('SELECT body FROM records WHERE userId = ?1 AND kind = ?2', kind);
   }
 
+  /** The records whose ids come next after `id`. */
+  pageAfter<K extends Kind>(kind: K, id: string, limit: number): Promise<Stored<K>[]> {
+    return this.bodies(
+      'SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND id > ?3 ORDER BY id LIMIT ?4',
+      kind,
+      id,
+      limit,
+    );
+  }
+
   async find<K extends Kind>(kind: K, id: string): Promise<Stored<K> | undefined> {
     const [record] = await this.bodies<Stored<K>>(
       'SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND id = ?3',
