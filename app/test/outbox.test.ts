@@ -78,9 +78,17 @@ it('keeps both texts of a note edited elsewhere and twice here', async () => {
     () => editNewest(device, 'On the bus').then(() => editNewest(device, 'On the train')),
     () => account.call('PATCH', `/notes/${note.id}`, { text: 'At the desk' }),
   );
-  const texts = (await textsOn(device)).join();
-  expect(texts).toContain('On the train');
-  expect(texts).toContain('At the desk');
+  expect(await textsOn(device)).toEqual(['At the desk', 'On the train']);
+});
+
+it('spares the text from elsewhere when its own edit is deleted', async () => {
+  const { account, device, note } = await learnerWithNote();
+  await whileApart(
+    device,
+    () => editNewest(device, 'On the bus').then(() => device.run(deleteNote(note))),
+    () => account.call('PATCH', `/notes/${note.id}`, { text: 'At the desk' }),
+  );
+  expect(await textsOn(device)).toEqual(['At the desk']);
 });
 
 it('brings back a note that was edited here and deleted elsewhere', async () => {

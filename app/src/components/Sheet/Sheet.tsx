@@ -24,7 +24,7 @@ function FixedPanel({ hasFailed, height, head, children }: SheetPanelProps & Sta
 }
 
 const Panel = lazyComponent<SheetPanelProps>(
-  async () => (await import('../gestureViews')).SheetPanel,
+  async () => (await import('./SheetPanel')).SheetPanel,
   FixedPanel,
 );
 

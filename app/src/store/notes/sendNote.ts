@@ -1,7 +1,7 @@
 import type { Note } from '@lorefinch/core';
 import type { Api } from '@/services/api';
 import { ignoreNotFound } from '@/services/failure';
-import type { Changes } from '@/services/records';
+import type { Changes, OutboxEntry } from '@/services/records';
 
 const create = (api: Api, { id, botId, messageId, text, createdAt }: Note) =>
   api.notes.create({ id, botId, messageId, text, createdAt });
@@ -10,15 +10,27 @@ export async function sendNewNote(api: Api, note: Note): Promise<Changes> {
   return { changed: { notes: [await create(api, note)] } };
 }
 
-/** A note that was deleted elsewhere comes back, so that the edit's text isn't lost. */
-export async function sendNoteEdit(api: Api, note: Note, baseRevision: string): Promise<Changes> {
+/**
+ * An edit of a note that was changed or deleted elsewhere becomes a note of its own. The changes
+ * queued behind it were made to its text, so they move with it.
+ */
+export async function sendNoteEdit(
+  api: Api,
+  { note, baseRevision }: { note: Note; baseRevision: string },
+  entriesBehind: () => OutboxEntry[],
+): Promise<Changes> {
   const { id, text, revision, updatedAt } = note;
-  const editFrom = (base: string) =>
-    api.notes.update(id, { text, revision, updatedAt, baseRevision: base });
   const saved =
-    (await editFrom(baseRevision).catch(ignoreNotFound)) ??
-    (await editFrom((await create(api, note)).revision));
-  return { changed: { notes: [saved] } };
+    (await api.notes
+      .update(id, { text, revision, baseRevision, updatedAt })
+      .catch(ignoreNotFound)) ?? (await create(api, { ...note, id: revision }));
+  const outbox = entriesBehind()
+    .filter(({ change }) => saved.id !== id && change.note.id === id)
+    .map(({ change, ...entry }) => ({
+      ...entry,
+      change: { ...change, note: { ...change.note, id: saved.id } },
+    }));
+  return { changed: { notes: [saved], outbox } };
 }
 
 export async function sendNoteDeletion(api: Api, { id }: Note): Promise<Changes> {

@@ -7,20 +7,24 @@ import { sendNewNote, sendNoteDeletion, sendNoteEdit } from '../notes/sendNote';
 import { selectWaiting } from './outboxSlice';
 
 /** Each of these must be safe to repeat, since its answer can be lost. */
-function send(api: Api, change: QueuedChange): Promise<Changes> {
+function send(
+  api: Api,
+  change: QueuedChange,
+  entriesBehind: () => OutboxEntry[],
+): Promise<Changes> {
   switch (change.type) {
     case 'createNote':
       return sendNewNote(api, change.note);
     case 'editNote':
-      return sendNoteEdit(api, change.note, change.baseRevision);
+      return sendNoteEdit(api, change, entriesBehind);
     case 'deleteNote':
       return sendNoteDeletion(api, change.note);
   }
 }
 
-async function outcomeOf(api: Api, entry: OutboxEntry): Promise<Changes> {
+async function outcomeOf(entry: OutboxEntry, sending: Promise<Changes>): Promise<Changes> {
   try {
-    const { deleted = [], ...answer } = await send(api, entry.change);
+    const { deleted = [], ...answer } = await sending;
     return { ...answer, deleted: [...deleted, { kind: 'outbox', id: entry.id }] };
   } catch (error) {
     const { code } = toFailure(error);
@@ -36,6 +40,7 @@ export const flushOutbox =
     while (context.account === account) {
       const [entry] = selectWaiting(getState());
       if (!entry) return;
-      await dispatch(commitAnswer(account, await outcomeOf(account.api, entry)));
+      const sending = send(account.api, entry.change, () => selectWaiting(getState()).slice(1));
+      await dispatch(commitAnswer(account, await outcomeOf(entry, sending)));
     }
   };
