@@ -1,4 +1,5 @@
-import type { Bot, BotInput, BotPatch } from '@lorefinch/core';
+import type { Bot, BotInput, BotPatch, MemoryInput } from '@lorefinch/core';
+import type { Api } from '@/services/api';
 import { toFailure } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
@@ -17,14 +18,20 @@ export const createBot =
     return bot;
   };
 
-export const updateBot =
-  (id: string, patch: BotPatch): AsyncThunk<Bot> =>
+const changeBot =
+  (send: (api: Api) => Promise<Bot>): AsyncThunk<Bot> =>
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
-    const bot = await account.api.bots.update(id, patch);
+    const bot = await send(account.api);
     await dispatch(commitAnswer(account, { changed: { bots: [bot] } }));
     return bot;
   };
+
+export const updateBot = (id: string, patch: BotPatch) =>
+  changeBot((api) => api.bots.update(id, patch));
+
+export const saveMemory = (id: string, input: MemoryInput) =>
+  changeBot((api) => api.bots.saveMemory(id, input));
 
 export const deleteBot =
   (id: string): AsyncThunk =>

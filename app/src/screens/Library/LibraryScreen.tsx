@@ -1,0 +1,26 @@
+import { Header } from '@/components/Header';
+import { MissingBot } from '@/components/MissingBot';
+import { OfflineLine } from '@/components/OfflineLine';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useBot } from '@/hooks/useBot';
+import type { AppScreenProps } from '@/navigation/types';
+import { MemoryCard } from './MemoryCard';
+
+export function LibraryScreen({ route, navigation }: AppScreenProps<'Library'>) {
+  const bot = useBot(route.params.botId);
+  if (!bot) return <MissingBot skeleton={<Skeleton height={140} />} />;
+
+  const header = (
+    <>
+      <Header title={bot.name} onBack={() => navigation.goBack()} />
+      <OfflineLine />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <MemoryCard key={bot.id} bot={bot} />
+    </Screen>
+  );
+}

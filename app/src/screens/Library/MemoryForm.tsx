@@ -1,0 +1,76 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { MAX_LENGTH, memoryInputSchema, type Bot } from '@lorefinch/core';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FormField } from '@/components/FormField';
+import { Notice } from '@/components/Notice';
+import { useToast } from '@/components/Toast';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { saveMemory } from '@/store/bots/botsThunks';
+import { useAppDispatch } from '@/store/hooks';
+import { useStyles } from './Library.styles';
+
+export function MemoryForm({ bot, onClose }: { bot: Bot; onClose: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const form = useForm({
+    resolver: yupResolver(memoryInputSchema),
+    defaultValues: { memorySummary: bot.memorySummary },
+  });
+  const { isDirty } = form.formState;
+  const guard = useLeaveGuard(isDirty);
+  const [isCancelling, setCancelling] = useState(false);
+  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+    await dispatch(saveMemory(bot.id, values));
+    showToast({ message: t('library.memory.saved') });
+    onClose();
+  });
+
+  return (
+    <>
+      <FormField
+        autoFocus
+        multiline
+        numberOfLines={9}
+        control={form.control}
+        name="memorySummary"
+        label={t('library.memory.label')}
+        placeholder={t('library.memory.example')}
+        limit={MAX_LENGTH.memory}
+      />
+      <Notice message={error} />
+      <View style={styles.actions}>
+        <Button
+          small
+          variant="tint"
+          label={t('common.cancel')}
+          onPress={isDirty ? () => setCancelling(true) : onClose}
+          style={styles.fill}
+        />
+        <Button
+          small
+          label={t('common.save')}
+          loading={isSubmitting}
+          onPress={submit}
+          style={styles.fill}
+        />
+      </View>
+      <ConfirmDialog
+        visible={isCancelling || guard.isAsking}
+        onCancel={isCancelling ? () => setCancelling(false) : guard.stay}
+        onConfirm={isCancelling ? onClose : guard.leave}
+        title={t('editor.discard.title')}
+        message={t('editor.discard.message')}
+        cancelLabel={t('editor.discard.cancel')}
+        confirmLabel={t('editor.discard.confirm')}
+      />
+    </>
+  );
+}

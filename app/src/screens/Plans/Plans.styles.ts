@@ -1,0 +1,25 @@
+import { makeStyles } from '@/theme';
+
+export const useStyles = makeStyles(({ colors, space, radius }) => ({
+  usage: { gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  spread: { justifyContent: 'space-between' },
+  plans: { flexDirection: 'row', gap: space.md },
+  plan: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  ownPlan: { borderColor: colors.brandText },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.small,
+    backgroundColor: colors.brandTint,
+  },
+  figure: { fontSize: 40, lineHeight: 48 },
+  benefit: { flexDirection: 'row', gap: space.sm },
+  benefitText: { flex: 1 },
+}));

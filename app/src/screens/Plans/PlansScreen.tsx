@@ -1,0 +1,58 @@
+import { PLANS } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { OfflineLine } from '@/components/OfflineLine';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
+import { PlanCard } from './PlanCard';
+import { useStyles } from './Plans.styles';
+import { UsageCard } from './UsageCard';
+
+const ON_EVERY_PLAN = ['bots', 'styles', 'notes', 'offline', 'noAds'] as const;
+
+export function PlansScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const ownPlan = useAppSelector((state) => selectUser(state)?.plan);
+  if (!ownPlan) return null;
+
+  const header = (
+    <>
+      <Header title={t('plans.title')} onBack={() => navigation.goBack()} />
+      <OfflineLine />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <UsageCard />
+      <View style={styles.plans}>
+        {PLANS.map((plan) => (
+          <PlanCard key={plan} plan={plan} isOwn={plan === ownPlan} />
+        ))}
+      </View>
+      <Notice kind="info" message={t(`plans.operator.${ownPlan}`)} />
+      <Card>
+        <Text role="heading" aria-level={2} variant="label">
+          {t('plans.everyPlan')}
+        </Text>
+        {ON_EVERY_PLAN.map((benefit) => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon name="checkmark-circle" size={22} tone="right" />
+            <Text variant="small" style={styles.benefitText}>
+              {t(`plans.benefits.${benefit}`)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </Screen>
+  );
+}
