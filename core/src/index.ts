@@ -15,5 +15,6 @@ export * from './schemas/sync.ts';
 export * from './text/blank.ts';
 export * from './text/length.ts';
 export * from './text/search.ts';
+export * from './text/sentences.ts';
 export * from './validation/parse.ts';
 export * from './validation/problems.ts';

@@ -6,7 +6,9 @@ import { ChatModule } from './chat/chat.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { ValidationPipe } from './http/validation.pipe.ts';
+import { MemoryModule } from './memory/memory.module.ts';
 import { MessagesModule } from './messages/messages.module.ts';
+import { NotesModule } from './notes/notes.module.ts';
 import { ProgressModule } from './progress/progress.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { UsageModule } from './usage/usage.module.ts';
@@ -19,6 +21,8 @@ import { UsersModule } from './users/users.module.ts';
     BotsModule,
     MessagesModule,
     ChatModule,
+    MemoryModule,
+    NotesModule,
     UsageModule,
     ProgressModule,
     SyncModule,

@@ -129,8 +129,8 @@ it.each(['id', 'role', 'text'])('takes or names anything as the %s of a chat mes
 );
 
 it.each([
-  ['/bots?', (value) => ({ id: value, usedAt: 0 })],
-  ['/bots?', (value) => ({ id: randomUUID(), usedAt: value })],
+  ['/bots?', (value) => ({ id: value, time: 0 })],
+  ['/bots?', (value) => ({ id: randomUUID(), time: value })],
   ['/messages?botId={id}&', (value) => value],
   ['/sync?', (value) => ({ seen: value, backfill: null })],
   ['/sync?', (value) => ({ seen: 0, backfill: value })],

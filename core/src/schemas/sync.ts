@@ -4,11 +4,13 @@ import { userSchema } from './account.ts';
 import { botSchema } from './bot.ts';
 import { cursor } from './list.ts';
 import { messageSchema } from './message.ts';
+import { noteSchema } from './note.ts';
 import { studyDaySchema, usageSchema } from './progress.ts';
 
 const recordSetSchema = object({
   bots: array(botSchema),
   studyDays: array(studyDaySchema),
+  notes: array(noteSchema),
   messages: array(messageSchema),
 });
 
@@ -17,7 +19,12 @@ export type RecordKind = keyof RecordSet;
 export type RecordOf<Kind extends RecordKind> = NonNullable<RecordSet[Kind]>[number];
 
 /** Every kind of record that devices keep, in the order in which a first sync delivers them. */
-export const RECORD_KINDS = ['bots', 'studyDays', 'messages'] as const satisfies RecordKind[];
+export const RECORD_KINDS = [
+  'bots',
+  'studyDays',
+  'notes',
+  'messages',
+] as const satisfies RecordKind[];
 
 /** A deleted bot stands for all that goes with it, which is not listed one by one. */
 const deletionSchema = object({ kind: choice(RECORD_KINDS).defined(), id: string().defined() });

@@ -4,6 +4,7 @@ import { isLongerThan } from '../text/length.ts';
 import { problem } from './problems.ts';
 
 const REQUIRED = problem('required');
+const NOT_A_TIME = problem('wrong_type', 'an ISO 8601 time');
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const DAY = /^\d{4}-\d{2}-\d{2}$/;
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
@@ -55,7 +56,8 @@ export const day = () =>
 
 export const instant = () =>
   rawString()
-    .datetime({ allowOffset: true, message: problem('wrong_type', 'an ISO 8601 time') })
+    .datetime({ allowOffset: true, message: NOT_A_TIME })
+    .test('exists', NOT_A_TIME, (value) => value === undefined || !Number.isNaN(Date.parse(value)))
     .meta({ jsonSchema: { format: 'date-time' } });
 
 export const flag = () => {

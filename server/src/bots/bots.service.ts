@@ -1,26 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import {
-  idParamsSchema,
-  type Bot,
-  type BotInput,
-  type BotPatch,
-  type Page,
-  type PageQuery,
-} from '@lorefinch/core';
+import type { Bot, BotInput, BotPatch, Page, PageQuery } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
-import { number } from 'yup';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
-import { decodeCursor, toPage } from '../http/paging.ts';
+import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
+import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
 import { BotEntity } from './bot.entity.ts';
 import { ThreadEntity, toBot } from './thread.entity.ts';
-
-const positionSchema = idParamsSchema.shape({
-  usedAt: number().integer().min(0).max(Date.UTC(9999)).required(),
-});
 
 const threadsWithBots = (db: EntityManager) =>
   db.createQueryBuilder(ThreadEntity, 'thread').innerJoinAndSelect('thread.bot', 'bot');
@@ -51,14 +40,13 @@ export class BotsService {
       .orderBy({ 'thread.lastUsedAt': 'DESC', 'thread.botId': 'DESC' })
       .limit(limit + 1);
     if (query.cursor) {
-      const { usedAt, id } = decodeCursor(positionSchema, query.cursor);
-      threads.andWhere('(thread.lastUsedAt, thread.botId) < (:usedAt, :id)', {
-        usedAt: new Date(usedAt),
-        id,
-      });
+      threads.andWhere(
+        '(thread.lastUsedAt, thread.botId) < (:time, :id)',
+        decodeTimeCursor(query.cursor),
+      );
     }
     const bots = (await threads.getMany()).map(toBot);
-    return toPage(bots, limit, ({ id, lastUsedAt }) => ({ id, usedAt: Date.parse(lastUsedAt) }));
+    return toPage(bots, limit, ({ id, lastUsedAt }) => timePosition(lastUsedAt, id));
   }
 
   async load(userId: string, ids: string[]): Promise<Bot[]> {
@@ -93,6 +81,7 @@ export class BotsService {
   remove(userId: string, botId: string): Promise<void> {
     return this.feed.write(userId, async (write) => {
       await this.requireOwned(write, botId);
+      await announceOrphanedNotes(write, { botId });
       await write.db.delete(BotEntity, { id: botId });
       write.changed('bots', botId);
     });

@@ -21,6 +21,10 @@ export class ThreadEntity {
   @Column('text', { default: '' })
   memorySummary!: string;
 
+  /** The next rewrite of the memory reads the messages after this place. */
+  @Column('integer', { default: 0 })
+  memorySeq!: number;
+
   /** The last place given to a message or kept for a reply. */
   @Column('integer', { default: 0 })
   lastSeq!: number;

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
+import { MemoryModule } from '../memory/memory.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { ChatController } from './chat.controller.ts';
@@ -9,7 +10,7 @@ import { ClaimsService } from './claims.service.ts';
 import { TurnsService } from './turns.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, MessagesModule, UsageModule],
+  imports: [BotsModule, ChangesModule, MemoryModule, MessagesModule, UsageModule],
   controllers: [ChatController],
   providers: [ChatService, ClaimsService, TurnsService],
 })

@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  problem,
-  streakOf,
-  type ChatAnswer,
-  type ChatRequest,
-  type Message,
-} from '@lorefinch/core';
+import { problem, streakOf, type ChatAnswer, type ChatRequest } from '@lorefinch/core';
 import { Inject, Injectable } from '@nestjs/common';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -18,6 +12,8 @@ import type { UserEntity } from '../users/user.entity.ts';
 import { TurnsService, type OpenTurn } from './turns.service.ts';
 
 const WORDLESS_REFUSAL = "The AI model can't help with that request.";
+
+type Outcome = Exchange & { refusal?: string | null };
 
 export interface ChatListener {
   /** Fires when the user stops the turn. */
@@ -41,7 +37,7 @@ export class ChatService {
   async answer(
     user: UserEntity,
     botId: string,
-    { messages }: ChatRequest,
+    { messages, regenerate = false }: ChatRequest,
     listener: ChatListener,
   ): Promise<ChatAnswer | undefined> {
     const newest = messages.at(-1);
@@ -52,6 +48,7 @@ export class ChatService {
       userId: user.id,
       botId,
       message,
+      regenerate,
       signal: listener.signal,
     });
     listener.onAccepted?.();
@@ -67,31 +64,36 @@ export class ChatService {
     const result = await this.turns.produce(turn, listener.signal, (signal) =>
       this.model.complete({ ...prompt, signal, onText: listener.onText }),
     );
-    return this.turns.settle(turn, (write) => this.store(write, turn.userMessage, result));
+    return this.turns.settle(turn, (write) => this.store(write, turn, result));
   }
 
-  private async store(write: UserWrite, asked: Message, result: ModelResult): Promise<Exchange> {
-    const { text, ending } = result;
+  private async store(
+    write: UserWrite,
+    { userMessage: asked, oldReply }: OpenTurn,
+    { text, ending }: ModelResult,
+  ): Promise<Outcome> {
     const refusal = ending === 'refused' ? text.trim() || WORDLESS_REFUSAL : null;
-    const outcome = { status: 'sent', refusal } as const;
-    await this.transcript.mark(write, asked, outcome);
+    // A message that keeps its old reply stays in the conversation, so no refusal is put on it.
+    const settled = { status: 'sent', refusal: oldReply ? null : refusal } as const;
+    await this.transcript.mark(write, asked, settled);
 
-    const userMessage = { ...asked, ...outcome };
+    const userMessage = { ...asked, ...settled };
     const stopped = ending === 'stopped';
-    if (refusal || (stopped && !text.trim())) return { userMessage };
+    if (refusal || (stopped && !text.trim())) return { userMessage, refusal };
+    if (oldReply) await this.transcript.removeReply(write, oldReply);
     return { userMessage, reply: await this.transcript.addReply(write, asked, { text, stopped }) };
   }
 
   private async toAnswer(
     user: UserEntity,
-    { userMessage, reply }: Exchange,
+    { userMessage, reply, refusal = userMessage.refusal }: Outcome,
   ): Promise<ChatAnswer | undefined> {
     const [usage, studiedDays] = await Promise.all([
       this.usage.today(user),
       this.usage.studiedDays(user.id),
     ]);
     const turn = { userMessage, usage, streak: streakOf(studiedDays, usage.date) };
-    if (userMessage.refusal) return { refusal: true, text: userMessage.refusal, ...turn };
+    if (refusal) return { refusal: true, text: refusal, ...turn };
     return reply && { reply, ...turn };
   }
 }

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@lorefinch/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { Transcript } from '../messages/transcript.service.ts';
 import { Clock } from '../runtime/clock.ts';
+import { Leases } from '../runtime/leases.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { ClaimEntity } from './claim.entity.ts';
 
-const LEASE_MS = 15_000;
-const RENEW_EVERY_MS = 5_000;
 const SWEEP_EVERY_MS = 3_000;
 
 /** Claims let servers share a database, and let any of them clear up after one that died. */
@@ -22,6 +20,7 @@ export class ClaimsService implements OnModuleInit {
     private readonly feed: ChangeFeed,
     private readonly transcript: Transcript,
     private readonly usage: UsageService,
+    private readonly leases: Leases,
     private readonly clock: Clock,
     private readonly work: PendingWork,
   ) {}
@@ -33,32 +32,11 @@ export class ClaimsService implements OnModuleInit {
   /** Claims a message at the cost of one of the user's daily calls. */
   async take(write: UserWrite, { id: messageId, userId, botId }: Message): Promise<ClaimEntity> {
     const chargedDay = await this.usage.recordStudy(write, 1);
-    const expiresAt = this.leaseEnd();
+    const expiresAt = this.leases.end();
     const fields = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
     const claim = write.db.create(ClaimEntity, fields);
     await write.db.insert(ClaimEntity, claim);
     return claim;
-  }
-
-  /** Renews the lease while `task` runs. Its signal fires if the claim turns out to be gone. */
-  async hold<Result>(
-    { id }: ClaimEntity,
-    task: (lost: AbortSignal) => Promise<Result>,
-  ): Promise<Result> {
-    const lost = new AbortController();
-    const renew = async () => {
-      const renewed = await this.db.update(ClaimEntity, { id }, { expiresAt: this.leaseEnd() });
-      if (!renewed.affected) lost.abort();
-    };
-    const timer = setInterval(
-      () => this.work.inBackground('renewing a claim', renew()),
-      RENEW_EVERY_MS,
-    );
-    try {
-      return await task(lost.signal);
-    } finally {
-      clearInterval(timer);
-    }
   }
 
   /** False if the claim was gone already: it had lapsed, or its bot was deleted. */
@@ -66,12 +44,12 @@ export class ClaimsService implements OnModuleInit {
     return (await db.delete(ClaimEntity, { id })).affected === 1;
   }
 
-  /** Refunds the call and marks the message failed, once however many servers try. */
+  /** Refunds the call and settles the message, once however many servers try. */
   async fail(write: UserWrite, claim: ClaimEntity): Promise<void> {
     if (!(await this.release(write, claim))) return;
     const { messageId: id, botId, chargedDay } = claim;
     await this.usage.refundCall(write, chargedDay);
-    await this.transcript.mark(write, { id, botId }, { status: 'failed' });
+    await this.transcript.markUnanswered(write, { id, botId });
   }
 
   /** Fails the user's claims that have lapsed, and returns those that are live. */
@@ -90,9 +68,5 @@ export class ClaimsService implements OnModuleInit {
     for (const userId of new Set(lapsed.map((claim) => claim.userId))) {
       await this.feed.write(userId, (write) => this.prune(write));
     }
-  }
-
-  private leaseEnd(): Date {
-    return addMilliseconds(this.clock.now(), LEASE_MS);
   }
 }

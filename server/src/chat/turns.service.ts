@@ -5,8 +5,16 @@ import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
-import { Transcript, type Exchange, type Utterance } from '../messages/transcript.service.ts';
-import type { ClaimEntity } from './claim.entity.ts';
+import { MemoryRewriter } from '../memory/rewriter.service.ts';
+import {
+  isLastAsked,
+  replySeq,
+  Transcript,
+  type Exchange,
+  type Utterance,
+} from '../messages/transcript.service.ts';
+import { Leases } from '../runtime/leases.ts';
+import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
 
 // After "Stop, then send", the stopped reply is stored within moments. A reply that takes longer
@@ -19,6 +27,8 @@ export interface TurnRequest {
   userId: string;
   botId: string;
   message: Pick<Message, 'id' | 'text'>;
+  /** Asks for a new reply, even if the message has one. */
+  regenerate: boolean;
   /** Fires when the user stops the turn. */
   signal: AbortSignal;
 }
@@ -28,12 +38,20 @@ export interface OpenTurn {
   claim: ClaimEntity;
   thread: ThreadEntity;
   userMessage: Message;
+  /** The reply that is being regenerated, which stays until a new one takes its place. */
+  oldReply?: Message;
   /** Ends with the user's message. */
   context: Utterance[];
 }
 
 const isAnswered = ({ userMessage, reply }: Exchange) =>
   userMessage.refusal !== null || reply?.stopped === false;
+
+function requireLast(stored: Exchange | undefined, thread: ThreadEntity): void {
+  if (!stored) throw ApiError.notFound('message');
+  if (isLastAsked(stored.userMessage, thread)) return;
+  throw new ApiError('conflict', 'Only the reply to the last message can be regenerated.');
+}
 
 /**
  * The three steps of a turn, whatever it makes: `open` and `settle` are a short transaction each,
@@ -46,6 +64,8 @@ export class TurnsService {
     private readonly bots: BotsService,
     private readonly transcript: Transcript,
     private readonly claims: ClaimsService,
+    private readonly leases: Leases,
+    private readonly memory: MemoryRewriter,
   ) {}
 
   /** A message that was answered before opens no turn: its exchange comes back at no cost. */
@@ -72,7 +92,9 @@ export class TurnsService {
     make: (signal: AbortSignal) => Promise<Product>,
   ): Promise<Product> {
     try {
-      return await this.claims.hold(claim, (lost) => make(AbortSignal.any([stop, lost])));
+      return await this.leases.hold(ClaimEntity, claim.id, (lost) =>
+        make(AbortSignal.any([stop, lost])),
+      );
     } catch (error) {
       await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
       throw error;
@@ -80,36 +102,42 @@ export class TurnsService {
   }
 
   /** Stores what was produced, provided that the turn is still this server's. */
-  settle<Stored>(
-    { claim }: OpenTurn,
+  async settle<Stored>(
+    { claim, thread, userMessage }: OpenTurn,
     store: (write: UserWrite) => Promise<Stored>,
   ): Promise<Stored> {
-    return this.feed.write(claim.userId, async (write) => {
+    const stored = await this.feed.write(claim.userId, async (write) => {
       if (await this.claims.release(write, claim)) return store(write);
       // The claim went with its bot, which is a 404, or else it lapsed.
       await this.bots.requireThread(write.db, claim.userId, claim.botId);
       throw new ApiError('unavailable', 'The reply was interrupted. Send the message again.');
     });
+    this.memory.rewriteIfDue(thread, replySeq(userMessage.seq));
+    return stored;
   }
 
   /** Undefined while another turn stands in the way. */
   private async tryOpen(
     write: UserWrite,
-    { userId, botId, message }: TurnRequest,
+    { userId, botId, message, regenerate }: TurnRequest,
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
     const stored = await this.transcript.find(write, thread, message.id);
-    if (stored && isAnswered(stored)) return stored;
+    if (regenerate) requireLast(stored, thread);
+    else if (stored && isAnswered(stored)) return stored;
 
     const isInTheWay = (claim: ClaimEntity) =>
       claim.messageId === message.id || (waitsForThread && claim.botId === botId);
     if ((await this.claims.prune(write)).some(isInTheWay)) return undefined;
 
+    const oldReply = regenerate ? stored?.reply : undefined;
+    if (stored?.reply && !regenerate) await this.transcript.removeReply(write, stored.reply);
     const userMessage = stored
-      ? await this.transcript.reopen(write, thread, stored)
+      ? await this.transcript.reopen(write, thread, stored.userMessage)
       : await this.transcript.append(write, thread, { ...message, status: 'sending' });
     const claim = await this.claims.take(write, userMessage);
-    return { claim, thread, userMessage, context: await this.transcript.context(write, thread) };
+    const context = await this.transcript.context(write, userMessage);
+    return { claim, thread, userMessage, oldReply, context };
   }
 }

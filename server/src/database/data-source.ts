@@ -6,13 +6,16 @@ import { BotEntity } from '../bots/bot.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeEntity } from '../changes/change.entity.ts';
 import { ClaimEntity } from '../chat/claim.entity.ts';
+import { RewriteEntity } from '../memory/rewrite.entity.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
+import { NoteEntity } from '../notes/note.entity.ts';
 import type { Logger } from '../runtime/logger.ts';
 import { SettingsError, type Settings } from '../runtime/settings.ts';
 import { ThrottleEntity } from '../throttle/throttle.entity.ts';
 import { UsageDayEntity } from '../usage/usage-day.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { AccountsBotsAndChat1799366400000 } from './migrations/1799366400000-accounts-bots-and-chat.ts';
+import { NotesAndMemory1799452800000 } from './migrations/1799452800000-notes-and-memory.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -24,10 +27,12 @@ const ENTITIES = [
   ThreadEntity,
   MessageEntity,
   ClaimEntity,
+  RewriteEntity,
+  NoteEntity,
   UsageDayEntity,
   ChangeEntity,
 ];
-const MIGRATIONS = [AccountsBotsAndChat1799366400000];
+const MIGRATIONS = [AccountsBotsAndChat1799366400000, NotesAndMemory1799452800000];
 
 const CONNECT_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import { BAD_CURSOR, type Page } from '@lorefinch/core';
+import { BAD_CURSOR, idParamsSchema, type Page } from '@lorefinch/core';
 import { number, type Schema } from 'yup';
 import { ApiError } from './api-error.ts';
 
@@ -20,6 +20,18 @@ export function decodeCursor<Position>(schema: Schema<Position>, cursor: string)
   } catch {
     throw ApiError.ofFields({ cursor: BAD_CURSOR });
   }
+}
+
+const timePositionSchema = idParamsSchema.shape({
+  time: number().integer().min(0).max(Date.UTC(9999)).required(),
+});
+
+/** A place in a list that is ordered by a time, and then by id. */
+export const timePosition = (instant: string, id: string) => ({ time: Date.parse(instant), id });
+
+export function decodeTimeCursor(cursor: string): { time: Date; id: string } {
+  const { time, id } = decodeCursor(timePositionSchema, cursor);
+  return { time: new Date(time), id };
 }
 
 /** `found` is read with one item more than `limit`, which tells whether a next page exists. */

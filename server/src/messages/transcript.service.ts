@@ -6,6 +6,7 @@ import type { ThreadEntity } from '../bots/thread.entity.ts';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
+import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
 import { MessageEntity, toMessage } from './message.entity.ts';
 
@@ -19,7 +20,10 @@ export type Utterance = Pick<Message, 'role' | 'text'>;
 type Outcome = Pick<Message, 'status'> & Partial<Pick<Message, 'refusal'>>;
 
 /** The place after a user's message is kept for its reply, however late that comes. */
-const replySeq = (seq: number) => seq + 1;
+export const replySeq = (seq: number) => seq + 1;
+
+export const isLastAsked = ({ seq }: Message, { lastSeq }: ThreadEntity) =>
+  replySeq(seq) >= lastSeq;
 
 /** The steps by which a thread's messages change, each within the caller's transaction. */
 @Injectable()
@@ -59,23 +63,16 @@ export class Transcript {
     return message;
   }
 
-  /** Readies a message to be answered afresh: at the end of its thread, without its old reply. */
-  async reopen(
-    write: UserWrite,
-    thread: ThreadEntity,
-    { userMessage, reply }: Exchange,
-  ): Promise<Message> {
-    if (reply) {
-      await write.db.delete(MessageEntity, { id: reply.id });
-      write.changed('messages', reply.id, reply.botId);
-    }
-    const message: Message = { ...userMessage, status: 'sending' };
-    if (replySeq(message.seq) < thread.lastSeq) {
+  /** Readies a message to be answered afresh, at the end of its thread. */
+  async reopen(write: UserWrite, thread: ThreadEntity, userMessage: Message): Promise<Message> {
+    const message: Message = { ...userMessage, status: 'sending', refusal: null };
+    if (!isLastAsked(message, thread)) {
       message.seq = thread.lastSeq + 1;
       message.createdAt = this.clock.now().toISOString();
     }
-    const { id, botId, status, seq, createdAt } = message;
-    await write.db.update(MessageEntity, { id }, { status, seq, createdAt: new Date(createdAt) });
+    const { id, botId, status, refusal, seq } = message;
+    const createdAt = new Date(message.createdAt);
+    await write.db.update(MessageEntity, { id }, { status, refusal, seq, createdAt });
     write.changed('messages', id, botId);
     await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
@@ -98,6 +95,18 @@ export class Transcript {
     });
   }
 
+  async removeReply(write: UserWrite, { id, botId }: Message): Promise<void> {
+    await announceOrphanedNotes(write, { messageId: id });
+    await write.db.delete(MessageEntity, { id });
+    write.changed('messages', id, botId);
+  }
+
+  /** After a turn that came to nothing. A message that still has its earlier reply hasn't failed. */
+  async markUnanswered(write: UserWrite, message: Pick<Message, 'id' | 'botId'>): Promise<void> {
+    const hasReply = await write.db.existsBy(MessageEntity, { replyToId: message.id });
+    await this.mark(write, message, { status: hasReply ? 'sent' : 'failed' });
+  }
+
   async mark(
     write: UserWrite,
     { id, botId }: Pick<Message, 'id' | 'botId'>,
@@ -107,11 +116,11 @@ export class Transcript {
     write.changed('messages', id, botId);
   }
 
-  /** The latest messages, oldest first. A refused one would draw a refusal again, so it is left out. */
-  async context({ db }: UserWrite, { userId, botId }: ThreadEntity): Promise<Utterance[]> {
+  /** The messages up to this one, oldest first, less any that would draw a refusal again. */
+  async context({ db }: UserWrite, { userId, botId, seq }: Message): Promise<Utterance[]> {
     const latest = await db.sql<Utterance[]>`
       SELECT role, text FROM messages
-      WHERE "userId" = ${userId} AND "botId" = ${botId} AND refusal IS NULL
+      WHERE "userId" = ${userId} AND "botId" = ${botId} AND seq <= ${seq} AND refusal IS NULL
       ORDER BY seq DESC LIMIT ${CONTEXT_MESSAGES}`;
     return latest.reverse();
   }

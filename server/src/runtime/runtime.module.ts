@@ -3,6 +3,7 @@ import { EntityManager, type DataSource } from 'typeorm';
 import { Mailer } from '../mail/mailer.ts';
 import { LanguageModel } from '../model/language-model.ts';
 import { Clock } from './clock.ts';
+import { Leases } from './leases.ts';
 import { LOGGER, type Logger } from './logger.ts';
 import { PendingWork } from './pending-work.ts';
 import { SETTINGS, type Settings } from './settings.ts';
@@ -28,6 +29,7 @@ export class RuntimeModule {
       { provide: LOGGER, useValue: parts.logger },
       { provide: EntityManager, useValue: database.manager },
       { provide: PendingWork, useValue: work },
+      Leases,
     ];
     return { module: RuntimeModule, global: true, providers, exports: providers };
   }

@@ -2,12 +2,13 @@ import { Module } from '@nestjs/common';
 import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
+import { NotesModule } from '../notes/notes.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { SyncController } from './sync.controller.ts';
 import { SyncService } from './sync.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, MessagesModule, UsageModule],
+  imports: [BotsModule, ChangesModule, MessagesModule, NotesModule, UsageModule],
   controllers: [SyncController],
   providers: [SyncService],
 })

@@ -12,6 +12,7 @@ import { ChangeFeed } from '../changes/change-feed.service.ts';
 import type { ChangeEntity } from '../changes/change.entity.ts';
 import { encodeCursor } from '../http/paging.ts';
 import { MessagesService } from '../messages/messages.service.ts';
+import { NotesService } from '../notes/notes.service.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { toUser, type UserEntity } from '../users/user.entity.ts';
 import { positionOf, withNextKind, type SyncPosition } from './sync-position.ts';
@@ -29,11 +30,13 @@ export class SyncService {
     private readonly feed: ChangeFeed,
     private readonly usage: UsageService,
     bots: BotsService,
+    notes: NotesService,
     messages: MessagesService,
   ) {
     this.loaders = {
       bots: (userId, ids) => bots.load(userId, ids),
       studyDays: (userId, ids) => usage.loadStudyDays(userId, ids),
+      notes: (userId, ids) => notes.load(userId, ids),
       messages: (userId, ids) => messages.load(userId, ids),
     };
   }

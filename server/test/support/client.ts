@@ -59,6 +59,8 @@ export function clientOf(origin, token?) {
     patch: (path, body) => request('PATCH', path, body),
     delete: (path) => request('DELETE', path),
     chat: (bot, text, id = randomUUID()) => post(`/bots/${bot.id}/chat`, turn(text, id)),
+    regenerate: ({ botId, text, id }, init?) =>
+      request('POST', `/bots/${botId}/chat`, { ...turn(text, id), regenerate: true }, init),
     makeBot: async (fields = {}) =>
       (await post('/bots', { name: 'Tides', subject: 'Geography', style: 'simple', ...fields }))
         .body,

@@ -1,0 +1,27 @@
+import {
+  botSchema,
+  idParamsSchema,
+  memoryInputSchema,
+  type IdParams,
+  type MemoryInput,
+} from '@lorefinch/core';
+import { Body, Controller, Param, Put } from '@nestjs/common';
+import { Caller } from '../auth/access.decorators.ts';
+import { Answers } from '../http/openapi.ts';
+import type { UserEntity } from '../users/user.entity.ts';
+import { MemoryService } from './memory.service.ts';
+
+@Controller('bots/:id/memory')
+export class MemoryController {
+  constructor(private readonly memory: MemoryService) {}
+
+  @Put()
+  @Answers(botSchema)
+  edit(
+    @Caller() user: UserEntity,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: memoryInputSchema }) input: MemoryInput,
+  ) {
+    return this.memory.edit(user.id, id, input);
+  }
+}

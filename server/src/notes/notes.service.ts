@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import {
+  foldForSearch,
+  searchTerms,
+  type Note,
+  type NoteInput,
+  type NotePatch,
+  type NoteQuery,
+  type Page,
+} from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { clamp } from 'date-fns/clamp';
+import { EntityManager, In } from 'typeorm';
+import { BotsService } from '../bots/bots.service.ts';
+import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { insertIfNew } from '../database/insert-if-new.ts';
+import { ApiError } from '../http/api-error.ts';
+import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
+import { MessageEntity } from '../messages/message.entity.ts';
+import { Clock } from '../runtime/clock.ts';
+import { NoteEntity, toNote } from './note.entity.ts';
+
+const REVISIONS_KEPT = 100;
+
+type Source = Pick<Note, 'botId' | 'messageId'>;
+
+const searchable = (text: string) => ({ text, foldedText: foldForSearch(text) });
+
+@Injectable()
+export class NotesService {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly bots: BotsService,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(userId: string, { botId, q = '', cursor, ...query }: NoteQuery): Promise<Page<Note>> {
+    if (botId) await this.bots.requireThread(this.db, userId, botId);
+    const limit = Number(query.limit);
+    const notes = this.db
+      .createQueryBuilder(NoteEntity, 'note')
+      .where(botId ? { userId, botId } : { userId })
+      .orderBy({ 'note.createdAt': 'DESC', 'note.id': 'DESC' })
+      .limit(limit + 1);
+    for (const [index, term] of searchTerms(q).entries()) {
+      notes.andWhere(`strpos(note.foldedText, :term${index}) > 0`, { [`term${index}`]: term });
+    }
+    if (cursor)
+      notes.andWhere('(note.createdAt, note.id) < (:time, :id)', decodeTimeCursor(cursor));
+    const found = (await notes.getMany()).map(toNote);
+    return toPage(found, limit, ({ createdAt, id }) => timePosition(createdAt, id));
+  }
+
+  async load(userId: string, ids: string[]): Promise<Note[]> {
+    return (await this.db.findBy(NoteEntity, { userId, id: In(ids) })).map(toNote);
+  }
+
+  create(userId: string, { id = randomUUID(), text, ...input }: NoteInput): Promise<Note> {
+    return this.feed.write(userId, async (write) => {
+      const source = await this.sourceOf(write, input);
+      return this.addOnce(write, source, { id, text, createdAt: this.timeOf(input.createdAt) });
+    });
+  }
+
+  /** An edit of a text that has changed meanwhile becomes a second note, so that neither is lost. */
+  update(userId: string, id: string, patch: NotePatch): Promise<Note> {
+    return this.feed.write(userId, async (write) => {
+      const note = await this.require(write, id);
+      const { text, revision = randomUUID(), baseRevision = note.revision } = patch;
+      const revisions = [...note.pastRevisions, note.revision];
+      if (revisions.includes(revision)) return toNote(note);
+
+      const updatedAt = this.timeOf(patch.updatedAt, note.updatedAt);
+      const isSecondNote =
+        baseRevision !== note.revision &&
+        (text !== note.text || (await this.feed.mentions(write, 'notes', revision)));
+      if (isSecondNote)
+        return this.addOnce(write, note, { id: revision, text, createdAt: updatedAt });
+
+      const pastRevisions = revisions.slice(-REVISIONS_KEPT);
+      const edit = { ...searchable(text), revision, pastRevisions, updatedAt };
+      await write.db.update(NoteEntity, { id }, edit);
+      write.changed('notes', id);
+      return toNote(Object.assign(note, edit));
+    });
+  }
+
+  remove(userId: string, id: string): Promise<void> {
+    return this.feed.write(userId, async ({ db, changed }) => {
+      const { affected } = await db.delete(NoteEntity, { id, userId });
+      if (!affected) throw ApiError.notFound('note');
+      changed('notes', id);
+    });
+  }
+
+  /** The feed remembers a deleted note too, which a late resend must not bring back. */
+  private async addOnce(
+    write: UserWrite,
+    { botId, messageId }: Source,
+    { id, text, createdAt }: Pick<NoteEntity, 'id' | 'text' | 'createdAt'>,
+  ): Promise<Note> {
+    if (await this.feed.mentions(write, 'notes', id)) return toNote(await this.require(write, id));
+    const note = {
+      ...searchable(text),
+      id,
+      userId: write.user.id,
+      botId,
+      messageId,
+      revision: id,
+      pastRevisions: [],
+      createdAt,
+      updatedAt: createdAt,
+    };
+    if (!(await insertIfNew(write.db, NoteEntity, note))) throw ApiError.notFound('note');
+    write.changed('notes', id);
+    return toNote(note);
+  }
+
+  /** A note written offline can arrive after its bot or message has gone, and is kept without. */
+  private async sourceOf(
+    write: UserWrite,
+    { botId, messageId }: Pick<NoteInput, keyof Source>,
+  ): Promise<Source> {
+    const { db, user } = write;
+    const hasBot = botId !== null && (await db.existsBy(ThreadEntity, { userId: user.id, botId }));
+    if (botId && !hasBot && !(await this.feed.mentions(write, 'bots', botId))) {
+      throw ApiError.notFound('bot');
+    }
+    const message = messageId ? await db.findOneBy(MessageEntity, { id: messageId }) : null;
+    if (message && (message.userId !== user.id || message.botId !== botId)) {
+      throw ApiError.notFound('message');
+    }
+    return { botId: hasBot ? botId : null, messageId: message?.id ?? null };
+  }
+
+  private async require({ db, user }: UserWrite, id: string): Promise<NoteEntity> {
+    const note = await db.findOneBy(NoteEntity, { id, userId: user.id });
+    if (!note) throw ApiError.notFound('note');
+    return note;
+  }
+
+  /** A device's clock is believed only between `start` and now. */
+  private timeOf(claimed: string | undefined, start = new Date(0)): Date {
+    const end = this.clock.now();
+    return clamp(claimed ?? end, { start, end });
+  }
+}
