@@ -28,6 +28,7 @@ const GOOD = {
   style: 'simple',
   botId: bot.id,
   text: 'Hello',
+  memorySummary: 'Exam in May.',
   messages: [{ role: 'user', text: 'Hello' }],
 };
 
