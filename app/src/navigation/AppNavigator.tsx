@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BotEditorScreen } from '@/screens/BotEditor/BotEditorScreen';
 import { ChatRoute, preloadChat } from './ChatRoute';
+import { lazyScreen } from './lazyScreen';
 import { appLinking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { SidebarLayout } from './SidebarLayout';
@@ -10,6 +11,8 @@ import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
+const LibraryScreen = lazyScreen((screens) => screens.LibraryScreen);
+const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
@@ -29,6 +32,12 @@ export function AppNavigator() {
           component={BotEditorScreen}
           options={({ route }) => ({ title: t(route.params?.botId ? 'bots.edit' : 'bots.new') })}
         />
+        <Stack.Screen
+          name="Library"
+          component={LibraryScreen}
+          options={{ title: t('library.title') }}
+        />
+        <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -7,6 +7,7 @@ import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
 import { chooseTheme } from '@/store/preferences/preferencesThunks';
@@ -18,6 +19,7 @@ import { SignOutRow } from './SignOutRow';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const user = useAppSelector(selectUser);
   const theme = useAppSelector(selectThemeChoice);
   if (!user) return null;
@@ -44,6 +46,12 @@ export function SettingsScreen() {
       <ListCard>
         <GoalSetting goal={user.goal} />
         <RoleSetting role={user.role} />
+        <ListRow
+          icon="flash-outline"
+          title={t('settings.plan')}
+          value={t(`plans.names.${user.plan}`)}
+          onPress={() => navigation.navigate('Plans')}
+        />
       </ListCard>
       <ListCard>
         <ListRow icon="mail-outline" title={user.email} />
