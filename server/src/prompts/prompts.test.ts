@@ -1,4 +1,4 @@
-import { BOT_STYLES } from '@lorefinch/core';
+import { BOT_STYLES, parseDiagram } from '@lorefinch/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { chatPrompt } from './chat-prompt.ts';
@@ -19,6 +19,16 @@ it.each(BOT_STYLES)('opens with the ground rules and teaches by the %s method al
   expect(prompt.startsWith(GROUND_RULES)).toBe(true);
   expect(prompt).toContain(`\nSubject: Latin\nLevel: GCSE\nTeaching style: ${style}\n`);
   expect(BOT_STYLES.filter((each) => prompt.includes(TEACHING_METHODS[each]))).toEqual([style]);
+});
+
+it('shows the model only diagrams that the app draws', () => {
+  const examples = [...tutorPrompt(briefOf()).matchAll(/```mermaid\n([^`]*)/g)];
+
+  expect(examples.map(([, source]) => parseDiagram(source).kind)).toEqual([
+    'flow',
+    'tree',
+    'timeline',
+  ]);
 });
 
 it('has no section for what was left blank', () => {

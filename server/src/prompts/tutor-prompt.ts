@@ -1,5 +1,6 @@
 import type { Bot } from '@lorefinch/core';
 import { GROUND_RULES } from './ground-rules.ts';
+import { NOTATION } from './notation.ts';
 import { TEACHING_METHODS } from './teaching-methods.ts';
 
 /** All that the model is told of a bot and its learner. It holds no address and no id. */
@@ -12,10 +13,9 @@ export interface TutorBrief {
 const UNKNOWN_LEVEL = "not given, so judge it from the learner's messages";
 
 const MANNER = `# How to write
-- Answer in the language that the learner writes in, pitched at their level.
+- Answer in the language that the learner writes in, headings and labels too, pitched at their level.
 - Be warm and direct. Skip greetings, praise for the question and closing offers.
-- Write Markdown for a phone screen: short paragraphs, key terms in bold, tables of at most three columns, code in fenced blocks. Use no HTML and no images.
-- Write formulas with Unicode symbols, such as x² + √y or H₂O, not in LaTeX.`;
+${NOTATION}`;
 
 const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 

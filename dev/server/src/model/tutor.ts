@@ -1,45 +1,61 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { obeyCommand } from './commands.ts';
 import { COURSES } from './courses.ts';
+import { readLesson } from './lessons.ts';
+import { continueQuiz, startQuiz } from './quiz.ts';
 import type { ReceivedRequest } from './received-request.ts';
 import type { ScriptedReply } from './script.ts';
 
-const LESSONS = new URL('../../lessons/', import.meta.url);
-
-/** The empty chat's chips, each with the page that answers it. */
-const OPENERS = [
+/** Chat's chips, each with the page that answers it. */
+const CHIPS = [
   { page: 'check', asks: /what I already know/i },
   { page: 'topics', asks: /main topics/i },
   { page: 'homework', asks: /a homework question/i },
+  { page: 'explain.simple', asks: /the basics/i },
+  { page: 'explain.visual', asks: /draw how/i },
+  { page: 'simpler', asks: /simpler/i },
+  { page: 'example', asks: /example|work through/i },
+  { page: 'deeper', asks: /deeper/i },
+  { page: 'mistakes', asks: /mistakes/i },
+  { page: 'redraw', asks: /another way/i },
+  { page: 'table', asks: /in a table/i },
+  { page: 'next', asks: /comes next/i },
 ];
-
-/** The first of these pages that has been written. */
-function readPage(...pages: string[]): string {
-  const file = pages.map((page) => new URL(`${page}.md`, LESSONS)).find(existsSync);
-  return file ? readFileSync(file, 'utf8').trim() : '';
-}
+const ASKS_FOR_QUIZ = /ask me|quiz me|a hint|make it (easier|harder)/i;
 
 const promptLine = (system: string, label: string) =>
   new RegExp(`^${label}: (.*)$`, 'm').exec(system)?.[1] ?? '';
 
-function teach(question: string, { system, messages }: ReceivedRequest): string {
-  const asked = COURSES.find(({ topic }) => topic.test(question));
-  if (asked) {
-    const style = /^\w*/.exec(promptLine(system, 'Teaching style'))?.[0] ?? '';
-    return readPage(`${asked.folder}/explain.${style}`, `${asked.folder}/explain`);
+/** The course whose topic the learner named last, or else that of the bot's subject. */
+function courseOf({ system, messages }: ReceivedRequest) {
+  const named = messages
+    .filter(({ role }) => role === 'user')
+    .flatMap(({ content }) => COURSES.filter(({ topic }) => topic.test(content)));
+  return named.at(-1) ?? COURSES.find(({ subject }) => subject.test(promptLine(system, 'Subject')));
+}
+
+function teach(question: string, request: ReceivedRequest): string | undefined {
+  const course = courseOf(request);
+  if (!course) return undefined;
+  const page = (name: string) => readLesson(`${course.folder}/${name}.md`);
+
+  const chip = CHIPS.find(({ asks }) => asks.test(question));
+  const style = promptLine(request.system, 'Teaching style') || 'simple';
+  if (chip?.page === 'check' && style === 'quiz') return startQuiz(course.folder);
+  if (chip) return page(chip.page);
+  if (course.topic.test(question)) {
+    return style === 'quiz' ? startQuiz(course.folder) : page(`explain.${style}`);
   }
 
-  const course = COURSES.find(({ subject }) => subject.test(promptLine(system, 'Subject')));
-  if (!course) return readPage('stand-in');
-  const opener = OPENERS.find(({ asks }) => asks.test(question));
-  if (opener) return readPage(`${course.folder}/${opener.page}`);
-  const answersCheck = messages.at(-2)?.content === readPage(`${course.folder}/check`);
-  return readPage(answersCheck ? `${course.folder}/check-answers` : 'stand-in');
+  const lastReply = request.messages.at(-2)?.content ?? '';
+  const marked = continueQuiz(course.folder, lastReply, question);
+  if (marked) return marked;
+  if (ASKS_FOR_QUIZ.test(question)) return startQuiz(course.folder);
+  return lastReply === page('check') ? page('check-answers') : undefined;
 }
 
 /** What the stand-in says when nothing has been queued. */
 export function improvise(request: ReceivedRequest): ScriptedReply {
   // Unanswered messages reach the model joined to the new one, and their commands are spent.
   const question = request.messages.at(-1)?.content.split('\n\n').at(-1) ?? '';
-  return obeyCommand(question, teach(question, request));
+  return obeyCommand(question, teach(question, request) ?? readLesson('stand-in.md'));
 }

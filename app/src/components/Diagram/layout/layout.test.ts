@@ -1,0 +1,55 @@
+import { parseDiagram } from '@lorefinch/core';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { TITLE_TYPE } from './geometry';
+import { layOut } from './layOut';
+import { measureLabel } from './measureLabel';
+
+const PHONE = 296;
+const distinct = (nodes, axis) => new Set(nodes.map((node) => node[axis])).size;
+
+it('turns a sideways flow top-down only where it would not fit', () => {
+  const flow = parseDiagram('graph LR\nProphase --> Metaphase --> Anaphase --> Telophase');
+
+  expect(distinct(layOut(flow, 700).nodes, 'y')).toBe(1);
+  expect(distinct(layOut(flow, PHONE).nodes, 'x')).toBe(1);
+});
+
+it('sets a cycle out clockwise', () => {
+  const [top, right, bottom, left] = layOut(parseDiagram('graph\nA-->B-->C-->D-->A'), PHONE).nodes;
+
+  expect([top.x, right.y]).toEqual([bottom.x, left.y]);
+  expect(left.x).toBeLessThan(right.x);
+  expect(top.y).toBeLessThan(bottom.y);
+});
+
+it('lets no two nodes overlap', () => {
+  const id = fc.constantFrom('A', 'B', 'C', 'constructor', '水');
+  const links = fc.uniqueArray(
+    fc.tuple(id, id).map((ends) => ends.join('-->')),
+    { minLength: 1 },
+  );
+  const overlap = (a, b) =>
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 &&
+    Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+  fc.assert(
+    fc.property(links, (lines) => {
+      const { nodes } = layOut(parseDiagram(['graph', ...lines].join('\n')), PHONE);
+      for (const node of nodes)
+        expect(nodes.filter((other) => overlap(node, other))).toEqual([node]);
+    }),
+  );
+});
+
+it('wraps any text to a bounded width and loses none of it', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string({ size: 'medium' }), fc.string({ unit: 'grapheme', size: 'medium' })),
+      (text) => {
+        const { lines, width } = measureLabel(text, TITLE_TYPE, 100);
+        expect(width).toBeLessThanOrEqual(150);
+        expect(lines.join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+      },
+    ),
+  );
+});
