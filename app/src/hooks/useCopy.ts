@@ -11,7 +11,9 @@ export function useCopy() {
     (text: string) => {
       void setStringAsync(text)
         .catch(() => false)
-        .then((done) => showToast({ message: t(done ? 'richText.copied' : 'richText.copyFailed') }));
+        .then((done) =>
+          showToast({ message: t(done ? 'richText.copied' : 'richText.copyFailed') }),
+        );
     },
     [showToast, t],
   );

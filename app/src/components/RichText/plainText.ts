@@ -1,27 +1,39 @@
-import type { Token } from 'marked';
-import { nodesOf, parseMarkdown, type MarkdownNode } from './parseMarkdown';
+import { readableTex } from './maths/readableTex';
+import { createParser } from './parse/createParser';
+import { wordsOfSpans } from './parse/spans';
+import type { Block, Span } from './parse/types';
 
-const joined = (tokens: Token[] | undefined, separator: string) =>
-  nodesOf(tokens).map(wordsOf).filter(Boolean).join(separator);
+// A preview or a stopped reply may end in the middle of a formula.
+const CUT_FORMULA = /(?:\$\$|\\[([]|(?=\\begin\{)|\$(?=[^$]{0,80}[\\^]))([^$]{1,3000})$/;
 
-function wordsOf(node: MarkdownNode): string {
-  switch (node.type) {
+const withoutCutFormula = (span: Span): Span =>
+  span.code || span.formula
+    ? span
+    : { text: span.text.replace(CUT_FORMULA, (_, tex: string) => readableTex(tex)) };
+
+const linesOf = (blocks: Block[]) => blocks.map(wordsOf).filter(Boolean).join('\n');
+
+function wordsOf(block: Block): string {
+  switch (block.kind) {
+    case 'paragraph':
+    case 'heading':
+      return wordsOfSpans(block.spans.map(withoutCutFormula));
+    case 'quote':
+      return linesOf(block.blocks);
     case 'list':
-      return joined(node.items, '\n');
-    case 'list_item':
-    case 'blockquote':
-      return joined(node.tokens, '\n');
+      return linesOf(block.items.flatMap(({ blocks }) => blocks));
     case 'table':
-      return [node.header, ...node.rows]
-        .map((row) => row.map((cell) => joined(cell.tokens, '')).join(', '))
-        .join('\n');
-    case 'br':
-      return '\n';
-    default:
-      if ('tokens' in node && node.tokens) return joined(node.tokens, '');
-      return 'text' in node ? node.text : '';
+      return block.rows.map((cells) => cells.map(wordsOfSpans).join(', ')).join('\n');
+    case 'formula':
+      return readableTex(block.formula.tex);
+    case 'code':
+      return block.source;
+    case 'diagram':
+    case 'rule':
+      return '';
   }
 }
 
-/** Markdown's words without its markup, a line for each block. */
-export const plainText = (source: string): string => joined(parseMarkdown(source), '\n');
+/** Markdown's words without markup, TeX or diagrams, a line for each block. */
+export const plainText = (markdown: string, options?: { inline?: boolean }): string =>
+  linesOf(createParser()(markdown, options));

@@ -1,0 +1,36 @@
+import { useSyncExternalStore } from 'react';
+
+const FIRST_RETRY_MS = 1_000;
+const SLOWEST_RETRY_MS = 15_000;
+
+/**
+ * Makes a hook that gives a module once it has loaded. The first use starts the load, and one that
+ * fails is tried again for as long as something on screen waits for it.
+ */
+export function lazyModule<Module>(load: () => Promise<Module>) {
+  const listeners = new Set<() => void>();
+  let loaded: Module | undefined;
+  let isStarted = false;
+
+  function attempt(retryMs: number) {
+    isStarted = listeners.size > 0;
+    if (!isStarted) return;
+    load().then(
+      (module) => {
+        loaded = module;
+        listeners.forEach((notify) => notify());
+      },
+      () => setTimeout(() => attempt(Math.min(retryMs * 2, SLOWEST_RETRY_MS)), retryMs),
+    );
+  }
+
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    if (!isStarted) attempt(FIRST_RETRY_MS);
+    return () => listeners.delete(listener);
+  }
+
+  return function useModule() {
+    return useSyncExternalStore(subscribe, () => loaded);
+  };
+}

@@ -1,0 +1,55 @@
+import { memo, use } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { toneColor, useTheme } from '@/theme';
+import { Text } from '../../Text';
+import { flowing, onBaseline } from '../platform';
+import { lazyModule } from '../lazyModule';
+import { LookContext } from '../look';
+import { useStyles } from '../RichText.styles';
+import { Sideways } from '../Sideways';
+import type { Formula } from '../parse/types';
+import { readableTex } from './readableTex';
+
+// TeX's letters are smaller than Inter's at the same size.
+const OPTICAL_SCALE = 1.13;
+
+const useMathJax = lazyModule(() => import('./Drawing'));
+
+interface FormulaViewProps extends Formula {
+  /** Shown until MathJax has loaded, and for broken TeX. */
+  source: string;
+  ownLine?: boolean;
+}
+
+export const FormulaView = memo(function FormulaView({
+  tex,
+  display,
+  source,
+  ownLine,
+}: FormulaViewProps) {
+  const styles = useStyles();
+  const { colors, typography } = useTheme();
+  const { variant, tone } = use(LookContext);
+  const mathJax = useMathJax();
+  const formula = mathJax?.typeset(tex, display);
+  if (!mathJax || !formula)
+    return (
+      <Text variant={variant} tone={tone}>
+        {source}
+      </Text>
+    );
+
+  const em = typography[variant].fontSize * OPTICAL_SCALE * PixelRatio.getFontScale();
+  const box = { width: formula.width * em, height: formula.height * em };
+  const picture = (
+    <View
+      accessible
+      role="img"
+      aria-label={readableTex(tex)}
+      {...flowing('ltr', ownLine ? box : onBaseline(box, formula.depth * em))}
+    >
+      <mathJax.Drawing svg={formula.svg} color={toneColor(colors, tone)} />
+    </View>
+  );
+  return ownLine ? <Sideways contentStyle={styles.formula}>{picture}</Sideways> : picture;
+});
