@@ -1,4 +1,4 @@
-import { Dimensions, Linking, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { Dimensions, Linking, type TextStyle, type ViewStyle } from 'react-native';
 import { size } from '@/theme';
 import type { Direction } from './parse/types';
 
@@ -6,10 +6,7 @@ import type { Direction } from './parse/types';
 const AROUND_A_LINE = 128;
 
 /** The props that give a view or a text a direction of its own. */
-export const flowing = <Style extends ViewStyle>(
-  direction: Direction,
-  style: StyleProp<Style>,
-) => ({
+export const flowing = <Style>(direction: Direction, style: Style) => ({
   style: [{ direction, writingDirection: direction }, style],
 });
 

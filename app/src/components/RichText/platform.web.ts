@@ -1,7 +1,6 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { Direction } from './parse/types';
 
-export const flowing = (dir: Direction, style: StyleProp<ViewStyle>) => ({ dir, style });
+export const flowing = <Style>(dir: Direction, style: Style) => ({ dir, style });
 
 export const onBaseline = (box: { width: number; height: number }, depth: number) => ({
   width: box.width,

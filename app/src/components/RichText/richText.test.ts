@@ -10,7 +10,7 @@ const tex = String.raw;
 const parse = (text, options = {}) => createParser()(text, options);
 const formulasIn = (text) =>
   parse(text)
-    .flatMap((block) => block.spans ?? block)
+    .flatMap((block) => block.spans ?? block.blocks ?? block)
     .flatMap(({ formula }) => formula?.tex ?? []);
 const PIECES = [
   '**',
@@ -130,6 +130,8 @@ test.each([
   tex`\text{скорость}=5\%`,
   tex`\begin{align}a&=1\tag{2}\end{align}`,
   tex`\color{red}{x}`,
+  tex`a&=1\\b&=2`,
+  tex`\pmb{\sqrt{`.repeat(25) + 'x' + '}}'.repeat(25),
 ])('typesets %s', (source) => expect(typeset(source, true).width).toBeGreaterThan(0));
 
 test.each([

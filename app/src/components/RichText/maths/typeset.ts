@@ -32,7 +32,7 @@ const PACKAGES = [
 ];
 
 // What is left in them that defines a macro, sets raw attributes or repeats without a bound.
-const REFUSED = /\\(DeclareMathOperator|mmlToken)|at\*?\s*\}\s*(\[[^\]]*\]\s*)?\{\s*\d{3}/;
+const REFUSED = /\\(DeclareMathOperator|mmlToken|skew)|at\*?\s*\}\s*(\[[^\]]*\]\s*)?\{\s*\d{3}/;
 
 const MACROS = {
   // A model can't know the theme, so its colours could be unreadable.
@@ -41,6 +41,8 @@ const MACROS = {
   label: ['', 1],
   // MathJax's own tag needs a page's width.
   tag: ['\\qquad\\text{(#1)}', 1],
+  // MathJax's own draws its argument twice, which doubles with each nesting.
+  pmb: ['\\boldsymbol{#1}', 1],
   bm: ['\\boldsymbol{#1}', 1],
 };
 
@@ -65,6 +67,13 @@ const shapeOf = (element: LiteElement): Shape => ({
     .map((child) => (child instanceof LiteElement ? shapeOf(child) : adaptor.value(child))),
 });
 
+/** MathJax breaks lines only inside an environment, and models often leave it out. */
+function withEnvironment(tex: string) {
+  if (!/\\\\/.test(tex) || /\\(begin|substack)/.test(tex)) return tex;
+  const name = tex.includes('&') ? 'aligned' : 'gathered';
+  return `\\begin{${name}}${tex}\\end{${name}}`;
+}
+
 function draw(tex: string, display: boolean) {
   // A parser of its own, so that nothing carries over from one formula to the next.
   const InputJax = new TeX({
@@ -76,7 +85,7 @@ function draw(tex: string, display: boolean) {
   });
   const OutputJax = FOREIGN_TEXT.test(tex) ? deviceFontOutput : glyphOutput;
   // Models write "50%" and mean no comment.
-  const source = tex.replace(/(?<!\\)%/g, '\\%');
+  const source = withEnvironment(tex).replace(/(?<!\\)%/g, '\\%');
   const container = mathjax
     .document('', { InputJax, OutputJax })
     .convert(source, { display }) as LiteElement;

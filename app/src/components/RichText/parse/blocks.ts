@@ -6,10 +6,11 @@ import { parseSpans } from './spans';
 import type { Block, Formula, Span } from './types';
 
 // A longer formula would have to shrink too far to fit a phone's line.
-const MOST_SIGNS_IN_LINE = 44;
+const MOST_SIGNS_IN_LINE = 36;
+const SPACED_OPERATOR = / ?[+−=×→] ?/g;
 
 const needsOwnLine = ({ display, tex }: Formula) =>
-  display || readableTex(tex).length > MOST_SIGNS_IN_LINE;
+  display || readableTex(tex).replace(SPACED_OPERATOR, ' + ').length > MOST_SIGNS_IN_LINE;
 
 function trimmed(spans: Span[]): Span[] {
   const filled = spans.map(({ text }) => text.trim() !== '');
@@ -55,7 +56,12 @@ export const blocksOf = (tokens: Token[], streaming: boolean): Block[] =>
     switch (token.type) {
       case 'paragraph':
       case 'text':
-        return paragraphBlocks(token.text);
+        // In a loose list, marked leaves a task's box at the start of its paragraph.
+        return paragraphBlocks(
+          token.tokens?.[0]?.type === 'checkbox'
+            ? token.text.slice(token.tokens[0].raw.length)
+            : token.text,
+        );
       case 'heading':
         return {
           kind: 'heading',

@@ -16,7 +16,7 @@ export const FENCED =
 
 const LANDMARK = [
   FENCED,
-  /(?<!`)(`{1,3})(?!`).{1,500}?(?<!`)\2(?!`)/,
+  /(``[^`\n].{0,500}?``|`[^`\n]{1,500}`)/,
   /(\$\$?|\\[([]|\\ce\{|\\begin\{[a-zA-Z]{1,20}\*?\})/,
   /\\./,
   // "2*3*4" and "~5 to ~10" are arithmetic, not emphasis.
