@@ -13,12 +13,14 @@ interface BotMenuProps {
   bot: Bot;
   /** Hide the menu with this and keep it mounted: it also asks before a deletion. */
   visible: boolean;
+  /** A screen's own actions, which come first. */
+  leadingActions?: MenuAction[];
   onClose: () => void;
   onDeleted?: () => void;
 }
 
 /** Edit and delete, wherever a bot has a menu. */
-export function BotMenu({ bot, visible, onClose, onDeleted }: BotMenuProps) {
+export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted }: BotMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -33,6 +35,7 @@ export function BotMenu({ bot, visible, onClose, onDeleted }: BotMenuProps) {
   });
 
   const actions: MenuAction[] = [
+    ...leadingActions,
     {
       label: t('bots.edit'),
       icon: 'create-outline',

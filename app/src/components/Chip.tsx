@@ -17,7 +17,7 @@ export function Chip({ label, icon, selected, style, ...props }: ChipProps) {
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       {...props}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? 'onBrand' : 'brand'} />}
       <Text variant="smallMedium" tone={selected ? 'onBrand' : 'default'} style={styles.label}>
@@ -40,5 +40,6 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

@@ -19,6 +19,8 @@ interface DialogProps {
    * An `alert` stands in the middle and is closed by its own buttons.
    */
   kind?: 'sheet' | 'alert';
+  /** Takes all the height it may, so that it holds still while its content changes. */
+  tall?: boolean;
   onClose: () => void;
   /** On iOS, called once the dialog has left the screen. */
   onDismiss?: () => void;
@@ -29,6 +31,7 @@ export function Dialog({
   visible,
   title,
   kind = 'sheet',
+  tall,
   onClose,
   onDismiss,
   children,
@@ -60,7 +63,9 @@ export function Dialog({
       <KeyboardAvoidingView
         style={[styles.stage, isDocked ? styles.atFoot : styles.inMiddle, { marginTop: top }]}
       >
-        <FadeIn style={[styles.panel, styles[kind], isDocked && styles.docked]}>
+        <FadeIn
+          style={[styles.panel, styles[kind], isDocked && styles.docked, tall && styles.tall]}
+        >
           <View style={styles.titleRow}>
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
@@ -96,6 +101,7 @@ const useStyles = makeStyles(({ colors, radius, size, floating }) => ({
     borderWidth: 1,
     borderColor: colors.line,
   },
+  tall: { flex: 1 },
   sheet: { backgroundColor: colors.background },
   alert: { padding: space.xs, backgroundColor: colors.card },
   docked: {

@@ -54,7 +54,7 @@ export function Header({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.subtitle}>
             {subtitle}
           </Text>
         )}
@@ -77,6 +77,7 @@ const useStyles = makeStyles(({ space }) => ({
   },
   back: { marginHorizontal: -space.md },
   titles: { flex: 1 },
+  subtitle: { writingDirection: 'ltr' },
   trailing: { flexDirection: 'row', alignItems: 'center' },
   iconButtons: { marginEnd: -space.sm },
 }));

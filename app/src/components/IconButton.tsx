@@ -14,7 +14,12 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 export function IconButton({ icon, label, size = 24, tone, style, ...props }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable feedback="wash" {...props} aria-label={label} style={[styles.button, style]}>
+    <Touchable
+      feedback="wash"
+      {...props}
+      aria-label={label}
+      style={[styles.button, props.disabled && styles.disabled, style]}
+    >
       <Icon name={icon} size={size} tone={tone} />
     </Touchable>
   );
@@ -28,4 +33,5 @@ const useStyles = makeStyles(({ size, radius }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  disabled: { opacity: 0.45 },
 }));

@@ -9,10 +9,11 @@ interface SearchFieldProps {
   /** The placeholder, and the name that a screen reader gives the field. */
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, autoFocus, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -34,6 +35,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={colors.muted}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

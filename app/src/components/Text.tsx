@@ -13,12 +13,20 @@ export function Text({ variant = 'body', tone = 'default', centered, style, ...p
   return (
     <NativeText
       {...props}
-      style={[styles[variant], { color }, centered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color },
+        props.numberOfLines === 1 && styles.oneLine,
+        centered && styles.centered,
+        style,
+      ]}
     />
   );
 }
 
 const useStyles = makeStyles(({ typography }) => ({
   ...typography,
+  // A line in a row or header keeps to the layout's side, even in a right-to-left script.
+  oneLine: { textAlign: 'left' },
   centered: { textAlign: 'center' },
 }));

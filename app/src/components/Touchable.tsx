@@ -1,8 +1,7 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -10,6 +9,7 @@ import {
 import { makeStyles } from '@/theme';
 import { keysForRole } from './keysForRole';
 import { easeTo, useAnimatedValue, useReducedMotion } from './motion';
+import { useLongPress } from './useLongPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.98;
@@ -45,21 +45,11 @@ export function Touchable({
   const scale = useAnimatedValue(1);
   const [isHovered, setHovered] = useState(false);
   const [isPressed, setPressed] = useState(false);
-  const wasHeld = useRef(false);
+  const longPress = useLongPress(onLongPress);
 
   const showPress = (pressed: boolean) => {
     setPressed(pressed);
     if (!isStill) easeTo(scale, pressed ? PRESSED_SCALE : 1, PRESS_MS).start();
-  };
-
-  const hold = (event: GestureResponderEvent) => {
-    wasHeld.current = true;
-    onLongPress?.(event);
-  };
-
-  // A browser would follow the lifted finger with a click on whatever the long press has opened.
-  const lift = (event: GestureResponderEvent) => {
-    if (wasHeld.current) event.preventDefault();
   };
 
   return (
@@ -69,9 +59,7 @@ export function Touchable({
       role={role}
       onPressIn={() => showPress(true)}
       onPressOut={() => showPress(false)}
-      onLongPress={onLongPress && hold}
-      onTouchStart={() => (wasHeld.current = false)}
-      onTouchEnd={lift}
+      {...longPress}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={[

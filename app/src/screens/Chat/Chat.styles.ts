@@ -2,7 +2,17 @@ import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, space, radius }) => ({
   thread: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
-  exchange: { gap: space.md },
+  fill: { flex: 1 },
+  row: { paddingHorizontal: space.gutter, paddingVertical: 6, borderRadius: radius.field },
+  highlighted: { backgroundColor: colors.streakTint },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: -space.sm,
+  },
+  followUps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
+  holdable: { cursor: 'auto' },
   bubble: { paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: radius.card },
   own: {
     alignSelf: 'flex-end',

@@ -9,13 +9,22 @@ import { OfflineLine } from '@/components/OfflineLine';
 import { useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
 import { useAppNavigation, useGoHome } from '@/navigation/useAppNavigation';
+import { NotesSheet } from '@/screens/Notes/NotesSheet';
+import { SearchSheet } from './SearchSheet';
+import { StyleChooser } from './StyleChooser';
 
-export function ChatHeader({ bot }: { bot: Bot }) {
+interface ChatHeaderProps {
+  bot: Bot;
+  onShowMessage: (messageId: string) => void;
+}
+
+export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const goHome = useGoHome();
   const isWide = useIsWide();
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'notes' | 'search' | 'style'>();
+  const close = () => setSheet(undefined);
 
   return (
     <>
@@ -25,20 +34,47 @@ export function ChatHeader({ bot }: { bot: Bot }) {
         onBack={isWide ? undefined : () => navigation.goBack()}
         leading={<BotAvatar bot={bot} size={40} />}
         trailing={
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('bots.options', { name: bot.name })}
-            onPress={() => setMenuOpen(true)}
-          />
+          <>
+            <IconButton
+              icon="albums-outline"
+              label={t('chat.library')}
+              onPress={() => navigation.navigate('Library', { botId: bot.id })}
+            />
+            <IconButton
+              icon="create-outline"
+              label={t('chat.notes')}
+              onPress={() => setSheet('notes')}
+            />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('bots.options', { name: bot.name })}
+              onPress={() => setSheet('menu')}
+            />
+          </>
         }
       />
       <OfflineLine />
       <BotMenu
         bot={bot}
-        visible={isMenuOpen}
-        onClose={() => setMenuOpen(false)}
+        visible={sheet === 'menu'}
+        leadingActions={[
+          {
+            label: t('chat.search.title'),
+            icon: 'search-outline',
+            onPress: () => setSheet('search'),
+          },
+          {
+            label: t('chat.changeStyle'),
+            icon: 'options-outline',
+            onPress: () => setSheet('style'),
+          },
+        ]}
+        onClose={close}
         onDeleted={goHome}
       />
+      <NotesSheet bot={bot} visible={sheet === 'notes'} onClose={close} />
+      {sheet === 'search' && <SearchSheet bot={bot} onChoose={onShowMessage} onClose={close} />}
+      {sheet === 'style' && <StyleChooser bot={bot} onClose={close} />}
     </>
   );
 }

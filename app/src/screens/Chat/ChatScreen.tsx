@@ -1,19 +1,36 @@
+import { useRef } from 'react';
 import { MissingBot } from '@/components/MissingBot';
 import { Screen } from '@/components/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { ChatHeader } from './ChatHeader';
-import { Composer } from './Composer';
+import { Composer, type ComposerHandle } from './Composer';
+import { LimitNotice } from './LimitNotice';
+import { ReadAloudProvider } from './ReadAloud';
 import { Thread } from './Thread';
 import { ThreadSkeleton } from './ThreadSkeleton';
 
-export function ChatScreen({ route }: AppScreenProps<'Chat'>) {
+export function ChatScreen({ route, navigation }: AppScreenProps<'Chat'>) {
   const bot = useBot(route.params.botId);
+  const composer = useRef<ComposerHandle>(null);
   if (!bot) return <MissingBot skeleton={<ThreadSkeleton />} />;
 
   return (
-    <Screen scroll={false} header={<ChatHeader bot={bot} />} footer={<Composer botId={bot.id} />}>
-      <Thread bot={bot} />
+    <Screen
+      scroll={false}
+      header={
+        <ChatHeader bot={bot} onShowMessage={(messageId) => navigation.setParams({ messageId })} />
+      }
+      footer={
+        <>
+          <LimitNotice />
+          <Composer ref={composer} botId={bot.id} />
+        </>
+      }
+    >
+      <ReadAloudProvider>
+        <Thread bot={bot} messageId={route.params.messageId} composer={composer} />
+      </ReadAloudProvider>
     </Screen>
   );
 }

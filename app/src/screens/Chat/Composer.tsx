@@ -1,42 +1,72 @@
 import { isBlank, isLongerThan, MAX_LENGTH } from '@lorefinch/core';
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { BrandGradient } from '@/components/BrandGradient';
 import { Icon } from '@/components/Icon';
 import { LengthCounter } from '@/components/LengthCounter';
 import { Touchable } from '@/components/Touchable';
-import { selectIsReplying } from '@/store/chat/chatSelectors';
+import { useDraft } from '@/hooks/useDraft';
+import { selectIsAtLimit, selectIsReplying } from '@/store/chat/chatSelectors';
 import { sendMessage, stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { makeStyles, radius, useTheme } from '@/theme';
 import { composerInputProps } from './composerInput';
 
-export function Composer({ botId }: { botId: string }) {
+// Stop takes the place of Send, so it waits out the second half of a double tap.
+const DOUBLE_TAP_MS = 500;
+
+export interface ComposerHandle {
+  /** Adds text after whatever is already typed. */
+  append: (text: string) => void;
+}
+
+export function Composer({ botId, ref }: { botId: string; ref: Ref<ComposerHandle> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const isReplying = useAppSelector((state) => selectIsReplying(state, botId));
-  const [draft, setDraft] = useState('');
+  const isAtLimit = useAppSelector(selectIsAtLimit);
+  const input = useRef<TextInput>(null);
+  const [draft, setDraft] = useDraft(`message:${botId}`, botId);
+  const [hasJustSent, setJustSent] = useState(false);
   const [isFocused, setFocused] = useState(false);
   const text = draft.trim();
-  const canSend = !isBlank(text) && !isReplying && !isLongerThan(text, MAX_LENGTH.message);
+  const canSend =
+    !isBlank(text) && !isReplying && !isAtLimit && !isLongerThan(text, MAX_LENGTH.message);
+
+  useImperativeHandle(ref, () => ({
+    append: (added) => {
+      setDraft(text ? `${text}\n\n${added}` : added);
+      input.current?.focus();
+    },
+  }));
+
+  useEffect(() => {
+    if (!hasJustSent) return;
+    const timer = setTimeout(() => setJustSent(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [hasJustSent]);
 
   const send = () => {
     if (!canSend) return;
     void dispatch(sendMessage(botId, text));
     setDraft('');
+    setJustSent(true);
   };
   const { style, ...platformProps } = composerInputProps(send);
 
   return (
-    <>
+    <View testID="composer" style={styles.composer}>
       <LengthCounter text={draft} limit={MAX_LENGTH.message} />
-      <View style={[styles.pill, isFocused && styles.focused]}>
+      <View style={[styles.pill, isAtLimit ? styles.idle : isFocused && styles.focused]}>
         <TextInput
           {...platformProps}
+          ref={input}
           multiline
+          readOnly={isAtLimit}
+          aria-disabled={isAtLimit}
           aria-label={t('chat.message')}
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.muted}
@@ -48,7 +78,7 @@ export function Composer({ botId }: { botId: string }) {
         />
         <Touchable
           aria-label={t(isReplying ? 'chat.stop' : 'chat.send')}
-          disabled={!isReplying && !canSend}
+          disabled={isReplying ? hasJustSent : !canSend}
           onPress={isReplying ? () => dispatch(stopReply(botId)) : send}
           style={[styles.action, !isReplying && !canSend && styles.idle]}
         >
@@ -60,11 +90,12 @@ export function Composer({ botId }: { botId: string }) {
           />
         </Touchable>
       </View>
-    </>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space, size, typography }) => ({
+  composer: { gap: space.sm },
   pill: {
     flexDirection: 'row',
     alignItems: 'flex-end',

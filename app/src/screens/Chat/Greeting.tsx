@@ -6,18 +6,18 @@ import { FadeIn } from '@/components/FadeIn';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { selectCanAsk } from '@/store/chat/chatSelectors';
 import { sendMessage } from '@/store/chat/turnThunks';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { makeStyles } from '@/theme';
 import { useStyles as useChatStyles } from './Chat.styles';
-
-const OPENERS = ['first', 'second', 'third'] as const;
 
 /** The empty chat. It is written here, so it costs no AI call until an opener is tapped. */
 export function Greeting({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const [styles, chat] = [useStyles(), useChatStyles()];
   const dispatch = useAppDispatch();
+  const canAsk = useAppSelector((state) => selectCanAsk(state, bot.id));
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
@@ -30,10 +30,11 @@ export function Greeting({ bot }: { bot: Bot }) {
             {t(`chat.greeting.${bot.style}`, { course: `${bot.level} ${bot.subject}`.trim() })}
           </Text>
         </View>
-        {OPENERS.map((opener) => t(`chat.openers.${bot.style}.${opener}`)).map((text) => (
+        {Object.values(t(`chat.openers.${bot.style}`, { returnObjects: true })).map((text) => (
           <Touchable
             key={text}
-            style={styles.opener}
+            disabled={!canAsk}
+            style={[styles.opener, !canAsk && styles.disabled]}
             onPress={() => void dispatch(sendMessage(bot.id, text))}
           >
             <Text variant="small" style={styles.openerText}>
@@ -62,5 +63,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  disabled: { opacity: 0.45 },
   openerText: { flex: 1 },
 }));

@@ -1,59 +1,54 @@
 import type { Bot } from '@lorefinch/core';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, type NativeScrollEvent } from 'react-native';
+import { useEffect, useMemo, type RefObject } from 'react';
 import { selectExchanges } from '@/store/chat/exchanges';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { loadMessages } from '@/store/chat/threadThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useStyles } from './Chat.styles';
-import { ExchangeRow } from './ExchangeRow';
+import type { ComposerHandle } from './Composer';
 import { Greeting } from './Greeting';
+import { ThreadList } from './ThreadList';
+import { ThreadRow } from './ThreadRow';
+import { keyOfRow, rowsOf } from './threadRows';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { useMessageJump } from './useMessageJump';
 
-const NEAR_EDGE = 48;
+interface ThreadProps {
+  bot: Bot;
+  /** The message to jump to. */
+  messageId: string | undefined;
+  composer: RefObject<ComposerHandle | null>;
+}
 
-export function Thread({ bot }: { bot: Bot }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+export function Thread({ bot, messageId, composer }: ThreadProps) {
   const dispatch = useAppDispatch();
-  const isOpen = useAppSelector((state) => selectThread(state, bot.id).isOpen);
+  const { isOpen, hasOlder } = useAppSelector((state) => selectThread(state, bot.id));
   const exchanges = useAppSelector((state) => selectExchanges(state, bot.id));
-  const list = useRef<ScrollView>(null);
-  const isFollowing = useRef(true);
-  const isLive = exchanges.at(-1)?.state === 'live';
+  const rows = useMemo(() => rowsOf(exchanges, hasOlder), [exchanges, hasOlder]);
+  const jump = useMessageJump(bot.id, messageId);
+  const highlightedKey = jump.isFresh ? jump.rowKey : undefined;
 
-  useEffect(() => void dispatch(loadMessages(bot.id)), [dispatch, bot.id]);
   useEffect(() => {
-    if (isLive) isFollowing.current = true;
-  }, [isLive]);
+    if (!isOpen) void dispatch(loadMessages(bot.id));
+  }, [dispatch, bot.id, isOpen]);
 
-  const onScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
-    isFollowing.current =
-      contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_EDGE;
-    if (contentOffset.y < NEAR_EDGE) void dispatch(loadMessages(bot.id));
-  };
-
-  if (!isOpen) return <ThreadSkeleton />;
-  if (exchanges.length === 0) return <Greeting bot={bot} />;
+  if (!isOpen || jump.isPending) return <ThreadSkeleton />;
+  if (rows.length === 0) return <Greeting bot={bot} />;
   return (
-    <ScrollView
-      ref={list}
-      role="log"
-      aria-label={t('chat.thread')}
-      aria-busy={isLive}
-      contentContainerStyle={styles.thread}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
-      onContentSizeChange={() => {
-        if (isFollowing.current) list.current?.scrollToEnd({ animated: false });
-      }}
-    >
-      {exchanges.map((exchange) => (
-        <ExchangeRow key={exchange.id} botId={bot.id} {...exchange} />
-      ))}
-    </ScrollView>
+    <ThreadList
+      // A jump opens the list afresh at its row, so the rows between are never laid out.
+      key={jump.count}
+      rows={rows}
+      startKey={jump.rowKey}
+      onStartReached={() => void dispatch(loadMessages(bot.id))}
+      renderRow={(row) => (
+        <ThreadRow
+          {...row}
+          botId={bot.id}
+          botStyle={bot.style}
+          composer={composer}
+          isHighlighted={keyOfRow(row) === highlightedKey}
+        />
+      )}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@lorefinch/core';
 import type { RootState } from '../rootReducer';
+import { selectAllowance } from '../usage/usageSlice';
 import { selectLiveTurn } from './repliesSlice';
 import { selectThread } from './threadsSlice';
 import { turns } from './turnsSlice';
@@ -9,6 +10,12 @@ export const selectLatestMessage = (state: RootState, botId: string): Message | 
 
 export const selectIsReplying = (state: RootState, botId: string) =>
   selectLiveTurn(state, botId) !== undefined;
+
+export const selectIsAtLimit = (state: RootState) => selectAllowance(state)?.left === 0;
+
+/** Whether something that costs an AI call can start in this chat. */
+export const selectCanAsk = (state: RootState, botId: string) =>
+  !selectIsReplying(state, botId) && !selectIsAtLimit(state);
 
 export const selectHasFailedMessage = (state: RootState, botId: string) =>
   turns.selectAll(state).some((turn) => turn.botId === botId && turn.state === 'failed');

@@ -3,19 +3,22 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { FailureCode } from '@/services/failure';
 import type { Turn } from '@/services/records';
 import type { RootState } from '../rootReducer';
-import { selectLiveTurn } from './repliesSlice';
+import { selectLiveTurn, type LiveTurn } from './repliesSlice';
 import { selectThread } from './threadsSlice';
 import { turns } from './turnsSlice';
 
-/** A user's message with whatever answered it: one row of a chat. */
+/** A user's message with whatever answered it. */
 export interface Exchange {
   /** The id of the user's message. */
   id: string;
+  /** Empty while the user's message lies beyond the loaded pages. */
   text: string;
   createdAt: string;
   /** `live`: this device is receiving the reply. `waiting`: the server is making it for another. */
   state: 'live' | 'waiting' | 'failed' | 'done';
   failure?: FailureCode | undefined;
+  /** The server has no record of the message, so it can be taken back. */
+  isLocal?: boolean;
   refusal?: string | null;
   replyId?: string | undefined;
   replyText?: string | undefined;
@@ -56,17 +59,21 @@ function exchangesOf(messages: Message[], unsettled: Turn[]): Exchange[] {
       exchange: ofMessage(message, replies.get(message.id)),
     });
   }
+  for (const [id, reply] of replies) {
+    if (!id || placed.has(id)) continue;
+    placed.set(id, { place: reply.seq, exchange: ofMessage({ ...reply, id, text: '' }, reply) });
+  }
   for (const turn of unsettled) {
     placed.set(turn.id, {
       place: placed.get(turn.id)?.place ?? turn.afterSeq + 0.5,
-      exchange: ofTurn(turn),
+      exchange: { ...ofTurn(turn), isLocal: !placed.has(turn.id) },
     });
   }
   return [...placed.values()].sort((a, b) => a.place - b.place).map(({ exchange }) => exchange);
 }
 
 const ofLive =
-  <Field extends keyof Turn>(field: Field) =>
+  <Field extends keyof LiveTurn>(field: Field) =>
   (state: RootState, botId: string) =>
     selectLiveTurn(state, botId)?.[field];
 
@@ -79,13 +86,19 @@ export const selectExchanges = createSelector(
     ofLive('id'),
     ofLive('text'),
     ofLive('createdAt'),
+    ofLive('replaces'),
   ],
-  (messages, allTurns, botId, id, text = '', createdAt = ''): Exchange[] => {
+  (messages, allTurns, botId, id, text = '', createdAt = '', replaces): Exchange[] => {
     const exchanges = exchangesOf(
       messages,
       allTurns.filter((turn) => turn.botId === botId),
     );
     if (id === undefined) return exchanges;
+    if (replaces) {
+      return exchanges.map((held) =>
+        held.id === id ? { id, text, createdAt: held.createdAt, state: 'live' } : held,
+      );
+    }
     return [
       ...exchanges.filter((exchange) => exchange.id !== id),
       { id, text, createdAt, state: 'live' },

@@ -1,20 +1,33 @@
-import { createSlice, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, SHOULD_AUTOBATCH, type PayloadAction } from '@reduxjs/toolkit';
 import type { Turn } from '@/services/records';
 
-const initialState: Partial<Record<string, Turn>> = {};
+export interface LiveTurn extends Turn {
+  /** The id of the reply that this turn makes afresh. */
+  replaces?: string;
+}
+
+interface Words {
+  botId: string;
+  text: string;
+}
+
+const initialState: Partial<Record<string, LiveTurn>> = {};
 
 /** The turn under way in each chat, by bot. Its growing reply is kept off the disk. */
 export const repliesSlice = createSlice({
   name: 'replies',
   initialState,
   reducers: {
-    replyAwaited(state, { payload }: PayloadAction<Turn>) {
+    replyAwaited(state, { payload }: PayloadAction<LiveTurn>) {
       state[payload.botId] = payload;
     },
     replyGrew: {
-      // However fast the words come, the screen is told once a frame.
-      prepare: prepareAutoBatched<{ botId: string; text: string }>(),
-      reducer(state, { payload }: PayloadAction<{ botId: string; text: string }>) {
+      // The first words show at once. However fast the rest come, the screen is told once a frame.
+      prepare: (payload: Words, isFirst: boolean) => ({
+        payload,
+        meta: { [SHOULD_AUTOBATCH]: !isFirst },
+      }),
+      reducer(state, { payload }: PayloadAction<Words>) {
         const turn = state[payload.botId];
         if (turn) turn.replyText += payload.text;
       },

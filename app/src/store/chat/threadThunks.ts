@@ -1,3 +1,4 @@
+import type { Message } from '@lorefinch/core';
 import { signedInAccount, type AsyncThunk } from '../context';
 import { pageLoaded, selectThread } from './threadsSlice';
 
@@ -6,17 +7,30 @@ const BEYOND_NEWEST = 2 ** 31 - 1;
 
 /** Reads a chat's newest page from the cache or, once that is in, the next older one. */
 export const loadMessages =
-  (botId: string): AsyncThunk =>
+  (botId: string, size = PAGE_SIZE): AsyncThunk =>
   async (dispatch, getState, context) => {
     const account = signedInAccount(context);
     const thread = selectThread(getState(), botId);
     if (!thread.hasOlder) return;
     const oldest = thread.isOpen ? thread.messages.at(-1) : undefined;
-    const messages = await account.cache.messagesBefore(
-      botId,
-      oldest?.seq ?? BEYOND_NEWEST,
-      PAGE_SIZE,
-    );
+    const messages = await account.cache.messagesBefore(botId, oldest?.seq ?? BEYOND_NEWEST, size);
     if (context.account !== account) return;
-    dispatch(pageLoaded({ botId, messages, hasOlder: messages.length === PAGE_SIZE }));
+    dispatch(pageLoaded({ botId, messages, hasOlder: messages.length === size }));
   };
+
+/** Loads a chat back to a page before this message. Gives nothing if the chat doesn't have it. */
+export const loadBackTo =
+  (botId: string, messageId: string): AsyncThunk<Message | undefined> =>
+  async (dispatch, getState, context) => {
+    const message = await signedInAccount(context).cache.find('messages', messageId);
+    if (message?.botId !== botId) return undefined;
+    const oldest = selectThread(getState(), botId).messages.at(-1) ?? message;
+    if (oldest.seq >= message.seq)
+      await dispatch(loadMessages(botId, oldest.seq - message.seq + PAGE_SIZE));
+    return message;
+  };
+
+export const searchChat =
+  (botId: string, query: string, limit: number): AsyncThunk<Message[]> =>
+  async (_dispatch, _getState, context) =>
+    signedInAccount(context).cache.searchMessages(botId, query, limit);

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { RichText } from '@/components/RichText/RichText';
+import { Text } from '@/components/Text';
+import { useLongPress } from '@/components/useLongPress';
+import type { Exchange } from '@/store/chat/exchanges';
+import { selectLiveTurn } from '@/store/chat/repliesSlice';
+import { useAppSelector } from '@/store/hooks';
+import { useStyles } from './Chat.styles';
+import { ReplyActions } from './ReplyActions';
+import { TypingDots } from './TypingDots';
+
+export function Answer({
+  botId,
+  state,
+  replyId,
+  replyText,
+  stopped,
+  refusal,
+}: Exchange & { botId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const longPress = useLongPress(replyId ? () => setMenuOpen(true) : undefined);
+  const text = useAppSelector((store) =>
+    state === 'live' ? selectLiveTurn(store, botId)?.replyText : replyText,
+  );
+
+  if (typeof refusal === 'string') {
+    return (
+      <View role="note" style={styles.refusal}>
+        <Icon name="information-circle-outline" size={22} tone="muted" />
+        <Text variant="small" tone="muted" style={styles.shrinks}>
+          {refusal}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {(Boolean(text) || state !== 'done') && (
+        <Pressable
+          {...longPress}
+          accessible={false}
+          tabIndex={-1}
+          style={[styles.bubble, styles.reply, styles.holdable]}
+        >
+          {text ? <RichText text={text} streaming={state === 'live'} /> : <TypingDots />}
+        </Pressable>
+      )}
+      {state === 'done' && (
+        <View style={styles.actions}>
+          {replyId && text ? (
+            <ReplyActions
+              botId={botId}
+              id={replyId}
+              text={text}
+              isMenuOpen={isMenuOpen}
+              onCloseMenu={() => setMenuOpen(false)}
+            />
+          ) : null}
+          {stopped && (
+            <Text variant="caption" tone="muted">
+              {t('chat.stopped')}
+            </Text>
+          )}
+        </View>
+      )}
+    </>
+  );
+}

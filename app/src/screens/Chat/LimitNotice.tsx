@@ -1,0 +1,52 @@
+import { isEqual } from 'date-fns/isEqual';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { formatTime } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectAllowance } from '@/store/usage/usageSlice';
+import { makeStyles } from '@/theme';
+
+const FEW_CALLS = 5;
+
+export function LimitNotice() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const allowance = useAppSelector(selectAllowance);
+  if (!allowance || allowance.left > FEW_CALLS) return null;
+
+  const { left, limit, resetsAt } = allowance;
+  if (left > 0) {
+    return (
+      <Text aria-live="polite" variant="caption" tone="muted" centered>
+        {t('chat.limit.left', { count: left })}
+      </Text>
+    );
+  }
+
+  return (
+    <Card role="alert" style={styles.card}>
+      <Text variant="bodyStrong">{t('chat.limit.title', { limit })}</Text>
+      <Text variant="small" tone="muted">
+        {isEqual(resetsAt, startOfDay(resetsAt))
+          ? t('chat.limit.atMidnight')
+          : t('chat.limit.atTime', { time: formatTime(resetsAt) })}
+      </Text>
+      <Button
+        small
+        label={t('chat.limit.plans')}
+        onPress={() => navigation.navigate('Plans')}
+        style={styles.plans}
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: space.xs },
+  plans: { alignSelf: 'flex-start', marginTop: space.xs },
+}));

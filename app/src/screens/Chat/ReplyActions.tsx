@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { IconButton } from '@/components/IconButton';
+import { useToast } from '@/components/Toast';
+import { useCopy } from '@/hooks/useCopy';
+import { failureText } from '@/i18n';
+import type { FailureCode } from '@/services/failure';
+import { selectCanAsk, selectLatestMessage } from '@/store/chat/chatSelectors';
+import { regenerateReply } from '@/store/chat/turnThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveNote } from '@/store/notes/notesThunks';
+import { useReadAloud } from './ReadAloud';
+import { useFailureToast } from './useFailureToast';
+
+interface Reply {
+  botId: string;
+  id: string;
+  text: string;
+}
+
+type ReplyAction = MenuAction & { key: string; disabled?: boolean };
+
+function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const copy = useCopy();
+  const showToast = useToast();
+  const showFailure = useFailureToast();
+  const { readingId, read } = useReadAloud();
+  const isLatest = useAppSelector((state) => selectLatestMessage(state, botId)?.id === id);
+  const canRegenerate = useAppSelector((state) => isLatest && selectCanAsk(state, botId));
+  const isRead = readingId === id;
+
+  const save = () => {
+    dispatch(saveNote({ botId, text, sourceMessageId: id })).then(
+      () => showToast({ message: t('chat.reply.saved') }),
+      showFailure,
+    );
+  };
+  const sayKept = (cause?: FailureCode) =>
+    showToast({ message: [t('chat.reply.notRegenerated'), cause && failureText(cause)].join(' ') });
+
+  const regenerate: ReplyAction = {
+    key: 'regenerate',
+    label: t('chat.reply.regenerate'),
+    icon: 'refresh-outline',
+    disabled: !canRegenerate,
+    onPress: () => void dispatch(regenerateReply(botId, sayKept)).catch(showFailure),
+  };
+  return [
+    { key: 'copy', label: t('chat.reply.copy'), icon: 'copy-outline', onPress: () => copy(text) },
+    { key: 'save', label: t('chat.reply.save'), icon: 'bookmark-outline', onPress: save },
+    {
+      key: 'read',
+      label: t(isRead ? 'chat.reply.stopReading' : 'chat.reply.read'),
+      icon: isRead ? 'stop-circle' : 'volume-medium-outline',
+      onPress: () => read(isRead ? undefined : { id, text }),
+    },
+    ...(isLatest ? [regenerate] : []),
+  ];
+}
+
+interface ReplyActionsProps extends Reply {
+  isMenuOpen: boolean;
+  onCloseMenu: () => void;
+}
+
+/** The buttons under a reply, and the same actions as the menu of its long press. */
+export function ReplyActions({ isMenuOpen, onCloseMenu, ...reply }: ReplyActionsProps) {
+  const { t } = useTranslation();
+  const actions = useReplyActions(reply);
+
+  return (
+    <>
+      {actions.map(({ key, ...action }) => (
+        <IconButton key={key} {...action} size={18} tone="muted" />
+      ))}
+      <ActionMenu
+        visible={isMenuOpen}
+        title={t('chat.reply.title')}
+        actions={actions.filter(({ disabled }) => !disabled)}
+        onClose={onCloseMenu}
+      />
+    </>
+  );
+}

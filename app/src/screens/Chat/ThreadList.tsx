@@ -1,0 +1,109 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FadeIn } from '@/components/FadeIn';
+import { IconButton } from '@/components/IconButton';
+import { makeStyles } from '@/theme';
+import { keyOfRow, type Row } from './threadRows';
+
+const TYPICAL_ROW_HEIGHT = 160;
+const kindOfRow = (row: Row) => row.kind;
+
+interface ThreadListProps {
+  rows: Row[];
+  /** The row to open at. Without one, the list opens at its end. */
+  startKey: string | undefined;
+  renderRow: (row: Row) => ReactElement;
+  onStartReached: () => void;
+}
+
+export function ThreadList({ rows, startKey, renderRow, onStartReached }: ThreadListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const list = useRef<LegendListRef>(null);
+  const [startIndex] = useState(() => rows.findIndex((row) => keyOfRow(row) === startKey));
+  const [isLoaded, setLoaded] = useState(false);
+  const [isAway, setAway] = useState(false);
+  const isLive = rows.at(-1)?.state === 'live';
+  const wasLive = useRef(isLive);
+
+  useEffect(() => {
+    const shown = list.current;
+    if (!isLoaded || !shown) return;
+    const check = () => {
+      const state = shown.getState();
+      setAway(!state.isFollowingEnd && !state.isWithinMaintainScrollAtEndThreshold);
+    };
+    check();
+    const { listen } = shown.getState();
+    const leavers = [
+      listen('isFollowingEnd', check),
+      listen('isWithinMaintainScrollAtEndThreshold', check),
+    ];
+    return () => leavers.forEach((leave) => leave());
+  }, [isLoaded]);
+
+  // Asking brings the reader to the end, wherever they were.
+  useEffect(() => {
+    if (isLive && !wasLive.current) void list.current?.scrollToEnd({ animated: false });
+    wasLive.current = isLive;
+  }, [isLive]);
+
+  return (
+    <>
+      <View
+        role="log"
+        aria-label={t('chat.thread')}
+        aria-busy={isLive}
+        // Rows that scrolling brings back are no news to a screen reader.
+        aria-live={isAway ? 'off' : 'polite'}
+        style={styles.fill}
+      >
+        <LegendList
+          ref={list}
+          data={rows}
+          extraData={renderRow}
+          keyExtractor={keyOfRow}
+          getItemType={kindOfRow}
+          renderItem={({ item }) => renderRow(item)}
+          recycleItems={false}
+          estimatedItemSize={TYPICAL_ROW_HEIGHT}
+          initialScrollAtEnd={startIndex < 0}
+          initialScrollIndex={startIndex < 0 ? undefined : startIndex}
+          maintainScrollAtEnd
+          maintainVisibleContentPosition
+          onLoad={() => setLoaded(true)}
+          onStartReached={onStartReached}
+          onStartReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+        />
+      </View>
+      {isAway && (
+        <FadeIn style={styles.toLatest}>
+          <IconButton
+            icon="arrow-down"
+            label={t('chat.toLatest')}
+            size={20}
+            onPress={() => void list.current?.scrollToEnd({ animated: false })}
+          />
+        </FadeIn>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, floating }) => ({
+  fill: { flex: 1, minHeight: 0 },
+  toLatest: {
+    ...floating,
+    position: 'absolute',
+    end: space.gutter,
+    bottom: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/components/Toast';
+import type { AppScreenProps } from '@/navigation/types';
+import { loadBackTo } from '@/store/chat/threadThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { keyOfMessage } from './threadRows';
+import { useFailureToast } from './useFailureToast';
+
+const HIGHLIGHT_MS = 2_500;
+
+/** Loads the message that the route names, and marks its row for a moment. */
+export function useMessageJump(botId: string, messageId: string | undefined) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<AppScreenProps<'Chat'>['navigation']>();
+  const showToast = useToast();
+  const showFailure = useFailureToast();
+  const hasSynced = useAppSelector((state) => state.sync.hasSynced);
+  const [jump, setJump] = useState<{ count: number; rowKey?: string; isFresh?: boolean }>({
+    count: 0,
+  });
+
+  useEffect(() => {
+    if (!messageId || !hasSynced) return;
+    let isWanted = true;
+    void dispatch(loadBackTo(botId, messageId))
+      .then((message) => {
+        if (!isWanted) return;
+        if (!message) return showToast({ message: t('chat.missingMessage') });
+        setJump(({ count }) => ({
+          count: count + 1,
+          rowKey: keyOfMessage(message),
+          isFresh: true,
+        }));
+      }, showFailure)
+      .then(() => {
+        // Cleared, so that the same message can be asked for again.
+        if (isWanted) navigation.setParams({ messageId: undefined });
+      });
+    return () => {
+      isWanted = false;
+    };
+  }, [botId, messageId, hasSynced, dispatch, navigation, showFailure, showToast, t]);
+
+  useEffect(() => {
+    if (!jump.isFresh) return;
+    const timer = setTimeout(() => setJump({ ...jump, isFresh: false }), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [jump]);
+
+  return { ...jump, isPending: hasSynced && Boolean(messageId) };
+}
