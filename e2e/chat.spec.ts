@@ -1,13 +1,6 @@
+import { composer, send, thread } from './chat-page.ts';
 import { button } from './locators.ts';
 import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
-
-const composer = (page) => page.getByRole('textbox', { name: 'Message' });
-const thread = (page) => page.getByRole('log', { name: 'Messages' });
-
-async function send(page, text) {
-  await composer(page).fill(text);
-  await button(page, 'Send').click();
-}
 
 test.beforeEach(async ({ page, account }) => {
   await page.goto(`bots/${(await account.createBot()).id}`);

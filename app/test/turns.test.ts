@@ -1,9 +1,10 @@
 import { Hold, MISHAPS } from '@lorefinch/dev-server/model';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
-import { sendMessage, stopReply } from '@/store/chat/turnThunks';
+import { regenerateReply, sendMessage, stopReply } from '@/store/chat/turnThunks';
 import { selectSyncFailure } from '@/store/sync/syncSlice';
+import { sync } from '@/store/sync/syncThunks';
 import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
 
 /** Sends a message and resolves once `words` of its reply have reached the device. */
@@ -83,4 +84,54 @@ it('goes on chatting on a full disk, and reports it', async () => {
 
   expect(await device.chat(bot)).toMatchObject([{ replyText: 'Still here.' }]);
   expect(device.select(selectSyncFailure)).toBe('storage');
+});
+
+it('replaces a reply only with one that brings text', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  const onKept = vi.fn();
+  stack.model.queue('First try.', MISHAPS.refuse, { status: 400 }, 'Second try.');
+  await device.run(sendMessage(bot.id, 'Explain osmosis'));
+
+  await device.run(regenerateReply(bot.id, onKept));
+  await device.run(regenerateReply(bot.id, onKept));
+  expect(await device.chat(bot)).toMatchObject([
+    { state: 'done', replyText: 'First try.', refusal: null },
+  ]);
+
+  await device.run(regenerateReply(bot.id, onKept));
+  expect(onKept.mock.calls).toEqual([[], ['model_unavailable']]);
+  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second try.' }]);
+  expect(await (await deviceOf(account)).chat(bot)).toEqual(await device.chat(bot));
+});
+
+it('keeps what came of a regenerated reply that was stopped', async () => {
+  const { bot, device } = await learnerOnDevice();
+  stack.model.queue('First try.', { chunks: ['Second', new Hold()] });
+  await device.run(sendMessage(bot.id, 'Explain osmosis'));
+  const regenerated = device.run(regenerateReply(bot.id, vi.fn()));
+  await expect
+    .poll(() => device.select(selectLiveTurn, bot.id)?.replyText, { timeout: 20_000 })
+    .toBe('Second');
+  device.run(stopReply(bot.id));
+  await regenerated;
+
+  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second', stopped: true }]);
+  await expect
+    .poll(async () => (await device.chat(bot))[0].replyId, { timeout: 20_000 })
+    .toBeDefined();
+});
+
+it('shows a reply whose question lies beyond the loaded page', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  stack.model.queue('Water moves.');
+  await account.chat(bot, 'Explain osmosis');
+  for (let n = 0; n < 39; n += 1)
+    await account.call('POST', '/messages', { botId: bot.id, text: 'Later' });
+  await device.run(sync());
+
+  expect((await device.chat(bot))[0]).toMatchObject({ text: '', replyText: 'Water moves.' });
+  expect((await device.chat(bot))[0]).toMatchObject({
+    text: 'Explain osmosis',
+    replyText: 'Water moves.',
+  });
 });

@@ -26,6 +26,7 @@ export const selectUnsentCount = (state: RootState) =>
 
 /** The server is still at work on a turn whose end this device will only learn of by syncing. */
 export const selectAwaitsServer = (state: RootState) =>
+  turns.selectAll(state).some((turn) => turn.state === 'stopped') ||
   Object.keys(state.threads).some(
     (botId) =>
       selectLatestMessage(state, botId)?.status === 'sending' && !selectIsReplying(state, botId),

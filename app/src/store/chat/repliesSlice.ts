@@ -1,4 +1,9 @@
-import { createSlice, SHOULD_AUTOBATCH, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  prepareAutoBatched,
+  SHOULD_AUTOBATCH,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Turn } from '@/services/records';
 
 export interface LiveTurn extends Turn {
@@ -18,8 +23,12 @@ export const repliesSlice = createSlice({
   name: 'replies',
   initialState,
   reducers: {
-    replyAwaited(state, { payload }: PayloadAction<LiveTurn>) {
-      state[payload.botId] = payload;
+    replyAwaited: {
+      // The screen is told at the next frame, so that the request leaves before the rows are drawn.
+      prepare: prepareAutoBatched<LiveTurn>(),
+      reducer(state, { payload }: PayloadAction<LiveTurn>) {
+        state[payload.botId] = payload;
+      },
     },
     replyGrew: {
       // The first words show at once. However fast the rest come, the screen is told once a frame.

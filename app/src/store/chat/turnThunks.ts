@@ -135,7 +135,10 @@ export const regenerateReply =
         return { usage: answer.usage };
       } catch (error) {
         if (!stop.aborted) onKept(toFailure(error).code);
-        const replyText = stop.aborted && selectLiveTurn(getState(), botId)?.replyText;
+        // What came before Stop stands in for the new reply, unless a sync has brought that already.
+        const isOldShown = selectLatestMessage(getState(), botId)?.id === old.id;
+        const replyText =
+          stop.aborted && isOldShown && selectLiveTurn(getState(), botId)?.replyText;
         return replyText ? { changed: { turns: [{ ...turn, state: 'stopped', replyText }] } } : {};
       }
     };

@@ -9,9 +9,7 @@ export const turns = mirrorRecords(
 
 function settles(message: Message, turn: Turn): boolean {
   if (turn.state === 'stopped') {
-    return message.id === turn.id
-      ? message.status !== 'sending'
-      : message.replyToId === turn.id && message.stopped;
+    return message.id === turn.id ? message.status !== 'sending' : message.replyToId === turn.id;
   }
   if (turn.state === 'sending') return false;
   // To the server a broken connection looks like Stop, but here it remains a failure to retry.

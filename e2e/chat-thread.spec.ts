@@ -1,0 +1,168 @@
+import { composer, send, thread } from './chat-page.ts';
+import { button } from './locators.ts';
+import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
+
+const message = (page, text) => thread(page).getByText(text, { exact: true });
+const menuItem = (page, name) => page.getByRole('menuitem', { name });
+const paragraphs = (word) => Array.from({ length: 30 }, (_, n) => `${word} ${n}\n\n`).join('');
+
+async function openChat(page, account, bot) {
+  await page.goto(`bots/${bot.id}`);
+  await signIn(page, account);
+  await composer(page).waitFor();
+}
+
+async function scrollUpTo(page, target) {
+  await thread(page).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -500);
+    await expect(target).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
+test('a long chat opens at its end, pages back, and jumps to what a search finds', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const bot = await account.createBot();
+  stack.model.queue('The **Médulla** sets your breathing.');
+  const { userMessage } = await account.chat(bot, 'The first question');
+  for (let n = 1; n <= 90; n += 1)
+    await account.call('POST', '/messages', { botId: bot.id, text: `Message ${n}` });
+  await openChat(page, account, bot);
+  await expect(message(page, 'Message 90')).toBeInViewport();
+
+  await button(page, `Options for ${bot.name}`).click();
+  await menuItem(page, 'Search this chat').click();
+  await page.getByRole('searchbox', { name: 'Search this chat' }).fill('MEDULLA');
+  await page.getByRole('button', { name: /The Médulla sets/ }).click();
+  await expect(thread(page).locator('[aria-current=true]')).toContainText('Médulla');
+  await expect(message(page, 'Médulla')).toBeInViewport();
+  await button(page, 'Jump to latest').click();
+  await expect(message(page, 'Message 90')).toBeInViewport();
+
+  await page.reload();
+  await expect(message(page, 'Message 90')).toBeInViewport();
+  await scrollUpTo(page, message(page, 'Today'));
+
+  await page.goto(`bots/${bot.id}?messageId=${userMessage.id}`);
+  await expect(message(page, 'The first question')).toBeInViewport();
+});
+
+test('the chat follows a reply only while the reader is at its end', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const pause = new Hold();
+  stack.model.queue({ chunks: [paragraphs('Early'), pause, paragraphs('Late')] });
+  await openChat(page, account, await account.createBot());
+  await composer(page).fill('Tell me everything');
+  await button(page, 'Send').dblclick();
+  await expect(message(page, 'Early 29')).toBeInViewport();
+
+  await scrollUpTo(page, message(page, 'Today'));
+  pause.release();
+  await expect(button(page, 'Send')).toBeVisible();
+  await expect(message(page, 'Today')).toBeInViewport();
+  await button(page, 'Jump to latest').click();
+  await expect(message(page, 'Late 29')).toBeInViewport();
+});
+
+test('a reply is saved, read aloud, regenerated and followed up in a new style', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const bot = await account.createBot();
+  stack.model.queue('水は**膜**を通ります。', MISHAPS.refuse, 'Water crosses.', 'Think of salt.');
+  const { reply } = await account.chat(bot, 'Explain osmosis');
+  await openChat(page, account, bot);
+
+  await message(page, '膜').hover();
+  await page.mouse.down();
+  await menuItem(page, 'Save as note').waitFor();
+  await page.mouse.up();
+  await menuItem(page, 'Save as note').click();
+  await expect
+    .poll(async () => (await account.call('GET', '/notes')).items)
+    .toMatchObject([{ text: reply.text }]);
+
+  const spoken = await page.evaluateHandle(() => {
+    const queue = [];
+    speechSynthesis.speak = ({ lang, text }) => queue.push([lang, text]);
+    speechSynthesis.cancel = () => queue.splice(0);
+    return queue;
+  });
+  await button(page, 'Read aloud').click();
+  await expect.poll(() => spoken.jsonValue()).toEqual([['ja', '水は膜を通ります。']]);
+  await button(page, 'Library').click();
+  await expect.poll(() => spoken.jsonValue()).toEqual([]);
+  await page.goBack();
+
+  await button(page, 'Regenerate').click();
+  await expect(page.getByText('Couldn’t get a new reply')).toBeVisible();
+  await expect(message(page, '膜')).toBeVisible();
+  await button(page, 'Regenerate').click();
+  await expect(message(page, 'Water crosses.')).toBeVisible();
+  await expect(message(page, '膜')).toBeHidden();
+
+  await button(page, `Options for ${bot.name}`).click();
+  await menuItem(page, 'Change style').click();
+  await page.getByRole('radio', { name: 'Quiz-style' }).click();
+  await button(page, 'Give me a hint').click();
+  await expect(message(page, 'Think of salt.')).toBeVisible();
+});
+
+test('an unsent message is removed, brought back and taken into the composer', async ({
+  page,
+  context,
+  account,
+}) => {
+  await openChat(page, account, await account.createBot());
+  await context.setOffline(true);
+  await send(page, 'And in salt water?');
+  await button(page, 'Remove').click();
+  await expect(message(page, 'And in salt water?')).toBeHidden();
+  await button(page, 'Undo').click();
+  await composer(page).fill('Half typed');
+  await button(page, 'Edit').click();
+  await expect(composer(page)).toHaveValue('Half typed\n\nAnd in salt water?');
+  await expect(button(page, 'Retry')).toBeHidden();
+});
+
+test('the daily limit disables the input and links to Plans until midnight', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const bot = await account.createBot();
+  for (let calls = 0; calls < 29; calls += 1) {
+    stack.model.queue('Yes.');
+    await account.chat(bot, 'Is that so?');
+  }
+  await openChat(page, account, bot);
+  await expect(page.getByText('1 AI call left today')).toBeVisible();
+  const pause = new Hold();
+  stack.model.queue({ chunks: [pause, 'The last for today.'] }, 'Good morning.');
+  await send(page, 'One more');
+  await composer(page).fill('For tomorrow');
+  pause.release();
+
+  await expect(page.getByText('That’s today’s 30 AI calls')).toBeVisible();
+  await expect(composer(page)).toBeDisabled();
+  await expect(composer(page)).not.toBeEditable();
+  for (const name of ['Send', 'Regenerate', 'Even simpler'])
+    await expect(button(page, name)).toBeDisabled();
+  await button(page, 'See plans').click();
+  await expect(page).toHaveURL(/plans/);
+  await page.goBack();
+
+  const midnight = new Date((await account.call('GET', '/usage')).resetsAt);
+  stack.clock.set(midnight);
+  await page.clock.setSystemTime(midnight);
+  await button(page, 'Send').click();
+  await expect(message(page, 'For tomorrow')).toBeVisible();
+  await expect(message(page, 'Good morning.')).toBeVisible();
+});
