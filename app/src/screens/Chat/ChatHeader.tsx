@@ -5,11 +5,11 @@ import { BotAvatar } from '@/components/BotAvatar';
 import { BotMenu } from '@/components/BotMenu';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
+import { NotesSheet } from '@/components/Notes/NotesSheet';
 import { OfflineLine } from '@/components/OfflineLine';
 import { useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
 import { useAppNavigation, useGoHome } from '@/navigation/useAppNavigation';
-import { NotesSheet } from '@/screens/Notes/NotesSheet';
 import { SearchSheet } from './SearchSheet';
 import { StyleChooser } from './StyleChooser';
 

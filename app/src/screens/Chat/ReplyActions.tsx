@@ -32,7 +32,7 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
   const isRead = readingId === id;
 
   const save = () => {
-    dispatch(saveNote({ botId, text, sourceMessageId: id })).then(
+    dispatch(saveNote({ botId, text, messageId: id })).then(
       () => showToast({ message: t('chat.reply.saved') }),
       showFailure,
     );
