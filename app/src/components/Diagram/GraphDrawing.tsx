@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import { makeStyles, useTheme, type Tone } from '@/theme';
 import { Text } from '../Text';
 import { arrowhead, curveThrough } from './edgePaths';
 import { frameOf, NOTE_TYPE, TITLE_TYPE, type Layout } from './layout/geometry';
+import { G, Path, Svg } from './svg';
 
 /** The text has a fixed size, since large text enlarges the drawing as a whole. */
 function Lines({ lines, tone, isTitle }: { lines: string[]; tone: Tone; isTitle?: boolean }) {
