@@ -23,6 +23,16 @@ it('sets a cycle out clockwise', () => {
   expect(top.y).toBeLessThan(bottom.y);
 });
 
+it.each(['mindmap\nRoot\n A\n  A1\n B\n  B1\n C\n  C1', 'graph LR\nRoot --> A & B & C --> End'])(
+  'keeps branches in their written order in %j',
+  (source) => {
+    const { nodes } = layOut(parseDiagram(source), 700);
+    const names = nodes.sort((a, b) => a.y - b.y).map(({ title }) => title.lines[0]);
+
+    expect(names.filter((name) => name.length === 1)).toEqual(['A', 'B', 'C']);
+  },
+);
+
 it('lets no two nodes overlap', () => {
   const id = fc.constantFrom('A', 'B', 'C', 'constructor', '水');
   const links = fc.uniqueArray(
