@@ -25,7 +25,8 @@ function Part({ shape }: { shape: Shape }) {
       return d ? <Path d={d} transform={transform} /> : null;
     case 'rect': {
       const isFrame = rest.fill === 'none' || 'data-frame' in rest;
-      return <Rect {...{ x, y, width, height, transform }} {...(isFrame && RULED)} />;
+      const box = { x, y, width, height };
+      return <Rect {...box} transform={transform} {...(isFrame && RULED)} />;
     }
     case 'line':
       return <Line {...{ x1, y1, x2, y2, transform }} {...RULED} />;

@@ -10,7 +10,7 @@ const ONLY_LOOKS =
 const grouped = (text: string) => (/^[^ +−/]*$/.test(text) ? text : `(${text})`);
 
 function scripted(mark: keyof typeof SCRIPTS, text: string) {
-  const signs = [...text.replaceAll(' ', '')].map(
+  const signs = Array.from(text.replaceAll(' ', '')).map(
     (sign) => SCRIPTS[mark][SCRIPTABLE.indexOf(sign)],
   );
   return signs.every(Boolean) ? signs.join('') : (mark === '^' ? mark : ' ') + grouped(text);
