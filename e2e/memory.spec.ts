@@ -25,7 +25,7 @@ test('a learner reads, edits and clears what a bot remembers', async ({ page, ac
 
   await button(page, 'Clear memory').click();
   await button(page, 'Clear').click();
-  await expect(button(page, 'Tell it about you')).toBeVisible();
+  await expect(button(page, 'Tell it your goals')).toBeVisible();
   expect(await stored()).toBe('');
 });
 

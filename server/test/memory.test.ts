@@ -114,7 +114,7 @@ describe('a rewrite', () => {
   it('fits every message into the budget by shortening the longest', () => {
     const texts = [
       'I mix up ebb and flow',
-      ...numbered('Essay', 19).map((text) => text.padEnd(9_000, '.')),
+      ...numbered('Essay', 19).map((text) => text.padEnd(9_000, 'कि')),
     ];
     const conversation = texts.map((text) => ({ role: 'user', text }));
     const brief = { bot: { subject: 'Geography' }, memorySummary: '' };

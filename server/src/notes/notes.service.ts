@@ -102,7 +102,7 @@ export class NotesService {
     { id, text, createdAt }: Pick<NoteEntity, 'id' | 'text' | 'createdAt'>,
   ): Promise<Note> {
     if (await this.feed.mentions(write, 'notes', id)) return toNote(await this.require(write, id));
-    const note = {
+    const note = write.db.create(NoteEntity, {
       ...searchable(text),
       id,
       userId: write.user.id,
@@ -112,7 +112,7 @@ export class NotesService {
       pastRevisions: [],
       createdAt,
       updatedAt: createdAt,
-    };
+    });
     if (!(await insertIfNew(write.db, NoteEntity, note))) throw ApiError.notFound('note');
     write.changed('notes', id);
     return toNote(note);

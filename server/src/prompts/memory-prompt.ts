@@ -1,4 +1,4 @@
-import { clip, type Bot, type Message } from '@lorefinch/core';
+import type { Bot, Message } from '@lorefinch/core';
 import type { ModelRequest } from '../model/language-model.ts';
 
 const SYSTEM = `Task: rewrite memory
@@ -26,7 +26,7 @@ function fitted(lines: string[], room: number): string[] {
   let left = Math.max(room, 0);
   for (const [index, length] of lengths.entries()) {
     const share = Math.floor(left / (lengths.length - index));
-    if (length > share) return lines.map((line) => clip(line, share));
+    if (length > share) return lines.map((line) => line.slice(0, share).toWellFormed());
     left -= length;
   }
   return lines;

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Header } from '@/components/Header';
 import { MissingBot } from '@/components/MissingBot';
 import { OfflineLine } from '@/components/OfflineLine';
@@ -5,10 +6,17 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
+import { useAppDispatch } from '@/store/hooks';
+import { sync } from '@/store/sync/syncThunks';
 import { MemoryCard } from './MemoryCard';
 
 export function LibraryScreen({ route, navigation }: AppScreenProps<'Library'>) {
   const bot = useBot(route.params.botId);
+  const dispatch = useAppDispatch();
+
+  // The server rewrites the memory after a reply has come, so the device may not have it yet.
+  useEffect(() => void dispatch(sync()), [dispatch]);
+
   if (!bot) return <MissingBot skeleton={<Skeleton height={140} />} />;
 
   const header = (

@@ -1,4 +1,5 @@
 import { PLANS } from '@lorefinch/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -9,8 +10,9 @@ import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
+import { sync } from '@/store/sync/syncThunks';
 import { PlanCard } from './PlanCard';
 import { useStyles } from './Plans.styles';
 import { UsageCard } from './UsageCard';
@@ -22,6 +24,11 @@ export function PlansScreen() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const ownPlan = useAppSelector((state) => selectUser(state)?.plan);
+  const dispatch = useAppDispatch();
+
+  // The plan may have been granted, or calls used on another device, since the last sync.
+  useEffect(() => void dispatch(sync()), [dispatch]);
+
   if (!ownPlan) return null;
 
   const header = (
