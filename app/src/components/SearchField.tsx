@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
@@ -20,6 +20,13 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
 
+  // A frame late, since a menu that has just closed hands the focus back to its button.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus]);
+
   const clear = () => {
     onChangeText('');
     input.current?.focus();
@@ -35,7 +42,6 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
         placeholder={label}
         placeholderTextColor={colors.muted}
         value={value}
-        autoFocus={autoFocus}
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -28,7 +28,7 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderTopStartRadius: space.xs,
     backgroundColor: colors.card,
   },
-  remark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  remark: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   atEnd: { alignSelf: 'flex-end' },
   cause: { alignSelf: 'flex-end', maxWidth: '85%', marginTop: -space.sm, textAlign: 'right' },
   refusal: {

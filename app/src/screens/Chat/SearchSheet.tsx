@@ -36,7 +36,10 @@ function useSearch(botId: string, query: string): Search {
       if (isWanted) setSearch({ query, messages, failure });
     };
     const timer = setTimeout(() => {
-      if (isBlank(query)) return finish([]);
+      if (isBlank(query)) {
+        finish([]);
+        return;
+      }
       dispatch(searchChat(botId, query, MAX_RESULTS)).then(finish, (error: unknown) =>
         finish([], toFailure(error).code),
       );

@@ -24,7 +24,10 @@ export function StyleChooser({ bot, onClose }: { bot: Bot; onClose: () => void }
 
   const choose = async (style: BotStyle) => {
     if (saving) return;
-    if (style === bot.style) return onClose();
+    if (style === bot.style) {
+      onClose();
+      return;
+    }
     setChange({ saving: style });
     try {
       await dispatch(updateBot(bot.id, { style }));

@@ -2,11 +2,12 @@ import { foldForSearch, searchTerms } from '@lorefinch/core';
 
 const LEAD = 30;
 const LENGTH = 110;
+const LETTER_WITH_MARKS = /.\p{M}*/gu;
 
 /** The stretch of a text around the first word of a query, with that word set apart. */
 export function excerptAround(text: string, query: string) {
   const [term = ''] = searchTerms(query);
-  const letters = [...text.normalize().replace(/\s+/g, ' ')];
+  const letters = text.normalize().replace(/\s+/g, ' ').match(LETTER_WITH_MARKS) ?? [];
   // Folding changes lengths, so each folded character remembers the letter it came from.
   const folded = letters.map(foldForSearch);
   const origins = folded.flatMap((form, index) => Array<number>(form.length).fill(index));

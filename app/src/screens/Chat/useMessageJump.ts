@@ -28,7 +28,10 @@ export function useMessageJump(botId: string, messageId: string | undefined) {
     void dispatch(loadBackTo(botId, messageId))
       .then((message) => {
         if (!isWanted) return;
-        if (!message) return showToast({ message: t('chat.missingMessage') });
+        if (!message) {
+          showToast({ message: t('chat.missingMessage') });
+          return;
+        }
         setJump(({ count }) => ({
           count: count + 1,
           rowKey: keyOfMessage(message),
