@@ -58,14 +58,22 @@ export function followBrowserInput(surface: HTMLElement, camera: Camera): () => 
     act(camera);
   }
 
+  /** A browser scrolls even hidden overflow to show a focused child, which Fit couldn't undo. */
+  function takeOverScroll({ target }: Event) {
+    if (!(target instanceof Element)) return;
+    camera.pan(-target.scrollLeft, -target.scrollTop);
+    target.scrollTo(0, 0);
+  }
+
   const touch = (event: PointerEvent) => event.button === 0 && pointers.set(event.pointerId, event);
   const lift = ({ pointerId }: PointerEvent) => pointers.delete(pointerId);
   const listening = new AbortController();
   const options = { signal: listening.signal, passive: false };
   surface.addEventListener('pointerdown', touch, options);
-  surface.addEventListener('pointermove', move, options);
+  surface.addEventListener('scroll', takeOverScroll, { ...options, capture: true });
   surface.addEventListener('wheel', turnWheel, options);
   surface.addEventListener('keydown', pressKey, options);
+  window.addEventListener('pointermove', move, options);
   window.addEventListener('pointerup', lift, options);
   window.addEventListener('pointercancel', lift, options);
   return () => listening.abort();
