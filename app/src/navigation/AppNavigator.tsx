@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { preloadSheet } from '@/components/Sheet/Sheet';
 import { BotEditorScreen } from '@/screens/BotEditor/BotEditorScreen';
 import { ChatRoute, preloadChat } from './ChatRoute';
 import { lazyScreen } from './lazyScreen';
@@ -17,7 +18,7 @@ const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 export function AppNavigator() {
   const { t } = useTranslation();
 
-  useEffect(() => void preloadChat(), []);
+  useEffect(() => void preloadChat().then(preloadSheet), []);
 
   return (
     <NavigationRoot linking={appLinking}>

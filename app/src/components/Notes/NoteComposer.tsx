@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTH, notePatchSchema } from '@lorefinch/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -38,12 +38,20 @@ export function NoteComposer({
   const form = useForm({ resolver: yupResolver(notePatchSchema), values: { text } });
   const { submit, isSubmitting, error } = useSubmit(form, (note) => onSave(note.text));
   const problem = form.formState.errors.text?.message;
+  const input = useRef<TextInput>(null);
+
+  // `autoFocus` comes too early: a dialog gives the focus to its first button as it opens.
+  useEffect(() => {
+    if (!isEditing) return;
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [isEditing]);
 
   return (
     <Card style={[styles.card, isFocused && styles.focused]}>
       <TextInput
         multiline
-        autoFocus={isEditing}
+        ref={input}
         aria-label={label}
         aria-invalid={problem !== undefined}
         placeholder={label}

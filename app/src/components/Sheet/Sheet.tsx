@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { lazyComponent, type StandbyProps } from '../lazyComponent';
@@ -28,6 +28,8 @@ const Panel = lazyComponent<SheetPanelProps>(
   FixedPanel,
 );
 
+export const preloadSheet = Panel.preload;
+
 interface SheetProps {
   visible: boolean;
   title: string;
@@ -35,13 +37,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A tall panel over the foot of the open screen. Keep it mounted, so that its code is at hand. */
+/** A tall panel over the foot of the open screen. */
 export function Sheet({ visible, title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const hasSidebar = useHasSidebar();
   const height = Math.max(LEAST_HEIGHT, Math.round(useWindowDimensions().height * SHARE_OF_WINDOW));
-
-  useEffect(() => void Panel.preload(), []);
 
   return (
     <Overlay

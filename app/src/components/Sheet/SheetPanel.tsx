@@ -24,6 +24,8 @@ export function SheetPanel({ height, head, onClose, children }: SheetPanelProps)
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          // Otherwise its frame clips, and a browser scrolls that frame as the focus comes in.
+          detached
           snapPoints={snapPoints}
           enableDynamicSizing={false}
           enableContentPanningGesture={false}
