@@ -21,7 +21,7 @@ test('a first question gets a reply and starts the streak', async ({ page }) => 
 test('a reply streams in, and Stop keeps what came, through a reload', async ({ page, stack }) => {
   const thinking = new Hold();
   stack.model.queue({ chunks: [thinking, 'Water **moves** ', new Hold(), 'unseen'] });
-  await button(page, 'Map out the main topics').click();
+  await button(page, 'Start with the basics').click();
   await expect(page.getByRole('progressbar', { name: 'The bot is writing' })).toBeVisible();
   thinking.release();
   await expect(thread(page)).toContainText('Water moves');

@@ -8,6 +8,8 @@ export interface MenuAction {
   label: string;
   icon: IconName;
   destructive?: boolean;
+  /** It focuses a field, so in a browser it waits until the menu has handed the focus back. */
+  takesFocus?: boolean;
   onPress: () => void;
 }
 
@@ -25,7 +27,7 @@ export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps
   const choose = (action: MenuAction) => {
     onClose();
     // iOS refuses to present a dialog while another is still leaving.
-    if (Platform.OS === 'ios') waitingAction.current = action;
+    if (Platform.select({ ios: true, web: action.takesFocus })) waitingAction.current = action;
     else action.onPress();
   };
 

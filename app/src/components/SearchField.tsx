@@ -20,7 +20,7 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
   const input = useRef<TextInput>(null);
   const [isFocused, setFocused] = useState(false);
 
-  // A frame late, since a menu that has just closed hands the focus back to its button.
+  // A frame late, so that a dialog around the field first notes where the focus came from.
   useEffect(() => {
     if (!autoFocus) return;
     const frame = requestAnimationFrame(() => input.current?.focus());

@@ -61,6 +61,7 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
           {
             label: t('chat.search.title'),
             icon: 'search-outline',
+            takesFocus: true,
             onPress: () => setSheet('search'),
           },
           {
