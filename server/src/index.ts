@@ -7,7 +7,13 @@ export {
   type ModelResult,
 } from './model/language-model.ts';
 export { OpenAiCompatibleModel, type ModelSettings } from './model/openai-compatible-model.ts';
+export { chatPrompt } from './prompts/chat-prompt.ts';
 export { Clock, systemClock } from './runtime/clock.ts';
 export { createLogger, type Logger } from './runtime/logger.ts';
-export { readSettings, SettingsError, type Settings } from './runtime/settings.ts';
+export {
+  readModelSettings,
+  readSettings,
+  SettingsError,
+  type Settings,
+} from './runtime/settings.ts';
 export { startServer, type RunningServer, type ServerOptions } from './server.ts';

@@ -1,5 +1,5 @@
 import type { LevelWithSilent } from 'pino';
-import { number, object, string, ValidationError } from 'yup';
+import { number, object, string, ValidationError, type Schema } from 'yup';
 import type { MailSettings } from '../mail/smtp-mailer.ts';
 import type { ModelSettings } from '../model/openai-compatible-model.ts';
 
@@ -56,6 +56,15 @@ const url = (protocol: RegExp, example: string) =>
       test: (value) => protocol.test(value) && URL.canParse(value),
     });
 
+const modelFields = {
+  MODEL_BASE_URL: url(/^https?:\/\//, 'http://localhost:11434/v1'),
+  MODEL_NAME: string().required(MISSING),
+  MODEL_API_KEY: string().matches(/^[ -~]+$/, mustBe('printable ASCII on one line')),
+  MODEL_FIRST_TOKEN_TIMEOUT_MS: wholeNumber(60_000),
+  MODEL_IDLE_TIMEOUT_MS: wholeNumber(30_000),
+  MODEL_MAX_OUTPUT_TOKENS: wholeNumber(4_096),
+};
+
 const environmentSchema = object({
   DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/lorefinch'),
   DATABASE_POOL_SIZE: wholeNumber(10, 1, 1_000),
@@ -64,12 +73,7 @@ const environmentSchema = object({
   LOG_LEVEL: string()
     .oneOf(LOG_LEVELS, mustBe(`one of ${LOG_LEVELS.join(', ')}`))
     .default('info'),
-  MODEL_BASE_URL: url(/^https?:\/\//, 'http://localhost:11434/v1'),
-  MODEL_NAME: string().required(MISSING),
-  MODEL_API_KEY: string().matches(/^[ -~]+$/, mustBe('printable ASCII on one line')),
-  MODEL_FIRST_TOKEN_TIMEOUT_MS: wholeNumber(60_000),
-  MODEL_IDLE_TIMEOUT_MS: wholeNumber(30_000),
-  MODEL_MAX_OUTPUT_TOKENS: wholeNumber(4_096),
+  ...modelFields,
   PROMPT_BUDGET_CHARS: wholeNumber(48_000),
   SMTP_URL: url(/^smtps?:\/\/./, 'smtp://localhost:2525'),
   MAIL_FROM: string()
@@ -77,16 +81,29 @@ const environmentSchema = object({
     .matches(/\S@\S/, mustBe('an address such as Lorefinch <hello@example.org>')),
 });
 
-function checked(environment: Environment) {
-  const given = Object.keys(environmentSchema.fields)
+function checked<Values>(schema: Schema<Values> & { fields: object }, environment: Environment) {
+  const given = Object.keys(schema.fields)
     .map((name) => [name, environment[name]?.trim()])
     .filter(([, value]) => value);
   try {
-    return environmentSchema.validateSync(Object.fromEntries(given), { abortEarly: false });
+    return schema.validateSync(Object.fromEntries(given), { abortEarly: false });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     throw new SettingsError([...new Set(error.errors)].join('\n'));
   }
+}
+
+/** @throws SettingsError */
+export function readModelSettings(environment: Environment): ModelSettings {
+  const env = checked(object(modelFields), environment);
+  return {
+    baseUrl: env.MODEL_BASE_URL,
+    name: env.MODEL_NAME,
+    apiKey: env.MODEL_API_KEY,
+    firstTokenTimeoutMs: env.MODEL_FIRST_TOKEN_TIMEOUT_MS,
+    idleTimeoutMs: env.MODEL_IDLE_TIMEOUT_MS,
+    maxOutputTokens: env.MODEL_MAX_OUTPUT_TOKENS,
+  };
 }
 
 /**
@@ -94,20 +111,13 @@ function checked(environment: Environment) {
  * @throws SettingsError
  */
 export function readSettings(environment: Environment): Settings {
-  const env = checked(environment);
+  const env = checked(environmentSchema, environment);
   return {
     port: env.PORT,
     host: env.HOST,
     logLevel: env.LOG_LEVEL,
     database: { url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE },
-    model: {
-      baseUrl: env.MODEL_BASE_URL,
-      name: env.MODEL_NAME,
-      apiKey: env.MODEL_API_KEY,
-      firstTokenTimeoutMs: env.MODEL_FIRST_TOKEN_TIMEOUT_MS,
-      idleTimeoutMs: env.MODEL_IDLE_TIMEOUT_MS,
-      maxOutputTokens: env.MODEL_MAX_OUTPUT_TOKENS,
-    },
+    model: readModelSettings(environment),
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     promptBudgetChars: env.PROMPT_BUDGET_CHARS,
   };
