@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { button, field, heading } from './locators.ts';
 import { expect, signIn, test } from './support/index.ts';
 
@@ -184,6 +183,19 @@ test('storage that fails to open can be tried again', async ({ page, context }) 
   await context.route('**/*.wasm', (route) => route.abort());
   await page.goto('');
   await expect(heading(page, 'Couldn’t open this device’s storage')).toBeVisible();
+  await context.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a database that never answers leaves a way to try again', async ({ page, context }) => {
+  await page.clock.install();
+  await context.route('**/worker-*.js', (route) => route.abort());
+  await page.goto('');
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    await expect(heading(page, 'This is taking longer than usual')).toBeVisible({ timeout: 200 });
+  }).toPass();
   await context.unrouteAll();
   await button(page, 'Try again').click();
   await expect(button(page, 'Sign in')).toBeVisible();

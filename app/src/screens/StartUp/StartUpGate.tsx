@@ -1,5 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/Button';
@@ -12,7 +13,10 @@ import { launch } from '@/store/session/sessionThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { useFontsSettled } from '@/theme';
 
+const SLOW_START_MS = 10_000;
+
 const ICONS = {
+  starting: 'hourglass-outline',
   needsHttps: 'lock-open-outline',
   storageFailed: 'file-tray-full-outline',
   waitingForOtherTab: 'browsers-outline',
@@ -26,17 +30,26 @@ export function StartUpGate({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const phase = useAppSelector(selectSessionPhase);
   const isStarting = !useFontsSettled() || phase === 'starting';
+  const [isSlow, setIsSlow] = useState(false);
+  const isLoading = isStarting && !isSlow;
 
   useEffect(() => {
     void dispatch(launch());
     return dispatch(watchDevice());
   }, [dispatch]);
 
+  // In a browser, the database never answers if its worker couldn't be fetched.
   useEffect(() => {
-    if (!isStarting) SplashScreen.hide();
+    if (!isStarting) return;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_START_MS);
+    return () => clearTimeout(timer);
   }, [isStarting]);
 
-  if (isStarting) return <LoadingScreen />;
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  if (isLoading) return <LoadingScreen />;
   if (phase === 'signedIn' || phase === 'signedOut') return children;
 
   // Browsers give a page no database over plain http, except on localhost.
@@ -48,8 +61,9 @@ export function StartUpGate({ children }: { children: ReactNode }) {
         title={t(`startUp.${obstacle}.title`)}
         message={t(`startUp.${obstacle}.message`)}
       >
-        {obstacle === 'storageFailed' && (
-          <Button small label={t('common.tryAgain')} onPress={() => void dispatch(launch())} />
+        {/* A database worker that has failed once stays broken until the page is loaded anew. */}
+        {(obstacle === 'storageFailed' || obstacle === 'starting') && (
+          <Button small label={t('common.tryAgain')} onPress={() => void reloadAppAsync()} />
         )}
       </EmptyState>
     </Screen>

@@ -5,7 +5,7 @@ import { signedInAccount, type AsyncThunk } from '../context';
 import { closeAccount, openSavedAccount } from './accountLifecycle';
 import { phaseChanged } from './sessionSlice';
 
-/** Opens the device's database and the account saved in it. After `storageFailed`, tries again. */
+/** Opens the device's database and the account saved in it. */
 export const launch = (): AsyncThunk => async (dispatch, _, context) => {
   dispatch(phaseChanged('starting'));
   try {
