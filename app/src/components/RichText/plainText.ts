@@ -1,3 +1,5 @@
+import { diagramLines, parseDiagram } from '@lorefinch/core';
+import { outlineOf } from '../Diagram/outline';
 import { readableTex } from './maths/readableTex';
 import { createParser } from './parse/createParser';
 import { wordsOfSpans } from './parse/spans';
@@ -34,6 +36,14 @@ function wordsOf(block: Block): string {
   }
 }
 
-/** Markdown's words without markup, TeX or diagrams, a line for each block. */
-export const plainText = (markdown: string, options?: { inline?: boolean }): string =>
-  linesOf(createParser()(markdown, options));
+function diagramWords(block: Block): string[] {
+  if (block.kind !== 'diagram') return [];
+  const diagram = parseDiagram(block.source);
+  return diagram ? outlineOf(diagram).map(({ text }) => text) : diagramLines(block.source);
+}
+
+/** Markdown's words without markup or TeX, a line for each block. Diagrams count only when alone. */
+export function plainText(markdown: string, options?: { inline?: boolean }): string {
+  const blocks = createParser()(markdown, options);
+  return linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
+}

@@ -66,6 +66,7 @@ test.each([
   ['|a|b|\n|-|-|\n|$|y|$|`p|q`<br>r|', 'a, b\n|y|, p|q\nr'],
   ['```mermaid\ngraph TD\n```\n- [x] read\n  - twice', 'read\ntwice'],
   ['- [x] read\n\n- [ ] write', 'read\nwrite'],
+  ['```mermaid\nflowchart TD\nA[Egg] --> B[Larva]\n```', 'Egg → Larva'],
 ])('%j reads as plain words', (text, words) => expect(plainText(text)).toBe(words));
 
 test.each(['1990.', '- 5', '2 * 3 * 4', '2*3*4', '> 7', '# of moles', '___'])(
