@@ -1,14 +1,12 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { makeStyles, space } from '@/theme';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
-import { KeyboardAvoidingView } from './keyboard';
-import { Scrim } from './Scrim';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -38,58 +36,40 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const isDocked = !useIsWide() && kind === 'sheet';
-  const screen = use(NavigationContext);
-
-  // A browser's Back can change the screen beneath an open dialog.
-  useEffect(
-    () => (visible ? screen?.addListener('blur', onClose) : undefined),
-    [screen, visible, onClose],
-  );
 
   return (
-    <Modal
+    <Overlay
       visible={visible}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      label={title}
+      onClose={onClose}
       onDismiss={onDismiss}
+      style={[styles.stage, isDocked ? styles.atFoot : styles.inMiddle]}
     >
-      <Scrim onPress={onClose} style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <KeyboardAvoidingView
-        style={[styles.stage, isDocked ? styles.atFoot : styles.inMiddle, { marginTop: top }]}
-      >
-        <FadeIn
-          style={[styles.panel, styles[kind], isDocked && styles.docked, tall && styles.tall]}
+      <FadeIn style={[styles.panel, styles[kind], isDocked && styles.docked, tall && styles.tall]}>
+        <View style={styles.titleRow}>
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {kind === 'sheet' && (
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          )}
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.body, isDocked && { paddingBottom: bottom + space.lg }]}
         >
-          <View style={styles.titleRow}>
-            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {kind === 'sheet' && (
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            )}
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.body, isDocked && { paddingBottom: bottom + space.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </FadeIn>
-      </KeyboardAvoidingView>
-    </Modal>
+          {children}
+        </ScrollView>
+      </FadeIn>
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, size, floating }) => ({
-  scrim: { backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  stage: { alignItems: 'center' },
   atFoot: { justifyContent: 'flex-end' },
   inMiddle: { justifyContent: 'center', paddingHorizontal: space.gutter },
   panel: {

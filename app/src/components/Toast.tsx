@@ -1,8 +1,17 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { makeStyles } from '@/theme';
+import { makeStyles, space } from '@/theme';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { KeyboardAvoidingView } from './keyboard';
@@ -20,6 +29,15 @@ interface Toast {
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 
+interface Layers {
+  toast: Toast | undefined;
+  dismiss: () => void;
+  topId: string | undefined;
+  setIds: Dispatch<SetStateAction<string[]>>;
+}
+
+const LayersContext = createContext<Layers | null>(null);
+
 /** Gives the function that shows a toast. A new toast replaces the one on screen. */
 export function useToast() {
   const showToast = use(ToastContext);
@@ -28,9 +46,8 @@ export function useToast() {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
+  const [ids, setIds] = useState<string[]>([]);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -40,39 +57,66 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const act = () => {
-    setToast(undefined);
-    toast?.action?.onPress();
-  };
-
   return (
     <ToastContext value={setToast}>
-      {children}
-      <KeyboardAvoidingView style={[StyleSheet.absoluteFill, styles.layer]}>
-        <View
-          role="status"
-          style={[
-            styles.slot,
-            !toast?.action && styles.passive,
-            { marginBottom: bottom + FOOT_CLEARANCE },
-          ]}
-        >
-          {toast && (
-            <FadeIn key={toast.message} style={styles.toast}>
-              <Text variant="smallMedium" style={styles.message}>
-                {toast.message}
-              </Text>
-              {toast.action && <Button variant="link" label={toast.action.label} onPress={act} />}
-            </FadeIn>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      <LayersContext
+        value={{ toast, dismiss: () => setToast(undefined), topId: ids.at(-1), setIds }}
+      >
+        {children}
+        <ToastLayer />
+      </LayersContext>
     </ToastContext>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
-  layer: { alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+/** Nothing can be drawn over a modal, so each has a layer, and the newest shows the toast. */
+export function ToastLayer({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const id = useId();
+  const layers = use(LayersContext);
+  if (!layers) throw new Error('ToastLayer needs a ToastProvider above it');
+  const { toast, dismiss, topId, setIds } = layers;
+
+  useEffect(() => {
+    setIds((ids) => [...ids, id]);
+    return () => setIds((ids) => ids.filter((other) => other !== id));
+  }, [id, setIds]);
+
+  if (id !== topId) return null;
+
+  const act = () => {
+    dismiss();
+    toast?.action?.onPress();
+  };
+
+  return (
+    <KeyboardAvoidingView style={[StyleSheet.absoluteFill, styles.layer, styles[edge]]}>
+      <View
+        role="status"
+        style={[
+          styles.slot,
+          !toast?.action && styles.passive,
+          { marginTop: top + space.sm, marginBottom: bottom + FOOT_CLEARANCE },
+        ]}
+      >
+        {toast && (
+          <FadeIn key={toast.message} style={styles.toast}>
+            <Text variant="smallMedium" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && <Button variant="link" label={toast.action.label} onPress={act} />}
+          </FadeIn>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, floating }) => ({
+  layer: { alignItems: 'center', pointerEvents: 'box-none' },
+  top: { justifyContent: 'flex-start' },
+  bottom: { justifyContent: 'flex-end' },
   slot: {
     width: '100%',
     maxWidth: size.narrowColumn,

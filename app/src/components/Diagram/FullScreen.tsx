@@ -1,28 +1,19 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme';
 import { Header } from '../Header';
+import { Modal } from '../Modal';
 import { PanZoom } from '../PanZoom/PanZoom';
 
 export function FullScreen({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const screen = use(NavigationContext);
-
-  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
 
   return (
-    <Modal
-      aria-label={t('diagram.title')}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Modal visible label={t('diagram.title')} onClose={onClose}>
       <View
         style={[
           styles.page,

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { lazyComponent, type StandbyProps } from '../lazyComponent';
 import { Overlay } from '../Overlay';
-import { ToastProvider } from '../Toast';
 import { useStyles } from './Sheet.styles';
 import { SheetHead } from './SheetHead';
 import type { SheetPanelProps } from './SheetPanel';
@@ -51,16 +50,13 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
       style={hasSidebar && styles.besideSidebar}
     >
       <View style={styles.column}>
-        {/* The app's own toasts would show beneath the sheet, out of reach. */}
-        <ToastProvider>
-          <Panel
-            height={height}
-            head={<SheetHead title={title} onClose={onClose} />}
-            onClose={onClose}
-          >
-            <View style={styles.body}>{children}</View>
-          </Panel>
-        </ToastProvider>
+        <Panel
+          height={height}
+          head={<SheetHead title={title} onClose={onClose} />}
+          onClose={onClose}
+        >
+          <View style={styles.body}>{children}</View>
+        </Panel>
       </View>
     </Overlay>
   );
