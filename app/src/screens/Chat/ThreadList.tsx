@@ -27,6 +27,9 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
   const [isAway, setAway] = useState(false);
   const isLive = rows.at(-1)?.state === 'live';
   const wasLive = useRef(isLive);
+  // Following at once would pull the top of a sought row near the end out of view.
+  const [followsEnd, setFollowsEnd] = useState(startIndex < 0);
+  if (!followsEnd && (isLive || isAway)) setFollowsEnd(true);
 
   useEffect(() => {
     const shown = list.current;
@@ -71,7 +74,7 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
           estimatedItemSize={TYPICAL_ROW_HEIGHT}
           initialScrollAtEnd={startIndex < 0}
           initialScrollIndex={startIndex < 0 ? undefined : startIndex}
-          maintainScrollAtEnd
+          maintainScrollAtEnd={followsEnd}
           maintainVisibleContentPosition
           onLoad={() => setLoaded(true)}
           onStartReached={onStartReached}
