@@ -1,6 +1,6 @@
 import type { Bot, BotInput, BotPatch, MemoryInput } from '@lorefinch/core';
 import type { Api } from '@/services/api';
-import { toFailure } from '@/services/failure';
+import { ignoreNotFound } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
 
@@ -37,8 +37,6 @@ export const deleteBot =
   (id: string): AsyncThunk =>
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
-    await account.api.bots.remove(id).catch((error: unknown) => {
-      if (toFailure(error).code !== 'not_found') throw error;
-    });
+    await account.api.bots.remove(id).catch(ignoreNotFound);
     await dispatch(commitAnswer(account, { deleted: [{ kind: 'bots', id }] }));
   };
