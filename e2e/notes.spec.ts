@@ -29,6 +29,9 @@ test('a long-pressed reply becomes a note, in the sheet and under its bot', asyn
   await save.waitFor();
   await page.mouse.up();
   await save.click();
+  await button(page, 'Already in your notes').waitFor();
+  await page.reload();
+  await button(page, 'Already in your notes').click();
   await button(page, 'Notes').click();
   await expect(notes(sheet(page))).toHaveText([/Xylem carries water upward.*From a reply/]);
   await page.keyboard.press('Escape');
@@ -67,7 +70,10 @@ test('a half-written note is kept, finished offline, and outlives its bot', asyn
   await expect(page.getByText('Offline · 2 changes waiting to sync').last()).toBeVisible();
   await choose(page, 'Delete');
   await expect(notes(page)).toHaveCount(0);
+  await expect(button(sheet(page), 'Undo')).toBeVisible();
+  await button(sheet(page), 'Close').click();
   await button(page, 'Undo').click();
+  await button(page, 'Notes').click();
   await expect(notes(page)).toHaveText([/Phloem carries sugar/]);
 
   await context.setOffline(false);

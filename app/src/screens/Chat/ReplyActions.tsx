@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
@@ -8,7 +9,8 @@ import type { FailureCode } from '@/services/failure';
 import { selectCanAsk, selectLatestMessage } from '@/store/chat/chatSelectors';
 import { regenerateReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { saveNote } from '@/store/notes/notesThunks';
+import { selectIsMessageSaved } from '@/store/notes/notesSlice';
+import { loadNotes, saveNote } from '@/store/notes/notesThunks';
 import { useReadAloud } from './ReadAloud';
 import { useFailureToast } from './useFailureToast';
 
@@ -30,12 +32,22 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
   const isLatest = useAppSelector((state) => selectLatestMessage(state, botId)?.id === id);
   const canRegenerate = useAppSelector((state) => isLatest && selectCanAsk(state, botId));
   const isRead = readingId === id;
+  const isSaved = useAppSelector((state) => selectIsMessageSaved(state, id));
+  const isSaving = useRef(false);
+
+  // Only the notes know which replies are saved.
+  useEffect(() => void dispatch(loadNotes()), [dispatch]);
 
   const save = () => {
-    dispatch(saveNote({ botId, text, messageId: id })).then(
-      () => showToast({ message: t('chat.reply.saved') }),
-      showFailure,
-    );
+    if (isSaving.current) return;
+    if (isSaved) {
+      showToast({ message: t('chat.reply.alreadySaved') });
+      return;
+    }
+    isSaving.current = true;
+    void dispatch(saveNote({ botId, text, messageId: id }))
+      .then(() => showToast({ message: t('chat.reply.saved') }), showFailure)
+      .finally(() => (isSaving.current = false));
   };
   const sayKept = (cause?: FailureCode) =>
     showToast({ message: [t('chat.reply.notRegenerated'), cause && failureText(cause)].join(' ') });
@@ -49,7 +61,12 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
   };
   return [
     { key: 'copy', label: t('chat.reply.copy'), icon: 'copy-outline', onPress: () => copy(text) },
-    { key: 'save', label: t('chat.reply.save'), icon: 'bookmark-outline', onPress: save },
+    {
+      key: 'save',
+      label: t(isSaved ? 'chat.reply.alreadySaved' : 'chat.reply.save'),
+      icon: isSaved ? 'bookmark' : 'bookmark-outline',
+      onPress: save,
+    },
     {
       key: 'read',
       label: t(isRead ? 'chat.reply.stopReading' : 'chat.reply.read'),
