@@ -12,7 +12,22 @@ export const MAX_LENGTH = {
   message: 16_000,
   note: 50_000,
   search: 200,
+  topic: 200,
+  title: 200,
+  /** A question, an explanation, a side of a card or a step. */
+  artefactPassage: 8_000,
+  /** An option, a step's title or a node of a mind map. */
+  artefactPhrase: 1_000,
 } as const;
+
+export const MAX_ITEMS = { questions: 20, cards: 500, steps: 50, branches: 30 } as const;
+
+export const QUIZ_OPTIONS = 4;
+export const QUESTION_COUNT = { min: 5, max: MAX_ITEMS.questions, usual: 10 } as const;
+export const TIMER_SECONDS = { min: 30, max: 120 } as const;
+
+/** How many levels a mind map may have below its root. */
+export const MIND_MAP_LEVELS = 3;
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const RESET_CODE_DIGITS = 6;

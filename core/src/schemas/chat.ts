@@ -1,5 +1,5 @@
 import { boolean, object, string, type InferType } from 'yup';
-import { CONTEXT_MESSAGES, MAX_LENGTH } from '../limits.ts';
+import { CONTEXT_MESSAGES, MAX_LENGTH, QUESTION_COUNT } from '../limits.ts';
 import {
   choice,
   flag,
@@ -7,11 +7,14 @@ import {
   rawString,
   record,
   requiredText,
+  text,
   uuid,
+  wholeNumber,
 } from '../validation/fields.ts';
 import { problem } from '../validation/problems.ts';
 import type { ApiErrorBody } from './error.ts';
 import { MESSAGE_ROLES, messageSchema } from './message.ts';
+import { ARTEFACT_TYPES } from './payloads.ts';
 import { streakSchema, usageSchema } from './progress.ts';
 
 const userText = requiredText(MAX_LENGTH.message);
@@ -37,6 +40,9 @@ export const chatRequestSchema = record({
   ),
   /** Asks for a new reply to the thread's last user message, which is sent again with its id. */
   regenerate: flag(),
+  artefactType: choice(ARTEFACT_TYPES),
+  topic: text(MAX_LENGTH.topic),
+  questionCount: wholeNumber(QUESTION_COUNT.min, QUESTION_COUNT.max),
 });
 
 const turnFields = {

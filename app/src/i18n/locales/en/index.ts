@@ -1,16 +1,21 @@
 import account from './account.json';
+import artefacts from './artefacts.json';
 import bots from './bots.json';
 import chat from './chat.json';
 import common from './common.json';
 import diagram from './diagram.json';
 import editor from './editor.json';
 import errors from './errors.json';
+import flashcards from './flashcards.json';
 import home from './home.json';
 import library from './library.json';
+import mindMap from './mindMap.json';
 import notes from './notes.json';
 import plans from './plans.json';
 import profile from './profile.json';
 import progress from './progress.json';
+import quiz from './quiz.json';
+import reader from './reader.json';
 import richText from './richText.json';
 import settings from './settings.json';
 import startUp from './startUp.json';
@@ -18,18 +23,23 @@ import startUp from './startUp.json';
 /** One file a feature. A key starts with its file's name, as in `t('common.save')`. */
 export const en = {
   account,
+  artefacts,
   bots,
   chat,
   common,
   diagram,
   editor,
   errors,
+  flashcards,
   home,
   library,
+  mindMap,
   notes,
   plans,
   profile,
   progress,
+  quiz,
+  reader,
   richText,
   settings,
   startUp,
