@@ -1,0 +1,20 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { safeFileName, type SharedFile } from './sharingFile';
+
+/** Resolves with whether a share sheet opened, whatever the user then did with it. */
+export async function shareText(title: string, text: string): Promise<boolean> {
+  return Share.share({ title, message: text }, { subject: title }).then(
+    () => true,
+    () => false,
+  );
+}
+
+export async function shareFile({ name, mimeType, bytes }: SharedFile): Promise<void> {
+  // The other app may read the file after the sheet has closed, so the system gets to clear it.
+  const file = new File(Paths.cache, safeFileName(name));
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType });
+}
