@@ -2,6 +2,7 @@ export * from './diagram/index.ts';
 export * from './limits.ts';
 export * from './rules/days.ts';
 export * from './rules/grade.ts';
+export * from './rules/quiz-figures.ts';
 export * from './rules/streak.ts';
 export * from './schemas/account.ts';
 export * from './schemas/artefact.ts';

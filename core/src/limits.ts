@@ -20,7 +20,13 @@ export const MAX_LENGTH = {
   artefactPhrase: 1_000,
 } as const;
 
-export const MAX_ITEMS = { questions: 20, cards: 500, steps: 50, branches: 30 } as const;
+export const MAX_ITEMS = {
+  questions: 20,
+  cards: 500,
+  steps: 50,
+  branches: 30,
+  nodes: 300,
+} as const;
 
 export const QUIZ_OPTIONS = 4;
 export const QUESTION_COUNT = { min: 5, max: MAX_ITEMS.questions, usual: 10 } as const;

@@ -1,6 +1,35 @@
-import { boolean, number, object, string, type InferType } from 'yup';
-import { choice, instant, requiredUuid } from '../validation/fields.ts';
-import { ARTEFACT_TYPES, type ArtefactType, type TypedPayload } from './payloads.ts';
+import { boolean, mixed, number, object, string, type InferType } from 'yup';
+import { MAX_LENGTH } from '../limits.ts';
+import { choice, instant, record, requiredText, requiredUuid, uuid } from '../validation/fields.ts';
+import { problem } from '../validation/problems.ts';
+import { pagingFields } from './list.ts';
+import {
+  ARTEFACT_TYPES,
+  PAYLOAD_SCHEMAS,
+  type ArtefactType,
+  type TypedPayload,
+} from './payloads.ts';
+
+const title = requiredText(MAX_LENGTH.title);
+
+export const artefactInputSchema = record({
+  id: uuid(),
+  botId: requiredUuid(),
+  type: choice(ARTEFACT_TYPES).defined(problem('required')),
+  title,
+  payload: mixed().when('type', ([given], schema) => {
+    const type = ARTEFACT_TYPES.find((known) => known === given);
+    return type ? PAYLOAD_SCHEMAS[type] : schema;
+  }),
+});
+
+/** Only a deck's payload can change. */
+export const artefactPatchSchema = record({
+  title: title.optional(),
+  payload: PAYLOAD_SCHEMAS.flashcards.optional().default(undefined),
+});
+
+export const artefactQuerySchema = record({ botId: uuid(), ...pagingFields });
 
 export const artefactSchema = object({
   id: requiredUuid(),
@@ -23,3 +52,13 @@ export type Artefact<Type extends ArtefactType = ArtefactType> = Omit<
   'type' | 'payload'
 > &
   TypedPayload<Type>;
+
+/** A payload as it may be sent: its cards need no ids. */
+export type PayloadInput = {
+  [Type in ArtefactType]: { type: Type; payload: InferType<(typeof PAYLOAD_SCHEMAS)[Type]> };
+}[ArtefactType];
+
+export type ArtefactInput = Omit<InferType<typeof artefactInputSchema>, 'type' | 'payload'> &
+  PayloadInput;
+export type ArtefactPatch = Partial<InferType<typeof artefactPatchSchema>>;
+export type ArtefactQuery = InferType<typeof artefactQuerySchema>;

@@ -1,5 +1,43 @@
 import { array, number, object, string, type InferType } from 'yup';
-import { count, day, instant, requiredUuid, uuid } from '../validation/fields.ts';
+import { MAX_ITEMS, QUIZ_OPTIONS, TIMER_SECONDS } from '../limits.ts';
+import { TIMED_OUT } from '../rules/grade.ts';
+import {
+  count,
+  day,
+  instant,
+  listOf,
+  patterned,
+  record,
+  requiredUuid,
+  uuid,
+  wholeNumber,
+} from '../validation/fields.ts';
+import { problem } from '../validation/problems.ts';
+import { pagingFields } from './list.ts';
+
+// A run may be taken up again after any time, so only the size of its column bounds it.
+const LONGEST_RUN_SEC = 2 ** 31 - 1;
+
+export const attemptInputSchema = record({
+  id: uuid(),
+  artefactId: requiredUuid(),
+  answers: listOf(wholeNumber(TIMED_OUT, QUIZ_OPTIONS - 1).defined(), 1, MAX_ITEMS.questions),
+  questionIndexes: listOf(
+    wholeNumber(0, MAX_ITEMS.questions - 1).defined(),
+    1,
+    MAX_ITEMS.questions,
+  ).notRequired(),
+  timerSec: wholeNumber(TIMER_SECONDS.min, TIMER_SECONDS.max).nullable(),
+  durationSec: wholeNumber(0, LONGEST_RUN_SEC).defined(problem('required')),
+  finishedAt: instant().defined(problem('required')),
+});
+
+export const attemptQuerySchema = record({ botId: uuid(), artefactId: uuid(), ...pagingFields });
+
+export const reportParamsSchema = record({
+  id: requiredUuid(),
+  index: patterned(/^\d+$/, 'a whole number from 0').defined(),
+});
 
 export const attemptSchema = object({
   id: requiredUuid(),
@@ -31,8 +69,15 @@ export const reportSchema = object({
   questionIndex: count(),
 });
 
+/** The user's attempts at a quiz, after a report has changed their scores. */
+export const regradedSchema = object({ attempts: array(attemptSchema).defined() });
+
 export const reportId = (artefactId: string, questionIndex: number) =>
   `${artefactId}:${questionIndex}`;
 
 export type Attempt = InferType<typeof attemptSchema>;
 export type Report = InferType<typeof reportSchema>;
+export type AttemptInput = InferType<typeof attemptInputSchema>;
+export type AttemptQuery = InferType<typeof attemptQuerySchema>;
+export type ReportParams = InferType<typeof reportParamsSchema>;
+export type Regraded = InferType<typeof regradedSchema>;

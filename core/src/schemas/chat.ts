@@ -12,9 +12,10 @@ import {
   wholeNumber,
 } from '../validation/fields.ts';
 import { problem } from '../validation/problems.ts';
+import { artefactSchema, type Artefact } from './artefact.ts';
 import type { ApiErrorBody } from './error.ts';
 import { MESSAGE_ROLES, messageSchema } from './message.ts';
-import { ARTEFACT_TYPES } from './payloads.ts';
+import { ARTEFACT_TYPES, type Question } from './payloads.ts';
 import { streakSchema, usageSchema } from './progress.ts';
 
 const userText = requiredText(MAX_LENGTH.message);
@@ -51,7 +52,11 @@ const turnFields = {
   streak: streakSchema.defined(),
 };
 
-export const chatReplySchema = object({ ...turnFields, reply: messageSchema.defined() });
+export const chatReplySchema = object({
+  ...turnFields,
+  reply: messageSchema.defined(),
+  artefact: artefactSchema.optional(),
+});
 
 export const chatRefusalSchema = object({
   ...turnFields,
@@ -60,12 +65,22 @@ export const chatRefusalSchema = object({
 });
 
 export type ChatRequest = InferType<typeof chatRequestSchema>;
-export type ChatReply = InferType<typeof chatReplySchema>;
+export type ChatReply = Omit<InferType<typeof chatReplySchema>, 'artefact'> & {
+  artefact?: Artefact;
+};
 export type ChatRefusal = InferType<typeof chatRefusalSchema>;
 export type ChatAnswer = ChatReply | ChatRefusal;
+
+/** A question that has been stored in its quiz. */
+export interface QuestionArrival {
+  artefactId: string;
+  index: number;
+  question: Question;
+}
 
 /** The server-sent events of a streamed turn. */
 export type ChatEvent =
   | { event: 'delta'; data: { text: string } }
+  | { event: 'question'; data: QuestionArrival }
   | { event: 'done'; data: ChatAnswer }
   | { event: 'error'; data: ApiErrorBody };

@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   conflict: 409,
   too_large: 413,
+  artefact_failed: 422,
   daily_limit: 429,
   throttled: 429,
   internal: 500,

@@ -1,4 +1,4 @@
-import { boolean, object, string, type InferType } from 'yup';
+import { boolean, number, object, string, type InferType } from 'yup';
 import { MAX_LENGTH } from '../limits.ts';
 import {
   choice,
@@ -10,6 +10,7 @@ import {
   uuid,
 } from '../validation/fields.ts';
 import { pagingFields } from './list.ts';
+import { ARTEFACT_TYPES } from './payloads.ts';
 
 export const MESSAGE_ROLES = ['user', 'bot'] as const;
 export const MESSAGE_STATUSES = ['sending', 'sent', 'failed'] as const;
@@ -24,6 +25,12 @@ export const messageInputSchema = record({
 });
 
 export const messageQuerySchema = record({ botId: requiredUuid(), ...pagingFields });
+
+const artefactRequestSchema = object({
+  artefactType: choice(ARTEFACT_TYPES).defined(),
+  topic: string().defined(),
+  questionCount: number(),
+});
 
 export const messageSchema = object({
   id: requiredUuid(),
@@ -41,9 +48,14 @@ export const messageSchema = object({
   stopped: boolean().defined(),
   /** On a user's message: the notice with which the provider declined it. */
   refusal: string().nullable().defined(),
+  /** On a user's message: the artefact that it asks for. */
+  request: artefactRequestSchema.nullable().defined(),
+  /** On a reply: the artefact that it brought, while that exists. */
+  artefactId: uuid().nullable().defined(),
   createdAt: instant().defined(),
 });
 
 export type MessageInput = InferType<typeof messageInputSchema>;
 export type MessageQuery = InferType<typeof messageQuerySchema>;
 export type Message = InferType<typeof messageSchema>;
+export type ArtefactRequest = InferType<typeof artefactRequestSchema>;

@@ -1,4 +1,4 @@
-import { mixed, type InferType, type ISchema } from 'yup';
+import { mixed, type InferType, type Schema } from 'yup';
 import { MAX_ITEMS, MAX_LENGTH, MIND_MAP_LEVELS, QUIZ_OPTIONS } from '../limits.ts';
 import { listOf, record, requiredText, uuid, wholeNumber } from '../validation/fields.ts';
 import { problem } from '../validation/problems.ts';
@@ -26,7 +26,7 @@ export interface MindNode {
   children: MindNode[];
 }
 
-const mindNode = (levelsBelow: number): ISchema<MindNode> =>
+const mindNode = (levelsBelow: number): Schema<MindNode> =>
   record({
     label: phrase,
     children: (levelsBelow > 0
@@ -37,11 +37,24 @@ const mindNode = (levelsBelow: number): ISchema<MindNode> =>
       .default([]),
   });
 
+function countNodes(node: unknown, levelsBelow: number): number {
+  const children: unknown = (node as Partial<MindNode> | null | undefined)?.children;
+  if (levelsBelow === 0 || !Array.isArray(children)) return 1;
+  return children.reduce<number>((sum, child) => sum + countNodes(child, levelsBelow - 1), 1);
+}
+
+// An oversized map is refused without a look at its labels, which could take seconds.
+const mindMapRoot = mindNode(MIND_MAP_LEVELS).when('.', ([root], schema) =>
+  countNodes(root, MIND_MAP_LEVELS) > MAX_ITEMS.nodes
+    ? mixed().test('size', problem('too_many', MAX_ITEMS.nodes), () => false)
+    : schema,
+);
+
 export const PAYLOAD_SCHEMAS = {
   quiz: record({ questions: listOf(questionSchema, 1, MAX_ITEMS.questions) }),
   summary: record({ text: requiredText(MAX_LENGTH.note) }),
   flashcards: record({ cards: listOf(cardSchema, 1, MAX_ITEMS.cards) }),
-  mindmap: record({ root: mindNode(MIND_MAP_LEVELS) }),
+  mindmap: record({ root: mindMapRoot }),
   steps: record({ steps: listOf(stepSchema, 1, MAX_ITEMS.steps) }),
 };
 

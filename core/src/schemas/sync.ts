@@ -1,6 +1,8 @@
 import { array, boolean, object, string, type InferType } from 'yup';
 import { choice, record } from '../validation/fields.ts';
 import { userSchema } from './account.ts';
+import { artefactSchema, type Artefact } from './artefact.ts';
+import { attemptSchema, reportSchema } from './attempt.ts';
 import { botSchema } from './bot.ts';
 import { cursor } from './list.ts';
 import { messageSchema } from './message.ts';
@@ -11,10 +13,15 @@ const recordSetSchema = object({
   bots: array(botSchema),
   studyDays: array(studyDaySchema),
   notes: array(noteSchema),
+  artefacts: array(artefactSchema),
+  attempts: array(attemptSchema),
+  reports: array(reportSchema),
   messages: array(messageSchema),
 });
 
-export type RecordSet = InferType<typeof recordSetSchema>;
+export type RecordSet = Omit<InferType<typeof recordSetSchema>, 'artefacts'> & {
+  artefacts?: Artefact[];
+};
 export type RecordKind = keyof RecordSet;
 export type RecordOf<Kind extends RecordKind> = NonNullable<RecordSet[Kind]>[number];
 
@@ -23,6 +30,9 @@ export const RECORD_KINDS = [
   'bots',
   'studyDays',
   'notes',
+  'artefacts',
+  'attempts',
+  'reports',
   'messages',
 ] as const satisfies RecordKind[];
 
@@ -43,4 +53,4 @@ export const syncPageSchema = object({
 
 export type Deletion = InferType<typeof deletionSchema>;
 export type SyncQuery = InferType<typeof syncQuerySchema>;
-export type SyncPage = InferType<typeof syncPageSchema>;
+export type SyncPage = Omit<InferType<typeof syncPageSchema>, 'changed'> & { changed: RecordSet };
