@@ -33,3 +33,6 @@ export async function readRequest(request: IncomingMessage, response: ServerResp
   };
   return received;
 }
+
+export const promptLine = (system: string, label: string) =>
+  new RegExp(`^${label}: (.*)$`, 'm').exec(system)?.[1] ?? '';

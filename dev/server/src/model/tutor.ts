@@ -1,8 +1,9 @@
+import { buildArtefact } from './artefacts.ts';
 import { obeyCommand } from './commands.ts';
 import { COURSES } from './courses.ts';
 import { readLesson } from './lessons.ts';
 import { continueQuiz, startQuiz } from './quiz.ts';
-import type { ReceivedRequest } from './received-request.ts';
+import { promptLine, type ReceivedRequest } from './received-request.ts';
 import type { ScriptedReply } from './script.ts';
 
 /** Chat's chips, each with the page that answers it. */
@@ -21,9 +22,6 @@ const CHIPS = [
   { page: 'next', asks: /comes next/i },
 ];
 const ASKS_FOR_QUIZ = /ask me|quiz me|a hint|make it (easier|harder)/i;
-
-const promptLine = (system: string, label: string) =>
-  new RegExp(`^${label}: (.*)$`, 'm').exec(system)?.[1] ?? '';
 
 /** The course whose topic the learner named last, or else that of the bot's subject. */
 function courseOf({ system, messages }: ReceivedRequest) {
@@ -55,6 +53,8 @@ function teach(question: string, request: ReceivedRequest): string | undefined {
 
 /** What the stand-in says when nothing has been queued. */
 export function improvise(request: ReceivedRequest): ScriptedReply {
+  const artefact = buildArtefact(request);
+  if (artefact) return artefact;
   // Unanswered messages reach the model joined to the new one, and their commands are spent.
   const question = request.messages.at(-1)?.content.split('\n\n').at(-1) ?? '';
   return obeyCommand(question, teach(question, request) ?? readLesson('stand-in.md'));
