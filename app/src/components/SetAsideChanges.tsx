@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { failureText } from '@/i18n';
-import type { OutboxEntry } from '@/services/records';
+import type { OutboxEntry, QueuedChange } from '@/services/records';
 import { useAppDispatch } from '@/store/hooks';
 import { discardEntry, retryEntry } from '@/store/outbox/outboxThunks';
 import { makeStyles } from '@/theme';
@@ -16,6 +16,13 @@ import { Icon } from './Icon';
 import { Notice } from './Notice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+function textOf(change: QueuedChange): string {
+  if ('note' in change) return change.note.text;
+  if ('report' in change) return change.prompt;
+  const { title, correct, total } = change.attempt;
+  return `${title} · ${correct}/${total}`;
+}
 
 function SetAsideCard({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation();
@@ -31,11 +38,11 @@ function SetAsideCard({ entry }: { entry: OutboxEntry }) {
     <Card>
       <Text variant="label">{t(`common.setAside.${change.type}`)}</Text>
       <Text variant="small" selectable numberOfLines={6}>
-        {change.note.text}
+        {textOf(change)}
       </Text>
       <Notice message={retry.error ?? (refusal && failureText(refusal))} />
       <View style={styles.actions}>
-        <Button variant="link" label={t('notes.copy')} onPress={() => copy(change.note.text)} />
+        <Button variant="link" label={t('notes.copy')} onPress={() => copy(textOf(change))} />
         <Button
           variant="link"
           label={t('common.setAside.discard')}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { accountDrafts } from '@/store/drafts';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -10,6 +10,14 @@ export function useDraft(key: string, botId?: string): [string, (text: string) =
   const dispatch = useAppDispatch();
   const [drafts] = useState(() => dispatch(accountDrafts()));
   const [typed, setTyped] = useState<{ key: string; text: string }>();
+
+  useEffect(
+    () =>
+      drafts?.onAppend(({ id, text }) => {
+        if (id === key) setTyped({ key, text });
+      }),
+    [drafts, key],
+  );
 
   const setText = useCallback(
     (text: string) => {

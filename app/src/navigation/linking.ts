@@ -1,3 +1,4 @@
+import { TIMER_SECONDS } from '@lorefinch/core';
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -23,6 +24,12 @@ export const authLinking: LinkingOptions<AuthStackParamList> = {
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/\?.*/, ''),
 };
 
+/** The server would refuse an attempt with any other timer. */
+function parseTimer(text: string) {
+  const seconds = Math.round(Number(text));
+  return seconds >= TIMER_SECONDS.min && seconds <= TIMER_SECONDS.max ? seconds : undefined;
+}
+
 export const appLinking: LinkingOptions<AppStackParamList> = {
   prefixes,
   config: {
@@ -33,6 +40,13 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
       Tabs: { screens: { Home: '', Notes: 'notes', Progress: 'progress', Settings: 'settings' } },
       Chat: 'bots/:botId',
       Library: 'bots/:botId/library',
+      Quiz: { path: 'quiz/:artefactId', parse: { timerSec: parseTimer } },
+      QuizResult: 'results/:attemptId',
+      Flashcards: 'flashcards/:artefactId',
+      DeckEditor: 'flashcards/:artefactId/edit',
+      MindMap: 'mindmap/:artefactId',
+      Summary: 'summary/:artefactId',
+      Steps: 'steps/:artefactId',
       Plans: 'plans',
       BotEditor: 'editor/:botId?',
     },

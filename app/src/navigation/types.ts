@@ -17,6 +17,14 @@ export type AppStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Opens at the message with `messageId`, or else at the newest. */
   Chat: { botId: string; messageId?: string };
+  /** With `retryOf`, an attempt's id, it asks only the questions missed in that attempt. */
+  Quiz: { artefactId: string; timerSec?: number; retryOf?: string };
+  QuizResult: { attemptId: string };
+  Flashcards: { artefactId: string };
+  DeckEditor: { artefactId: string };
+  MindMap: { artefactId: string };
+  Summary: { artefactId: string };
+  Steps: { artefactId: string };
   Library: { botId: string };
   Plans: undefined;
   /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */

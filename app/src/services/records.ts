@@ -1,5 +1,15 @@
-import { foldForSearch, type Note, type RecordSet, type Usage, type User } from '@lorefinch/core';
+import {
+  foldForSearch,
+  type Attempt,
+  type Note,
+  type RecordSet,
+  type Report,
+  type Usage,
+  type User,
+} from '@lorefinch/core';
+import type { DeckRun } from './deckRun';
 import type { FailureCode } from './failure';
+import type { QuizRun } from './quizRun';
 
 /** A message of this device's whose outcome the server has not yet confirmed. */
 export interface Turn {
@@ -21,11 +31,18 @@ export interface Draft {
   text: string;
 }
 
-/** A change that is made on the device first and reaches the server when it can. */
-export type QueuedChange =
+type NoteChange =
   | { type: 'createNote'; note: Note }
   | { type: 'editNote'; note: Note; baseRevision: string }
   | { type: 'deleteNote'; note: Note };
+
+export type NewAttempt = Attempt & { artefactId: string };
+
+/** A change that is made on the device first and reaches the server when it can. */
+export type QueuedChange =
+  | NoteChange
+  | { type: 'recordAttempt'; attempt: NewAttempt }
+  | { type: 'addReport' | 'removeReport'; report: Report; prompt: string };
 
 export interface OutboxEntry {
   id: string;
@@ -40,6 +57,8 @@ export type DeviceRecords = RecordSet & {
   turns?: Turn[];
   drafts?: Draft[];
   outbox?: OutboxEntry[];
+  quizRuns?: QuizRun[];
+  deckRuns?: DeckRun[];
 };
 export type Kind = keyof DeviceRecords;
 export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
@@ -47,6 +66,7 @@ export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
 /** What a record is found by. One with a `botId` is deleted with that bot. */
 interface Filing {
   botId?: string;
+  artefactId?: string | null;
   position?: number;
   search?: string;
 }
@@ -60,9 +80,17 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
   notes: () => ({}),
   drafts: ({ botId }) => ({ botId }),
   turns: ({ botId }) => ({ botId }),
+  artefacts: ({ botId, id }) => ({ botId, artefactId: id }),
+  attempts: ({ botId, artefactId }) => ({ botId, artefactId }),
+  reports: ({ botId, artefactId }) => ({ botId, artefactId }),
+  quizRuns: ({ botId, id }) => ({ botId, artefactId: id }),
+  deckRuns: ({ botId, id }) => ({ botId, artefactId: id }),
 };
 
 export const KINDS = Object.keys(FILING) as Kind[];
+
+/** What is deleted with an artefact. Its attempts stay, for their scores. */
+export const GOES_WITH_ARTEFACT: Kind[] = ['reports', 'quizRuns', 'deckRuns'];
 
 export const filingOf = <K extends Kind>(kind: K, record: Stored<K>): Filing =>
   FILING[kind](record);

@@ -6,3 +6,5 @@ export const accountDrafts =
   (): Thunk<Drafts | undefined> =>
   (_dispatch, _getState, { account }) =>
     account?.drafts;
+
+export const messageDraftId = (botId: string) => `message:${botId}`;

@@ -2,6 +2,7 @@ import { createEntityAdapter, createReducer, type Comparer } from '@reduxjs/tool
 import {
   deletedIds,
   filingOf,
+  GOES_WITH_ARTEFACT,
   type DeviceRecords,
   type Kind,
   type Stored,
@@ -27,15 +28,19 @@ export function mirrorRecords<K extends Kind>(kind: K, sortComparer?: Comparer<S
         const state = draft as State;
         adapter.setMany(state, ofKind(payload.changed));
         adapter.removeMany(state, deletedIds(payload, kind));
-        for (const botId of deletedIds(payload, 'bots')) {
-          const orphans = selectAll(state).filter(
-            (record) => filingOf(kind, record).botId === botId,
-          );
-          adapter.removeMany(
-            state,
-            orphans.map(({ id }) => id),
-          );
-        }
+        const owners = new Set<unknown>([
+          ...deletedIds(payload, 'bots'),
+          ...(GOES_WITH_ARTEFACT.includes(kind) ? deletedIds(payload, 'artefacts') : []),
+        ]);
+        if (owners.size === 0) return;
+        const orphans = selectAll(state).filter((record) => {
+          const { botId, artefactId } = filingOf(kind, record);
+          return owners.has(botId) || owners.has(artefactId);
+        });
+        adapter.removeMany(
+          state,
+          orphans.map(({ id }) => id),
+        );
       }),
   );
 

@@ -1,4 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { artefacts, deckRuns, quizRuns } from './artefacts/artefactsSlice';
+import { attempts, reports } from './attempts/attemptsSlice';
 import { bots } from './bots/botsSlice';
 import { repliesSlice } from './chat/repliesSlice';
 import { threadsSlice } from './chat/threadsSlice';
@@ -8,6 +10,7 @@ import { notes, notesPhaseReducer } from './notes/notesSlice';
 import { outbox } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { studyDays } from './progress/studyDaysSlice';
+import { readingsSlice } from './readings/readingsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 import { usageSlice } from './usage/usageSlice';
@@ -21,6 +24,12 @@ const slices = combineReducers({
   studyDays: studyDays.reducer,
   notes: notes.reducer,
   notesPhase: notesPhaseReducer,
+  artefacts: artefacts.reducer,
+  attempts: attempts.reducer,
+  reports: reports.reducer,
+  quizRuns: quizRuns.reducer,
+  deckRuns: deckRuns.reducer,
+  readings: readingsSlice.reducer,
   outbox: outbox.reducer,
   threads: threadsSlice.reducer,
   turns: turns.reducer,

@@ -1,4 +1,6 @@
 import { accountApi } from './accountApi';
+import { artefactsApi } from './artefactsApi';
+import { attemptsApi } from './attemptsApi';
 import { botsApi } from './botsApi';
 import { chatApi } from './chatApi';
 import { createHttp, type HttpOptions } from './http';
@@ -12,6 +14,8 @@ export function createApi(options: HttpOptions) {
   const http = createHttp(options);
   return {
     account: accountApi(http),
+    artefacts: artefactsApi(http),
+    attempts: attemptsApi(http),
     bots: botsApi(http),
     chat: chatApi(http),
     messages: messagesApi(http),

@@ -6,6 +6,7 @@ export class Drafts {
   private readonly cache: UserCache;
   private readonly texts: Map<string, string>;
   private readonly unwritten = new Map<string, Draft>();
+  private readonly listeners = new Set<(draft: Draft) => void>();
   private isWriting = false;
 
   constructor(cache: UserCache, saved: Draft[]) {
@@ -21,6 +22,18 @@ export class Drafts {
     this.texts.set(draft.id, draft.text);
     this.unwritten.set(draft.id, draft);
     if (!this.isWriting) void this.write();
+  }
+
+  /** Adds text after whatever is typed, from outside the draft's field. */
+  append(added: Draft): void {
+    const draft = { ...added, text: `${this.get(added.id).trim()}\n\n${added.text}`.trim() };
+    this.set(draft);
+    this.listeners.forEach((listener) => listener(draft));
+  }
+
+  onAppend(listener: (draft: Draft) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   // No timer stands between a keystroke and the disk. Those that come during a write share the next.

@@ -21,6 +21,10 @@ const STEPS = [
      PRIMARY KEY (userId, kind, id)
    );
    CREATE INDEX records_of_bot ON records (userId, botId, kind, position);`,
+  `ALTER TABLE records ADD COLUMN artefactId TEXT;
+   CREATE INDEX records_of_artefact ON records (userId, artefactId, kind)
+     WHERE artefactId IS NOT NULL;
+   UPDATE accounts SET cursor = NULL;`,
 ];
 
 export async function migrate(database: Database): Promise<void> {

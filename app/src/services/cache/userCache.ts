@@ -2,6 +2,7 @@ import { searchTerms, type Message } from '@lorefinch/core';
 import {
   deletedIds,
   filingOf,
+  GOES_WITH_ARTEFACT,
   KINDS,
   type Changes,
   type DeviceRecords,
@@ -43,9 +44,10 @@ export class UserCache {
         sql.runAsync(statement, [this.userId, ...values]);
       if (rows.length > 0) {
         await run(
-          `INSERT OR REPLACE INTO records (userId, kind, id, botId, position, search, body)
+          `INSERT OR REPLACE INTO records
+             (userId, kind, id, botId, position, search, artefactId, body)
            SELECT ?1, value ->> 'kind', value ->> 'id', value ->> 'botId', value ->> 'position',
-                  value ->> 'search', value -> 'body'
+                  value ->> 'search', value ->> 'artefactId', value -> 'body'
            FROM json_each(?2)`,
           JSON.stringify(rows),
         );
@@ -59,6 +61,14 @@ export class UserCache {
       }
       for (const botId of deletedIds(changes, 'bots')) {
         await run('DELETE FROM records WHERE userId = ?1 AND botId = ?2', botId);
+      }
+      for (const artefactId of deletedIds(changes, 'artefacts')) {
+        await run(
+          `DELETE FROM records
+           WHERE userId = ?1 AND artefactId = ?2 AND kind IN (SELECT value FROM json_each(?3))`,
+          artefactId,
+          JSON.stringify(GOES_WITH_ARTEFACT),
+        );
       }
       if (user ?? usage ?? cursor) {
         await run(
@@ -94,6 +104,34 @@ export class UserCache {
       id,
     );
     return record;
+  }
+
+  /** An artefact with its attempts, reports and run. */
+  async ofArtefact(artefactId: string): Promise<DeviceRecords> {
+    const [records = {}] = await this.bodies<DeviceRecords>(
+      `SELECT json_group_object(kind, json(bodies)) AS body FROM (
+         SELECT kind, json_group_array(json(body)) AS bodies FROM records
+         WHERE userId = ?1 AND artefactId = ?2 GROUP BY kind)`,
+      artefactId,
+    );
+    return records;
+  }
+
+  /** A bot's records whose ids come next after `id`. */
+  pageOfBot<K extends Kind>(
+    kind: K,
+    botId: string,
+    id: string,
+    limit: number,
+  ): Promise<Stored<K>[]> {
+    return this.bodies(
+      `SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND botId = ?3 AND id > ?4
+       ORDER BY id LIMIT ?5`,
+      kind,
+      botId,
+      id,
+      limit,
+    );
   }
 
   /** The messages that hold every word of the query, newest first. */

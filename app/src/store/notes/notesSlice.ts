@@ -26,7 +26,7 @@ export const selectNotes = createSelector(notes.selectAll, selectWaiting, (synce
   const byId = new Map(synced.map((note) => [note.id, note]));
   for (const { change } of waiting) {
     if (change.type === 'deleteNote') byId.delete(change.note.id);
-    else byId.set(change.note.id, change.note);
+    else if ('note' in change) byId.set(change.note.id, change.note);
   }
   return [...byId.values()].sort(newestFirst);
 });

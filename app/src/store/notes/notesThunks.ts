@@ -1,9 +1,8 @@
 import type { Note } from '@lorefinch/core';
-import { Failure } from '@/services/failure';
 import type { AsyncThunk } from '../context';
 import { changesApplied } from '../events';
 import { enqueue } from '../outbox/outboxThunks';
-import { selectUser } from '../session/sessionSlice';
+import { signedInUser } from '../session/signedInUser';
 import { notesPhaseChanged, selectNotesPhase } from './notesSlice';
 
 const PAGE_SIZE = 500;
@@ -33,8 +32,7 @@ type NewNote = Pick<Note, 'botId' | 'text'> & Partial<Pick<Note, 'messageId' | '
 export const saveNote =
   ({ botId, messageId = null, text, createdAt }: NewNote): AsyncThunk<Note> =>
   async (dispatch, getState, { services }) => {
-    const user = selectUser(getState());
-    if (!user) throw new Failure('unauthorized');
+    const user = signedInUser(getState());
     const id = services.newId();
     const now = new Date().toISOString();
     const note = {

@@ -24,12 +24,11 @@ export async function sendNoteEdit(
     (await api.notes
       .update(id, { text, revision, baseRevision, updatedAt })
       .catch(ignoreNotFound)) ?? (await create(api, { ...note, id: revision }));
-  const outbox = entriesBehind()
-    .filter(({ change }) => saved.id !== id && change.note.id === id)
-    .map(({ change, ...entry }) => ({
-      ...entry,
-      change: { ...change, note: { ...change.note, id: saved.id } },
-    }));
+  const outbox = entriesBehind().flatMap(({ change, ...entry }) =>
+    saved.id !== id && 'note' in change && change.note.id === id
+      ? { ...entry, change: { ...change, note: { ...change.note, id: saved.id } } }
+      : [],
+  );
   return { changed: { notes: [saved], outbox } };
 }
 

@@ -1,6 +1,7 @@
 import type { Api } from '@/services/api';
 import { isPermanent, toFailure } from '@/services/failure';
 import type { Changes, OutboxEntry, QueuedChange } from '@/services/records';
+import { sendAttempt, sendReport } from '../attempts/sendAttempt';
 import { commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { sendNewNote, sendNoteDeletion, sendNoteEdit } from '../notes/sendNote';
@@ -19,6 +20,11 @@ function send(
       return sendNoteEdit(api, change, entriesBehind);
     case 'deleteNote':
       return sendNoteDeletion(api, change.note);
+    case 'recordAttempt':
+      return sendAttempt(api, change.attempt);
+    case 'addReport':
+    case 'removeReport':
+      return sendReport(api, change.report, change.type === 'addReport');
   }
 }
 

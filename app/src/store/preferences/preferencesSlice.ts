@@ -1,6 +1,18 @@
-import type { ThemeChoice, User } from '@lorefinch/core';
+import { QUESTION_COUNT, TIMER_SECONDS, type ThemeChoice, type User } from '@lorefinch/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountClosed, accountOpened, changesApplied } from '../events';
+
+export interface QuizSetup {
+  questionCount: number;
+  isTimed: boolean;
+  timerSec: number;
+}
+
+const USUAL_QUIZ: QuizSetup = {
+  questionCount: QUESTION_COUNT.usual,
+  isTimed: false,
+  timerSec: TIMER_SECONDS.min,
+};
 
 interface Preferences {
   theme: ThemeChoice;
@@ -8,6 +20,8 @@ interface Preferences {
   themeIsUnsent: boolean;
   /** Whose session ran out, for Welcome to say so. */
   expiredEmail: string | null;
+  /** As it was last chosen. */
+  quizSetup?: QuizSetup;
 }
 
 const initialState: Preferences = { theme: 'system', themeIsUnsent: false, expiredEmail: null };
@@ -21,6 +35,9 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
+    quizSetUp(state, { payload }: PayloadAction<QuizSetup>) {
+      state.quizSetup = payload;
+    },
     themeChosen(state, { payload }: PayloadAction<ThemeChoice>) {
       state.theme = payload;
       state.themeIsUnsent = true;
@@ -40,10 +57,12 @@ export const preferencesSlice = createSlice({
         state.themeIsUnsent = false;
       }),
   selectors: {
+    selectQuizSetup: (state) => state.quizSetup ?? USUAL_QUIZ,
     selectThemeChoice: (state) => state.theme,
     selectExpiredEmail: (state) => state.expiredEmail,
   },
 });
 
-export const { themeChosen } = preferencesSlice.actions;
-export const { selectThemeChoice, selectExpiredEmail } = preferencesSlice.selectors;
+export const { quizSetUp, themeChosen } = preferencesSlice.actions;
+export const { selectQuizSetup, selectThemeChoice, selectExpiredEmail } =
+  preferencesSlice.selectors;

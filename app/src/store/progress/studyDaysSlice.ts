@@ -1,9 +1,20 @@
 import { streakOf } from '@lorefinch/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { mirrorRecords } from '../mirrorRecords';
+import { selectWaiting } from '../outbox/outboxSlice';
 import { selectToday } from '../usage/usageSlice';
 
 export const studyDays = mirrorRecords('studyDays');
 
-export const selectStudiedDays = studyDays.selectIds;
+/** A quiz finished offline counts at once. */
+export const selectStudiedDays = createSelector(
+  studyDays.selectIds,
+  selectWaiting,
+  (days, waiting) => [
+    ...new Set([
+      ...days,
+      ...waiting.flatMap(({ change }) => ('attempt' in change ? change.attempt.day : [])),
+    ]),
+  ],
+);
 export const selectStreak = createSelector([selectStudiedDays, selectToday], streakOf);

@@ -1,0 +1,13 @@
+import type { Artefact, ArtefactPatch, Attempt, Report } from '@lorefinch/core';
+import type { Http } from './http';
+
+export const artefactsApi = ({ request }: Http) => ({
+  update: (id: string, data: ArtefactPatch) =>
+    request<Artefact>({ method: 'patch', url: `/artefacts/${id}`, data }),
+  remove: (id: string) => request({ method: 'delete', url: `/artefacts/${id}` }),
+  setReported: ({ artefactId, questionIndex }: Report, isReported: boolean) =>
+    request<{ attempts: Attempt[] }>({
+      method: isReported ? 'put' : 'delete',
+      url: `/artefacts/${artefactId}/reports/${questionIndex}`,
+    }),
+});

@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/**
+ * A part of the cache that the store gets only when a screen needs it: an `artefact` with its
+ * attempts, reports and run, one `attempt`, a bot's `scores`, or its whole `library`.
+ */
+export type Scope = 'artefact' | 'attempt' | 'scores' | 'library';
+export type ReadingPhase = 'reading' | 'read' | 'failed';
+
+const initialState: Partial<Record<`${Scope}:${string}`, ReadingPhase>> = {};
+
+export const readingsSlice = createSlice({
+  name: 'readings',
+  initialState,
+  reducers: {
+    readingChanged(
+      state,
+      { payload }: PayloadAction<{ scope: Scope; id: string; phase: ReadingPhase }>,
+    ) {
+      state[`${payload.scope}:${payload.id}`] = payload.phase;
+    },
+  },
+  selectors: {
+    selectReadingPhase: (state, scope: Scope, id: string) => state[`${scope}:${id}`],
+  },
+});
+
+export const { readingChanged } = readingsSlice.actions;
+export const { selectReadingPhase } = readingsSlice.selectors;
