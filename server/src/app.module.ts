@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ArtefactsModule } from './artefacts/artefacts.module.ts';
+import { AttemptsModule } from './attempts/attempts.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BotsModule } from './bots/bots.module.ts';
 import { ChatModule } from './chat/chat.module.ts';
@@ -23,6 +25,8 @@ import { UsersModule } from './users/users.module.ts';
     ChatModule,
     MemoryModule,
     NotesModule,
+    ArtefactsModule,
+    AttemptsModule,
     UsageModule,
     ProgressModule,
     SyncModule,

@@ -42,7 +42,7 @@ export class ChatService {
   ): Promise<ChatAnswer | undefined> {
     const newest = messages.at(-1);
     if (!newest) throw ApiError.ofFields({ messages: problem('too_few', 1) });
-    const message = { id: newest.id ?? randomUUID(), text: newest.text };
+    const message = { id: newest.id ?? randomUUID(), text: newest.text, request: null };
 
     const opened = await this.turns.open({
       userId: user.id,
@@ -81,7 +81,10 @@ export class ChatService {
     const stopped = ending === 'stopped';
     if (refusal || (stopped && !text.trim())) return { userMessage, refusal };
     if (oldReply) await this.transcript.removeReply(write, oldReply);
-    return { userMessage, reply: await this.transcript.addReply(write, asked, { text, stopped }) };
+    return {
+      userMessage,
+      reply: await this.transcript.addReply(write, asked, { text, stopped, artefactId: null }),
+    };
   }
 
   private async toAnswer(

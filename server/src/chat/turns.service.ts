@@ -26,7 +26,7 @@ const LONGEST_PAUSE_MS = 250;
 export interface TurnRequest {
   userId: string;
   botId: string;
-  message: Pick<Message, 'id' | 'text'>;
+  message: Pick<Message, 'id' | 'text' | 'request'>;
   /** Asks for a new reply, even if the message has one. */
   regenerate: boolean;
   /** Fires when the user stops the turn. */

@@ -1,5 +1,8 @@
 import type { ClientBase } from 'pg';
 import { DataSource, MigrationExecutor } from 'typeorm';
+import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
+import { AttemptEntity } from '../attempts/attempt.entity.ts';
+import { ReportEntity } from '../attempts/report.entity.ts';
 import { ResetCodeEntity } from '../auth/reset-code.entity.ts';
 import { SessionEntity } from '../auth/session.entity.ts';
 import { BotEntity } from '../bots/bot.entity.ts';
@@ -9,6 +12,7 @@ import { ClaimEntity } from '../chat/claim.entity.ts';
 import { RewriteEntity } from '../memory/rewrite.entity.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
 import { NoteEntity } from '../notes/note.entity.ts';
+import { ScoreTotalEntity } from '../progress/score-total.entity.ts';
 import type { Logger } from '../runtime/logger.ts';
 import { SettingsError, type Settings } from '../runtime/settings.ts';
 import { ThrottleEntity } from '../throttle/throttle.entity.ts';
@@ -16,6 +20,7 @@ import { UsageDayEntity } from '../usage/usage-day.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { AccountsBotsAndChat1799366400000 } from './migrations/1799366400000-accounts-bots-and-chat.ts';
 import { NotesAndMemory1799452800000 } from './migrations/1799452800000-notes-and-memory.ts';
+import { ArtefactsAndAttempts1799539200000 } from './migrations/1799539200000-artefacts-and-attempts.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -29,10 +34,18 @@ const ENTITIES = [
   ClaimEntity,
   RewriteEntity,
   NoteEntity,
+  ArtefactEntity,
+  AttemptEntity,
+  ReportEntity,
+  ScoreTotalEntity,
   UsageDayEntity,
   ChangeEntity,
 ];
-const MIGRATIONS = [AccountsBotsAndChat1799366400000, NotesAndMemory1799452800000];
+const MIGRATIONS = [
+  AccountsBotsAndChat1799366400000,
+  NotesAndMemory1799452800000,
+  ArtefactsAndAttempts1799539200000,
+];
 
 const CONNECT_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,5 @@
-import { BAD_CURSOR, idParamsSchema, type Page } from '@lorefinch/core';
+import { BAD_CURSOR, idParamsSchema, type Page, type PageQuery } from '@lorefinch/core';
+import type { SelectQueryBuilder } from 'typeorm';
 import { number, type Schema } from 'yup';
 import { ApiError } from './api-error.ts';
 
@@ -32,6 +33,21 @@ export const timePosition = (instant: string, id: string) => ({ time: Date.parse
 export function decodeTimeCursor(cursor: string): { time: Date; id: string } {
   const { time, id } = decodeCursor(timePositionSchema, cursor);
   return { time: new Date(time), id };
+}
+
+/** Reads the rows for `toPage` from a list that is ordered by a time, and then by id. */
+export function newestFirst<Row extends { id: string }>(
+  rows: SelectQueryBuilder<Row>,
+  timeColumn: keyof Row & string,
+  { limit, cursor }: PageQuery,
+): Promise<Row[]> {
+  const time = `${rows.alias}.${timeColumn}`;
+  const id = `${rows.alias}.id`;
+  if (cursor) rows.andWhere(`(${time}, ${id}) < (:time, :id)`, decodeTimeCursor(cursor));
+  return rows
+    .orderBy({ [time]: 'DESC', [id]: 'DESC' })
+    .limit(Number(limit) + 1)
+    .getMany();
 }
 
 /** `found` is read with one item more than `limit`, which tells whether a next page exists. */

@@ -1,5 +1,6 @@
-import type { Message, MessageRole, MessageStatus } from '@lorefinch/core';
-import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
+import type { ArtefactRequest, Message, MessageRole, MessageStatus } from '@lorefinch/core';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
+import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
 
 @Entity('messages')
@@ -35,6 +36,14 @@ export class MessageEntity {
 
   @Column('text', { nullable: true })
   refusal!: string | null;
+
+  @Column('json', { nullable: true })
+  request!: ArtefactRequest | null;
+
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => ArtefactEntity, { onDelete: 'SET NULL' })
+  @Index()
+  artefactId!: string | null;
 
   @Column('timestamptz')
   createdAt!: Date;

@@ -44,7 +44,7 @@ export class MessagesService {
       const stored = await this.transcript.find(write, thread, id);
       if (stored) return stored.userMessage;
       await this.usage.recordStudy(write);
-      return this.transcript.append(write, thread, { id, text, status: 'sent' });
+      return this.transcript.append(write, thread, { id, text, status: 'sent', request: null });
     });
   }
 }

@@ -17,7 +17,7 @@ export interface Exchange {
 }
 
 export type Utterance = Pick<Message, 'role' | 'text'>;
-type Outcome = Pick<Message, 'status'> & Partial<Pick<Message, 'refusal'>>;
+type Outcome = Partial<Pick<Message, 'status' | 'refusal' | 'stopped'>>;
 
 /** The place after a user's message is kept for its reply, however late that comes. */
 export const replySeq = (seq: number) => seq + 1;
@@ -48,7 +48,7 @@ export class Transcript {
   async append(
     write: UserWrite,
     { userId, botId, lastSeq }: ThreadEntity,
-    fields: Pick<Message, 'id' | 'text' | 'status'>,
+    fields: Pick<Message, 'id' | 'text' | 'status' | 'request'>,
   ): Promise<Message> {
     const message = await this.insert(write, {
       ...fields,
@@ -58,6 +58,7 @@ export class Transcript {
       role: 'user',
       replyToId: null,
       stopped: false,
+      artefactId: null,
     });
     await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
@@ -70,9 +71,9 @@ export class Transcript {
       message.seq = thread.lastSeq + 1;
       message.createdAt = this.clock.now().toISOString();
     }
-    const { id, botId, status, refusal, seq } = message;
+    const { id, botId, status, refusal, request, seq } = message;
     const createdAt = new Date(message.createdAt);
-    await write.db.update(MessageEntity, { id }, { status, refusal, seq, createdAt });
+    await write.db.update(MessageEntity, { id }, { status, refusal, request, seq, createdAt });
     write.changed('messages', id, botId);
     await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
@@ -81,7 +82,7 @@ export class Transcript {
   addReply(
     write: UserWrite,
     { id, userId, botId, seq }: Message,
-    fields: Pick<Message, 'text' | 'stopped'>,
+    fields: Pick<Message, 'text' | 'stopped' | 'artefactId'>,
   ): Promise<Message> {
     return this.insert(write, {
       ...fields,
@@ -92,6 +93,7 @@ export class Transcript {
       role: 'bot',
       status: 'sent',
       replyToId: id,
+      request: null,
     });
   }
 

@@ -16,7 +16,7 @@ import { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
-import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
+import { newestFirst, timePosition, toPage } from '../http/paging.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
 import { Clock } from '../runtime/clock.ts';
 import { NoteEntity, toNote } from './note.entity.ts';
@@ -36,21 +36,16 @@ export class NotesService {
     private readonly clock: Clock,
   ) {}
 
-  async list(userId: string, { botId, q = '', cursor, ...query }: NoteQuery): Promise<Page<Note>> {
+  async list(userId: string, { botId, q = '', ...query }: NoteQuery): Promise<Page<Note>> {
     if (botId) await this.bots.requireThread(this.db, userId, botId);
-    const limit = Number(query.limit);
     const notes = this.db
       .createQueryBuilder(NoteEntity, 'note')
-      .where(botId ? { userId, botId } : { userId })
-      .orderBy({ 'note.createdAt': 'DESC', 'note.id': 'DESC' })
-      .limit(limit + 1);
+      .where(botId ? { userId, botId } : { userId });
     for (const [index, term] of searchTerms(q).entries()) {
       notes.andWhere(`strpos(note.foldedText, :term${index}) > 0`, { [`term${index}`]: term });
     }
-    if (cursor)
-      notes.andWhere('(note.createdAt, note.id) < (:time, :id)', decodeTimeCursor(cursor));
-    const found = (await notes.getMany()).map(toNote);
-    return toPage(found, limit, ({ createdAt, id }) => timePosition(createdAt, id));
+    const found = (await newestFirst(notes, 'createdAt', query)).map(toNote);
+    return toPage(found, Number(query.limit), ({ createdAt, id }) => timePosition(createdAt, id));
   }
 
   async load(userId: string, ids: string[]): Promise<Note[]> {

@@ -1,30 +1,50 @@
-import { daysEnding, PROGRESS_DAYS, streakOf, type Progress } from '@lorefinch/core';
+import {
+  averageScoreOf,
+  daysEnding,
+  PROGRESS_DAYS,
+  quizFiguresOf,
+  streakOf,
+  type Progress,
+} from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
+import { EntityManager, In } from 'typeorm';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { countedDay } from '../users/counted-day.ts';
 import type { UserEntity } from '../users/user.entity.ts';
+import { ScoreTotalEntity } from './score-total.entity.ts';
+import { latestScores, totalsByBot } from './score-totals.ts';
 
-// The server stores no quiz attempts, so every user's figures are those of an empty list.
-const WITHOUT_ATTEMPTS = { quizzesTaken: 0, averageScore: null, improvement: null, bots: [] };
+const scoresOf = (attempts: { score: number }[]) => attempts.map(({ score }) => score);
 
 @Injectable()
 export class ProgressService {
   constructor(
+    private readonly db: EntityManager,
     private readonly usage: UsageService,
     private readonly clock: Clock,
   ) {}
 
   async of(user: UserEntity): Promise<Progress> {
     const today = countedDay(user, this.clock.now());
-    const studiedDays = new Set(await this.usage.studiedDays(user.id));
+    const dates = daysEnding(today, PROGRESS_DAYS);
+    const [studiedDays, botTotals, dayTotals, latest] = await Promise.all([
+      this.usage.studiedDays(user.id),
+      totalsByBot(this.db, user.id),
+      this.db.findBy(ScoreTotalEntity, { userId: user.id, day: In(dates) }),
+      latestScores(this.db, user.id),
+    ]);
     return {
       streak: streakOf(studiedDays, today),
-      ...WITHOUT_ATTEMPTS,
-      days: daysEnding(today, PROGRESS_DAYS).map((date) => ({
+      ...quizFiguresOf(botTotals, scoresOf(latest)),
+      bots: botTotals.map(({ botId, ...total }) => ({
+        botId,
+        ...quizFiguresOf([total], scoresOf(latest.filter((attempt) => attempt.botId === botId))),
+      })),
+      days: dates.map((date) => ({
         date,
-        averageScore: WITHOUT_ATTEMPTS.averageScore,
-        studied: studiedDays.has(date),
+        averageScore: averageScoreOf(dayTotals.filter(({ day }) => day === date)),
+        studied: studiedDays.includes(date),
       })),
     };
   }

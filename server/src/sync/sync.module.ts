@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ArtefactsModule } from '../artefacts/artefacts.module.ts';
+import { AttemptsModule } from '../attempts/attempts.module.ts';
 import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
@@ -8,7 +10,15 @@ import { SyncController } from './sync.controller.ts';
 import { SyncService } from './sync.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, MessagesModule, NotesModule, UsageModule],
+  imports: [
+    ArtefactsModule,
+    AttemptsModule,
+    BotsModule,
+    ChangesModule,
+    MessagesModule,
+    NotesModule,
+    UsageModule,
+  ],
   controllers: [SyncController],
   providers: [SyncService],
 })

@@ -7,6 +7,10 @@ import {
   type SyncPage,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
+import { ArtefactsService } from '../artefacts/artefacts.service.ts';
+import { countFitting } from '../artefacts/page-budget.ts';
+import { AttemptsService } from '../attempts/attempts.service.ts';
+import { ReportsService } from '../attempts/reports.service.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
 import type { ChangeEntity } from '../changes/change.entity.ts';
@@ -22,6 +26,9 @@ const PAGE_SIZE = 500;
 /** Returns those of the records that the user still has. Any other counts as deleted. */
 type Loader<Kind extends RecordKind> = (userId: string, ids: string[]) => Promise<RecordOf<Kind>[]>;
 
+const idsOf = (kind: RecordKind, changes: ChangeEntity[]) =>
+  changes.filter((change) => change.kind === kind).map(({ recordId }) => recordId);
+
 @Injectable()
 export class SyncService {
   private readonly loaders: { [Kind in RecordKind]: Loader<Kind> };
@@ -29,6 +36,9 @@ export class SyncService {
   constructor(
     private readonly feed: ChangeFeed,
     private readonly usage: UsageService,
+    private readonly artefacts: ArtefactsService,
+    attempts: AttemptsService,
+    reports: ReportsService,
     bots: BotsService,
     notes: NotesService,
     messages: MessagesService,
@@ -37,27 +47,41 @@ export class SyncService {
       bots: (userId, ids) => bots.load(userId, ids),
       studyDays: (userId, ids) => usage.loadStudyDays(userId, ids),
       notes: (userId, ids) => notes.load(userId, ids),
+      artefacts: (userId, ids) => artefacts.load(userId, ids),
+      attempts: (userId, ids) => attempts.load(userId, ids),
+      reports: (userId, ids) => reports.load(userId, ids),
       messages: (userId, ids) => messages.load(userId, ids),
     };
   }
 
   async page(user: UserEntity, cursor: string | undefined): Promise<SyncPage> {
-    const { changes, next } = await this.read(user.id, positionOf(cursor, user.lastChangeSeq));
+    const position = positionOf(cursor, user.lastChangeSeq);
+    const { changes, next, hasMore } = await this.readToFit(user.id, position);
     return {
       ...(await this.load(user.id, changes)),
       user: toUser(user),
       usage: await this.usage.today(user),
       cursor: encodeCursor(next),
-      hasMore: changes.length === PAGE_SIZE,
+      hasMore,
     };
   }
 
+  /** A page that large artefacts would overfill is read again, shorter. */
+  private async readToFit(userId: string, position: SyncPosition) {
+    const page = await this.read(userId, position, PAGE_SIZE);
+    const ids = idsOf('artefacts', page.changes);
+    if (ids.length <= 1) return page;
+    const bytes = await this.artefacts.payloadBytesById(userId, ids);
+    const size = countFitting(page.changes.map(({ recordId }) => bytes.get(recordId) ?? 0));
+    return size < page.changes.length ? this.read(userId, position, size) : page;
+  }
+
   /** New changes come first. The backfill takes whatever room they leave on the page. */
-  private async read(userId: string, { seen, backfill }: SyncPosition) {
-    const changes = await this.feed.after(userId, seen, PAGE_SIZE);
+  private async read(userId: string, { seen, backfill }: SyncPosition, size: number) {
+    const changes = await this.feed.after(userId, seen, size);
     const next: SyncPosition = { seen: changes.at(-1)?.seq ?? seen, backfill };
-    while (next.backfill && changes.length < PAGE_SIZE) {
-      const room = PAGE_SIZE - changes.length;
+    while (next.backfill && changes.length < size) {
+      const room = size - changes.length;
       const older = await this.feed.upTo(userId, next.backfill.kind, next.backfill.upTo, room);
       changes.push(...older);
       const lastToFit = older[room - 1];
@@ -65,14 +89,14 @@ export class SyncService {
         ? { ...next.backfill, upTo: lastToFit.seq - 1 }
         : withNextKind(next.backfill);
     }
-    return { changes, next };
+    return { changes, next, hasMore: changes.length === size };
   }
 
   private async load(userId: string, changes: ChangeEntity[]) {
     const changed: RecordSet = {};
     const deleted: Deletion[] = [];
     for (const kind of RECORD_KINDS) {
-      const ids = changes.filter((change) => change.kind === kind).map(({ recordId }) => recordId);
+      const ids = idsOf(kind, changes);
       if (ids.length === 0) continue;
       const records = await this.loaders[kind](userId, ids);
       const byId = new Map(records.map((record) => [record.id, record]));

@@ -48,6 +48,11 @@ export class UsageService {
     return date;
   }
 
+  async markStudied({ db, user, changed }: UserWrite, date: Day): Promise<void> {
+    await db.upsert(UsageDayEntity, { userId: user.id, date, studied: true }, ['userId', 'date']);
+    changed('studyDays', date);
+  }
+
   async refundCall({ db, user }: UserWrite, date: Day): Promise<void> {
     await db.decrement(UsageDayEntity, { userId: user.id, date }, 'aiCalls', 1);
   }

@@ -6,3 +6,9 @@ export function countedDay({ timeZone, dayAtZoneChange }: UserEntity, now: Date)
   const day = localDay(now, timeZone);
   return dayAtZoneChange && dayAtZoneChange > day ? dayAtZoneChange : day;
 }
+
+/** The day for something done at an earlier time, as on a device that was offline. */
+export function creditedDay(user: UserEntity, doneAt: Date, now: Date): Day {
+  const day = localDay(doneAt, user.timeZone);
+  return day === localDay(now, user.timeZone) ? countedDay(user, now) : day;
+}

@@ -1,0 +1,66 @@
+import {
+  artefactInputSchema,
+  artefactPatchSchema,
+  artefactQuerySchema,
+  artefactSchema,
+  idParamsSchema,
+  pageOf,
+  type ArtefactInput,
+  type ArtefactPatch,
+  type ArtefactQuery,
+  type IdParams,
+} from '@lorefinch/core';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpStatus,
+  Param,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { Caller } from '../auth/access.decorators.ts';
+import { Answers, AnswersNothing } from '../http/openapi.ts';
+import type { UserEntity } from '../users/user.entity.ts';
+import { ArtefactsService } from './artefacts.service.ts';
+
+@Controller('artefacts')
+export class ArtefactsController {
+  constructor(private readonly artefacts: ArtefactsService) {}
+
+  @Get()
+  @Answers(pageOf(artefactSchema))
+  list(@Caller() user: UserEntity, @Query({ schema: artefactQuerySchema }) query: ArtefactQuery) {
+    return this.artefacts.list(user.id, query);
+  }
+
+  @Post()
+  @Answers(artefactSchema, HttpStatus.CREATED)
+  create(@Caller() user: UserEntity, @Body({ schema: artefactInputSchema }) input: ArtefactInput) {
+    return this.artefacts.create(user.id, input);
+  }
+
+  @Get(':id')
+  @Answers(artefactSchema)
+  get(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.artefacts.get(user.id, id);
+  }
+
+  @Patch(':id')
+  @Answers(artefactSchema)
+  update(
+    @Caller() user: UserEntity,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: artefactPatchSchema }) patch: ArtefactPatch,
+  ) {
+    return this.artefacts.update(user.id, id, patch);
+  }
+
+  @Delete(':id')
+  @AnswersNothing()
+  remove(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.artefacts.remove(user.id, id);
+  }
+}

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { BotsModule } from '../bots/bots.module.ts';
+import { ChangesModule } from '../changes/changes.module.ts';
+import { ArtefactsController } from './artefacts.controller.ts';
+import { ArtefactsService } from './artefacts.service.ts';
+
+@Module({
+  imports: [BotsModule, ChangesModule],
+  controllers: [ArtefactsController],
+  providers: [ArtefactsService],
+  exports: [ArtefactsService],
+})
+export class ArtefactsModule {}

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import {
+  problem,
+  type Artefact,
+  type ArtefactInput,
+  type ArtefactPatch,
+  type ArtefactQuery,
+  type Page,
+} from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { EntityManager, In } from 'typeorm';
+import { BotsService } from '../bots/bots.service.ts';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { insertIfNew } from '../database/insert-if-new.ts';
+import { ApiError } from '../http/api-error.ts';
+import { newestFirst, timePosition, toPage } from '../http/paging.ts';
+import { Clock } from '../runtime/clock.ts';
+import { artefactsOf, requireArtefact } from './access.ts';
+import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
+import { withCardIds } from './card-ids.ts';
+import { announceDependants, retitleAttempts } from './dependants.ts';
+import { countFitting } from './page-budget.ts';
+
+export type NewArtefact = ArtefactInput &
+  Partial<Pick<Artefact, 'topic' | 'building' | 'questionCount'>>;
+
+const ONLY_FOR_DECKS = problem('wrong_type', 'left out, since only a deck can be edited');
+const SIZE_COLUMNS = ['artefact.id', 'artefact.payloadBytes'];
+
+@Injectable()
+export class ArtefactsService {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly bots: BotsService,
+    private readonly clock: Clock,
+  ) {}
+
+  get(userId: string, id: string): Promise<Artefact> {
+    return requireArtefact(this.db, userId, id);
+  }
+
+  async list(userId: string, { botId, ...query }: ArtefactQuery): Promise<Page<Artefact>> {
+    const outlines = artefactsOf(this.db, userId).select([...SIZE_COLUMNS, 'artefact.createdAt']);
+    if (botId) {
+      await this.bots.requireThread(this.db, userId, botId);
+      outlines.andWhere({ botId });
+    }
+    const found = await newestFirst(outlines, 'createdAt', query);
+    const limit = Math.min(Number(query.limit), countFitting(found.map((row) => row.payloadBytes)));
+    const page = toPage(found, limit, (row) => timePosition(row.createdAt.toISOString(), row.id));
+    const ids = page.items.map(({ id }) => id);
+    return { ...page, items: await this.load(userId, ids) };
+  }
+
+  /** Newest first. */
+  async load(userId: string, ids: string[]): Promise<Artefact[]> {
+    const artefacts = artefactsOf(this.db, userId)
+      .andWhere({ id: In(ids) })
+      .orderBy({ 'artefact.createdAt': 'DESC', 'artefact.id': 'DESC' });
+    return (await artefacts.getMany()).map(toArtefact);
+  }
+
+  async payloadBytesById(userId: string, ids: string[]): Promise<Map<string, number>> {
+    const sizes = artefactsOf(this.db, userId)
+      .select(SIZE_COLUMNS)
+      .andWhere({ id: In(ids) });
+    return new Map((await sizes.getMany()).map(({ id, payloadBytes }) => [id, payloadBytes]));
+  }
+
+  create(userId: string, input: ArtefactInput): Promise<Artefact> {
+    return this.feed.write(userId, async (write) => {
+      await this.bots.requireThread(write.db, userId, input.botId);
+      // The feed remembers a deleted artefact too, which a late resend must not bring back.
+      return input.id && (await this.feed.mentions(write, 'artefacts', input.id))
+        ? requireArtefact(write.db, userId, input.id)
+        : this.add(write, input);
+    });
+  }
+
+  async add({ db, user, changed }: UserWrite, input: NewArtefact): Promise<Artefact> {
+    const row: ArtefactEntity = {
+      ...input,
+      ...payloadColumns(withCardIds(input)),
+      id: input.id ?? randomUUID(),
+      userId: user.id,
+      topic: input.topic ?? input.title,
+      building: input.building ?? false,
+      questionCount: input.questionCount ?? null,
+      createdAt: this.clock.now(),
+    };
+    if (!(await insertIfNew(db, ArtefactEntity, row))) throw ApiError.notFound('artefact');
+    changed('artefacts', row.id, row.botId);
+    return toArtefact(row);
+  }
+
+  update(userId: string, id: string, { title, payload }: ArtefactPatch): Promise<Artefact> {
+    return this.feed.write(userId, async (write) => {
+      const artefact = await requireArtefact(write.db, userId, id);
+      const { type } = artefact;
+      if (payload) {
+        if (type !== 'flashcards') throw ApiError.ofFields({ payload: ONLY_FOR_DECKS });
+        await write.db.update(
+          ArtefactEntity,
+          { id },
+          payloadColumns(withCardIds({ type, payload })),
+        );
+      }
+      if (title && title !== artefact.title) {
+        await write.db.update(ArtefactEntity, { id }, { title });
+        await retitleAttempts(write, artefact, title);
+      }
+      write.changed('artefacts', id, artefact.botId);
+      return requireArtefact(write.db, userId, id);
+    });
+  }
+
+  remove(userId: string, id: string): Promise<void> {
+    return this.feed.write(userId, async (write) => {
+      const artefact = await requireArtefact(write.db, userId, id);
+      await announceDependants(write, artefact);
+      await write.db.delete(ArtefactEntity, { id });
+      write.changed('artefacts', id, artefact.botId);
+    });
+  }
+}

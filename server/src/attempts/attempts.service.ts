@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import {
+  grade,
+  marksOf,
+  type Attempt,
+  type AttemptInput,
+  type AttemptQuery,
+  type Page,
+} from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { clamp } from 'date-fns/clamp';
+import { EntityManager, In } from 'typeorm';
+import { requireQuiz } from '../artefacts/access.ts';
+import { BotsService } from '../bots/bots.service.ts';
+import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { insertIfNew } from '../database/insert-if-new.ts';
+import { ApiError } from '../http/api-error.ts';
+import { newestFirst, timePosition, toPage } from '../http/paging.ts';
+import { recountDays } from '../progress/score-totals.ts';
+import { Clock } from '../runtime/clock.ts';
+import { UsageService } from '../usage/usage.service.ts';
+import { creditedDay } from '../users/counted-day.ts';
+import { AttemptEntity, toAttempt } from './attempt.entity.ts';
+import { checkSitting } from './check-sitting.ts';
+import { ReportsService } from './reports.service.ts';
+
+@Injectable()
+export class AttemptsService {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly feed: ChangeFeed,
+    private readonly bots: BotsService,
+    private readonly reports: ReportsService,
+    private readonly usage: UsageService,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(
+    userId: string,
+    { botId, artefactId, ...query }: AttemptQuery,
+  ): Promise<Page<Attempt>> {
+    if (botId) await this.bots.requireThread(this.db, userId, botId);
+    if (artefactId) await requireQuiz(this.db, userId, artefactId);
+    const attempts = this.db
+      .createQueryBuilder(AttemptEntity, 'attempt')
+      .where({ userId, ...(botId && { botId }), ...(artefactId && { artefactId }) });
+    const found = (await newestFirst(attempts, 'finishedAt', query)).map(toAttempt);
+    return toPage(found, Number(query.limit), ({ finishedAt, id }) => timePosition(finishedAt, id));
+  }
+
+  async load(userId: string, ids: string[]): Promise<Attempt[]> {
+    return (await this.db.findBy(AttemptEntity, { userId, id: In(ids) })).map(toAttempt);
+  }
+
+  create(userId: string, { id = randomUUID(), ...input }: AttemptInput): Promise<Attempt> {
+    return this.feed.write(userId, async (write) => {
+      const stored = await write.db.findOneBy(AttemptEntity, { id, userId });
+      if (stored) return toAttempt(stored);
+
+      const attempt = await this.graded(write, id, input);
+      if (!(await insertIfNew(write.db, AttemptEntity, attempt)))
+        throw ApiError.notFound('attempt');
+      write.changed('attempts', id, attempt.botId);
+      await recountDays(write, attempt.botId, [attempt.day]);
+      await this.usage.markStudied(write, attempt.day);
+      return toAttempt(attempt);
+    });
+  }
+
+  private async graded(write: UserWrite, id: string, input: AttemptInput): Promise<AttemptEntity> {
+    const { db, user } = write;
+    const quiz = await requireQuiz(db, user.id, input.artefactId);
+    const sitting = { answers: input.answers, questionIndexes: input.questionIndexes ?? null };
+    checkSitting(quiz, sitting);
+
+    const marks = marksOf(quiz.payload.questions, sitting);
+    const now = this.clock.now();
+    const finishedAt = clamp(input.finishedAt, { start: quiz.createdAt, end: now });
+    return {
+      id,
+      userId: user.id,
+      botId: quiz.botId,
+      artefactId: quiz.id,
+      title: quiz.title,
+      topic: quiz.topic,
+      ...sitting,
+      ...grade(marks, await this.reports.reportedIn(write, quiz.id)),
+      correctBeforeReports: grade(marks, []).correct,
+      timerSec: input.timerSec ?? null,
+      durationSec: input.durationSec,
+      finishedAt,
+      day: creditedDay(user, finishedAt, now),
+      seq: user.lastChangeSeq,
+    };
+  }
+}
