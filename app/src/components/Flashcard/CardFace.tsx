@@ -1,0 +1,53 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { plainText } from '../RichText/plainText';
+import { RichText } from '../RichText/RichText';
+import { Text } from '../Text';
+import { useStyles } from './Flashcard.styles';
+
+/** A longer side is set as a passage, since centred headline type would be hard to read. */
+const HEADLINE_LENGTH = 160;
+
+export interface Sides {
+  front: string;
+  back: string;
+}
+
+export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const wordsRef = useRef<View>(null);
+  const side = t(isFlipped ? 'flashcards.answer' : 'flashcards.question');
+  const text = isFlipped ? back : front;
+  const words = useMemo(() => plainText(text, { inline: true }), [text]);
+  const isHeadline = words.length <= HEADLINE_LENGTH;
+
+  useAnnouncement(words);
+  // Otherwise Space would press the last button again, and rate a card unseen.
+  useEffect(() => wordsRef.current?.focus(), []);
+
+  return (
+    <>
+      <View style={[styles.side, isFlipped && styles.answerSide]}>
+        <Text variant="captionStrong" tone={isFlipped ? 'brand' : 'muted'}>
+          {side}
+        </Text>
+      </View>
+      <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.face}>
+        <View ref={wordsRef} role="group" aria-label={side} tabIndex={-1} style={styles.words}>
+          {isFlipped && front.length <= HEADLINE_LENGTH && (
+            <RichText inline centered tone="muted" text={front} />
+          )}
+          <RichText
+            inline
+            centered={isHeadline}
+            variant={isHeadline ? 'title' : 'body'}
+            text={text}
+          />
+        </View>
+      </ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { makeStyles } from '@/theme';
+
+const PILE_STEP = 12;
+
+export const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
+  flashcard: { flex: 1, justifyContent: 'space-between', gap: space.lg },
+  pile: { flex: 1, minHeight: 220, maxHeight: 520, paddingBottom: 2 * PILE_STEP },
+  under: {
+    position: 'absolute',
+    height: 2 * radius.sheet,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  second: { left: space.lg, right: space.lg, bottom: PILE_STEP, opacity: 0.7 },
+  third: { left: space.xxl, right: space.xxl, bottom: 0, opacity: 0.4 },
+  fill: { flex: 1 },
+  card: {
+    ...floating,
+    position: 'absolute',
+    inset: 0,
+    paddingTop: space.xl,
+    paddingBottom: space.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    cursor: 'pointer',
+    userSelect: 'none',
+  },
+  side: {
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.small,
+    backgroundColor: colors.inset,
+  },
+  answerSide: { backgroundColor: colors.brandTint },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+  },
+  words: { gap: space.lg, outlineWidth: 0 },
+  flip: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+  },
+  stamp: {
+    position: 'absolute',
+    inset: 0,
+    padding: space.lg,
+    borderWidth: 2,
+    borderRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+  knew: { alignItems: 'flex-start', borderColor: colors.right },
+  again: { alignItems: 'flex-end', borderColor: colors.brandText },
+  buttons: { flexDirection: 'row', gap: space.sm },
+}));

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Animated } from 'react-native';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import type { Rating } from '@/services/deckRun';
+import { FadeIn } from '../FadeIn';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { CardFace, type Sides } from './CardFace';
+import { useStyles } from './Flashcard.styles';
+import { useFlip } from './useFlip';
+import { SWIPE_DISTANCE, useSwipe } from './useSwipe';
+import { useTap } from './useTap';
+
+const inputRange = [-SWIPE_DISTANCE, 0, SWIPE_DISTANCE];
+const STAMPS = [
+  { rating: 'again', tone: 'brand', opacities: [1, 0, 0] },
+  { rating: 'knew', tone: 'right', opacities: [0, 0, 1] },
+] as const;
+
+export interface TopCardProps extends Sides {
+  /** Keep it the same between renders, or a swipe under way starts again. */
+  onRate: (rating: Rating) => void;
+}
+
+export function TopCard({ onRate, ...sides }: TopCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isFlipped, rotateY, flip } = useFlip();
+  const { offset, panHandlers } = useSwipe(onRate);
+  const tapHandlers = useTap(flip);
+  const rotate = offset.interpolate({ inputRange, outputRange: ['-3deg', '0deg', '3deg'] });
+  const transform = [{ perspective: 1200 }, { translateX: offset }, { rotate }, { rotateY }];
+
+  useShortcuts({ ' ': flip, Enter: flip });
+
+  return (
+    <FadeIn {...tapHandlers} style={styles.fill}>
+      <Animated.View {...panHandlers} style={[styles.card, { transform }]}>
+        <CardFace key={String(isFlipped)} {...sides} isFlipped={isFlipped} />
+        <Touchable
+          feedback="wash"
+          onPress={flip}
+          // The card would take the same touch for a second tap.
+          onTouchEndCapture={(event) => event.stopPropagation()}
+          style={styles.flip}
+        >
+          <Icon name="sync-outline" size={14} tone="muted" />
+          <Text variant="caption" tone="muted">
+            {t('flashcards.flip')}
+          </Text>
+        </Touchable>
+        {STAMPS.map(({ rating, tone, opacities }) => (
+          <Animated.View
+            key={rating}
+            aria-hidden
+            style={[
+              styles.stamp,
+              styles[rating],
+              {
+                opacity: offset.interpolate({
+                  inputRange,
+                  outputRange: [...opacities],
+                  extrapolate: 'clamp',
+                }),
+              },
+            ]}
+          >
+            <Text variant="heading" tone={tone}>
+              {t(`flashcards.${rating}`)}
+            </Text>
+          </Animated.View>
+        ))}
+      </Animated.View>
+    </FadeIn>
+  );
+}

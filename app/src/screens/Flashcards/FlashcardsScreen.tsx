@@ -1,0 +1,89 @@
+import type { Artefact } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
+import { Button } from '@/components/Button';
+import { Flashcard } from '@/components/Flashcard/Flashcard';
+import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useToast } from '@/components/Toast';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import type { AppScreenProps } from '@/navigation/types';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { DeckEnd } from './DeckEnd';
+import { DeckMenu } from './DeckMenu';
+import { DeckProgress } from './DeckProgress';
+import { useDeckSitting } from './useDeckSitting';
+
+export function FlashcardsScreen({ route }: AppScreenProps<'Flashcards'>) {
+  return (
+    <ArtefactGate artefactId={route.params.artefactId} type="flashcards">
+      {(deck) => <Deck deck={deck} />}
+    </ArtefactGate>
+  );
+}
+
+function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { sitting, card, error, rate, undo, restart, restore } = useDeckSitting(deck);
+  const hasBegun = sitting.ratings.length > 0;
+
+  useShortcuts({ z: undo });
+
+  const restartWithUndo = () => {
+    restart();
+    showToast({
+      message: t('flashcards.restarted'),
+      action: { label: t('common.undo'), onPress: restore },
+    });
+  };
+
+  const header = (
+    <Header
+      title={deck.title}
+      backKind="close"
+      onBack={() => navigation.goBack()}
+      trailing={
+        <>
+          <IconButton
+            icon="arrow-undo-outline"
+            size={22}
+            label={t('flashcards.undo')}
+            disabled={!hasBegun}
+            onPress={undo}
+          />
+          <DeckMenu deck={deck} onRestart={hasBegun ? restartWithUndo : undefined} />
+        </>
+      }
+    />
+  );
+  const footer = !card && (
+    <>
+      <Button label={t('flashcards.end.again')} onPress={restart} />
+      <Button variant="tint" label={t('flashcards.end.done')} onPress={() => navigation.goBack()} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <Notice message={error} />
+      {card ? (
+        <>
+          <DeckProgress {...sitting} />
+          <Flashcard
+            turn={`${sitting.ratings.length} ${card.id}`}
+            front={card.front}
+            back={card.back}
+            cardsBelow={sitting.queue.length - 1}
+            onRate={rate}
+          />
+        </>
+      ) : (
+        <DeckEnd cards={deck.payload.cards} firstRatings={sitting.firstRatings} />
+      )}
+    </Screen>
+  );
+}
