@@ -14,6 +14,8 @@ import type { AppStackParamList } from './types';
 const Stack = createNativeStackNavigator<AppStackParamList>();
 const LibraryScreen = lazyScreen((screens) => screens.LibraryScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
+const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
+const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
@@ -28,6 +30,16 @@ export function AppNavigator() {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Chat" component={ChatRoute} />
+        <Stack.Screen
+          name="Quiz"
+          component={QuizScreen}
+          options={{ title: t('artefacts.types.quiz') }}
+        />
+        <Stack.Screen
+          name="QuizResult"
+          component={QuizResultScreen}
+          options={{ title: t('quiz.result.title') }}
+        />
         <Stack.Screen
           name="BotEditor"
           component={BotEditorScreen}

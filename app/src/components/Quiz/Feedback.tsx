@@ -1,0 +1,50 @@
+import { TIMED_OUT, type Question } from '@lorefinch/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { makeStyles } from '@/theme';
+import { Card } from '../Card';
+import { FadeIn } from '../FadeIn';
+import { plainText } from '../RichText/plainText';
+import { RichText } from '../RichText/RichText';
+import { Text } from '../Text';
+
+interface FeedbackProps {
+  question: Question;
+  answer: number;
+  /** Said in place of the question's explanation. */
+  message?: string;
+  /** What can be done with the question. */
+  children?: ReactNode;
+}
+
+export function Feedback({
+  question,
+  answer,
+  message = question.explanation,
+  children,
+}: FeedbackProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const verdict = answer === question.correctIndex ? 'right' : 'wrong';
+  const title = t(`quiz.verdict.${answer === TIMED_OUT ? 'timedOut' : verdict}`);
+  const rightAnswer = plainText(question.options[question.correctIndex] ?? '', { inline: true });
+  useAnnouncement(t('quiz.verdict.spoken', { title, rightAnswer, message: plainText(message) }));
+
+  return (
+    <FadeIn>
+      <Card>
+        <View role="alert" style={styles.words}>
+          <Text variant="bodyStrong" tone={verdict}>
+            {title}
+          </Text>
+          <RichText variant="small" text={message} />
+        </View>
+        {children}
+      </Card>
+    </FadeIn>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ words: { gap: space.xs } }));

@@ -1,0 +1,66 @@
+import type { Question } from '@lorefinch/core';
+import { View } from 'react-native';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import { tapRight, tapWrong } from '@/services/haptics';
+import { makeStyles } from '@/theme';
+import { FadeIn } from '../FadeIn';
+import { RichText } from '../RichText/RichText';
+import { Option } from './Option';
+
+const letterOf = (option: number) => 'ABCD'.charAt(option);
+
+interface QuestionViewProps {
+  question: Question;
+  /** Once it is given, the options are locked and marked. */
+  answer: number | undefined;
+  onAnswer: (option: number) => void;
+}
+
+/** A question and its options, which answer to a tap, a letter or a digit. */
+export function QuestionView({ question, answer, onAnswer }: QuestionViewProps) {
+  const styles = useStyles();
+  const { prompt, options, correctIndex } = question;
+  const isAnswered = answer !== undefined;
+
+  const choose = (option: number) => {
+    if (isAnswered) return;
+    if (option === correctIndex) tapRight();
+    else tapWrong();
+    onAnswer(option);
+  };
+  const verdictOf = (option: number) => {
+    if (isAnswered && option === correctIndex) return 'right';
+    return option === answer ? 'wrong' : undefined;
+  };
+
+  useShortcuts(
+    Object.fromEntries(
+      options.flatMap((_, option) =>
+        [letterOf(option).toLowerCase(), option + 1].map((key) => [key, () => choose(option)]),
+      ),
+    ),
+  );
+
+  return (
+    <FadeIn style={styles.question}>
+      <View style={styles.prompt}>
+        <RichText variant="title" text={prompt} />
+      </View>
+      {options.map((text, option) => (
+        <Option
+          key={option}
+          letter={letterOf(option)}
+          text={text}
+          verdict={verdictOf(option)}
+          disabled={isAnswered}
+          onPress={() => choose(option)}
+        />
+      ))}
+    </FadeIn>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  question: { gap: 10 },
+  prompt: { paddingVertical: space.sm },
+}));

@@ -1,0 +1,61 @@
+import type { Artefact, Question } from '@lorefinch/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { useAction } from '@/hooks/useAction';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { selectReported } from '@/store/attempts/attemptsSlice';
+import { setReported } from '@/store/attempts/attemptsThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { saveNote } from '@/store/notes/notesThunks';
+import { useStyles } from './Quiz.styles';
+
+interface QuestionActionsProps {
+  quiz: Artefact<'quiz'>;
+  question: Question;
+  questionIndex: number;
+  /** Actions that go before these. */
+  children?: ReactNode;
+}
+
+export function QuestionActions({ quiz, question, questionIndex, children }: QuestionActionsProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isReported = useAppSelector((state) =>
+    selectReported(state, quiz.id).includes(questionIndex),
+  );
+  const [isSaved, setSaved] = useState(false);
+  useAnnouncement(isSaved ? t('quiz.noteSaved') : undefined);
+
+  const report = useAction(() => dispatch(setReported(quiz.id, questionIndex, !isReported)));
+  const save = useAction(async () => {
+    const { prompt, options, correctIndex, explanation } = question;
+    const text = t('quiz.note', { prompt, rightAnswer: options[correctIndex], explanation });
+    await dispatch(saveNote({ botId: quiz.botId, text }));
+    setSaved(true);
+  });
+
+  return (
+    <>
+      <View style={styles.actions}>
+        {children}
+        <Button
+          variant="link"
+          icon={isSaved ? 'checkmark' : undefined}
+          label={t(isSaved ? 'quiz.noteSaved' : 'quiz.saveNote')}
+          onPress={isSaved || save.isRunning ? undefined : save.run}
+        />
+        <Button
+          variant="link"
+          label={t(isReported ? 'quiz.undoReport' : 'quiz.report')}
+          onPress={report.isRunning ? undefined : report.run}
+        />
+      </View>
+      <Notice kind="info" message={isReported ? t('quiz.reported') : undefined} />
+      <Notice message={save.error ?? report.error} />
+    </>
+  );
+}

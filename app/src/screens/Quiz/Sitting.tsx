@@ -1,0 +1,68 @@
+import { marksOf } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { MarkStrip } from '@/components/Quiz/MarkStrip';
+import { Screen } from '@/components/Screen';
+import { placeOf } from '@/store/quiz/runMachine';
+import { Countdown } from './Countdown';
+import { QuestionPage } from './QuestionPage';
+import { useRun, type RunOptions } from './useRun';
+import { WaitingPage } from './WaitingPage';
+
+export function Sitting({ onLeave, ...options }: RunOptions & { onLeave: () => void }) {
+  const { t } = useTranslation();
+  const { run, total, reported, failed } = useRun(options);
+  const { quiz } = options;
+
+  if (!run || failed) {
+    return (
+      <Screen header={<Header title={quiz.title} backKind="close" onBack={onLeave} />}>
+        {failed?.error && (
+          <EmptyState
+            icon="alert-circle-outline"
+            title={t('quiz.saveFailed')}
+            message={failed.error}
+          >
+            <Button small label={t('common.tryAgain')} onPress={failed.run} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  const place = placeOf(run);
+  const questionIndex = run.questionIndexes?.[place] ?? place;
+  const question = quiz.payload.questions[questionIndex];
+  const marks = marksOf(quiz.payload.questions, run).map((mark) => {
+    if (reported.includes(mark.questionIndex)) return 'reported';
+    return mark.isRight ? 'right' : 'wrong';
+  });
+  const header = (
+    <>
+      <Header
+        title={t('quiz.position', { number: place + 1, total })}
+        subtitle={run.questionIndexes ? t('quiz.practice') : undefined}
+        backKind="close"
+        onBack={onLeave}
+        trailing={run.timerSec !== null && <Countdown timerSec={run.timerSec} phase={run.phase} />}
+      />
+      <MarkStrip marks={marks} total={total} />
+    </>
+  );
+
+  return question ? (
+    <QuestionPage
+      key={place}
+      header={header}
+      quiz={quiz}
+      run={run}
+      question={question}
+      questionIndex={questionIndex}
+      isLast={place === total - 1}
+    />
+  ) : (
+    <WaitingPage header={header} botId={quiz.botId} />
+  );
+}

@@ -1,0 +1,54 @@
+import { QUIZ_OPTIONS } from '@lorefinch/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { OfflineLine } from '@/components/OfflineLine';
+import { TapGuard } from '@/components/Quiz/TapGuard';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { selectIsReplying } from '@/store/chat/chatSelectors';
+import { stopReply } from '@/store/chat/turnThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { sync } from '@/store/sync/syncThunks';
+import { useStyles } from './Quiz.styles';
+
+const POLL_MS = 2_000;
+
+/** The learner has caught up with the model. The run ends if the server says that the quiz has. */
+export function WaitingPage({ header, botId }: { header: ReactNode; botId: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isStreaming = useAppSelector((state) => selectIsReplying(state, botId));
+  const [isStopped, setStopped] = useState(false);
+  const stop = () => {
+    setStopped(true);
+    dispatch(stopReply(botId));
+  };
+
+  // With no stream, as after Stop or a reload, only a sync brings news of the quiz.
+  useEffect(() => {
+    if (isStreaming) return;
+    const poll = setInterval(() => void dispatch(sync()), POLL_MS);
+    return () => clearInterval(poll);
+  }, [dispatch, isStreaming]);
+
+  const footer = (isStreaming || isStopped) && (
+    <TapGuard>
+      <Button variant="tint" label={t('quiz.waiting.stop')} loading={isStopped} onPress={stop} />
+    </TapGuard>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <OfflineLine />
+      <Notice kind="info" message={t('quiz.waiting.message')} />
+      <Skeleton height={20} />
+      <Skeleton height={20} width="60%" />
+      {Array.from({ length: QUIZ_OPTIONS }, (_, option) => (
+        <Skeleton key={option} height={56} style={styles.optionShape} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Attempt } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { selectAttempts } from '@/store/attempts/attemptsSlice';
+import { useAppSelector } from '@/store/hooks';
+import { selectStreak } from '@/store/progress/studyDaysSlice';
+import { pointsOverAverage } from '@/store/quiz/outcome';
+import type { Tone } from '@/theme';
+import { useStyles } from './QuizResult.styles';
+
+const minutesAndSeconds = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+const signed = (points: number) => (points > 0 ? `+${points}` : String(points).replace('-', '−'));
+
+function Figure({ value, label, tone }: { value: string; label: string; tone?: Tone }) {
+  const styles = useStyles();
+  return (
+    <Card accessible style={styles.figure}>
+      <Text variant="title" tone={tone} centered>
+        {value}
+      </Text>
+      <Text variant="caption" tone="muted" centered>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function Figures({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const points = pointsOverAverage(attempt, useAppSelector(selectAttempts));
+  const streak = useAppSelector(selectStreak).current;
+
+  return (
+    <View style={styles.figures}>
+      <Figure value={minutesAndSeconds(attempt.durationSec)} label={t('quiz.result.timeTaken')} />
+      {points !== null && (
+        <Figure
+          value={signed(points)}
+          label={t('quiz.result.onAverage')}
+          tone={points > 0 ? 'right' : 'default'}
+        />
+      )}
+      {streak > 0 && <Figure value={String(streak)} label={t('quiz.result.streak')} />}
+    </View>
+  );
+}

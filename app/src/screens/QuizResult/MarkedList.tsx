@@ -1,0 +1,28 @@
+import type { Artefact, Mark } from '@lorefinch/core';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { MarkedQuestion } from './MarkedQuestion';
+import { useStyles } from './QuizResult.styles';
+
+interface MarkedListProps {
+  title: string;
+  quiz: Artefact<'quiz'>;
+  marks: Mark[];
+}
+
+export function MarkedList({ title, quiz, marks }: MarkedListProps) {
+  const styles = useStyles();
+  if (marks.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <Text role="heading" aria-level={2} variant="label">
+        {title}
+      </Text>
+      <View role="list" aria-label={title} style={styles.list}>
+        {marks.map((mark) => (
+          <MarkedQuestion key={mark.questionIndex} quiz={quiz} mark={mark} />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { marksOf, type Attempt } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
+import { TapGuard } from '@/components/Quiz/TapGuard';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatDay } from '@/i18n';
+import { selectArtefactOfType, selectQuizRun } from '@/store/artefacts/artefactsSlice';
+import { selectReported } from '@/store/attempts/attemptsSlice';
+import { useAppSelector } from '@/store/hooks';
+import { missedMarks } from '@/store/quiz/outcome';
+import { Figures } from './Figures';
+import { MarkedList } from './MarkedList';
+import { useStyles } from './QuizResult.styles';
+import { ScoreRing } from './ScoreRing';
+
+interface ResultProps {
+  attempt: Attempt;
+  onClose: () => void;
+  onRetry: (artefactId: string) => void;
+  onBackToChat: () => void;
+}
+
+export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const artefactId = attempt.artefactId ?? '';
+  const quiz = useAppSelector((state) => selectArtefactOfType(state, artefactId, 'quiz'));
+  const hasRun = useAppSelector((state) => Boolean(selectQuizRun(state, artefactId)));
+  const reported = useAppSelector((state) => selectReported(state, artefactId));
+
+  const marks = quiz ? marksOf(quiz.payload.questions, attempt) : [];
+  const missed = missedMarks(marks, reported);
+  const subtitle = attempt.questionIndexes ? t('quiz.practice') : formatDay(attempt.finishedAt);
+
+  return (
+    <Screen
+      header={
+        <Header title={attempt.title} subtitle={subtitle} backKind="close" onBack={onClose} />
+      }
+      footer={
+        <TapGuard style={styles.buttons}>
+          {missed.length > 0 && (
+            <Button
+              label={t(hasRun ? 'quiz.result.resume' : 'quiz.result.retry')}
+              onPress={() => onRetry(artefactId)}
+            />
+          )}
+          <Button
+            variant={missed.length > 0 ? 'tint' : 'gradient'}
+            label={t('quiz.result.backToChat')}
+            onPress={onBackToChat}
+          />
+        </TapGuard>
+      }
+    >
+      <ScoreRing attempt={attempt} />
+      <Text role="heading" aria-level={2} variant="title" centered>
+        {attempt.score === null
+          ? t('quiz.result.allReported')
+          : t('quiz.result.missedCount', { count: attempt.total - attempt.correct })}
+      </Text>
+      <Figures attempt={attempt} />
+      {quiz ? (
+        <>
+          {!attempt.questionIndexes && <ShortQuizNotice quiz={quiz} />}
+          <MarkedList title={t('quiz.result.missed')} quiz={quiz} marks={missed} />
+          <MarkedList
+            title={t('quiz.result.reported')}
+            quiz={quiz}
+            marks={marks.filter(({ questionIndex }) => reported.includes(questionIndex))}
+          />
+        </>
+      ) : (
+        <Notice kind="info" message={t('quiz.result.quizDeleted')} />
+      )}
+    </Screen>
+  );
+}
