@@ -2,7 +2,7 @@ import { Hold, MISHAPS } from '@lorefinch/dev-server/model';
 import { expect, it, vi } from 'vitest';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
-import { regenerateReply, sendMessage, stopReply } from '@/store/chat/turnThunks';
+import { regenerateReply, sendMessage, sendTurn, stopReply } from '@/store/chat/turnThunks';
 import { selectSyncFailure } from '@/store/sync/syncSlice';
 import { sync } from '@/store/sync/syncThunks';
 import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
@@ -54,7 +54,7 @@ it('fails a message that was sending at a restart, and a retry answers it once',
   expect(failed).toMatchObject({ text: 'Explain osmosis', state: 'failed' });
 
   stack.model.queue('The whole answer.');
-  await device.run(sendMessage(bot.id, failed.text, failed.id));
+  await device.run(sendTurn({ ...failed, botId: bot.id }));
   expect(await device.chat(bot)).toMatchObject([
     { id: failed.id, state: 'done', replyText: 'The whole answer.' },
   ]);

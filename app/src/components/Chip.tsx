@@ -8,19 +8,32 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Given for one of a set of choices, and left out for an action. */
   selected?: boolean;
+  /** A suggestion, which stands back from the chips near it. */
+  quiet?: boolean;
 }
 
-export function Chip({ label, icon, selected, style, ...props }: ChipProps) {
+export function Chip({ label, icon, selected, quiet, style, ...props }: ChipProps) {
   const styles = useStyles();
+  const restingTone = quiet ? 'muted' : 'default';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       {...props}
-      style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled, style]}
+      style={[
+        styles.chip,
+        quiet && styles.quiet,
+        selected && styles.selected,
+        props.disabled && styles.disabled,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={16} tone={selected ? 'onBrand' : 'brand'} />}
-      <Text variant="smallMedium" tone={selected ? 'onBrand' : 'default'} style={styles.label}>
+      <Text
+        variant={quiet ? 'small' : 'smallMedium'}
+        tone={selected ? 'onBrand' : restingTone}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -39,6 +52,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  quiet: { paddingHorizontal: space.md, backgroundColor: 'transparent' },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

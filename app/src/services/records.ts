@@ -1,5 +1,6 @@
 import {
   foldForSearch,
+  type ArtefactRequest,
   type Attempt,
   type Note,
   type RecordSet,
@@ -23,6 +24,9 @@ export interface Turn {
   /** As much of the reply as has come. */
   replyText: string;
   failure?: FailureCode;
+  request?: ArtefactRequest | null;
+  /** The quiz whose questions have begun to come. */
+  artefactId?: string;
 }
 
 export interface Draft {

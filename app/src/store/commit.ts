@@ -18,3 +18,11 @@ export const commitAnswer =
     account.writes += 1;
     return dispatch(commit(account, changes));
   };
+
+/** A full disk doesn't end a conversation: it goes on from memory, and the next sync says why. */
+export const commitOrShow =
+  (account: Account, changes: Changes): AsyncThunk =>
+  (dispatch, _, context) =>
+    dispatch(commitAnswer(account, changes)).catch(() => {
+      if (context.account === account) dispatch(changesApplied(changes));
+    });

@@ -3,9 +3,9 @@ import { MissingBot } from '@/components/MissingBot';
 import { Screen } from '@/components/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
+import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
-import { Composer, type ComposerHandle } from './Composer';
-import { LimitNotice } from './LimitNotice';
+import type { ComposerHandle } from './Composer';
 import { ReadAloudProvider } from './ReadAloud';
 import { Thread } from './Thread';
 import { ThreadSkeleton } from './ThreadSkeleton';
@@ -21,12 +21,7 @@ export function ChatScreen({ route, navigation }: AppScreenProps<'Chat'>) {
       header={
         <ChatHeader bot={bot} onShowMessage={(messageId) => navigation.setParams({ messageId })} />
       }
-      footer={
-        <>
-          <LimitNotice />
-          <Composer ref={composer} botId={bot.id} />
-        </>
-      }
+      footer={<ChatFooter bot={bot} composer={composer} />}
     >
       <ReadAloudProvider>
         <Thread bot={bot} messageId={route.params.messageId} composer={composer} />

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useDraft } from '@/hooks/useDraft';
 import { selectIsAtLimit, selectIsReplying } from '@/store/chat/chatSelectors';
 import { sendMessage, stopReply } from '@/store/chat/turnThunks';
+import { messageDraftId } from '@/store/drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { makeStyles, radius, useTheme } from '@/theme';
 import { composerInputProps } from './composerInput';
@@ -19,9 +20,17 @@ const DOUBLE_TAP_MS = 500;
 export interface ComposerHandle {
   /** Adds text after whatever is already typed. */
   append: (text: string) => void;
+  clear: () => void;
 }
 
-export function Composer({ botId, ref }: { botId: string; ref: Ref<ComposerHandle> }) {
+interface ComposerProps {
+  botId: string;
+  ref: Ref<ComposerHandle>;
+  /** Returns true to take charge of a text, which then stays in the field unsent. */
+  intercept: (text: string) => boolean;
+}
+
+export function Composer({ botId, ref, intercept }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -29,7 +38,7 @@ export function Composer({ botId, ref }: { botId: string; ref: Ref<ComposerHandl
   const isReplying = useAppSelector((state) => selectIsReplying(state, botId));
   const isAtLimit = useAppSelector(selectIsAtLimit);
   const input = useRef<TextInput>(null);
-  const [draft, setDraft] = useDraft(`message:${botId}`, botId);
+  const [draft, setDraft] = useDraft(messageDraftId(botId), botId);
   const [hasJustSent, setJustSent] = useState(false);
   const [isFocused, setFocused] = useState(false);
   const text = draft.trim();
@@ -41,6 +50,7 @@ export function Composer({ botId, ref }: { botId: string; ref: Ref<ComposerHandl
       setDraft(text ? `${text}\n\n${added}` : added);
       input.current?.focus();
     },
+    clear: () => setDraft(''),
   }));
 
   useEffect(() => {
@@ -50,7 +60,7 @@ export function Composer({ botId, ref }: { botId: string; ref: Ref<ComposerHandl
   }, [hasJustSent]);
 
   const send = () => {
-    if (!canSend) return;
+    if (!canSend || intercept(text)) return;
     void dispatch(sendMessage(botId, text));
     setDraft('');
     setJustSent(true);

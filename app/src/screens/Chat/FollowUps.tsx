@@ -18,6 +18,7 @@ export function FollowUps({ botId, botStyle }: { botId: string; botStyle: BotSty
       {Object.values(t(`chat.followUps.${botStyle}`, { returnObjects: true })).map((text) => (
         <Chip
           key={text}
+          quiet
           label={text}
           disabled={!canAsk}
           onPress={() => void dispatch(sendMessage(botId, text))}

@@ -8,7 +8,7 @@ import { useToast } from '@/components/Toast';
 import { failureText } from '@/i18n';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import type { Exchange } from '@/store/chat/exchanges';
-import { sendMessage, withdrawMessage } from '@/store/chat/turnThunks';
+import { sendTurn, withdrawMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useStyles } from './Chat.styles';
 import type { ComposerHandle } from './Composer';
@@ -35,13 +35,15 @@ export function Question(props: QuestionProps) {
   );
 }
 
-function Failed({ botId, id, text, failure, isLocal, composer }: QuestionProps) {
+function Failed({ botId, id, text, request, failure, isLocal, composer }: QuestionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showFailure = useFailureToast();
   const canAsk = useAppSelector((state) => selectCanAsk(state, botId));
+
+  const cause = failure ?? (request && 'artefact_failed');
 
   const edit = () => {
     composer.current?.append(text);
@@ -66,14 +68,14 @@ function Failed({ botId, id, text, failure, isLocal, composer }: QuestionProps) 
           variant="link"
           label={t('chat.retry')}
           disabled={!canAsk}
-          onPress={() => void dispatch(sendMessage(botId, text, id))}
+          onPress={() => void dispatch(sendTurn({ id, botId, text, request }))}
         />
         {isLocal && <Button variant="link" label={t('chat.editFailed')} onPress={edit} />}
         {isLocal && <Button variant="link" label={t('chat.removeFailed')} onPress={remove} />}
       </View>
-      {failure && (
+      {cause && (
         <Text variant="caption" tone="muted" style={styles.cause}>
-          {failureText(failure)}
+          {failureText(cause)}
         </Text>
       )}
     </View>

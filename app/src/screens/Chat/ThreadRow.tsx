@@ -6,10 +6,11 @@ import { Text } from '@/components/Text';
 import { formatDay } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { Answer } from './Answer';
+import { ArtefactCard } from './artefacts/ArtefactCard';
 import { useStyles } from './Chat.styles';
 import { FollowUps } from './FollowUps';
 import { Question, type QuestionProps } from './Question';
-import type { Row } from './threadRows';
+import { hasArtefactCard, type Row } from './threadRows';
 
 type ThreadRowProps = Row & QuestionProps & { botStyle: BotStyle; isHighlighted: boolean };
 
@@ -22,13 +23,14 @@ export const ThreadRow = memo(function ThreadRow({
   ...exchange
 }: ThreadRowProps) {
   const styles = useStyles();
-  const endsOnReply = kind === 'answer' && isLast && exchange.replyId !== undefined;
+  const isCard = hasArtefactCard(exchange);
+  const endsOnReply = kind === 'answer' && !isCard && isLast && exchange.replyId !== undefined;
 
   return (
     <View aria-current={isHighlighted} style={[styles.row, isHighlighted && styles.highlighted]}>
       {kind === 'day' && <DayHeading instant={exchange.createdAt} />}
       {kind === 'question' && <Question {...exchange} composer={composer} />}
-      {kind === 'answer' && <Answer {...exchange} />}
+      {kind === 'answer' && (isCard ? <ArtefactCard {...exchange} /> : <Answer {...exchange} />)}
       {endsOnReply && <FollowUps botId={exchange.botId} botStyle={botStyle} />}
     </View>
   );

@@ -18,6 +18,11 @@ const hasAnswer = ({ state, replyText, refusal, stopped }: Exchange) =>
     ? Boolean(replyText) || Boolean(stopped) || typeof refusal === 'string'
     : state !== 'failed';
 
+/** An artefact is on its way, has come, or came and was deleted. */
+export const hasArtefactCard = ({ request, artefactId, state, replyId }: Exchange) =>
+  Boolean(artefactId) ||
+  (Boolean(request) && (state === 'done' ? replyId !== undefined : state !== 'failed'));
+
 export function rowsOf(exchanges: Exchange[], hasOlder: boolean): Row[] {
   const rows: Row[] = [];
   exchanges.forEach((exchange, index) => {
@@ -27,7 +32,7 @@ export function rowsOf(exchanges: Exchange[], hasOlder: boolean): Row[] {
     // The first day gets its heading once it is known where that day begins.
     if (previous ? !isSameDay(previous.createdAt, exchange.createdAt) : !hasOlder) add('day');
     if (exchange.text) add('question');
-    if (hasAnswer(exchange)) add('answer');
+    if (hasAnswer(exchange) || hasArtefactCard(exchange)) add('answer');
   });
   return rows;
 }

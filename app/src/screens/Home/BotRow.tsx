@@ -1,45 +1,18 @@
-import { clip, type Bot } from '@lorefinch/core';
+import type { Bot } from '@lorefinch/core';
 import { parseISO } from 'date-fns/parseISO';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotAvatar } from '@/components/BotAvatar';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { RowDivider } from '@/components/ListRow';
-import { plainText } from '@/components/RichText/plainText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { botTagline, formatWhen } from '@/i18n';
-import {
-  selectHasFailedMessage,
-  selectIsReplying,
-  selectLatestMessage,
-} from '@/store/chat/chatSelectors';
+import { formatWhen } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { useStyles } from './Home.styles';
-
-// One line is all that shows, so only a reply's opening is parsed.
-const PARSED_LENGTH = 600;
-const PREVIEW_LENGTH = 120;
-
-function usePreview(bot: Bot) {
-  const { t } = useTranslation();
-  const latest = useAppSelector((state) => selectLatestMessage(state, bot.id));
-  const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
-  const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
-
-  const lastWords = useMemo(() => {
-    if (!latest) return '';
-    const text = clip(latest.text, PARSED_LENGTH);
-    const words = latest.role === 'bot' ? plainText(text) : t('home.fromYou', { text });
-    return clip(words.replace(/\s+/g, ' '), PREVIEW_LENGTH);
-  }, [latest, t]);
-
-  if (isReplying) return { text: t('home.replying'), tone: 'brand' } as const;
-  if (hasFailed) return { text: t('home.notSent'), tone: 'wrong' } as const;
-  return { text: lastWords || botTagline(bot), tone: 'muted' } as const;
-}
+import { usePreview } from './usePreview';
 
 interface BotRowProps {
   bot: Bot;

@@ -1,4 +1,4 @@
-import type { Artefact, ArtefactPatch, Attempt, Report } from '@lorefinch/core';
+import type { Artefact, ArtefactPatch, Regraded, Report } from '@lorefinch/core';
 import type { Http } from './http';
 
 export const artefactsApi = ({ request }: Http) => ({
@@ -6,7 +6,7 @@ export const artefactsApi = ({ request }: Http) => ({
     request<Artefact>({ method: 'patch', url: `/artefacts/${id}`, data }),
   remove: (id: string) => request({ method: 'delete', url: `/artefacts/${id}` }),
   setReported: ({ artefactId, questionIndex }: Report, isReported: boolean) =>
-    request<{ attempts: Attempt[] }>({
+    request<Regraded>({
       method: isReported ? 'put' : 'delete',
       url: `/artefacts/${artefactId}/reports/${questionIndex}`,
     }),

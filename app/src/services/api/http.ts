@@ -103,6 +103,7 @@ export function createHttp({ apiUrl, fetch, credentials }: HttpOptions) {
         onText(text);
       });
     } catch (cause) {
+      disconnect();
       throw cause instanceof Failure ? cause : new Failure('network', { cause });
     } finally {
       clearTimeout(silence);

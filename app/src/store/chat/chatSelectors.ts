@@ -1,4 +1,5 @@
-import type { Message } from '@lorefinch/core';
+import type { Artefact, Message } from '@lorefinch/core';
+import { artefacts } from '../artefacts/artefactsSlice';
 import type { RootState } from '../rootReducer';
 import { selectAllowance } from '../usage/usageSlice';
 import { selectLiveTurn } from './repliesSlice';
@@ -20,6 +21,10 @@ export const selectCanAsk = (state: RootState, botId: string) =>
 export const selectHasFailedMessage = (state: RootState, botId: string) =>
   turns.selectAll(state).some((turn) => turn.botId === botId && turn.state === 'failed');
 
+/** While a quiz streams to this device, the stream knows more of it than a sync page does. */
+export const selectIsStreaming = (state: RootState, { id, botId, building }: Artefact) =>
+  building && selectLiveTurn(state, botId)?.artefactId === id;
+
 /** How many things signing out would lose. */
 export const selectUnsentCount = (state: RootState) =>
   turns.selectAll(state).filter((turn) => turn.state !== 'stopped').length;
@@ -27,6 +32,9 @@ export const selectUnsentCount = (state: RootState) =>
 /** The server is still at work on a turn whose end this device will only learn of by syncing. */
 export const selectAwaitsServer = (state: RootState) =>
   turns.selectAll(state).some((turn) => turn.state === 'stopped') ||
+  artefacts
+    .selectAll(state)
+    .some(({ building, botId }) => building && !selectIsReplying(state, botId)) ||
   Object.keys(state.threads).some(
     (botId) =>
       selectLatestMessage(state, botId)?.status === 'sending' && !selectIsReplying(state, botId),

@@ -1,4 +1,4 @@
-import type { Message } from '@lorefinch/core';
+import type { ArtefactRequest, Message } from '@lorefinch/core';
 import { createSelector } from '@reduxjs/toolkit';
 import type { FailureCode } from '@/services/failure';
 import type { Turn } from '@/services/records';
@@ -23,16 +23,23 @@ export interface Exchange {
   replyId?: string | undefined;
   replyText?: string | undefined;
   stopped?: boolean | undefined;
+  request?: ArtefactRequest | null;
+  artefactId?: string | null;
 }
 
 const STATE_OF_MESSAGE = { sending: 'waiting', failed: 'failed', sent: 'done' } as const;
 
-function ofMessage({ id, text, createdAt, status, refusal }: Message, reply?: Message): Exchange {
+function ofMessage(
+  { id, text, createdAt, status, refusal, request }: Message,
+  reply?: Message,
+): Exchange {
   return {
     id,
     text,
     createdAt,
     refusal,
+    request,
+    artefactId: reply?.artefactId,
     state: STATE_OF_MESSAGE[status],
     replyId: reply?.id,
     replyText: reply?.text,
@@ -40,10 +47,12 @@ function ofMessage({ id, text, createdAt, status, refusal }: Message, reply?: Me
   };
 }
 
-function ofTurn({ id, text, createdAt, state, failure, replyText }: Turn): Exchange {
+function ofTurn(turn: Turn): Exchange {
+  const { id, text, createdAt, request, artefactId, state, failure, replyText } = turn;
+  const asked = { id, text, createdAt, request, artefactId };
   return state === 'stopped'
-    ? { id, text, createdAt, state: 'done', replyText, stopped: true }
-    : { id, text, createdAt, state: 'failed', failure };
+    ? { ...asked, state: 'done', replyText, stopped: true }
+    : { ...asked, state: 'failed', failure };
 }
 
 /** Oldest first. Where this device knows more of a turn than the server's record, it goes by that. */
@@ -87,8 +96,20 @@ export const selectExchanges = createSelector(
     ofLive('text'),
     ofLive('createdAt'),
     ofLive('replaces'),
+    ofLive('request'),
+    ofLive('artefactId'),
   ],
-  (messages, allTurns, botId, id, text = '', createdAt = '', replaces): Exchange[] => {
+  (
+    messages,
+    allTurns,
+    botId,
+    id,
+    text = '',
+    createdAt = '',
+    replaces,
+    request,
+    artefactId,
+  ): Exchange[] => {
     const exchanges = exchangesOf(
       messages,
       allTurns.filter((turn) => turn.botId === botId),
@@ -101,7 +122,7 @@ export const selectExchanges = createSelector(
     }
     return [
       ...exchanges.filter((exchange) => exchange.id !== id),
-      { id, text, createdAt, state: 'live' },
+      { id, text, createdAt, request, artefactId, state: 'live' },
     ];
   },
 );

@@ -41,6 +41,10 @@ export const repliesSlice = createSlice({
         if (turn) turn.replyText += payload.text;
       },
     },
+    quizBegan(state, { payload }: PayloadAction<{ botId: string; artefactId: string }>) {
+      const turn = state[payload.botId];
+      if (turn) turn.artefactId = payload.artefactId;
+    },
     replyEnded(state, { payload: botId }: PayloadAction<string>) {
       state[botId] = undefined;
     },
@@ -50,5 +54,5 @@ export const repliesSlice = createSlice({
   },
 });
 
-export const { replyAwaited, replyGrew, replyEnded } = repliesSlice.actions;
+export const { replyAwaited, replyGrew, quizBegan, replyEnded } = repliesSlice.actions;
 export const { selectLiveTurn } = repliesSlice.selectors;

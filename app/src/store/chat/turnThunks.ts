@@ -1,10 +1,10 @@
-import type { ChatAnswer } from '@lorefinch/core';
+import type { ArtefactRequest, ChatAnswer } from '@lorefinch/core';
 import { toFailure, type FailureCode } from '@/services/failure';
 import type { Changes, Turn } from '@/services/records';
-import { commit, commitAnswer } from '../commit';
+import { commit, commitOrShow } from '../commit';
 import { signedInAccount, type Account, type AsyncThunk, type Thunk } from '../context';
-import { changesApplied } from '../events';
 import { sync } from '../sync/syncThunks';
+import { askModel } from './askModel';
 import { selectIsReplying, selectLatestMessage } from './chatSelectors';
 import { replyAwaited, replyEnded, replyGrew, selectLiveTurn, type LiveTurn } from './repliesSlice';
 import { turns } from './turnsSlice';
@@ -14,26 +14,13 @@ function answered(answer: ChatAnswer): Changes {
   return {
     changed: {
       messages: 'reply' in answer ? [userMessage, answer.reply] : [userMessage],
+      artefacts: 'reply' in answer && answer.artefact ? [answer.artefact] : [],
       studyDays: streak.lastStudyDate ? [{ id: streak.lastStudyDate }] : [],
     },
     deleted: [{ kind: 'turns', id: userMessage.id }],
     usage,
   };
 }
-
-const ask =
-  (account: Account, turn: LiveTurn, stop: AbortSignal): AsyncThunk<ChatAnswer> =>
-  (dispatch, getState) => {
-    const { id, botId, text, replaces } = turn;
-    const request = {
-      messages: [{ id, role: 'user' as const, text }],
-      regenerate: replaces !== undefined,
-    };
-    return account.api.chat.ask(botId, request, stop, ({ data }) => {
-      const isFirst = !selectLiveTurn(getState(), botId)?.replyText;
-      dispatch(replyGrew({ botId, text: data.text }, isFirst));
-    });
-  };
 
 /** Asks the model, and gives what the outcome changes, be it a reply, Stop or a failure. */
 const outcomeOf =
@@ -42,19 +29,20 @@ const outcomeOf =
     const { id, botId, text } = turn;
     const unsettled = (outcome: Partial<Turn>): Changes => {
       const afterSeq = selectLatestMessage(getState(), botId)?.seq ?? 0;
-      return { changed: { turns: [{ ...turn, afterSeq, ...outcome }] } };
+      const artefactId = selectLiveTurn(getState(), botId)?.artefactId;
+      return { changed: { turns: [{ ...turn, afterSeq, artefactId, ...outcome }] } };
     };
     const failed = (error: unknown) =>
       unsettled({ state: 'failed', failure: toFailure(error).code });
 
     try {
-      return answered(await dispatch(ask(account, turn, stop)));
+      return answered(await dispatch(askModel(account, turn, stop)));
     } catch (error) {
       if (!stop.aborted) return failed(error);
     }
 
-    const replyText = selectLiveTurn(getState(), botId)?.replyText;
-    if (replyText) return unsettled({ state: 'stopped', replyText });
+    const { replyText, artefactId } = selectLiveTurn(getState(), botId) ?? turn;
+    if (replyText || artefactId) return unsettled({ state: 'stopped', replyText });
     // Stopped so early that the request may never have arrived.
     return account.api.messages
       .store({ id, botId, text })
@@ -71,7 +59,7 @@ const outcomeOf =
 const runTurn =
   (
     account: Account,
-    message: Pick<LiveTurn, 'id' | 'botId' | 'text' | 'replaces'>,
+    message: Pick<LiveTurn, 'id' | 'botId' | 'text' | 'request' | 'replaces'>,
     play: (turn: LiveTurn, stop: AbortSignal) => Promise<Changes>,
   ): AsyncThunk =>
   async (dispatch, getState, context) => {
@@ -89,11 +77,7 @@ const runTurn =
     dispatch(replyAwaited(turn));
 
     const outcome = await play(turn, stopper.signal);
-    // A full disk doesn't end the conversation: the outcome is then shown from memory, and the
-    // sync that follows reports the fault.
-    await dispatch(commitAnswer(account, outcome)).catch(() => {
-      if (context.account === account) dispatch(changesApplied(outcome));
-    });
+    await dispatch(commitOrShow(account, outcome));
 
     account.replies.delete(botId);
     if (context.account !== account) return;
@@ -101,13 +85,13 @@ const runTurn =
     await dispatch(sync());
   };
 
-/** Sends a message or, given the id of an earlier one, sends that again. */
-export const sendMessage =
-  (botId: string, text: string, id?: string): AsyncThunk =>
+/** Sends a message, or sends an earlier one again. */
+export const sendTurn =
+  ({ id, botId, text, request }: Pick<Turn, 'id' | 'botId' | 'text' | 'request'>): AsyncThunk =>
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
     await dispatch(
-      runTurn(account, { id: id ?? context.services.newId(), botId, text }, (turn, stop) => {
+      runTurn(account, { id, botId, text, request }, (turn, stop) => {
         // The request doesn't wait for the disk.
         const outcome = dispatch(outcomeOf(account, turn, stop));
         dispatch(commit(account, { changed: { turns: [turn] } })).catch(() => undefined);
@@ -115,6 +99,12 @@ export const sendMessage =
       }),
     );
   };
+
+/** With a `request`, the answer is that artefact. */
+export const sendMessage =
+  (botId: string, text: string, request?: ArtefactRequest): AsyncThunk =>
+  (dispatch, _, { services }) =>
+    dispatch(sendTurn({ id: services.newId(), botId, text, request }));
 
 /** Makes a chat's last reply afresh. If the model fails or declines, the old one stays. */
 export const regenerateReply =
@@ -127,7 +117,7 @@ export const regenerateReply =
 
     const play = async (turn: LiveTurn, stop: AbortSignal): Promise<Changes> => {
       try {
-        const answer = await dispatch(ask(account, turn, stop));
+        const answer = await dispatch(askModel(account, turn, stop));
         if ('reply' in answer && answer.reply.id !== old.id) {
           return { ...answered(answer), deleted: [{ kind: 'messages', id: old.id }] };
         }

@@ -12,10 +12,11 @@ function settles(message: Message, turn: Turn): boolean {
     return message.id === turn.id ? message.status !== 'sending' : message.replyToId === turn.id;
   }
   if (turn.state === 'sending') return false;
-  // To the server a broken connection looks like Stop, but here it remains a failure to retry.
+  // To the server a broken connection looks like Stop, but here it remains a failure to retry,
+  // unless it left a quiz that the learner may be answering.
   return message.id === turn.id
     ? message.refusal !== null
-    : message.replyToId === turn.id && !message.stopped;
+    : message.replyToId === turn.id && (!message.stopped || Boolean(message.artefactId));
 }
 
 /** The deletions of those turns whose outcome these messages from the server now tell. */

@@ -1,6 +1,6 @@
 import type { UserPatch } from '@lorefinch/core';
 import { isUnknownTimeZone, toFailure } from '@/services/failure';
-import { selectAwaitsServer } from '../chat/chatSelectors';
+import { selectAwaitsServer, selectIsStreaming } from '../chat/chatSelectors';
 import { turns, turnsSettledBy } from '../chat/turnsSlice';
 import { commit, commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
@@ -21,7 +21,11 @@ const pullChanges =
       // The page may have been read before a write whose answer is already on the screen.
       if (writes !== account.writes) continue;
       const settled = turnsSettledBy(page.changed.messages ?? [], turns.selectAll(getState()));
-      await dispatch(commit(account, { ...page, deleted: [...page.deleted, ...settled] }));
+      const artefacts = page.changed.artefacts?.filter(
+        (artefact) => !selectIsStreaming(getState(), artefact),
+      );
+      const changed = { ...page.changed, artefacts };
+      await dispatch(commit(account, { ...page, changed, deleted: [...page.deleted, ...settled] }));
       account.cursor = page.cursor;
       hasMore = page.hasMore;
     }

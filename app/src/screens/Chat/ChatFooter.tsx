@@ -1,0 +1,54 @@
+import type { ArtefactRequest, Bot } from '@lorefinch/core';
+import { useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { sendMessage } from '@/store/chat/turnThunks';
+import { useAppDispatch } from '@/store/hooks';
+import { ArtefactChips } from './artefacts/ArtefactChips';
+import { readRequest, type Wish } from './artefacts/readRequest';
+import { RequestSheet } from './artefacts/RequestSheet';
+import { useChatTopic } from './artefacts/useChatTopic';
+import { useOpenArrivingQuiz } from './artefacts/useOpenArrivingQuiz';
+import { Composer, type ComposerHandle } from './Composer';
+import { LimitNotice } from './LimitNotice';
+
+interface ChatFooterProps {
+  bot: Bot;
+  composer: RefObject<ComposerHandle | null>;
+}
+
+/** The ways to ask. A chip and a typed request for an artefact open the same sheet. */
+export function ChatFooter({ bot, composer }: ChatFooterProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const chatTopic = useChatTopic(bot);
+  const [sheet, setSheet] = useState<{ wish: Wish; typed?: string }>();
+  const close = () => setSheet(undefined);
+  useOpenArrivingQuiz(bot.id);
+
+  const open = (wish: Wish, typed?: string) => {
+    Keyboard.dismiss();
+    setSheet({ wish: { ...wish, topic: wish.topic ?? chatTopic() }, typed });
+  };
+
+  const intercept = (text: string) => {
+    const wish = readRequest(text, t('artefacts.cues', { returnObjects: true }));
+    if (wish) open(wish, text);
+    return wish !== undefined;
+  };
+
+  const send = (text: string, request?: ArtefactRequest) => {
+    void dispatch(sendMessage(bot.id, text, request));
+    if (sheet?.typed) composer.current?.clear();
+    close();
+  };
+
+  return (
+    <>
+      <LimitNotice />
+      <ArtefactChips botId={bot.id} onChoose={(artefactType) => open({ artefactType })} />
+      <Composer ref={composer} botId={bot.id} intercept={intercept} />
+      {sheet && <RequestSheet {...sheet} onSend={send} onClose={close} />}
+    </>
+  );
+}

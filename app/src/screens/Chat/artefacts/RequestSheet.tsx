@@ -1,0 +1,119 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  chatRequestSchema,
+  problem,
+  QUESTION_COUNT,
+  TIMER_SECONDS,
+  type ArtefactRequest,
+} from '@lorefinch/core';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { boolean, number, object } from 'yup';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Dialog } from '@/components/Dialog';
+import { FormField } from '@/components/FormField';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Stepper } from '@/components/Stepper';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { quizSetUp, selectQuizSetup } from '@/store/preferences/preferencesSlice';
+import type { Wish } from './readRequest';
+
+const TIMER_STEP_SEC = 15;
+const TIMINGS = ['untimed', 'timed'] as const;
+
+const setupSchema = chatRequestSchema.pick(['topic', 'questionCount']).concat(
+  object({
+    topic: string().required(problem('required')),
+    questionCount: number().defined(),
+    isTimed: boolean().defined(),
+    timerSec: number().min(TIMER_SECONDS.min).max(TIMER_SECONDS.max).defined(),
+  }),
+);
+
+interface RequestSheetProps {
+  wish: Wish;
+  /** The message that was read as this wish. */
+  typed?: string;
+  onSend: (text: string, request?: ArtefactRequest) => void;
+  onClose: () => void;
+}
+
+export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const last = useAppSelector(selectQuizSetup);
+  const { artefactType } = wish;
+  const isQuiz = artefactType === 'quiz';
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: yupResolver(setupSchema),
+    defaultValues: {
+      ...last,
+      topic: wish.topic,
+      questionCount: wish.questionCount ?? last.questionCount,
+    },
+  });
+  const [questionCount, isTimed, timerSec] = useWatch({
+    control,
+    name: ['questionCount', 'isTimed', 'timerSec'],
+  });
+
+  const send = handleSubmit(({ topic, ...setup }) => {
+    if (isQuiz) dispatch(quizSetUp(setup));
+    const text =
+      typed && topic === wish.topic ? typed : t(`artefacts.ask.${artefactType}.message`, { topic });
+    onSend(text, { artefactType, topic, questionCount: isQuiz ? setup.questionCount : undefined });
+  });
+  const submit = () => void send();
+
+  return (
+    <Dialog visible title={t(`artefacts.ask.${artefactType}.title`)} onClose={onClose}>
+      <Card>
+        <FormField
+          control={control}
+          name="topic"
+          label={t('artefacts.setup.topic')}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        {isQuiz && (
+          <Stepper
+            label={t('artefacts.setup.questions')}
+            value={questionCount}
+            range={QUESTION_COUNT}
+            onChange={(count) => setValue('questionCount', count)}
+          />
+        )}
+      </Card>
+      {isQuiz && (
+        <Card>
+          <SegmentedControl
+            label={t('artefacts.setup.timer')}
+            options={TIMINGS}
+            labelOf={(timing) => t(`artefacts.setup.${timing}`)}
+            value={isTimed ? 'timed' : 'untimed'}
+            onChange={(timing) => setValue('isTimed', timing === 'timed')}
+          />
+          {isTimed && (
+            <Stepper
+              label={t('artefacts.setup.perQuestion')}
+              value={timerSec}
+              range={TIMER_SECONDS}
+              step={TIMER_STEP_SEC}
+              format={(seconds) => t('artefacts.setup.seconds', { seconds })}
+              onChange={(seconds) => setValue('timerSec', seconds)}
+            />
+          )}
+        </Card>
+      )}
+      <Button label={t(`artefacts.ask.${artefactType}.submit`)} onPress={submit} />
+      {typed ? (
+        <Button
+          variant="link"
+          label={t('artefacts.setup.justSend')}
+          onPress={() => onSend(typed)}
+        />
+      ) : null}
+    </Dialog>
+  );
+}

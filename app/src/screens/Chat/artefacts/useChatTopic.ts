@@ -1,0 +1,24 @@
+import { BOT_STYLES, type Bot } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { selectExchanges } from '@/store/chat/exchanges';
+import { useAppStore } from '@/store/hooks';
+import { topicOfMessage } from './topic';
+
+/** Gives the latest topic that the learner named in this chat, or else the bot's subject. */
+export function useChatTopic(bot: Bot) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+
+  return () => {
+    const cues = t('artefacts.cues', { returnObjects: true });
+    const suggestions = BOT_STYLES.flatMap((style) => [
+      ...Object.values(t(`chat.openers.${style}`, { returnObjects: true })),
+      ...Object.values(t(`chat.followUps.${style}`, { returnObjects: true })),
+    ]);
+    for (const { text, request } of [...selectExchanges(store.getState(), bot.id)].reverse()) {
+      const topic = request?.topic ?? topicOfMessage(text, cues);
+      if (topic && !suggestions.includes(text)) return topic;
+    }
+    return bot.subject;
+  };
+}

@@ -1,0 +1,49 @@
+import { clip, type Bot } from '@lorefinch/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { plainText } from '@/components/RichText/plainText';
+import { useCached } from '@/hooks/useCached';
+import { botTagline } from '@/i18n';
+import { selectArtefact } from '@/store/artefacts/artefactsSlice';
+import { selectLastAttempt } from '@/store/attempts/attemptsSlice';
+import {
+  selectHasFailedMessage,
+  selectIsReplying,
+  selectLatestMessage,
+} from '@/store/chat/chatSelectors';
+import { useAppSelector } from '@/store/hooks';
+
+// One line is all that shows, so only a reply's opening is parsed.
+const PARSED_LENGTH = 600;
+const PREVIEW_LENGTH = 120;
+
+function useArtefactPreview(id: string | null | undefined) {
+  const { t } = useTranslation();
+  useCached('artefact', id);
+  const artefact = useAppSelector((state) => (id ? selectArtefact(state, id) : undefined));
+  const score = useAppSelector((state) => (id ? selectLastAttempt(state, id)?.score : undefined));
+  if (!artefact) return undefined;
+  const named = { type: t(`artefacts.types.${artefact.type}`), title: plainText(artefact.title) };
+  return typeof score === 'number'
+    ? t('home.scored', { ...named, score })
+    : t('home.artefact', named);
+}
+
+export function usePreview(bot: Bot) {
+  const { t } = useTranslation();
+  const latest = useAppSelector((state) => selectLatestMessage(state, bot.id));
+  const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
+  const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
+  const artefact = useArtefactPreview(latest?.artefactId);
+
+  const lastWords = useMemo(() => {
+    if (!latest) return '';
+    const text = clip(latest.text, PARSED_LENGTH);
+    const words = latest.role === 'bot' ? plainText(text) : t('home.fromYou', { text });
+    return clip(words.replace(/\s+/g, ' '), PREVIEW_LENGTH);
+  }, [latest, t]);
+
+  if (isReplying) return { text: t('home.replying'), tone: 'brand' } as const;
+  if (hasFailed) return { text: t('home.notSent'), tone: 'wrong' } as const;
+  return { text: artefact ?? (lastWords || botTagline(bot)), tone: 'muted' } as const;
+}
