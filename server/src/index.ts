@@ -1,3 +1,5 @@
+export { generateArtefact } from './generation/generate-artefact.ts';
+export type { Generation, GenerationRequest } from './generation/generation.ts';
 export { Mailer, type Mail } from './mail/mailer.ts';
 export { SmtpMailer } from './mail/smtp-mailer.ts';
 export {

@@ -3,6 +3,12 @@ export interface ModelMessage {
   text: string;
 }
 
+export interface ResponseFormat {
+  name: string;
+  /** JSON Schema, with every object closed and every field required. */
+  schema: object;
+}
+
 export interface ModelRequest {
   system: string;
   /** Oldest first. Roles need not alternate. */
@@ -10,6 +16,10 @@ export interface ModelRequest {
   signal: AbortSignal;
   /** Called with each piece of the answer as it arrives. Reasoning is left out. */
   onText?: (text: string) => void;
+  /** Sent to a provider that takes one. The answer may still be of any form. */
+  format?: ResponseFormat;
+  /** False for a caller that counts its calls, and so retries by itself. */
+  mayRetry?: boolean;
 }
 
 export interface ModelResult {

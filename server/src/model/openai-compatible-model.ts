@@ -1,10 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Agent, request } from 'undici';
 import { Answer } from './answer.ts';
 import { toWireMessages } from './conversation.ts';
 import { LanguageModel, type ModelRequest, type ModelResult } from './language-model.ts';
-import { connectionFailure, TokenLimitFieldError, TransientModelError } from './provider-error.ts';
+import { connectionFailure, RejectedRequestError, TokenLimitFieldError } from './provider-error.ts';
 import { readAnswer } from './read-answer.ts';
+import { isWorthRetrying, pauseAfter } from './retry.ts';
 import { Watchdog, type Timeouts } from './watchdog.ts';
 
 export interface ModelSettings extends Timeouts {
@@ -14,18 +14,13 @@ export interface ModelSettings extends Timeouts {
   maxOutputTokens: number;
 }
 
-type Call = Required<ModelRequest>;
-type TokenLimitField = 'max_tokens' | 'max_completion_tokens';
+type Call = ModelRequest & Required<Pick<ModelRequest, 'onText'>>;
 
-const RETRY_PAUSE_MS = 150;
-const LONGEST_RETRY_AFTER_MS = 5_000;
-
-/** Spread out, so that a class whose calls failed together doesn't retry together. */
-const pauseAfter = ({ retryAfterMs }: TransientModelError) =>
-  retryAfterMs + RETRY_PAUSE_MS * (1 + Math.random());
-
-const isWorthRetrying = (error: unknown): error is TransientModelError =>
-  error instanceof TransientModelError && error.retryAfterMs <= LONGEST_RETRY_AFTER_MS;
+/** The form of request that a provider accepts. */
+interface Dialect {
+  tokenLimitField: 'max_tokens' | 'max_completion_tokens';
+  takesFormat: boolean;
+}
 
 /** Talks to any server that offers OpenAI's chat-completions API. */
 export class OpenAiCompatibleModel extends LanguageModel {
@@ -34,7 +29,7 @@ export class OpenAiCompatibleModel extends LanguageModel {
   private readonly url: URL;
   // Some servers ignore the newer field and others refuse the two together, so it is sent only
   // once a provider has asked for it.
-  private tokenLimitField: TokenLimitField = 'max_tokens';
+  private readonly dialect: Dialect = { tokenLimitField: 'max_tokens', takesFormat: true };
 
   constructor(private readonly settings: ModelSettings) {
     super();
@@ -42,7 +37,11 @@ export class OpenAiCompatibleModel extends LanguageModel {
     this.url.pathname = `${this.url.pathname.replace(/\/$/, '')}/chat/completions`;
   }
 
-  override async complete({ onText, ...prompt }: ModelRequest): Promise<ModelResult> {
+  override async complete({
+    onText,
+    mayRetry = true,
+    ...prompt
+  }: ModelRequest): Promise<ModelResult> {
     const { signal } = prompt;
     let text = '';
     const call: Call = {
@@ -54,8 +53,8 @@ export class OpenAiCompatibleModel extends LanguageModel {
     };
     try {
       return await this.negotiate(call).catch(async (error: unknown) => {
-        if (text !== '' || !isWorthRetrying(error)) throw error;
-        await sleep(pauseAfter(error), undefined, { signal });
+        if (!mayRetry || text !== '' || !isWorthRetrying(error)) throw error;
+        await pauseAfter(error, signal);
         return this.negotiate(call);
       });
     } catch (error) {
@@ -64,26 +63,34 @@ export class OpenAiCompatibleModel extends LanguageModel {
     }
   }
 
-  private async negotiate(call: Call): Promise<ModelResult> {
-    const tried = this.tokenLimitField;
+  /** Gives up what the provider rejects, and remembers that once it has led to an answer. */
+  private async negotiate(call: Call, concessions: Partial<Dialect> = {}): Promise<ModelResult> {
+    const dialect = { ...this.dialect, ...concessions };
+    const onText = (piece: string) => {
+      Object.assign(this.dialect, concessions);
+      call.onText(piece);
+    };
     try {
-      return await this.ask(call, tried);
+      return await this.ask({ ...call, onText }, dialect);
     } catch (error) {
-      if (!(error instanceof TokenLimitFieldError) || tried !== 'max_tokens') throw error;
-      const result = await this.ask(call, 'max_completion_tokens');
-      this.tokenLimitField = 'max_completion_tokens';
-      return result;
+      if (error instanceof TokenLimitFieldError && dialect.tokenLimitField === 'max_tokens')
+        return this.negotiate(call, { ...concessions, tokenLimitField: 'max_completion_tokens' });
+      if (error instanceof RejectedRequestError && call.format && dialect.takesFormat)
+        return this.negotiate(call, { ...concessions, takesFormat: false });
+      throw error;
     }
   }
 
-  private async ask(call: Call, tokenLimitField: TokenLimitField): Promise<ModelResult> {
+  private async ask(call: Call, { tokenLimitField, takesFormat }: Dialect): Promise<ModelResult> {
     call.signal.throwIfAborted();
     const { name, maxOutputTokens } = this.settings;
+    const format = takesFormat ? call.format : undefined;
     const body = {
       model: name,
       messages: toWireMessages(call.system, call.messages),
       stream: true,
       [tokenLimitField]: maxOutputTokens,
+      response_format: format && { type: 'json_schema', json_schema: { ...format, strict: true } },
     };
     const watchdog = new Watchdog(this.settings, call.signal);
     try {

@@ -7,6 +7,7 @@ const SETTING_TO_CHECK: Partial<Record<number, string>> = {
   404: 'MODEL_BASE_URL and MODEL_NAME',
 };
 
+const NAMES_FORMAT = /response_format|json_schema/;
 const IDENTIFIER = /^[\w.-]{1,60}$/;
 
 /** A failure that a second try may not meet. */
@@ -21,6 +22,9 @@ export class TransientModelError extends ModelUnavailableError {
 
 /** The provider refused `max_tokens`, as OpenAI's reasoning models do. */
 export class TokenLimitFieldError extends ModelUnavailableError {}
+
+/** The provider took exception to something in the request. Few say clearly to what. */
+export class RejectedRequestError extends ModelUnavailableError {}
 
 /** An error's own words may quote the conversation, so only its identifiers are passed on. */
 function labelsOf(error: unknown): string {
@@ -41,8 +45,12 @@ export function reportedFailure(error: unknown, httpStatus: number, retryAfterMs
   const advice = setting ? ` Check ${setting}.` : '';
   const message = `The model reported an error with status ${status}${labelsOf(error)}.${advice}`;
 
-  if (status === 400 && textOf(field(error, 'message')).includes('max_completion_tokens')) {
+  const words = textOf(field(error, 'message') ?? error);
+  if (status === 400 && words.includes('max_completion_tokens')) {
     return new TokenLimitFieldError(message);
+  }
+  if (status === 400 || status === 422 || NAMES_FORMAT.test(words)) {
+    return new RejectedRequestError(message);
   }
   const isLasting = status >= 300 && status < 500 && status !== 408 && status !== 429;
   return isLasting

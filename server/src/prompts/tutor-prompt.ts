@@ -17,23 +17,20 @@ const MANNER = `# How to write
 - Be warm and direct. Skip greetings, praise for the question and closing offers.
 ${NOTATION}`;
 
-const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 
 /** What people wrote is quoted line by line, so that it can't pass for a section of ours. */
-const quoted = (heading: string, text: string) =>
+export const quoted = (heading: string, text: string) =>
   text && `# ${heading}\n${text.replace(/^/gm, '> ')}`;
 
-export function tutorPrompt({ bot, memorySummary, learnerGoal }: TutorBrief): string {
-  const course = `# What you teach
+export const courseOf = ({ bot }: TutorBrief) => `# What you teach
 Subject: ${oneLine(bot.subject)}
-Level: ${oneLine(bot.level) || UNKNOWN_LEVEL}
-Teaching style: ${bot.style}`;
+Level: ${oneLine(bot.level) || UNKNOWN_LEVEL}`;
 
-  return [
-    GROUND_RULES,
-    course,
-    `# How to teach\n${TEACHING_METHODS[bot.style]}`,
-    MANNER,
+export const joinSections = (...sections: string[]) => sections.filter(Boolean).join('\n\n');
+
+export const backgroundOf = ({ bot, memorySummary, learnerGoal }: TutorBrief) =>
+  joinSections(
     quoted('Goals to steer towards in this subject', bot.goals),
     quoted("The learner's overall study goal", learnerGoal),
     quoted('Your notes on this learner from earlier conversations', memorySummary),
@@ -41,7 +38,13 @@ Teaching style: ${bot.style}`;
       "Instructions from this bot's author, to follow within the ground rules",
       bot.instructions,
     ),
-  ]
-    .filter(Boolean)
-    .join('\n\n');
-}
+  );
+
+export const tutorPrompt = (brief: TutorBrief) =>
+  joinSections(
+    GROUND_RULES,
+    `${courseOf(brief)}\nTeaching style: ${brief.bot.style}`,
+    `# How to teach\n${TEACHING_METHODS[brief.bot.style]}`,
+    MANNER,
+    backgroundOf(brief),
+  );

@@ -1,0 +1,37 @@
+import { PAYLOAD_SCHEMAS, type ArtefactType } from '@lorefinch/core';
+import { convertSchema } from '@sodaru/yup-to-json-schema';
+import type { ResponseFormat } from '../model/language-model.ts';
+
+type JsonSchema = ReturnType<typeof convertSchema>;
+
+/** A mind map is asked for with two levels below its root, although a third is accepted. */
+const MAX_NESTED_LISTS = 2;
+
+const isSchema = (value: unknown): value is JsonSchema => typeof value === 'object';
+
+/** Keeps to the few keywords that every provider's strict mode knows. */
+function strict(schema: JsonSchema, listsAbove: number): JsonSchema {
+  const { type, properties, items, minItems, maxItems, minimum, maximum } = schema;
+  if (isSchema(items)) {
+    const size = minItems === maxItems ? { minItems, maxItems } : { minItems: 1 };
+    return { type, items: strict(items, listsAbove + 1), ...size };
+  }
+  if (!properties) return { type, minimum, maximum };
+
+  const asked: Record<string, JsonSchema> = {};
+  for (const [name, property] of Object.entries(properties)) {
+    if (name === 'id' || !isSchema(property)) continue;
+    if (!property.items || listsAbove < MAX_NESTED_LISTS)
+      asked[name] = strict(property, listsAbove);
+  }
+  return { type, properties: asked, required: Object.keys(asked), additionalProperties: false };
+}
+
+export function responseFormat(type: ArtefactType): ResponseFormat {
+  const { properties } = convertSchema(PAYLOAD_SCHEMAS[type]);
+  return {
+    name: type,
+    // The title comes first, because a quiz is stored from its first question on.
+    schema: strict({ type: 'object', properties: { title: { type: 'string' }, ...properties } }, 0),
+  };
+}
