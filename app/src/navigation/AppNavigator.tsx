@@ -13,6 +13,10 @@ import type { AppStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
 const LibraryScreen = lazyScreen((screens) => screens.LibraryScreen);
+const FlashcardsScreen = lazyScreen((screens) => screens.FlashcardsScreen);
+const DeckEditorScreen = lazyScreen((screens) => screens.DeckEditorScreen);
+const SummaryScreen = lazyScreen((screens) => screens.SummaryScreen);
+const StepsScreen = lazyScreen((screens) => screens.StepsScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
@@ -49,6 +53,26 @@ export function AppNavigator() {
           name="Library"
           component={LibraryScreen}
           options={{ title: t('library.title') }}
+        />
+        <Stack.Screen
+          name="Flashcards"
+          component={FlashcardsScreen}
+          options={{ title: t('artefacts.types.flashcards') }}
+        />
+        <Stack.Screen
+          name="DeckEditor"
+          component={DeckEditorScreen}
+          options={{ title: t('artefacts.types.flashcards') }}
+        />
+        <Stack.Screen
+          name="Summary"
+          component={SummaryScreen}
+          options={{ title: t('artefacts.types.summary') }}
+        />
+        <Stack.Screen
+          name="Steps"
+          component={StepsScreen}
+          options={{ title: t('artefacts.types.steps') }}
         />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>

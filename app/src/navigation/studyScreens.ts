@@ -1,7 +1,11 @@
 // One chunk on the web. Metro moves what two chunks share, such as rich text, into the first load.
 export { ChatScreen } from '@/screens/Chat/ChatScreen';
+export { DeckEditorScreen } from '@/screens/DeckEditor/DeckEditorScreen';
+export { FlashcardsScreen } from '@/screens/Flashcards/FlashcardsScreen';
 export { LibraryScreen } from '@/screens/Library/LibraryScreen';
 export { NotesScreen } from '@/screens/Notes/NotesScreen';
 export { PlansScreen } from '@/screens/Plans/PlansScreen';
-export { QuizScreen } from '@/screens/Quiz/QuizScreen';
 export { QuizResultScreen } from '@/screens/QuizResult/QuizResultScreen';
+export { QuizScreen } from '@/screens/Quiz/QuizScreen';
+export { StepsScreen } from '@/screens/Steps/StepsScreen';
+export { SummaryScreen } from '@/screens/Summary/SummaryScreen';

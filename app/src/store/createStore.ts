@@ -2,13 +2,13 @@ import { configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, persistStore, type Storage } from 'redux-persist';
 import type { Services } from '@/services/services';
 import type { StoreContext } from './context';
-import { rootReducer } from './rootReducer';
+import { rootReducer, type RootState } from './rootReducer';
 
 /** `storage` keeps the preferences. A user's records are in the SQLite cache. */
 export function createStore(services: Services, storage: Storage) {
   const context: StoreContext = { services };
   const store = configureStore({
-    reducer: persistReducer(
+    reducer: persistReducer<RootState>(
       { key: 'lorefinch', version: 1, storage, whitelist: ['preferences'] },
       rootReducer,
     ),

@@ -6,7 +6,7 @@ import { signedInAccount, type Account, type AsyncThunk, type Thunk } from '../c
 import { sync } from '../sync/syncThunks';
 import { askModel } from './askModel';
 import { selectIsReplying, selectLatestMessage } from './chatSelectors';
-import { replyAwaited, replyEnded, replyGrew, selectLiveTurn, type LiveTurn } from './repliesSlice';
+import { replyAwaited, replyEnded, selectLiveTurn, type LiveTurn } from './repliesSlice';
 import { turns } from './turnsSlice';
 
 function answered(answer: ChatAnswer): Changes {

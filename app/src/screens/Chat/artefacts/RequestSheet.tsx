@@ -8,7 +8,7 @@ import {
 } from '@lorefinch/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { boolean, number, object } from 'yup';
+import { boolean, number, object, string } from 'yup';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
