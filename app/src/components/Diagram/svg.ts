@@ -1,1 +1,1 @@
-export { G, Path, Svg } from 'react-native-svg';
+export { Circle, Defs, G, Path, Pattern, Rect, Svg } from 'react-native-svg';

@@ -2,3 +2,7 @@
 export const Svg = 'svg';
 export const G = 'g';
 export const Path = 'path';
+export const Circle = 'circle';
+export const Rect = 'rect';
+export const Defs = 'defs';
+export const Pattern = 'pattern';

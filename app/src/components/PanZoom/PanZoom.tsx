@@ -6,11 +6,17 @@ import { IconButton } from '../IconButton';
 import { Camera, ZOOM_STEP } from './camera';
 import { GestureSurface } from './GestureSurface';
 
+interface PanZoomProps {
+  /** For a parent that also moves the view. */
+  camera?: Camera;
+  children: ReactNode;
+}
+
 /** Fills its parent, and opens with its children fitted. They need a size of their own. */
-export function PanZoom({ children }: { children: ReactNode }) {
+export function PanZoom({ camera: given, children }: PanZoomProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [camera] = useState(() => new Camera());
+  const [camera] = useState(() => given ?? new Camera());
 
   return (
     <View style={styles.frame}>

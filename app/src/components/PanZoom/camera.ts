@@ -1,15 +1,11 @@
 import { Animated } from 'react-native';
+import type { Point, Size } from '../Diagram/layout/geometry';
 
 export const ZOOM_STEP = 1.4;
 const LARGEST_SCALE = 5;
 const LARGEST_FIT = 1.6;
 /** Clear of the edges, and of the controls at the foot. */
 const MARGIN = { x: 16, y: 80 };
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 const clamp = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
@@ -19,6 +15,8 @@ export class Camera {
   private readonly sizes: { viewport?: Size; content?: Size } = {};
   private view = { x: 0, y: 0, scale: 1 };
   private fitScale = 1;
+  /** Until the user moves it, the content is fitted again whenever a size changes. */
+  private isFitted = true;
   private readonly offset = new Animated.ValueXY();
   private readonly scale = new Animated.Value(1);
   readonly style = {
@@ -36,12 +34,22 @@ export class Camera {
       (viewport.width - 2 * MARGIN.x) / content.width,
       height / content.height,
     );
-    this.fit();
+    if (this.isFitted) this.fit();
+    else this.pan(0, 0);
     this.style.opacity.setValue(1);
   }
 
   fit(): void {
     this.moveTo(0, 0, this.fitScale);
+    this.isFitted = true;
+  }
+
+  /** Keeps in place a part of the content that is about to move, relative to the content's centre. */
+  follow(from: Point, to: Point): void {
+    if (this.isFitted) return;
+    this.view.x += (from.x - to.x) * this.view.scale;
+    this.view.y += (from.y - to.y) * this.view.scale;
+    this.offset.setValue(this.view);
   }
 
   pan(dx: number, dy: number): void {
@@ -49,7 +57,7 @@ export class Camera {
   }
 
   /** What lies under `focus`, a point in the viewport, stays there. */
-  zoom(factor: number, focus?: { x: number; y: number }): void {
+  zoom(factor: number, focus?: Point): void {
     const { width = 0, height = 0 } = this.sizes.viewport ?? {};
     const [x, y] = focus ? [focus.x - width / 2, focus.y - height / 2] : [0, 0];
     const scale = clamp(this.view.scale * factor, this.fitScale / 2, LARGEST_SCALE);
@@ -61,6 +69,7 @@ export class Camera {
   private moveTo(x: number, y: number, scale: number): void {
     const within = (offset: number, length = 0) =>
       clamp(offset, (-length * scale) / 2, (length * scale) / 2);
+    this.isFitted = false;
     this.view = {
       x: within(x, this.sizes.content?.width),
       y: within(y, this.sizes.content?.height),

@@ -11,11 +11,13 @@ export interface Point {
   y: number;
 }
 
-/** `x` and `y` are its centre. */
-export interface Box extends Point {
+export interface Size {
   width: number;
   height: number;
 }
+
+/** `x` and `y` are its centre. */
+export type Box = Point & Size;
 
 export interface Layout {
   width: number;
