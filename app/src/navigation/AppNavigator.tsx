@@ -17,6 +17,7 @@ const FlashcardsScreen = lazyScreen((screens) => screens.FlashcardsScreen);
 const DeckEditorScreen = lazyScreen((screens) => screens.DeckEditorScreen);
 const SummaryScreen = lazyScreen((screens) => screens.SummaryScreen);
 const StepsScreen = lazyScreen((screens) => screens.StepsScreen);
+const MindMapScreen = lazyScreen((screens) => screens.MindMapScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
@@ -73,6 +74,11 @@ export function AppNavigator() {
           name="Steps"
           component={StepsScreen}
           options={{ title: t('artefacts.types.steps') }}
+        />
+        <Stack.Screen
+          name="MindMap"
+          component={MindMapScreen}
+          options={{ title: t('artefacts.types.mindmap') }}
         />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>

@@ -3,6 +3,7 @@ export { ChatScreen } from '@/screens/Chat/ChatScreen';
 export { DeckEditorScreen } from '@/screens/DeckEditor/DeckEditorScreen';
 export { FlashcardsScreen } from '@/screens/Flashcards/FlashcardsScreen';
 export { LibraryScreen } from '@/screens/Library/LibraryScreen';
+export { MindMapScreen } from '@/screens/MindMap/MindMapScreen';
 export { NotesScreen } from '@/screens/Notes/NotesScreen';
 export { PlansScreen } from '@/screens/Plans/PlansScreen';
 export { QuizResultScreen } from '@/screens/QuizResult/QuizResultScreen';

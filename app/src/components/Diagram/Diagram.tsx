@@ -5,18 +5,19 @@ import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { Figure } from './Figure';
 import { outlineOf } from './outline';
 import { OutlineList } from './OutlineList';
 
-const importFigure = () => import('./Figure');
-let loaded: Awaited<ReturnType<typeof importFigure>> | undefined;
+const importDagre = () => import('@dagrejs/dagre');
+let loaded: Awaited<ReturnType<typeof importDagre>> | undefined;
 
-/** The web fetches the drawing code on first use, and again for the next diagram if that fails. */
-function useFigure() {
+/** The web fetches the layout library on first use, and again for the next diagram if that fails. */
+function useDagre() {
   const [outcome, setOutcome] = useState<typeof loaded | 'failed'>(loaded);
   useEffect(() => {
     if (outcome) return;
-    importFigure().then(
+    importDagre().then(
       (module) => setOutcome((loaded = module)),
       () => setOutcome('failed'),
     );
@@ -34,7 +35,7 @@ interface DiagramProps {
 export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const code = useFigure();
+  const dagre = useDagre();
   const [width, setWidth] = useState(0);
   const diagram = useMemo(
     () => (streaming ? undefined : parseDiagram(source)),
@@ -45,7 +46,7 @@ export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps
     return <OutlineList items={diagramLines(source).map((text) => ({ text }))} />;
   const outline = diagram ? outlineOf(diagram) : [];
   const asText = <OutlineList items={outline} />;
-  if (code === 'failed') return asText;
+  if (dagre === 'failed') return asText;
 
   return (
     // A screen that is covered by another reports no width.
@@ -53,8 +54,9 @@ export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      {diagram && code && width > 0 ? (
-        <code.Figure
+      {diagram && dagre && width > 0 ? (
+        <Figure
+          dagre={dagre}
           diagram={diagram}
           width={width}
           asText={asText}

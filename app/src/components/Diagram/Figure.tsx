@@ -7,6 +7,7 @@ import { IconButton } from '../IconButton';
 import { FullScreen } from './FullScreen';
 import { GraphDrawing } from './GraphDrawing';
 import type { Layout } from './layout/geometry';
+import type { Dagre } from './layout/layered';
 import { layOut } from './layout/layOut';
 import { TimelineDrawing } from './TimelineDrawing';
 
@@ -22,14 +23,14 @@ function ScaledGraph({ layout, scale }: { layout: Layout; scale: number }) {
 }
 
 /** The drawing as it fits into `width`, and at its own size. */
-function draw(diagram: Diagram, width: number, fontScale: number) {
+function draw(dagre: Dagre, diagram: Diagram, width: number, fontScale: number) {
   if (diagram.kind === 'timeline') {
     const fitted = <TimelineDrawing timeline={diagram} />;
     return { fitted, whole: <View style={{ width }}>{fitted}</View> };
   }
   let layout: Layout;
   try {
-    layout = layOut(diagram, width / fontScale);
+    layout = layOut(dagre, diagram, width / fontScale);
   } catch {
     // Dagre gives up on some tangles of parallel edges.
     return undefined;
@@ -41,6 +42,7 @@ function draw(diagram: Diagram, width: number, fontScale: number) {
 }
 
 interface FigureProps {
+  dagre: Dagre;
   diagram: Diagram;
   width: number;
   /** What a screen reader says in place of the drawing. */
@@ -48,13 +50,16 @@ interface FigureProps {
   asText: ReactNode;
 }
 
-export function Figure({ diagram, width, description, asText }: FigureProps) {
+export function Figure({ dagre, diagram, width, description, asText }: FigureProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [showsText, setShowsText] = useState(false);
   const [isEnlarged, setEnlarged] = useState(false);
-  const drawing = useMemo(() => draw(diagram, width, fontScale), [diagram, width, fontScale]);
+  const drawing = useMemo(
+    () => draw(dagre, diagram, width, fontScale),
+    [dagre, diagram, width, fontScale],
+  );
   if (!drawing) return asText;
 
   const described = (picture: ReactNode) => (

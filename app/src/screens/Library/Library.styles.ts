@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ space }) => ({
+export const useStyles = makeStyles(({ radius, space }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   // A link's text lines up with the card's, while its larger target reaches past it.
@@ -8,4 +8,19 @@ export const useStyles = makeStyles(({ space }) => ({
   atStart: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', gap: space.sm },
   about: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
+
+  list: { flexGrow: 1, paddingHorizontal: space.gutter },
+  listHeader: { gap: space.sm, paddingVertical: space.xs },
+  edgeToEdge: { marginHorizontal: -space.gutter },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingEnd: 0,
+    borderRadius: radius.button,
+    userSelect: 'none',
+  },
 }));

@@ -8,7 +8,7 @@ import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
 import { sync } from '@/store/sync/syncThunks';
-import { MemoryCard } from './MemoryCard';
+import { LibraryList } from './LibraryList';
 
 export function LibraryScreen({ route, navigation }: AppScreenProps<'Library'>) {
   const bot = useBot(route.params.botId);
@@ -27,8 +27,8 @@ export function LibraryScreen({ route, navigation }: AppScreenProps<'Library'>) 
   );
 
   return (
-    <Screen header={header}>
-      <MemoryCard key={bot.id} bot={bot} />
+    <Screen scroll={false} header={header}>
+      <LibraryList key={bot.id} bot={bot} />
     </Screen>
   );
 }

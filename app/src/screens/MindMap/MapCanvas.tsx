@@ -31,13 +31,20 @@ export function MapCanvas({ root, onAsk }: { root: Idea; onAsk: (idea: Idea) => 
   function toggleFold(idea: Idea) {
     const others = foldedIds.filter((id) => id !== idea.id);
     const next = foldedIds.includes(idea.id) ? others : [...others, idea.id];
-    camera.follow(offsetFromCentre(layout, idea), offsetFromCentre(layOutMap(root, sizes, next), idea));
+    camera.follow(
+      offsetFromCentre(layout, idea),
+      offsetFromCentre(layOutMap(root, sizes, next), idea),
+    );
     setFoldedIds(next);
   }
 
   function actionsFor(idea: Idea): MenuAction[] {
     const isFolded = foldedIds.includes(idea.id);
-    const ask: MenuAction = { label: t('mindMap.ask'), icon: 'chatbubble-outline', onPress: () => onAsk(idea) };
+    const ask: MenuAction = {
+      label: t('mindMap.ask'),
+      icon: 'chatbubble-outline',
+      onPress: () => onAsk(idea),
+    };
     const fold: MenuAction = {
       label: t(isFolded ? 'mindMap.unfold' : 'mindMap.fold'),
       icon: isFolded ? 'add-circle-outline' : 'remove-circle-outline',

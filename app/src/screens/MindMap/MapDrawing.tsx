@@ -60,7 +60,9 @@ export function MapDrawing({ layout, onMeasure, onChoose, onUnfold }: MapDrawing
                 styles.placed,
                 styles.node,
                 frameOf(node),
-                isFilled(idea) ? { backgroundColor: idea.color } : [styles.leaf, { borderColor: idea.color }],
+                isFilled(idea)
+                  ? { backgroundColor: idea.color }
+                  : [styles.leaf, { borderColor: idea.color }],
               ]}
             >
               <NodeLabel idea={idea} onMeasure={onMeasure} />

@@ -49,7 +49,11 @@ export function MapExport({ root, title, onDone }: MapExportProps) {
 
   return (
     <View aria-hidden style={styles.outOfSight}>
-      <View ref={paper} collapsable={false} style={[styles.paper, { width: width * zoom, height: height * zoom }]}>
+      <View
+        ref={paper}
+        collapsable={false}
+        style={[styles.paper, { width: width * zoom, height: height * zoom }]}
+      >
         <View style={{ transform: [{ scale: zoom }] }}>
           <MapDrawing layout={layout} onMeasure={onMeasure} />
         </View>

@@ -15,13 +15,31 @@ export const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   // Out of the flow, so that the label sizes its node and never the other way round.
   labelRoom: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
   label: { maxWidth: '100%' },
-  count: { ...centred, minWidth: 28, height: 24, borderRadius: radius.pill, borderWidth: 1.5, backgroundColor: colors.card },
+  count: {
+    ...centred,
+    minWidth: 28,
+    height: 24,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    backgroundColor: colors.card,
+  },
 
   outOfSight: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
   paper: { ...centred, backgroundColor: colors.background },
 
-  outline: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.gutter, paddingTop: space.xs },
+  outline: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    padding: space.gutter,
+    paddingTop: space.xs,
+  },
   outlineRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginEnd: -space.sm },
   bullet: { width: 9, height: 9, borderRadius: radius.pill },
-  sublist: { marginStart: space.xs, paddingStart: space.lg, borderStartWidth: 1, borderColor: colors.line },
+  sublist: {
+    marginStart: space.xs,
+    paddingStart: space.lg,
+    borderStartWidth: 1,
+    borderColor: colors.line,
+  },
 }));

@@ -43,7 +43,11 @@ function MindMap({ artefact, onBack }: { artefact: Artefact<'mindmap'>; onBack: 
   return (
     <SafeAreaView style={styles.screen}>
       <Header title={title} onBack={onBack} trailing={actions} />
-      {showsOutline ? <MapOutline root={root} onAsk={ask} /> : <MapCanvas root={root} onAsk={ask} />}
+      {showsOutline ? (
+        <MapOutline root={root} onAsk={ask} />
+      ) : (
+        <MapCanvas root={root} onAsk={ask} />
+      )}
     </SafeAreaView>
   );
 }
@@ -51,7 +55,7 @@ function MindMap({ artefact, onBack }: { artefact: Artefact<'mindmap'>; onBack: 
 export function MindMapScreen({ route, navigation }: AppScreenProps<'MindMap'>) {
   return (
     <ArtefactGate artefactId={route.params.artefactId} type="mindmap">
-      {(artefact) => <MindMap key={artefact.id} artefact={artefact} onBack={() => navigation.goBack()} />}
+      {(artefact) => <MindMap artefact={artefact} onBack={() => navigation.goBack()} />}
     </ArtefactGate>
   );
 }

@@ -30,7 +30,10 @@ export const NodeLabel = memo(function NodeLabel({ idea, onMeasure }: NodeLabelP
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.labelRoom, { width: lineWidthFor(idea) * fontScale }]}>
-      <View style={styles.label} onLayout={({ nativeEvent }) => onMeasure(idea.id, nativeEvent.layout)}>
+      <View
+        style={styles.label}
+        onLayout={({ nativeEvent }) => onMeasure(idea.id, nativeEvent.layout)}
+      >
         <RichText
           inline
           centered

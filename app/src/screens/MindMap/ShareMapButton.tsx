@@ -26,10 +26,22 @@ export function ShareMapButton({ root, title }: { root: Idea; title: string }) {
 
   return (
     <>
-      <Touchable feedback="wash" aria-label={t('mindMap.share')} aria-busy={isBusy} onPress={() => void start()} style={styles.share}>
-        {isBusy ? <ActivityIndicator color={colors.brandText} /> : <Icon name="share-outline" size={24} />}
+      <Touchable
+        feedback="wash"
+        aria-label={t('mindMap.share')}
+        aria-busy={isBusy}
+        onPress={() => void start()}
+        style={styles.share}
+      >
+        {isBusy ? (
+          <ActivityIndicator color={colors.brandText} />
+        ) : (
+          <Icon name="share-outline" size={24} />
+        )}
       </Touchable>
-      {phase === 'drawing' && <MapExport root={root} title={title} onDone={() => setPhase('idle')} />}
+      {phase === 'drawing' && (
+        <MapExport root={root} title={title} onDone={() => setPhase('idle')} />
+      )}
     </>
   );
 }

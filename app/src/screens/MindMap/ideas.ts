@@ -24,7 +24,11 @@ const hasMaths = (label: string) =>
     'spans' in block ? block.spans.some(({ formula }) => formula) : block.kind === 'formula',
   );
 
-export function toIdea({ label, children }: MindNode, path: number[] = [], trail: string[] = []): Idea {
+export function toIdea(
+  { label, children }: MindNode,
+  path: number[] = [],
+  trail: string[] = [],
+): Idea {
   const words = plainText(label, { inline: true });
   const [branch = -1] = path;
   return {

@@ -9,16 +9,20 @@ const tree = (levels) =>
     label: fc.constant('Idea'),
     children: levels > 0 ? fc.array(tree(levels - 1), { maxLength: 5 }) : fc.constant([]),
   });
-const sizeUpTo = (max) => fc.record({ width: fc.integer({ min: 1, max }), height: fc.integer({ min: 1, max }) });
+const sizeUpTo = (max) =>
+  fc.record({ width: fc.integer({ min: 1, max }), height: fc.integer({ min: 1, max }) });
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
-const isWithin = (centre, length, room) => Math.abs(centre - room / 2) <= (room - length) / 2 + 1e-6;
+const isWithin = (centre, length, room) =>
+  Math.abs(centre - room / 2) <= (room - length) / 2 + 1e-6;
 
 it('gives every idea a node that holds its label, inside the map and clear of the others', () => {
   fc.assert(
     fc.property(tree(3), fc.array(sizeUpTo(300), { minLength: 1 }), (map, someSizes) => {
       const ideas = ideasIn(toIdea(map));
-      const sizes = new Map(ideas.map(({ id }, index) => [id, someSizes[index % someSizes.length]]));
+      const sizes = new Map(
+        ideas.map(({ id }, index) => [id, someSizes[index % someSizes.length]]),
+      );
       const { nodes, width, height } = layOutMap(ideas[0], sizes);
       const isSound = (node) =>
         node.width > sizes.get(node.idea.id).width &&

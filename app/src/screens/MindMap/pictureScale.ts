@@ -7,4 +7,8 @@ const LONGEST_SIDE = 8_000;
 
 /** Pixels to a point in the exported picture. */
 export const pictureScale = ({ width, height }: Size) =>
-  Math.min(SHARP, LONGEST_SIDE / Math.max(width, height), Math.sqrt(MOST_PIXELS / (width * height)));
+  Math.min(
+    SHARP,
+    LONGEST_SIDE / Math.max(width, height),
+    Math.sqrt(MOST_PIXELS / (width * height)),
+  );

@@ -1,6 +1,6 @@
 import type { DiagramGraph } from '@lorefinch/core';
 import type { Layout } from './geometry';
-import { layOutInLayers } from './layered';
+import { layOutInLayers, type Dagre } from './layered';
 import { cycleOf, layOutAsRing } from './ring';
 
 const TEXT_WIDTHS = [190, 112, 76];
@@ -8,7 +8,7 @@ const TEXT_WIDTHS = [190, 112, 76];
 const READABLE_SCALE = 0.92;
 
 /** Wraps labels tighter, and then turns a sideways flow top-down, until the drawing fits. */
-export function layOut(diagram: DiagramGraph, room: number): Layout {
+export function layOut(dagre: Dagre, diagram: DiagramGraph, room: number): Layout {
   const cycle = cycleOf(diagram);
   const canTurn = diagram.kind === 'flow' && ['LR', 'RL'].includes(diagram.direction);
   const tried: Layout[] = [];
@@ -16,7 +16,7 @@ export function layOut(diagram: DiagramGraph, room: number): Layout {
     for (const textWidth of TEXT_WIDTHS) {
       const layout = cycle
         ? layOutAsRing(cycle, textWidth)
-        : layOutInLayers({ ...diagram, direction }, textWidth);
+        : layOutInLayers(dagre, { ...diagram, direction }, textWidth);
       if (layout.width * READABLE_SCALE <= room) return layout;
       tried.push(layout);
     }

@@ -1,8 +1,11 @@
-import { Graph, layout } from '@dagrejs/dagre';
+import type * as dagreModule from '@dagrejs/dagre';
 import type { DiagramEdge, DiagramGraph } from '@lorefinch/core';
 import { measureNode, NOTE_TYPE, type Layout, type Point } from './geometry';
 import { measureLabel } from './measureLabel';
 import { AXES, loopBeside, roomForLoop, routeBetween } from './routes';
+
+/** It is handed in, so that the web can fetch it on first use. */
+export type Dagre = Pick<typeof dagreModule, 'Graph' | 'layout'>;
 
 const UNPLACED = { x: 0, y: 0 };
 
@@ -13,7 +16,11 @@ function firstFork<Edge extends DiagramEdge>(edges: Edge[]): Edge[] {
 }
 
 /** Dagre writes each position into the object that it was given. */
-export function layOutInLayers(diagram: DiagramGraph, textWidth: number): Layout {
+export function layOutInLayers(
+  { Graph, layout }: Dagre,
+  diagram: DiagramGraph,
+  textWidth: number,
+): Layout {
   const isFlow = diagram.kind === 'flow';
   const axes = AXES[diagram.direction];
   const page = {

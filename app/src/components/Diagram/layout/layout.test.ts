@@ -1,3 +1,4 @@
+import * as dagre from '@dagrejs/dagre';
 import { parseDiagram } from '@lorefinch/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -11,12 +12,16 @@ const distinct = (nodes, axis) => new Set(nodes.map((node) => node[axis])).size;
 it('turns a sideways flow top-down only where it would not fit', () => {
   const flow = parseDiagram('graph LR\nProphase --> Metaphase --> Anaphase --> Telophase');
 
-  expect(distinct(layOut(flow, 700).nodes, 'y')).toBe(1);
-  expect(distinct(layOut(flow, PHONE).nodes, 'x')).toBe(1);
+  expect(distinct(layOut(dagre, flow, 700).nodes, 'y')).toBe(1);
+  expect(distinct(layOut(dagre, flow, PHONE).nodes, 'x')).toBe(1);
 });
 
 it('sets a cycle out clockwise', () => {
-  const [top, right, bottom, left] = layOut(parseDiagram('graph\nA-->B-->C-->D-->A'), PHONE).nodes;
+  const [top, right, bottom, left] = layOut(
+    dagre,
+    parseDiagram('graph\nA-->B-->C-->D-->A'),
+    PHONE,
+  ).nodes;
 
   expect([top.x, right.y]).toEqual([bottom.x, left.y]);
   expect(left.x).toBeLessThan(right.x);
@@ -26,7 +31,7 @@ it('sets a cycle out clockwise', () => {
 it.each(['mindmap\nRoot\n A\n  A1\n B\n  B1\n C\n  C1', 'graph LR\nRoot --> A & B & C --> End'])(
   'keeps branches in their written order in %j',
   (source) => {
-    const { nodes } = layOut(parseDiagram(source), 700);
+    const { nodes } = layOut(dagre, parseDiagram(source), 700);
     const names = nodes.sort((a, b) => a.y - b.y).map(({ title }) => title.lines[0]);
 
     expect(names.filter((name) => name.length === 1)).toEqual(['A', 'B', 'C']);
@@ -44,7 +49,7 @@ it('lets no two nodes overlap', () => {
     Math.abs(a.y - b.y) < (a.height + b.height) / 2;
   fc.assert(
     fc.property(links, (lines) => {
-      const { nodes } = layOut(parseDiagram(['graph', ...lines].join('\n')), PHONE);
+      const { nodes } = layOut(dagre, parseDiagram(['graph', ...lines].join('\n')), PHONE);
       for (const node of nodes)
         expect(nodes.filter((other) => overlap(node, other))).toEqual([node]);
     }),

@@ -1,0 +1,55 @@
+import { ScrollView } from 'react-native';
+import { useIsWide } from '@/hooks/useIsWide';
+import { makeStyles } from '@/theme';
+import { Chip } from './Chip';
+
+// More than these would crowd out the list, so they stay in one row.
+const MOST_WRAPPED_CHIPS = 15;
+
+interface FilterChipsProps<Key extends string> {
+  label: string;
+  filters: { key: Key; label: string }[];
+  chosen: Key;
+  onChoose: (key: Key) => void;
+}
+
+/** A row of choices above a list. It brings its own gutters. */
+export function FilterChips<Key extends string>({
+  label,
+  filters,
+  chosen,
+  onChoose,
+}: FilterChipsProps<Key>) {
+  const styles = useStyles();
+  const wraps = useIsWide() && filters.length <= MOST_WRAPPED_CHIPS;
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.chips, wraps && styles.wrapped]}
+    >
+      {filters.map((filter) => (
+        <Chip
+          key={filter.key}
+          label={filter.label}
+          selected={filter.key === chosen}
+          onPress={() => onChoose(filter.key)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  chips: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
+  // A mouse can't swipe a row sideways.
+  wrapped: { flex: 1, flexWrap: 'wrap' },
+}));

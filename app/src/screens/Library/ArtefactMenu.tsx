@@ -1,0 +1,66 @@
+import type { Artefact } from '@lorefinch/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Dialog } from '@/components/Dialog';
+import { useToast } from '@/components/Toast';
+import { useAction } from '@/hooks/useAction';
+import { deleteArtefact } from '@/store/artefacts/artefactsThunks';
+import { useAppDispatch } from '@/store/hooks';
+import { RenameForm } from './RenameForm';
+
+interface ArtefactMenuProps {
+  artefact: Artefact;
+  /** Hide the menu with this and keep it mounted: its dialogs come after it. */
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const [dialog, setDialog] = useState<'rename' | 'delete'>();
+  const closeDialog = () => setDialog(undefined);
+  const { id, title, type } = artefact;
+
+  const deletion = useAction(async () => {
+    await dispatch(deleteArtefact(id));
+    closeDialog();
+    showToast({ message: t('library.deletion.done') });
+  });
+  const askToDelete = () => {
+    deletion.clearError();
+    setDialog('delete');
+  };
+
+  const actions: MenuAction[] = [
+    {
+      label: t('library.rename'),
+      icon: 'create-outline',
+      takesFocus: true,
+      onPress: () => setDialog('rename'),
+    },
+    { label: t('library.delete'), icon: 'trash-outline', destructive: true, onPress: askToDelete },
+  ];
+
+  return (
+    <>
+      <ActionMenu {...menu} title={title} actions={actions} />
+      <Dialog visible={dialog === 'rename'} title={t('library.rename')} onClose={closeDialog}>
+        <RenameForm key={id} artefact={artefact} onDone={closeDialog} />
+      </Dialog>
+      <ConfirmDialog
+        visible={dialog === 'delete'}
+        title={t('library.deletion.title', { title })}
+        message={t(type === 'quiz' ? 'library.deletion.quizMessage' : 'library.deletion.message')}
+        confirmLabel={t('library.delete')}
+        loading={deletion.isRunning}
+        error={deletion.error}
+        onConfirm={deletion.run}
+        onCancel={closeDialog}
+      />
+    </>
+  );
+}

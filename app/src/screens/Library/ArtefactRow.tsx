@@ -1,0 +1,69 @@
+import type { Artefact } from '@lorefinch/core';
+import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { artefactFacts } from '@/components/Artefacts/artefactFacts';
+import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
+import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
+import { CardSlice } from '@/components/CardSlice';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatDay } from '@/i18n';
+import { selectLastAttempt } from '@/store/attempts/attemptsSlice';
+import { useAppSelector } from '@/store/hooks';
+import { useStyles } from './Library.styles';
+
+interface ArtefactRowProps {
+  artefact: Artefact;
+  isFirst: boolean;
+  isLast: boolean;
+  onMenu: (artefact: Artefact) => void;
+}
+
+export const ArtefactRow = memo(function ArtefactRow({
+  artefact,
+  onMenu,
+  ...place
+}: ArtefactRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const open = useOpenArtefact();
+  const today = useAppSelector((state) => state.usage.deviceDay);
+  const score = useAppSelector((state) => selectLastAttempt(state, artefact.id)?.score ?? null);
+  const facts = score === null ? artefactFacts(artefact) : t('library.scored', { score });
+
+  return (
+    <CardSlice {...place}>
+      <View style={styles.row}>
+        <Touchable
+          feedback="wash"
+          onPress={() => open(artefact)}
+          onLongPress={() => onMenu(artefact)}
+          style={styles.opener}
+        >
+          <ArtefactTile type={artefact.type} />
+          <View style={styles.fill}>
+            <Text variant="label" numberOfLines={2}>
+              {artefact.title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {t('library.factsAndDay', {
+                facts,
+                day: formatDay(artefact.createdAt, parseISO(today)),
+              })}
+            </Text>
+          </View>
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('library.options', { title: artefact.title })}
+          size={18}
+          tone="muted"
+          onPress={() => onMenu(artefact)}
+        />
+      </View>
+    </CardSlice>
+  );
+});

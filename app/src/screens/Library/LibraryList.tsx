@@ -1,0 +1,81 @@
+import type { Artefact, ArtefactType, Bot } from '@lorefinch/core';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { FilterChips } from '@/components/FilterChips';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useCached } from '@/hooks/useCached';
+import { selectArtefactsOfBot } from '@/store/artefacts/artefactsSlice';
+import { useAppSelector } from '@/store/hooks';
+import { space } from '@/theme';
+import { ArtefactMenu } from './ArtefactMenu';
+import { ArtefactRow } from './ArtefactRow';
+import { useStyles } from './Library.styles';
+import { MemoryCard } from './MemoryCard';
+import { NoArtefacts } from './NoArtefacts';
+
+type Filter = ArtefactType | 'all';
+const FILTERS: Filter[] = ['all', 'quiz', 'flashcards', 'mindmap', 'summary', 'steps'];
+const SCREENS_OF_ROWS_KEPT = 7;
+
+const passes =
+  (filter: Filter) =>
+  ({ type }: Artefact) =>
+    filter === 'all' || filter === type;
+
+export function LibraryList({ bot }: { bot: Bot }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useBottomInset() + space.lg;
+  const reading = useCached('library', bot.id);
+  const artefacts = useAppSelector((state) => selectArtefactsOfBot(state, bot.id));
+  const [wanted, setWanted] = useState<Filter>('all');
+  const [menu, setMenu] = useState<{ artefact: Artefact; visible: boolean }>();
+  const showMenu = useCallback((artefact: Artefact) => setMenu({ artefact, visible: true }), []);
+
+  const all = reading.phase === 'read' ? artefacts : [];
+  const filters = FILTERS.filter((filter) => all.some(passes(filter)));
+  // Deleting the last of a type takes its filter away.
+  const chosen = filters.includes(wanted) ? wanted : 'all';
+  const shown = all.filter(passes(chosen));
+
+  const header = (
+    <View style={styles.listHeader}>
+      <MemoryCard bot={bot} />
+      {filters.length > 0 && (
+        <View style={styles.edgeToEdge}>
+          <FilterChips
+            label={t('library.filter')}
+            filters={filters.map((key) => ({ key, label: t(`library.filters.${key}`) }))}
+            chosen={chosen}
+            onChoose={setWanted}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        role="list"
+        aria-label={t('library.title')}
+        data={shown}
+        renderItem={({ item, index }) => (
+          <ArtefactRow
+            artefact={item}
+            isFirst={index === 0}
+            isLast={index === shown.length - 1}
+            onMenu={showMenu}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<NoArtefacts botId={bot.id} reading={reading} />}
+        windowSize={SCREENS_OF_ROWS_KEPT}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
+      {menu && <ArtefactMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+    </>
+  );
+}

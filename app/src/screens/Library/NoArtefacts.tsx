@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FirstSyncGate } from '@/components/FirstSyncGate';
+import { Skeleton } from '@/components/Skeleton';
+import type { useCached } from '@/hooks/useCached';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+interface NoArtefactsProps {
+  botId: string;
+  reading: ReturnType<typeof useCached>;
+}
+
+/** Stands in for the list while it is read, if that fails, and when it is empty. */
+export function NoArtefacts({ botId, reading }: NoArtefactsProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const skeleton = <Skeleton height={200} />;
+  const failureTitle = t('library.loadFailed');
+
+  if (reading.phase === 'reading') return skeleton;
+  if (reading.phase === 'failed')
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={failureTitle}
+        message={t('artefacts.unread.message')}
+      >
+        <Button small label={t('common.tryAgain')} onPress={reading.retry} />
+      </EmptyState>
+    );
+  return (
+    <FirstSyncGate skeleton={skeleton} failureTitle={failureTitle}>
+      <EmptyState
+        icon="albums-outline"
+        title={t('library.empty.title')}
+        message={t('library.empty.message')}
+      >
+        <Button
+          small
+          label={t('library.empty.action')}
+          onPress={() => navigation.navigate('Chat', { botId }, { pop: true })}
+        />
+      </EmptyState>
+    </FirstSyncGate>
+  );
+}
