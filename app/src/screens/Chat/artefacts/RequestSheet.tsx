@@ -49,7 +49,7 @@ export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps
     resolver: yupResolver(setupSchema),
     defaultValues: {
       ...last,
-      topic: wish.topic,
+      topic: wish.topic ?? '',
       questionCount: wish.questionCount ?? last.questionCount,
     },
   });

@@ -2,6 +2,7 @@ import { BOT_STYLES, type Bot } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { selectExchanges } from '@/store/chat/exchanges';
 import { useAppStore } from '@/store/hooks';
+import { readRequest } from './readRequest';
 import { topicOfMessage } from './topic';
 
 /** Gives the latest topic that the learner named in this chat, or else the bot's subject. */
@@ -16,7 +17,8 @@ export function useChatTopic(bot: Bot) {
       ...Object.values(t(`chat.followUps.${style}`, { returnObjects: true })),
     ]);
     for (const { text, request } of [...selectExchanges(store.getState(), bot.id)].reverse()) {
-      const topic = request?.topic ?? topicOfMessage(text, cues);
+      const wish = request ?? readRequest(text, cues);
+      const topic = wish ? wish.topic : topicOfMessage(text, cues);
       if (topic && !suggestions.includes(text)) return topic;
     }
     return bot.subject;
