@@ -64,7 +64,8 @@ describe('migrations', () => {
 it('reads no more than a page of a long thread, whatever the route', async () => {
   const { learner, bot } = await learnerWithBot();
   const { cursor } = await learner.read('/sync');
-  await fillThread(learner, bot, 30_000);
+  // In a smaller table, the planner rightly finds one scan cheaper than 500 look-ups.
+  await fillThread(learner, bot, 50_000);
 
   const query = vi.spyOn(pg.Client.prototype, 'query');
   await learner.chat(bot, 'Hello');

@@ -5,6 +5,7 @@ import {
   type ArtefactInput,
   type ArtefactPatch,
   type ArtefactQuery,
+  type Payloads,
   type Page,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
@@ -25,6 +26,7 @@ export type NewArtefact = ArtefactInput &
   Partial<Pick<Artefact, 'topic' | 'building' | 'questionCount'>>;
 
 const ONLY_FOR_DECKS = problem('wrong_type', 'left out, since only a deck can be edited');
+const RECENT_QUIZZES = 3;
 const SIZE_COLUMNS = ['artefact.id', 'artefact.payloadBytes'];
 
 @Injectable()
@@ -66,6 +68,17 @@ export class ArtefactsService {
       .select(SIZE_COLUMNS)
       .andWhere({ id: In(ids) });
     return new Map((await sizes.getMany()).map(({ id, payloadBytes }) => [id, payloadBytes]));
+  }
+
+  /** The questions of the user's latest quizzes with a bot, the newest quiz first. */
+  async recentPrompts(userId: string, botId: string): Promise<string[]> {
+    const latest = await artefactsOf(this.db, userId)
+      .andWhere({ botId, type: 'quiz' })
+      .orderBy('artefact.createdAt', 'DESC')
+      .limit(RECENT_QUIZZES)
+      .getMany();
+    const questions = latest.flatMap(({ payload }) => (payload as Payloads['quiz']).questions);
+    return questions.map(({ prompt }) => prompt);
   }
 
   create(userId: string, input: ArtefactInput): Promise<Artefact> {

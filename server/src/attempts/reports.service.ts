@@ -58,10 +58,11 @@ export class ReportsService {
       order: { finishedAt: 'DESC', seq: 'DESC' },
     });
     for (const attempt of attempts) {
-      Object.assign(attempt, grade(marksOf(quiz.payload.questions, attempt), reported));
+      const figures = grade(marksOf(quiz.payload.questions, attempt), reported);
+      await db.update(AttemptEntity, { id: attempt.id }, figures);
+      Object.assign(attempt, figures);
       changed('attempts', attempt.id, quiz.botId);
     }
-    await db.save(attempts);
     const days = attempts.map(({ day }) => day);
     await recountDays(write, quiz.botId, days);
     return attempts.map(toAttempt);

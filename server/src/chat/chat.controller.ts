@@ -15,7 +15,8 @@ import { EVENT_STREAM, formatEvent, startEventStream } from '../http/event-strea
 import { jsonSchemaOf } from '../http/openapi.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import type { UserEntity } from '../users/user.entity.ts';
-import { ChatService, type ChatListener } from './chat.service.ts';
+import { ChatService } from './chat.service.ts';
+import type { ChatListener } from './turn.ts';
 
 @Controller('bots/:id/chat')
 export class ChatController {
@@ -27,7 +28,8 @@ export class ChatController {
   @Post()
   @HttpCode(HttpStatus.OK)
   @ApiOkResponse({
-    description: 'The answer. A stream has `delta` events, then `done` with the answer or `error`.',
+    description:
+      'The answer. A stream has `delta` or `question` events, then `done` with the answer or `error`.',
     content: {
       'application/json': {
         schema: { oneOf: [chatReplySchema, chatRefusalSchema].map(jsonSchemaOf) },
@@ -54,6 +56,7 @@ export class ChatController {
       signal,
       onAccepted: () => startEventStream(response),
       onText: (text) => response.write(formatEvent({ event: 'delta', data: { text } })),
+      onQuestion: (arrival) => response.write(formatEvent({ event: 'question', data: arrival })),
     });
     response.end(data && formatEvent({ event: 'done', data }));
   }

@@ -1,17 +1,19 @@
 import { Module } from '@nestjs/common';
+import { ArtefactsModule } from '../artefacts/artefacts.module.ts';
 import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { MemoryModule } from '../memory/memory.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
+import { ArtefactTurn } from './artefact-turn.service.ts';
 import { ChatController } from './chat.controller.ts';
 import { ChatService } from './chat.service.ts';
 import { ClaimsService } from './claims.service.ts';
 import { TurnsService } from './turns.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, MemoryModule, MessagesModule, UsageModule],
+  imports: [ArtefactsModule, BotsModule, ChangesModule, MemoryModule, MessagesModule, UsageModule],
   controllers: [ChatController],
-  providers: [ChatService, ClaimsService, TurnsService],
+  providers: [ArtefactTurn, ChatService, ClaimsService, TurnsService],
 })
 export class ChatModule {}

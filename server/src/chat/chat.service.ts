@@ -9,58 +9,59 @@ import { chatPrompt } from '../prompts/chat-prompt.ts';
 import { SETTINGS, type Settings } from '../runtime/settings.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import type { UserEntity } from '../users/user.entity.ts';
+import { artefactRequestOf } from './artefact-request.ts';
+import { ArtefactTurn } from './artefact-turn.service.ts';
+import { refusalNotice, type ChatListener, type TurnOutcome } from './turn.ts';
 import { TurnsService, type OpenTurn } from './turns.service.ts';
-
-const WORDLESS_REFUSAL = "The AI model can't help with that request.";
-
-type Outcome = Exchange & { refusal?: string | null };
-
-export interface ChatListener {
-  /** Fires when the user stops the turn. */
-  signal: AbortSignal;
-  /** The message is stored, and the request can no longer be turned down. */
-  onAccepted?: () => void;
-  onText?: (text: string) => void;
-}
 
 @Injectable()
 export class ChatService {
   constructor(
     private readonly turns: TurnsService,
+    private readonly artefactTurn: ArtefactTurn,
     private readonly transcript: Transcript,
     private readonly usage: UsageService,
     private readonly model: LanguageModel,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
-  /** Undefined if the turn was stopped before its first word. */
+  /** Undefined if the turn was stopped before it had anything to keep. */
   async answer(
     user: UserEntity,
     botId: string,
-    { messages, regenerate = false }: ChatRequest,
+    body: ChatRequest,
     listener: ChatListener,
   ): Promise<ChatAnswer | undefined> {
-    const newest = messages.at(-1);
+    const newest = body.messages.at(-1);
     if (!newest) throw ApiError.ofFields({ messages: problem('too_few', 1) });
-    const message = { id: newest.id ?? randomUUID(), text: newest.text, request: null };
+    const request = artefactRequestOf(body, newest.text);
+    const message = { id: newest.id ?? randomUUID(), text: newest.text, request };
 
     const opened = await this.turns.open({
       userId: user.id,
       botId,
       message,
-      regenerate,
+      regenerate: body.regenerate ?? false,
       signal: listener.signal,
     });
     listener.onAccepted?.();
-    if ('claim' in opened) return this.toAnswer(user, await this.reply(user, opened, listener));
-    if (opened.reply) listener.onText?.(opened.reply.text);
-    return this.toAnswer(user, opened);
+    return this.toAnswer(user, await this.outcomeOf(opened, listener));
   }
 
-  private async reply(user: UserEntity, turn: OpenTurn, listener: ChatListener): Promise<Exchange> {
-    const { bot, memorySummary } = turn.thread;
-    const brief = { bot, memorySummary, learnerGoal: user.goal };
-    const prompt = chatPrompt(brief, turn.context, this.settings.promptBudgetChars);
+  private async outcomeOf(turn: OpenTurn | Exchange, listener: ChatListener): Promise<TurnOutcome> {
+    const { request } = turn.userMessage;
+    if ('claim' in turn) {
+      return request
+        ? this.artefactTurn.build(turn, request, listener)
+        : this.reply(turn, listener);
+    }
+    if (request) return this.artefactTurn.replay(turn, listener);
+    if (turn.reply) listener.onText?.(turn.reply.text);
+    return turn;
+  }
+
+  private async reply(turn: OpenTurn, listener: ChatListener): Promise<TurnOutcome> {
+    const prompt = chatPrompt(turn.brief, turn.context, this.settings.promptBudgetChars);
     const result = await this.turns.produce(turn, listener.signal, (signal) =>
       this.model.complete({ ...prompt, signal, onText: listener.onText }),
     );
@@ -71,8 +72,8 @@ export class ChatService {
     write: UserWrite,
     { userMessage: asked, oldReply }: OpenTurn,
     { text, ending }: ModelResult,
-  ): Promise<Outcome> {
-    const refusal = ending === 'refused' ? text.trim() || WORDLESS_REFUSAL : null;
+  ): Promise<TurnOutcome> {
+    const refusal = ending === 'refused' ? refusalNotice(text) : null;
     // A message that keeps its old reply stays in the conversation, so no refusal is put on it.
     const settled = { status: 'sent', refusal: oldReply ? null : refusal } as const;
     await this.transcript.mark(write, asked, settled);
@@ -89,7 +90,7 @@ export class ChatService {
 
   private async toAnswer(
     user: UserEntity,
-    { userMessage, reply, refusal = userMessage.refusal }: Outcome,
+    { userMessage, reply, artefact, refusal = userMessage.refusal }: TurnOutcome,
   ): Promise<ChatAnswer | undefined> {
     const [usage, studiedDays] = await Promise.all([
       this.usage.today(user),
@@ -97,6 +98,6 @@ export class ChatService {
     ]);
     const turn = { userMessage, usage, streak: streakOf(studiedDays, usage.date) };
     if (refusal) return { refusal: true, text: refusal, ...turn };
-    return reply && { reply, ...turn };
+    return reply && { reply, artefact, ...turn };
   }
 }

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@lorefinch/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
+import { finishQuiz } from '../artefacts/growing-quiz.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { Transcript } from '../messages/transcript.service.ts';
 import { Clock } from '../runtime/clock.ts';
 import { Leases } from '../runtime/leases.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { UsageService } from '../usage/usage.service.ts';
+import { isWorthItsCall } from './artefact-request.ts';
 import { ClaimEntity } from './claim.entity.ts';
 
 const SWEEP_EVERY_MS = 3_000;
@@ -39,16 +41,21 @@ export class ClaimsService implements OnModuleInit {
     return claim;
   }
 
+  isHeld({ db }: UserWrite, { id }: ClaimEntity): Promise<boolean> {
+    return db.existsBy(ClaimEntity, { id });
+  }
+
   /** False if the claim was gone already: it had lapsed, or its bot was deleted. */
   async release({ db }: UserWrite, { id }: ClaimEntity): Promise<boolean> {
     return (await db.delete(ClaimEntity, { id })).affected === 1;
   }
 
-  /** Refunds the call and settles the message, once however many servers try. */
+  /** Settles a broken turn's call, message and quiz, once however many servers try. */
   async fail(write: UserWrite, claim: ClaimEntity): Promise<void> {
     if (!(await this.release(write, claim))) return;
     const { messageId: id, botId, chargedDay } = claim;
-    await this.usage.refundCall(write, chargedDay);
+    const quiz = await finishQuiz(write, id);
+    if (!quiz || !isWorthItsCall(quiz)) await this.usage.refundCall(write, chargedDay);
     await this.transcript.markUnanswered(write, { id, botId });
   }
 

@@ -13,6 +13,7 @@ import {
   type Exchange,
   type Utterance,
 } from '../messages/transcript.service.ts';
+import type { TutorBrief } from '../prompts/tutor-prompt.ts';
 import { Leases } from '../runtime/leases.ts';
 import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
@@ -37,6 +38,7 @@ export interface TurnRequest {
 export interface OpenTurn {
   claim: ClaimEntity;
   thread: ThreadEntity;
+  brief: TutorBrief;
   userMessage: Message;
   /** The reply that is being regenerated, which stays until a new one takes its place. */
   oldReply?: Message;
@@ -44,11 +46,19 @@ export interface OpenTurn {
   context: Utterance[];
 }
 
+// A stopped quiz stands as it is, since the learner may have answered its questions.
 const isAnswered = ({ userMessage, reply }: Exchange) =>
-  userMessage.refusal !== null || reply?.stopped === false;
+  reply ? !reply.stopped || userMessage.request !== null : userMessage.refusal !== null;
 
-function requireLast(stored: Exchange | undefined, thread: ThreadEntity): void {
+function requireRegenerable(
+  stored: Exchange | undefined,
+  thread: ThreadEntity,
+  { request }: TurnRequest['message'],
+): void {
   if (!stored) throw ApiError.notFound('message');
+  if (stored.userMessage.request ?? request) {
+    throw new ApiError('conflict', "An artefact can't be regenerated. Ask for a new one.");
+  }
   if (isLastAsked(stored.userMessage, thread)) return;
   throw new ApiError('conflict', 'Only the reply to the last message can be regenerated.');
 }
@@ -101,19 +111,32 @@ export class TurnsService {
     }
   }
 
+  /** Stores a part of what is being produced, provided that the turn is still this server's. */
+  advance<Stored>(
+    { claim }: OpenTurn,
+    store: (write: UserWrite) => Promise<Stored>,
+  ): Promise<Stored> {
+    return this.feed.write(claim.userId, async (write) =>
+      (await this.claims.isHeld(write, claim)) ? store(write) : this.reportLost(write, claim),
+    );
+  }
+
   /** Stores what was produced, provided that the turn is still this server's. */
   async settle<Stored>(
     { claim, thread, userMessage }: OpenTurn,
     store: (write: UserWrite) => Promise<Stored>,
   ): Promise<Stored> {
-    const stored = await this.feed.write(claim.userId, async (write) => {
-      if (await this.claims.release(write, claim)) return store(write);
-      // The claim went with its bot, which is a 404, or else it lapsed.
-      await this.bots.requireThread(write.db, claim.userId, claim.botId);
-      throw new ApiError('unavailable', 'The reply was interrupted. Send the message again.');
-    });
+    const stored = await this.feed.write(claim.userId, async (write) =>
+      (await this.claims.release(write, claim)) ? store(write) : this.reportLost(write, claim),
+    );
     this.memory.rewriteIfDue(thread, replySeq(userMessage.seq));
     return stored;
+  }
+
+  /** The claim went with its bot, which is a 404, or else it lapsed. */
+  private async reportLost({ db }: UserWrite, { userId, botId }: ClaimEntity): Promise<never> {
+    await this.bots.requireThread(db, userId, botId);
+    throw new ApiError('unavailable', 'The reply was interrupted. Send the message again.');
   }
 
   /** Undefined while another turn stands in the way. */
@@ -124,8 +147,12 @@ export class TurnsService {
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
     const stored = await this.transcript.find(write, thread, message.id);
-    if (regenerate) requireLast(stored, thread);
-    else if (stored && isAnswered(stored)) return stored;
+    if (regenerate) requireRegenerable(stored, thread, message);
+    else if (stored && isAnswered(stored)) {
+      // A quiz has its reply from its first question on, while its turn may still be running.
+      const running = stored.userMessage.request ? await this.claims.prune(write) : [];
+      return running.some(({ messageId }) => messageId === message.id) ? undefined : stored;
+    }
 
     const isInTheWay = (claim: ClaimEntity) =>
       claim.messageId === message.id || (waitsForThread && claim.botId === botId);
@@ -133,11 +160,17 @@ export class TurnsService {
 
     const oldReply = regenerate ? stored?.reply : undefined;
     if (stored?.reply && !regenerate) await this.transcript.removeReply(write, stored.reply);
+    const request = stored?.userMessage.request ?? message.request;
     const userMessage = stored
-      ? await this.transcript.reopen(write, thread, stored.userMessage)
+      ? await this.transcript.reopen(write, thread, { ...stored.userMessage, request })
       : await this.transcript.append(write, thread, { ...message, status: 'sending' });
     const claim = await this.claims.take(write, userMessage);
     const context = await this.transcript.context(write, userMessage);
-    return { claim, thread, userMessage, oldReply, context };
+    const brief = {
+      bot: thread.bot,
+      memorySummary: thread.memorySummary,
+      learnerGoal: write.user.goal,
+    };
+    return { claim, thread, brief, userMessage, oldReply, context };
   }
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { expect } from 'vitest';
 
-const turn = (text, id) => ({ messages: [{ id, role: 'user', text }] });
+const turn = (text, id, fields = {}) => ({ messages: [{ id, role: 'user', text }], ...fields });
 
 /** A caller of the API: signed in if given a token. */
 export function clientOf(origin, token?) {
@@ -27,9 +27,9 @@ export function clientOf(origin, token?) {
   const read = async (path) => (await request('GET', path)).body;
   const post = (path, body?) => request('POST', path, body);
 
-  async function stream(bot, text, id = randomUUID()) {
+  async function stream(bot, text, id = randomUUID(), fields = {}) {
     const stopper = new AbortController();
-    const response = await send('POST', `/bots/${bot.id}/chat`, turn(text, id), {
+    const response = await send('POST', `/bots/${bot.id}/chat`, turn(text, id, fields), {
       headers: { Accept: 'text/event-stream' },
       signal: stopper.signal,
     });
@@ -58,7 +58,8 @@ export function clientOf(origin, token?) {
     get: (path) => request('GET', path),
     patch: (path, body) => request('PATCH', path, body),
     delete: (path) => request('DELETE', path),
-    chat: (bot, text, id = randomUUID()) => post(`/bots/${bot.id}/chat`, turn(text, id)),
+    chat: (bot, text, id = randomUUID(), fields = {}) =>
+      post(`/bots/${bot.id}/chat`, turn(text, id, fields)),
     regenerate: ({ botId, text, id }, init?) =>
       request('POST', `/bots/${botId}/chat`, { ...turn(text, id), regenerate: true }, init),
     makeBot: async (fields = {}) =>

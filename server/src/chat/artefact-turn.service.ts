@@ -1,0 +1,136 @@
+import {
+  QUESTION_COUNT,
+  type Artefact,
+  type ArtefactRequest,
+  type ArtefactType,
+  type Message,
+  type Question,
+} from '@lorefinch/core';
+import { Inject, Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { findArtefact } from '../artefacts/access.ts';
+import { ArtefactsService, type NewArtefact } from '../artefacts/artefacts.service.ts';
+import { finishQuiz, storeQuestions } from '../artefacts/growing-quiz.ts';
+import type { UserWrite } from '../changes/change-feed.service.ts';
+import { generateArtefact } from '../generation/generate-artefact.ts';
+import { ApiError } from '../http/api-error.ts';
+import { Transcript, type Exchange } from '../messages/transcript.service.ts';
+import { LanguageModel } from '../model/language-model.ts';
+import { SETTINGS, type Settings } from '../runtime/settings.ts';
+import { UsageService } from '../usage/usage.service.ts';
+import { isWorthItsCall } from './artefact-request.ts';
+import { refusalNotice, type ChatListener, type TurnOutcome } from './turn.ts';
+import { TurnsService, type OpenTurn } from './turns.service.ts';
+
+/** A reply names its artefact for the model's sake. The app shows a card in its place. */
+const TYPE_NAMES: Record<ArtefactType, string> = {
+  quiz: 'Quiz',
+  summary: 'Summary',
+  flashcards: 'Flashcards',
+  mindmap: 'Mind map',
+  steps: 'Step-by-step guide',
+};
+
+interface Delivery {
+  artefact: Artefact;
+  reply: Message;
+}
+
+/** Answers a message that asks for an artefact. */
+@Injectable()
+export class ArtefactTurn {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly turns: TurnsService,
+    private readonly artefacts: ArtefactsService,
+    private readonly transcript: Transcript,
+    private readonly usage: UsageService,
+    private readonly model: LanguageModel,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
+
+  async build(
+    turn: OpenTurn,
+    request: ArtefactRequest,
+    listener: ChatListener,
+  ): Promise<TurnOutcome> {
+    const { userId, botId } = turn.thread;
+    const { artefactType: type, topic, questionCount = QUESTION_COUNT.usual } = request;
+    const deleted = new AbortController();
+    const stop = AbortSignal.any([listener.signal, deleted.signal]);
+    const questions: Question[] = [];
+    let started: Delivery | undefined;
+
+    const onQuestion = async (question: Question, index: number, title: string) => {
+      questions.push(question);
+      started = await this.turns.advance(turn, async (write) => {
+        const quiz = { botId, title, topic, questionCount, building: true, payload: { questions } };
+        if (!started) return this.deliver(write, turn, { ...quiz, type: 'quiz' });
+        if (!(await storeQuestions(write, started.artefact, questions))) deleted.abort();
+        return started;
+      });
+      if (!stop.aborted)
+        listener.onQuestion?.({ artefactId: started.artefact.id, index, question });
+    };
+
+    const result = await this.turns.produce(turn, stop, async (signal) => {
+      const generated = await generateArtefact(this.model, {
+        type,
+        topic,
+        questionCount,
+        brief: turn.brief,
+        context: turn.context,
+        recentPrompts: type === 'quiz' ? await this.artefacts.recentPrompts(userId, botId) : [],
+        budgetChars: this.settings.promptBudgetChars,
+        signal,
+        onQuestion,
+      });
+      if (generated.ending !== 'failed') return generated;
+      throw new ApiError('artefact_failed', "Couldn't build that, try again.");
+    });
+
+    return this.turns.settle(turn, async (write) => {
+      const refusal =
+        result.ending === 'refused' && !started ? refusalNotice(result.refusal) : null;
+      const settled = { status: 'sent', refusal } as const;
+      await this.transcript.mark(write, turn.userMessage, settled);
+      const delivery = started
+        ? await this.endQuiz(write, turn, {
+            ...started.reply,
+            stopped: result.ending === 'stopped',
+          })
+        : result.built && (await this.deliver(write, turn, { ...result.built, botId, topic }));
+      return { userMessage: { ...turn.userMessage, ...settled }, ...delivery };
+    });
+  }
+
+  /** Answers a resent request with what it brought the first time. */
+  async replay(exchange: Exchange, listener: ChatListener): Promise<TurnOutcome> {
+    const artefactId = exchange.reply?.artefactId;
+    if (!artefactId) return exchange;
+    const artefact = await findArtefact(this.db, exchange.userMessage.userId, artefactId);
+    if (artefact?.type === 'quiz') {
+      for (const [index, question] of artefact.payload.questions.entries()) {
+        listener.onQuestion?.({ artefactId, index, question });
+      }
+    }
+    return { ...exchange, artefact };
+  }
+
+  private async deliver(write: UserWrite, turn: OpenTurn, fields: NewArtefact): Promise<Delivery> {
+    const artefact = await this.artefacts.add(write, fields);
+    const reply = await this.transcript.addReply(write, turn.userMessage, {
+      text: `${TYPE_NAMES[artefact.type]}: ${artefact.title}`,
+      artefactId: artefact.id,
+      stopped: false,
+    });
+    return { artefact, reply };
+  }
+
+  private async endQuiz(write: UserWrite, { claim }: OpenTurn, reply: Message) {
+    const quiz = await finishQuiz(write, claim.messageId);
+    if (reply.stopped) await this.transcript.mark(write, reply, { stopped: true });
+    else if (quiz && !isWorthItsCall(quiz)) await this.usage.refundCall(write, claim.chargedDay);
+    return { artefact: quiz, reply: { ...reply, artefactId: quiz?.id ?? null } };
+  }
+}

@@ -1,0 +1,16 @@
+import type { Artefact, QuestionArrival } from '@lorefinch/core';
+import type { Exchange } from '../messages/transcript.service.ts';
+
+export interface ChatListener {
+  /** Fires when the user stops the turn. */
+  signal: AbortSignal;
+  /** The message is stored, and the request can no longer be turned down. */
+  onAccepted?: () => void;
+  onText?: (text: string) => void;
+  onQuestion?: (arrival: QuestionArrival) => void;
+}
+
+export type TurnOutcome = Exchange & { refusal?: string | null; artefact?: Artefact };
+
+export const refusalNotice = (providerText = '') =>
+  providerText.trim() || "The AI model can't help with that request.";
