@@ -90,8 +90,7 @@ export class ArtefactTurn {
     });
 
     return this.turns.settle(turn, async (write) => {
-      const refusal =
-        result.ending === 'refused' && !started ? refusalNotice(result.refusal) : null;
+      const refusal = result.ending === 'refused' ? refusalNotice(result.text) : null;
       const settled = { status: 'sent', refusal } as const;
       await this.transcript.mark(write, turn.userMessage, settled);
       const delivery = started
