@@ -55,7 +55,7 @@ const turnFields = {
 export const chatReplySchema = object({
   ...turnFields,
   reply: messageSchema.defined(),
-  artefact: artefactSchema.optional(),
+  artefact: artefactSchema.optional().default(undefined),
 });
 
 export const chatRefusalSchema = object({

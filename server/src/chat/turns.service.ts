@@ -146,17 +146,16 @@ export class TurnsService {
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
+    const running = await this.claims.prune(write);
+    const isRunning = running.some((claim) => claim.messageId === message.id);
     const stored = await this.transcript.find(write, thread, message.id);
     if (regenerate) requireRegenerable(stored, thread, message);
     else if (stored && isAnswered(stored)) {
-      // A quiz has its reply from its first question on, while its turn may still be running.
-      const running = stored.userMessage.request ? await this.claims.prune(write) : [];
-      return running.some(({ messageId }) => messageId === message.id) ? undefined : stored;
+      // A quiz has its reply from its first question on, while its turn is still running.
+      return isRunning && stored.userMessage.request ? undefined : stored;
     }
-
-    const isInTheWay = (claim: ClaimEntity) =>
-      claim.messageId === message.id || (waitsForThread && claim.botId === botId);
-    if ((await this.claims.prune(write)).some(isInTheWay)) return undefined;
+    const isThreadBusy = running.some((claim) => claim.botId === botId);
+    if (isRunning || (waitsForThread && isThreadBusy)) return undefined;
 
     const oldReply = regenerate ? stored?.reply : undefined;
     if (stored?.reply && !regenerate) await this.transcript.removeReply(write, stored.reply);
