@@ -1,5 +1,5 @@
 import { thread } from './chat-page.ts';
-import { button, heading } from './locators.ts';
+import { button, field, heading } from './locators.ts';
 import { expect, Hold, signIn, test } from './support/index.ts';
 
 const QUESTIONS = [
@@ -45,7 +45,13 @@ async function askForTimedQuiz(page, account) {
   await page.goto(`bots/${bot.id}`);
   await signIn(page, account);
   await button(page, 'Quiz').click();
-  //SETUP
+  await field(page, 'Topic').fill('Plant parts');
+  await page.getByRole('radio', { name: 'Timed' }).click();
+  for (const name of ['Questions', 'Per question']) {
+    const decrease = button(page, `${name}: decrease`);
+    while (await decrease.isEnabled()) await decrease.click();
+  }
+  await button(page, 'Start quiz').click();
   await heading(page, 'Question 1 of 5').waitFor();
 }
 

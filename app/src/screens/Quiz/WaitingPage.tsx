@@ -1,5 +1,5 @@
 import { QUIZ_OPTIONS } from '@lorefinch/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -10,10 +10,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { selectIsReplying } from '@/store/chat/chatSelectors';
 import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { sync } from '@/store/sync/syncThunks';
 import { useStyles } from './Quiz.styles';
-
-const POLL_MS = 2_000;
 
 /** The learner has caught up with the model. The run ends if the server says that the quiz has. */
 export function WaitingPage({ header, botId }: { header: ReactNode; botId: string }) {
@@ -26,13 +23,6 @@ export function WaitingPage({ header, botId }: { header: ReactNode; botId: strin
     setStopped(true);
     dispatch(stopReply(botId));
   };
-
-  // With no stream, as after Stop or a reload, only a sync brings news of the quiz.
-  useEffect(() => {
-    if (isStreaming) return;
-    const poll = setInterval(() => void dispatch(sync()), POLL_MS);
-    return () => clearInterval(poll);
-  }, [dispatch, isStreaming]);
 
   const footer = (isStreaming || isStopped) && (
     <TapGuard>
