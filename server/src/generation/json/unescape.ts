@@ -5,8 +5,7 @@ const CLEARLY_TEX =
   /^(?:n(?:abla|eq|otin|ewline|onumber|olimits|atural|[ew]arrow|[lg]eq(?:slant)?|less|gtr|cong|parallel|exists|su[bp]seteq|(?:[Ll]eft|[Rr]ight|[Ll]eftright)arrow)|t(?:heta|imes|anh|ilde|frac|binom|herefore|hinspace|riangle\w*|woheadrightarrow|ext(?:bf|it|rm|tt|sf|sc|up|style|color|normal|degree|mu|su(?:b|per)script)))$/;
 /** Commands that could as well be a break before "u = 3", "e.g." or "an". */
 const TEX_IN_MATHS = /^(?:n(?:u|e|i|eg|ot|mid|sim|orm)|t(?:o|op|an|au|ag|g|r|t|ext|iny))$/;
-const TEX_BY_SEQUEL =
-  /^(?:t(?:ext|ag)\{|(?:tan|tau|to|nu|ne|neg|not) ?(?:[(_^]|\\(?![nt])|\\theta))/;
+const TEX_BY_SEQUEL = /^(?:t(?:ext|ag)\{|(?:tan|tau|to|neg) ?(?:[(_^]|\\(?![nt])|\\theta))/;
 
 const FOLDER = String.raw`\\(?!n(?![a-z]))[\p{L}\d_.$~-]+(?: [A-Z(][\w)]*)*`;
 /** The stretches of a raw string in which a backslash is read in a way of its own. */

@@ -10,6 +10,7 @@ import {
   LINK,
   OPTION,
   ORDINALS,
+  SPACED_LETTERS,
   START,
   VERDICT,
 } from './vocabulary.ts';
@@ -27,16 +28,16 @@ const pattern = (source: string) => new RegExp(source, 'dgu');
 
 /** Not the B of "B12", "B-cell" or "B's", nor the C of "C++" or "C. elegans". */
 const label = (letters: string) =>
-  String.raw`(?:\([${letters}]\)|["“'][${letters}]["”']|${START}[${letters}]${END}(?![-'’+#=/]|[.,]\d|\. \p{Ll}))`;
+  String.raw`(?:\([${letters}]\)|["“'][${letters}]["”']|${START}[${letters}]${END}(?![-'’+#=/]|[.,]\d|\. [a-z]))`;
 const SEPARATOR = String.raw`(?: *[,、/&] *(?:${AND} +)?| *${AND} *)`;
 const listOf = (one: string) => `(?<labels>${one}(?:${SEPARATOR}${one}){0,3})`;
 
 const CAPITAL = label('A-DА-Г');
-const ENDS_PHRASE = String.raw`(?= *(?:[^\p{L}\d ]|\p{Lo}|$)| +(?:${IS}|${AND}|${LINK}|${FAULT}|${VERDICT})${END})`;
+const ENDS_PHRASE = String.raw`(?= *(?:[^${SPACED_LETTERS}\d ]|$)| +(?:${IS}|${AND}|${LINK}|${FAULT}|${VERDICT})${END})`;
 /** A small "a" or "в" is more often a word. */
 const LETTER = `(?:${label('A-Db-dА-Гбгأبجد')}|${label('aав')}${ENDS_PHRASE})`;
 const CLAUSE_START = String.raw`(?<=(?:^|[.;:,!?\n。、—–]|${START}(?:${LINK}|${AND})) {0,4})(?<!${START}\p{Lu}${SEPARATOR})`;
-const JUDGED = String.raw` *(?:${IS} *(?:\p{L}{1,5} ){0,2}|[都均])?(?:${VERDICT}|${FAULT}|${ANSWER})${END}`;
+const JUDGED = String.raw` *(?:${IS} *(?:[${SPACED_LETTERS}]{1,5} ){0,2}|[都均])?(?:${VERDICT}|${FAULT}|${ANSWER})${END}`;
 
 /** "Option B", "B选项": labels whatever else the letter may name. */
 const WITH_NOUN = [
@@ -73,6 +74,11 @@ const BY_PLACE = ORDINALS.map((ordinal) =>
 const LABEL_IN_LIST = pattern(
   String.raw`[("“']?${START}(?<letter>[A-Da-d1-4А-Га-гأبجد])${END}[)"”']?`,
 );
+/** Spares most explanations the large patterns above. */
+const MAY_MENTION = new RegExp(
+  `${START}[A-DА-Г]${END}|\\([a-d]\\)|${OPTION}|${ANSWER}|[项項번]| one `,
+  'u',
+);
 
 function labelsIn(
   text: string,
@@ -96,6 +102,8 @@ function mentionsIn({ prompt, options, explanation }: Question): Mention[] {
   const hide = (span: string) => '\ufffc'.repeat(span.length);
   // Each replacement keeps the length, so that places in `text` are places in the explanation.
   const text = narrowed(explanation).replace(CODE, hide).replace(MATHS, hide).replaceAll('*', ' ');
+  if (!MAY_MENTION.test(text)) return [];
+
   const isInOptions = (letter: string) => options.some((option) => usesLetter(option, letter));
   const isInQuestion = (letter: string) => usesLetter(prompt, letter) || isInOptions(letter);
 

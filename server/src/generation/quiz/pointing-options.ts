@@ -18,6 +18,10 @@ const FILLER =
   des deux ce qui le delle dei di quell[ei] der die das als auch van het z các ý из ما مما में से की 的 不 对 對
   非 说法 の で も ない 다`);
 
+/** These point at the others whatever follows them. */
+const POINTING_OPENING =
+  /^(?:(?:all|none|both|neither) of the above|(?:tod|ningun|nenhum)[a-z ]{1,9} anteriores|(?:以上|上述).{0,4}[都均皆])/i;
+
 const KINDS = {
   others: THE_OTHERS,
   noun: `${OPTION}|${ANSWER}`,
@@ -50,6 +54,7 @@ function wordsOf(option: string) {
 
 /** Whether an option, such as "all of the above" or "both A and C", only points at the others. */
 export function hasPointingOption({ prompt, options }: Question): boolean {
+  if (options.some((option) => POINTING_OPENING.test(option))) return true;
   const suspects = options.flatMap((option) => wordsOf(option) ?? []);
   // Blood groups, bases and musical notes really are letters.
   const isAboutLetters = suspects.filter((words) => words('letter').length > 0).length > 2;
@@ -67,6 +72,8 @@ export function hasPointingOption({ prompt, options }: Question): boolean {
     }
     if (isAboutLetters || letters.some((letter) => placeOf(letter) === -1)) return false;
     if (letters.every((letter) => usesLetter(prompt, letter))) return false;
-    return has('noun') || (letters.length > 1 && !/\d/.test(letters.join('')));
+    return /\d/.test(letters.join(''))
+      ? has('noun') && letters.length > 1
+      : has('noun') || letters.length > 1;
   });
 }

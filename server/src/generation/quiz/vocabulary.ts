@@ -1,5 +1,11 @@
 // The words by which a quiz speaks of its own options, as parts of regular expressions.
 
+// Latin, Greek, Cyrillic, Arabic and Devanagari, but no CJK, which is set right against a Latin letter.
+// These are ranges because patterns full of `\p{L}` take half a second to compile.
+export const SPACED_LETTERS = String.raw`A-Za-zÀ-ÖØ-öø-ɏḀ-ỿΆ-ԯ\u0621-\u064a\u0904-\u0939`;
+export const START = String.raw`(?<![\w${SPACED_LETTERS}])`;
+export const END = String.raw`(?![\w${SPACED_LETTERS}])`;
+
 /** Joins space-separated alternatives, each of which may open a sentence. `_` stands for a space. */
 export const anyOf = (alternatives: string) =>
   `(?:${alternatives
@@ -8,12 +14,7 @@ export const anyOf = (alternatives: string) =>
     .map((word) => word.replace(/^\p{Ll}/u, (first) => `[${first}${first.toUpperCase()}]`))
     .join('|')
     .replaceAll('_', ' ')
-    .replaceAll('~', String.raw`\p{L}{0,4}`)})`;
-
-// `\b` knows only ASCII, and Chinese, Japanese and Korean set a Latin letter right against a word.
-const IN_WORD = String.raw`[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Arabic}\p{sc=Devanagari}\p{N}_]`;
-export const START = `(?<!${IN_WORD})`;
-export const END = `(?!${IN_WORD})`;
+    .replaceAll('~', `[${SPACED_LETTERS}]{0,4}`)})`;
 
 // A `~` stands for a word's ending.
 export const OPTION = anyOf(`options? choices? alternati[vf]~ distractors? opci[oó]n~ incisos?
