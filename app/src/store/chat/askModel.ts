@@ -12,6 +12,8 @@ const growQuiz =
     const user = selectUser(getState());
     if (!request || !user) return;
     const held = selectArtefact(getState(), id);
+    const wasDeleted = !held && selectLiveTurn(getState(), botId)?.artefactId === id;
+    if (wasDeleted) return;
     const quiz: Artefact = {
       id,
       botId,

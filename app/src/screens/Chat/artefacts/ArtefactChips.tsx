@@ -34,6 +34,7 @@ export function ArtefactChips({ botId, onChoose }: ArtefactChipsProps) {
           label={t(`artefacts.types.${type}`)}
           disabled={!canAsk}
           onPress={() => onChoose(type)}
+          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -43,5 +44,6 @@ export function ArtefactChips({ botId, onChoose }: ArtefactChipsProps) {
 const useStyles = makeStyles(({ space }) => ({
   // Runs to the screen's edges, and leaves room for a chip's focus ring.
   strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginVertical: -space.xs },
+  chip: { paddingHorizontal: space.md },
   chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 }));

@@ -22,7 +22,10 @@ import type { Wish } from './readRequest';
 const TIMER_STEP_SEC = 15;
 const TIMINGS = ['untimed', 'timed'] as const;
 
-const setupSchema = chatRequestSchema.pick(['topic', 'questionCount']).concat(
+// Only the request's fields are taken, since its schema would drop the timer's.
+const { fields } = chatRequestSchema.pick(['topic', 'questionCount']);
+
+const setupSchema = object(fields).concat(
   object({
     topic: string().required(problem('required')),
     questionCount: number().defined(),
