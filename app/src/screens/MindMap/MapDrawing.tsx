@@ -5,7 +5,7 @@ import { frameOf } from '@/components/Diagram/layout/geometry';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { size } from '@/theme';
-import { Edge } from './Edge';
+import { Edges } from './Edges';
 import type { Idea } from './ideas';
 import type { MapLayout, PlacedIdea } from './layOutMap';
 import { useStyles } from './MindMap.styles';
@@ -46,7 +46,11 @@ export function MapDrawing({ layout, onMeasure, onChoose, onUnfold }: MapDrawing
   return (
     <View style={{ width, height }}>
       {nodes.map((node) => (
-        <Edge key={node.idea.id} node={node} />
+        <Edges
+          key={node.idea.id}
+          from={node}
+          to={nodes.filter(({ idea }) => node.idea.children.includes(idea))}
+        />
       ))}
       {nodes.map((node) => {
         const { idea } = node;

@@ -8,7 +8,7 @@ export const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   share: { ...centred, width: size.target, height: size.target, borderRadius: radius.pill },
 
   unmeasured: { opacity: 0 },
-  edge: { position: 'absolute' },
+  edges: { position: 'absolute' },
   placed: { ...centred, position: 'absolute' },
   node: { borderRadius: radius.field },
   leaf: { borderWidth: 1.5, backgroundColor: colors.card },

@@ -3,6 +3,16 @@ import { font } from '@/theme';
 
 export const zoomFor = () => 1;
 
+/** html2canvas draws from a copy of the page, which lacks the fonts that a script has added. */
+function prepareCopy(page: Document, element: HTMLElement) {
+  document.fonts.forEach((face) => {
+    if (font(400).fontFamily?.includes(face.family.replaceAll('"', ''))) page.fonts.add(face);
+  });
+  // It would paint the fill of code that wraps as one box, over the words beside it.
+  for (const { style } of element.querySelectorAll('span'))
+    Object.assign(style, { background: 'none', color: 'inherit' });
+}
+
 /** view-shot wraps html2canvas too, but can neither set its scale nor hand it our font. */
 export async function capturePng(view: View, scale: number): Promise<Uint8Array> {
   const element = view as unknown as HTMLElement;
@@ -12,11 +22,7 @@ export async function capturePng(view: View, scale: number): Promise<Uint8Array>
     logging: false,
     ignoreElements: (other) =>
       document.body.contains(other) && !other.contains(element) && !element.contains(other),
-    // The text is laid out in a copy of the page, which lacks the fonts that a script has added.
-    onclone: ({ fonts }) =>
-      document.fonts.forEach((face) => {
-        if (font(400).fontFamily?.includes(face.family.replaceAll('"', ''))) fonts.add(face);
-      }),
+    onclone: prepareCopy,
   });
   const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
   if (!png) throw new Error('The browser could not encode the picture.');

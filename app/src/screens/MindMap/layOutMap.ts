@@ -13,7 +13,6 @@ export interface PlacedIdea extends Box {
   /** 1 to the right of the root, and -1 to its left. */
   side: number;
   isFolded: boolean;
-  parent?: Box;
 }
 
 export interface MapLayout extends Size {
@@ -34,12 +33,12 @@ function placeSide(root: SizedIdea, side: number): PlacedIdea[] {
   });
   const tree = layout(layout.hierarchy(root));
 
-  function place({ data, x, y, children }: typeof tree, parent?: Box): PlacedIdea[] {
+  function place({ data, x, y, children }: typeof tree): PlacedIdea[] {
     const { idea, width, height } = data;
     const box = { x: side * (y + (width - root.width) / 2), y: x, width, height };
     return [
-      { ...box, idea, side, parent, isFolded: idea.children.length > 0 && !children },
-      ...(children ?? []).flatMap((child) => place(child, box)),
+      { ...box, idea, side, isFolded: idea.children.length > 0 && !children },
+      ...(children ?? []).flatMap(place),
     ];
   }
   return place(tree);
@@ -72,10 +71,9 @@ export function layOutMap(
 
   const left = Math.min(...nodes.map(({ x, width }) => x - width / 2));
   const top = Math.min(...nodes.map(({ y, height }) => y - height / 2));
-  const shifted = <Shape extends Box>(box: Shape) => ({ ...box, x: box.x - left, y: box.y - top });
   return {
     width: Math.max(...nodes.map(({ x, width }) => x + width / 2)) - left,
     height: Math.max(...nodes.map(({ y, height }) => y + height / 2)) - top,
-    nodes: nodes.map((node) => shifted({ ...node, parent: node.parent && shifted(node.parent) })),
+    nodes: nodes.map((node) => ({ ...node, x: node.x - left, y: node.y - top })),
   };
 }
