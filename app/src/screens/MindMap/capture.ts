@@ -8,7 +8,7 @@ export const zoomFor = (scale: number) => scale / PixelRatio.get();
 /** A PNG of a view that is drawn at `zoomFor(scale)`. */
 export const capturePng: (view: View, scale: number) => Promise<Uint8Array> = async (view) => {
   // iOS's usual way leaves a view that is larger than the screen blank.
-  const path = await captureRef(view, { format: 'png', useRenderInContext: true });
+  const path = await captureRef({ current: view }, { format: 'png', useRenderInContext: true });
   // Android gives an address, and iOS a bare path.
   return new File(path.replace(/^\//, 'file:///')).bytes().finally(() => releaseCapture(path));
 };
