@@ -10,6 +10,9 @@ import { useStyles } from './Flashcard.styles';
 /** A longer side is set as a passage, since centred headline type would be hard to read. */
 const HEADLINE_LENGTH = 160;
 
+// The words are no control. Only a style from outside a sheet outranks the page's focus ring.
+const NO_RING = { outlineWidth: 0 };
+
 export interface Sides {
   front: string;
   back: string;
@@ -36,7 +39,13 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
         </Text>
       </View>
       <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.face}>
-        <View ref={wordsRef} role="group" aria-label={side} tabIndex={-1} style={styles.words}>
+        <View
+          ref={wordsRef}
+          role="group"
+          aria-label={side}
+          tabIndex={-1}
+          style={[styles.words, NO_RING]}
+        >
           {isFlipped && front.length <= HEADLINE_LENGTH && (
             <RichText inline centered tone="muted" text={front} />
           )}

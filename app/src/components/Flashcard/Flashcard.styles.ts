@@ -7,7 +7,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size, floating }) 
   pile: { flex: 1, minHeight: 220, maxHeight: 520, paddingBottom: 2 * PILE_STEP },
   under: {
     position: 'absolute',
-    height: 2 * radius.sheet,
+    top: 2 * PILE_STEP,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
@@ -39,7 +39,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size, floating }) 
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
   },
-  words: { gap: space.lg, outlineWidth: 0 },
+  words: { gap: space.lg },
   flip: {
     minHeight: size.target,
     flexDirection: 'row',

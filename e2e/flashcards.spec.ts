@@ -1,0 +1,109 @@
+import { readFile } from 'node:fs/promises';
+import { button, field, heading } from './locators.ts';
+import { expect, signIn, test } from './support/index.ts';
+
+const CARDS = [
+  { front: 'Capital of Peru', back: 'Lima' },
+  { front: 'Capital of Ghana', back: 'Accra' },
+  { front: 'Capital of Laos', back: 'Vientiane' },
+];
+
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+
+async function openDeck(page, account) {
+  const { id: botId } = await account.createBot();
+  const input = { botId, type: 'flashcards', title: 'Capitals', payload: { cards: CARDS } };
+  const deck = await account.call('POST', '/artefacts', input);
+  await page.goto(`flashcards/${deck.id}`);
+  await signIn(page, account);
+  return deck;
+}
+
+async function choose(page, name) {
+  await button(page, 'Deck options').click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+async function swipe(page, distance) {
+  await page.mouse.move(195, 300);
+  await page.mouse.down();
+  await page.mouse.move(195 + distance, 300, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('"Again" cards loop until all are known, and no back shows before its flip', async ({
+  page,
+  account,
+}) => {
+  await openDeck(page, account);
+  const question = group(page, 'Question');
+  await question.waitFor();
+  const everShown = await page.evaluateHandle(() => {
+    const texts = [document.body.textContent];
+    new MutationObserver(() => texts.push(document.body.textContent)).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return texts;
+  });
+
+  await question.click();
+  await expect(group(page, 'Answer')).toContainText('Lima');
+  await button(page, 'Again').click();
+  await expect(question).toHaveText('Capital of Ghana');
+  expect((await everShown.jsonValue()).join()).not.toContain('Accra');
+
+  await page.keyboard.press('Space');
+  await expect(group(page, 'Answer')).toContainText('Accra');
+  await page.keyboard.press('ArrowRight');
+  await expect(question).toHaveText('Capital of Laos');
+  await page.reload();
+  await expect(page.getByText('2 left, 1 to repeat')).toBeVisible();
+
+  await swipe(page, -170);
+  await expect(page.getByText('2 left, 2 to repeat')).toBeVisible();
+  await button(page, 'Undo last card').click();
+  await expect(question).toHaveText('Capital of Laos');
+  await swipe(page, 170);
+  await expect(question).toHaveText('Capital of Peru');
+  await button(page, 'Knew it').click();
+  await expect(heading(page, 'Deck complete')).toBeVisible();
+  await expect(page.getByText('2Known first time')).toBeVisible();
+  await button(page, 'Study again').click();
+  await expect(page.getByText('3 left')).toBeVisible();
+});
+
+test('a deck is edited in the middle of a sitting, and exported', async ({ page, account }) => {
+  const deck = await openDeck(page, account);
+  await button(page, 'Knew it').click();
+  await choose(page, 'Edit cards');
+  await field(group(page, 'Card 3'), 'Front').fill('Laos is run from');
+  await button(page, 'Remove card 3').click();
+  await button(page, 'Undo removing card 3').click();
+  await button(page, 'Remove card 2').click();
+  await button(page, 'Add card').click();
+  const added = group(page, 'Card 3');
+  await expect(field(added, 'Front')).toBeFocused();
+  await field(added, 'Front').fill('Area of a circle');
+  await button(page, 'Save deck').click();
+  await expect(added.getByRole('alert')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+
+  await page.reload();
+  await expect(field(added, 'Front')).toHaveValue('Area of a circle');
+  await field(added, 'Back').fill('$\\pi r^2$');
+  await button(page, 'Save deck').click();
+  await page.getByText('Deck saved').waitFor();
+  await page.goto(`flashcards/${deck.id}`);
+  await expect(group(page, 'Question')).toHaveText('Laos is run from');
+  await expect(page.getByText('1 known')).toBeVisible();
+
+  const [file] = await Promise.all([
+    page.waitForEvent('download'),
+    choose(page, 'Export for Anki'),
+  ]);
+  expect(file.suggestedFilename()).toBe('Capitals.txt');
+  expect(await readFile(await file.path(), 'utf8')).toContain('Area of a circle\t\\(\\pi r^2\\)');
+});
