@@ -35,6 +35,7 @@ test('a quiz is set up from the chat, and opens on its first question', async ({
   await button(page, 'Start quiz').click();
   await expect(page.getByText('What is double 11?')).toBeVisible();
   await expect(page).toHaveURL(/timerSec=30/);
+  await page.getByRole('button', { name: /22/ }).click();
 
   await page.goBack();
   await expect(button(page, 'Summary')).toBeDisabled();

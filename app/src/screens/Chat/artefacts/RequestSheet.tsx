@@ -8,7 +8,7 @@ import {
 } from '@lorefinch/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { boolean, number, object, string } from 'yup';
+import { boolean, number, object, reach, type StringSchema } from 'yup';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
@@ -22,17 +22,12 @@ import type { Wish } from './readRequest';
 const TIMER_STEP_SEC = 15;
 const TIMINGS = ['untimed', 'timed'] as const;
 
-// Only the request's fields are taken, since its schema would drop the timer's.
-const { fields } = chatRequestSchema.pick(['topic', 'questionCount']);
-
-const setupSchema = object(fields).concat(
-  object({
-    topic: string().required(problem('required')),
-    questionCount: number().defined(),
-    isTimed: boolean().defined(),
-    timerSec: number().min(TIMER_SECONDS.min).max(TIMER_SECONDS.max).defined(),
-  }),
-);
+const setupSchema = object({
+  topic: (reach(chatRequestSchema, 'topic') as StringSchema).required(problem('required')),
+  questionCount: number().min(QUESTION_COUNT.min).max(QUESTION_COUNT.max).defined(),
+  isTimed: boolean().defined(),
+  timerSec: number().min(TIMER_SECONDS.min).max(TIMER_SECONDS.max).defined(),
+});
 
 interface RequestSheetProps {
   wish: Wish;
