@@ -92,7 +92,7 @@ export class ArtefactsService {
   }
 
   async add({ db, user, changed }: UserWrite, input: NewArtefact): Promise<Artefact> {
-    const row: ArtefactEntity = {
+    const row = db.create(ArtefactEntity, {
       ...input,
       ...payloadColumns(withCardIds(input)),
       id: input.id ?? randomUUID(),
@@ -101,7 +101,7 @@ export class ArtefactsService {
       building: input.building ?? false,
       questionCount: input.questionCount ?? null,
       createdAt: this.clock.now(),
-    };
+    });
     if (!(await insertIfNew(db, ArtefactEntity, row))) throw ApiError.notFound('artefact');
     changed('artefacts', row.id, row.botId);
     return toArtefact(row);

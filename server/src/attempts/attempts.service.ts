@@ -76,7 +76,7 @@ export class AttemptsService {
     const marks = marksOf(quiz.payload.questions, sitting);
     const now = this.clock.now();
     const finishedAt = clamp(input.finishedAt, { start: quiz.createdAt, end: now });
-    return {
+    return db.create(AttemptEntity, {
       id,
       userId: user.id,
       botId: quiz.botId,
@@ -91,6 +91,6 @@ export class AttemptsService {
       finishedAt,
       day: creditedDay(user, finishedAt, now),
       seq: user.lastChangeSeq,
-    };
+    });
   }
 }
