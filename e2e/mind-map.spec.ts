@@ -60,7 +60,7 @@ test('a requested mind map has three levels, is shared as an image and leads to 
   await button(page, 'Mind map').click();
   await field(page, 'Topic').fill('Osmosis');
   await field(page, 'Topic').press('Enter');
-  await page.getByRole('button', { name: /Mind map · 4 branches/ }).click();
+  await page.getByRole('group', { name: 'Osmosis' }).getByRole('button', { name: 'Open' }).click();
 
   await expect(nodesOn(page)).toHaveCount(14);
   for (const node of await nodesOn(page).all()) await expect(node).toBeInViewport({ ratio: 0.99 });
