@@ -167,7 +167,8 @@ test('the clock stands while a question is written, and the quiz can end there',
   await askForTimedQuiz(page, account);
   await answer(page, 'Xylem');
   await page.getByText('Writing the next question').waitFor();
-  await page.clock.fastForward(40_000);
+  // Moves the date alone: firing timers would make the stream look silent.
+  await page.clock.setSystemTime(Date.now() + 40_000);
   hold.release();
   await option(page, 'Oxygen').waitFor();
   expect(await secondsLeft(page)).toBeGreaterThan(0);
