@@ -13,6 +13,7 @@ test.each([
   r`$\nu \ne \tau \to \frac{\beta}{\rho}$`,
   r`\(\underline{x} \times \nabla f\)`,
   r`\[\left( a \right) \not= \text{b}\]`,
+  r`$ \nu = c/\lambda $`,
   r`3 \times 4 \rightarrow 12, \text{so}`,
   r`$\begin{matrix} a \\ b \end{matrix}$`,
   r`$\{1\,2\}$ costs \$5`,
@@ -26,6 +27,7 @@ test.each([
 test.each([
   'Given:\nu = 3\ne.g. this\tand that',
   'It costs $5\nor $6\ne.g. today',
+  'Prix : 5 $ ici\nni 6 $ ailleurs',
   'Let\nu(x) be\ne^x',
   'Vitamin C:\nfound in fruit',
   '$$\nu = \\frac{s}{t}\n$$',
@@ -49,6 +51,8 @@ const SURROUNDINGS = [
   (real, draft) => `Hm.\n${draft}\nBetter:\n${real}`,
   (real, draft) => `So <thinking>${FENCE}json\n${draft}\n${FENCE}</thinking>${real}`,
   (real, draft) => `I could say\n${draft}</think>Here: ${real}`,
+  (real, draft) =>
+    `Let me draft it.\n${FENCE}json\n${draft}\n${FENCE}\nFinal:\n${FENCE}json\n${real}\n${FENCE}`,
   (real) => `Start with {"title": "and so on\n${FENCE}json\n${real}\n${FENCE}`,
   (real) => real.slice(real.indexOf('['), -1),
   (real) => `{"result": ${real}}`,
@@ -69,6 +73,15 @@ test.each(SURROUNDINGS)('finds the answer however it is chunked: form %#', async
     { numRuns: 15 },
   );
 });
+
+test.each(['Here is your quiz.\n\n', 'Voici le quiz : ', `Sure!\n${FENCE}json\n`])(
+  'takes the first question as it streams after %j',
+  async (introduction) => {
+    const unfinished = introduction + quizOf(sum(1)).slice(0, -2);
+    const generation = await generateFrom('quiz', unfinished, { ending: 'stopped' });
+    expect(promptsOf(generation)).toEqual([sum(1).prompt]);
+  },
+);
 
 test('leaves out blank, broken and unfinished cards, and titles the deck by its topic', async () => {
   const reply =
@@ -121,4 +134,32 @@ test('no reply throws', async () => {
       expect(['complete', 'failed']).toContain((await generateFrom(type, pieces)).ending);
     }),
   );
+});
+
+const gasQuestion = async (last, explanation = 'It is inert.') =>
+  (
+    await generateFrom(
+      'quiz',
+      quizOf(sum(1, { options: ['Neon', 'Argon', 'Xenon', last], explanation })),
+    )
+  ).built?.payload.questions[0];
+
+test.each([
+  ['Argon (B) is common; neon (A) is rare.', '“Argon” is common; “Neon” is rare.'],
+  ['B) Argon is common.', '“Argon” is common.'],
+  ['Correct: B. It is inert.', 'Correct: “Argon”. It is inert.'],
+  ['The last two options are rare.', 'The options “Xenon”, “Radon” are rare.'],
+  ['Boron (B) is a solid.'],
+  ['For welding, argon is the first choice.'],
+])('explains %j whatever the order of the options', async (written, mended = written) => {
+  expect((await gasQuestion('Radon', written)).explanation).toBe(mended);
+});
+
+test.each([
+  ['All of these gases', false],
+  ['More than one of the above', false],
+  ['**None of the above gases**', false],
+  ['Both of these lamps hold radon', true],
+])('keeps a question with the option %j: %s', async (option, isKept) => {
+  expect(Boolean(await gasQuestion(option))).toBe(isKept);
 });

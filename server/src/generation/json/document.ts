@@ -1,5 +1,6 @@
 import { jsonrepair } from 'jsonrepair';
 import { parseJson } from '../../model/wire.ts';
+import type { LeadIn } from './lead-in.ts';
 import type { StringRole } from './string-end.ts';
 
 /** Where JSON stands in a reply, from the least likely place for the answer to the likeliest. */
@@ -31,7 +32,7 @@ export class JsonDocument {
 
   constructor(
     readonly place: Place,
-    readonly opensReply: boolean,
+    readonly leadIn: LeadIn,
   ) {}
 
   get isClosed(): boolean {

@@ -1,4 +1,5 @@
 import { JsonDocument, type Place } from './document.ts';
+import { leadInOf } from './lead-in.ts';
 import { CLOSING_QUOTES, matchAt, stringEnd } from './string-end.ts';
 import { unescapeString } from './unescape.ts';
 
@@ -66,8 +67,8 @@ export class JsonScanner {
       this.isReasoning = !slash;
       this.prose = '';
     } else if (!this.isReasoning) {
-      const opensReply = this.documents.length === 0 && this.prose.trim() === '';
-      this.current = new JsonDocument(placeAfter(this.prose), opensReply);
+      const leadIn = leadInOf(this.prose, { opensReply: this.documents.length === 0 });
+      this.current = new JsonDocument(placeAfter(this.prose), leadIn);
       this.documents.push(this.current);
       this.prose = '';
       return end;

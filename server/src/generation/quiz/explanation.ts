@@ -1,4 +1,4 @@
-import type { Question } from '@lorefinch/core';
+import { QUIZ_OPTIONS, type Question } from '@lorefinch/core';
 import { placeOf, usesLetter } from './labels.ts';
 import { CODE, MATHS, narrowed } from './notation.ts';
 import {
@@ -22,6 +22,8 @@ interface Mention {
   place: number;
   /** The word to keep before the option's text. */
   noun?: string;
+  /** How many options it stands for, from `place` on. */
+  count?: number;
 }
 
 const pattern = (source: string) => new RegExp(source, 'dgu');
@@ -71,6 +73,10 @@ const BY_PLACE = ORDINALS.map((ordinal) =>
     `${START}${ordinal} ?(?<noun>${OPTION}|answer|Antwort|[项項](?=${JUDGED})|one(?=${JUDGED}))${END}(?! (?:for|of|in|to|de|para|pour|per|für|для) )`,
   ),
 );
+/** "Insulin is the first choice" speaks of what is preferred. */
+const PREFERENCE = /(?<!answer) (?:is|are|was|as|remains) (?:the|a) (?:first|second|last) choice/g;
+const RUN_OF_OPTIONS =
+  /\b(first|last) (two|three) (options|choices|answers)\b(?! (?:for|of|in|to) )/g;
 const LABEL_IN_LIST = pattern(
   String.raw`[("“']?${START}(?<letter>[A-Da-d1-4А-Га-гأبجد])${END}[)"”']?`,
 );
@@ -98,10 +104,41 @@ function labelsIn(
     });
 }
 
+/** An option's text beside its own label, as in "Tin (B)" or "B) Tin". */
+function labelledOptionsIn(
+  text: string,
+  options: string[],
+  isName: (letter: string) => boolean,
+): Mention[] {
+  return [...text.matchAll(/ \(([A-D])\)|(?<![\w(])([A-D])\) /g)].flatMap(
+    ({ 0: written, 1: trailing, 2: leading = '', index }) => {
+      const letter = trailing ?? leading;
+      const place = placeOf(letter);
+      const option = options[place] ?? '';
+      const start = trailing ? index - option.length : index;
+      const end = start + written.length + option.length;
+      const isBeside = text.slice(start, end).toLowerCase().includes(option.toLowerCase());
+      const splitsWord = /[A-Za-z\d]/.test(text.charAt(start - 1) + text.charAt(end));
+      return isBeside && !splitsWord && !isName(letter) ? { start, end, place } : [];
+    },
+  );
+}
+
+const runsIn = (text: string): Mention[] =>
+  [...text.matchAll(RUN_OF_OPTIONS)].map(({ 0: written, 1: side, 2: size, 3: noun, index }) => {
+    const count = size === 'two' ? 2 : 3;
+    const place = side === 'first' ? 0 : QUIZ_OPTIONS - count;
+    return { start: index, end: index + written.length, place, count, noun };
+  });
+
 function mentionsIn({ prompt, options, explanation }: Question): Mention[] {
   const hide = (span: string) => '\ufffc'.repeat(span.length);
   // Each replacement keeps the length, so that places in `text` are places in the explanation.
-  const text = narrowed(explanation).replace(CODE, hide).replace(MATHS, hide).replaceAll('*', ' ');
+  const text = narrowed(explanation)
+    .replace(CODE, hide)
+    .replace(MATHS, hide)
+    .replace(PREFERENCE, hide)
+    .replaceAll('*', ' ');
   if (!MAY_MENTION.test(text)) return [];
 
   const isInOptions = (letter: string) => options.some((option) => usesLetter(option, letter));
@@ -112,11 +149,13 @@ function mentionsIn({ prompt, options, explanation }: Question): Mention[] {
       options.some((option) => option.replace(/^Option /, '') === letter),
     ),
     ...labelsIn(text, BARE, isInQuestion),
+    ...labelledOptionsIn(text, options, isInQuestion),
   ];
   return [
     ...byLetter,
     ...(byLetter.length > 0 ? labelsIn(text, OPENING_CLAUSE, isInQuestion) : []),
     ...labelsIn(text, BY_NUMBER, (digit) => options.includes(digit)),
+    ...runsIn(text),
     ...BY_PLACE.flatMap((each, place) =>
       [...text.matchAll(each)].map(({ 0: written, index, groups }) => ({
         start: index,
@@ -143,12 +182,13 @@ export function withOptionsNamed(question: Question): string {
   const { explanation, options } = question;
   let text = '';
   let at = 0;
-  for (const { start, end, place, noun } of mentionsIn(question).sort(
+  for (const { start, end, place, noun, count = 1 } of mentionsIn(question).sort(
     (a, b) => a.start - b.start,
   )) {
     const option = options[place];
     if (start < at || option === undefined) continue;
-    text += `${explanation.slice(at, start)}${noun ? `${noun} ` : ''}“${option}”`;
+    const named = options.slice(place, place + count).join('”, “');
+    text += `${explanation.slice(at, start)}${noun ? `${noun} ` : ''}“${named}”`;
     at = end + echoLength(explanation.slice(end), option);
   }
   return text + explanation.slice(at);

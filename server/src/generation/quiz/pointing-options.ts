@@ -18,9 +18,9 @@ const FILLER =
   des deux ce qui le delle dei di quell[ei] der die das als auch van het z các ý из ما مما में से की 的 不 对 對
   非 说法 の で も ない 다`);
 
-/** These point at the others whatever follows them. */
+/** These point at the others even with a word of subject matter after them. */
 const POINTING_OPENING =
-  /^(?:(?:all|none|both|neither) of the above|(?:tod|ningun|nenhum)[a-z ]{1,9} anteriores|(?:以上|上述).{0,4}[都均皆])/i;
+  /^\**(?:(?:all|none|both|neither|any|some|two|more than one) of (?:the above|these(?: \w+)?\W*$)|(?:tod|ningun|nenhum)[a-z ]{1,9} anteriores|(?:以上|上述).{0,4}[都均皆])/i;
 
 const KINDS = {
   others: THE_OTHERS,

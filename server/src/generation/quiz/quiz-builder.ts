@@ -10,11 +10,11 @@ import { shuffleOptions } from './shuffle.ts';
 
 const SPARE_QUESTIONS = 3;
 
-/** Unfenced JSON after prose may be a sketch in the model's reasoning, until it grows past this. */
+/** JSON after an unclear lead-in may be a sketch in the model's reasoning, until it grows past this. */
 const LONGEST_SKETCH = 2;
 
-const isSurelyAnswer = ({ opensReply, place, items }: JsonDocument) =>
-  opensReply || place === 'fenced' || items.length > LONGEST_SKETCH;
+const isSurelyAnswer = ({ leadIn, items }: JsonDocument) =>
+  leadIn === 'introduction' || (leadIn === 'unclear' && items.length > LONGEST_SKETCH);
 
 /** Takes questions one by one as they stream, and accepts, holds back or drops each. */
 export class QuizBuilder implements Builder {

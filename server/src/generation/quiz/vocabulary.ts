@@ -30,10 +30,11 @@ export const AND = anyOf(`and or nor y o ni e ou nem et né und oder noch en of 
 export const IS = anyOf(`is are was es son é são está~ est sont è sono ist sind zijn jest adalah là
   это هي هو 是 为 為 は が 은 는 이 가`);
 
-export const VERDICT = anyOf(`right wrong true false (?:in)?correct~ (?:in)?corret~ errad[ao]s?
+export const VERDICT = anyOf(`right wrong true false correct~ incorrect~ corret~ incorret~
+  errad[ao]s?
   fals[ao]s? certa bonne juste vraie? fau(?:x|sses?) giust~ sbagliat~ errat~ richtig~ falsch~ korrekt~
-  (?:on)?juist fout (?:nie)?poprawn~ doğru~ yanlış~ benar salah đúng (?:не)?вер(?:н~|ен)
-  (?:не)?правильн~ صحيح~ सही गलत 不?正[确確] 错误? 錯誤? 不?正解 正しい 誤り 間違い 정답 오답`);
+  juist onjuist fout poprawn~ niepoprawn~ doğru~ yanlış~ benar salah đúng вер(?:н~|ен)
+  невер(?:н~|ен) правильн~ неправильн~ صحيح~ सही गलत 不?正[确確] 错误? 錯誤? 不?正解 正しい 誤り 間違い 정답 오답`);
 
 /** What an explanation says that a wrong option does. */
 export const FAULT = anyOf(`confuses? mix(?:es)?_up describes? ignores? forgets? reverses? assumes?
