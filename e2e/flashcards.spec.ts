@@ -10,9 +10,9 @@ const CARDS = [
 
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 
-async function openDeck(page, account) {
+async function openDeck(page, account, cards = CARDS) {
   const { id: botId } = await account.createBot();
-  const input = { botId, type: 'flashcards', title: 'Capitals', payload: { cards: CARDS } };
+  const input = { botId, type: 'flashcards', title: 'Capitals', payload: { cards } };
   const deck = await account.call('POST', '/artefacts', input);
   await page.goto(`flashcards/${deck.id}`);
   await signIn(page, account);
@@ -106,4 +106,28 @@ test('a deck is edited in the middle of a sitting, and exported', async ({ page,
   ]);
   expect(file.suggestedFilename()).toBe('Capitals.txt');
   expect(await readFile(await file.path(), 'utf8')).toContain('Area of a circle\t\\(\\pi r^2\\)');
+});
+
+test('a long deck is edited a page at a time, and a mistake brings its page back', async ({
+  page,
+  account,
+}) => {
+  const cards = Array.from({ length: 60 }, (_, n) => ({ front: `${n} doubled`, back: `${2 * n}` }));
+  const deck = await openDeck(page, account, cards);
+  await choose(page, 'Edit cards');
+  await button(page, 'Add card').click();
+  const added = group(page, 'Card 61');
+  await expect(field(added, 'Front')).toBeFocused();
+  await field(added, 'Front').fill('60 doubled');
+  await page.getByRole('radio', { name: '1–40' }).click();
+  await expect(added).toHaveCount(0);
+  await field(group(page, 'Card 1'), 'Back').fill('Nought');
+  await button(page, 'Save deck').click();
+  await expect(field(added, 'Back')).toBeFocused();
+  await field(added, 'Back').fill('120');
+  await button(page, 'Save deck').click();
+  await page.getByText('Deck saved').waitFor();
+
+  const { payload } = await account.call('GET', `/artefacts/${deck.id}`);
+  expect(payload.cards).toMatchObject([{ back: 'Nought' }, ...cards.slice(1), { back: '120' }]);
 });

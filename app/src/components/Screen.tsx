@@ -14,6 +14,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** A slimmer column, for a short form. */
   narrow?: boolean;
+  /** Another page starts at its top. */
+  page?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function Screen({
   footer,
   scroll = true,
   narrow,
+  page,
   contentStyle,
   children,
 }: ScreenProps) {
@@ -38,6 +41,7 @@ export function Screen({
       <View style={column}>{header}</View>
       {scroll ? (
         <KeyboardAwareScrollView
+          key={page}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scroller}
         >

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, SubmitErrorHandler, UseFormReturn } from 'react-hook-form';
 import { failureText } from '@/i18n';
 import { toFailure } from '@/services/failure';
 
@@ -10,6 +10,7 @@ import { toFailure } from '@/services/failure';
 export function useSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   action: (values: Output) => Promise<unknown>,
+  onInvalid?: SubmitErrorHandler<Values>,
 ) {
   // A second press can come before the render that shows the first.
   const isUnderWay = useRef(false);
@@ -27,7 +28,10 @@ export function useSubmit<Values extends FieldValues, Output>(
   const submit = () => {
     if (isUnderWay.current) return;
     isUnderWay.current = true;
-    const validateAndSend = form.handleSubmit((values) => action(values).catch(showFailure));
+    const validateAndSend = form.handleSubmit(
+      (values) => action(values).catch(showFailure),
+      onInvalid,
+    );
     void validateAndSend().finally(() => (isUnderWay.current = false));
   };
 

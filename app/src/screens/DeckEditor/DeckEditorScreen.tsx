@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { OfflineLine } from '@/components/OfflineLine';
@@ -17,6 +18,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { saveDeck } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { CardFields } from './CardFields';
+import { useCardPages } from './useCardPages';
 import { useDeckForm, type DeckValues } from './useDeckForm';
 
 export function DeckEditorScreen({ route }: AppScreenProps<'DeckEditor'>) {
@@ -40,24 +42,35 @@ function DeckForm({ deck }: { deck: Artefact<'flashcards'> }) {
   const { form, cards, isResumed, dropDraft } = useDeckForm(deck);
   const { control, getValues } = form;
   const { fields, append, insert, remove } = cards;
+  const { pages, start, end, showCard } = useCardPages(fields.length);
   const guard = useLeaveGuard(form.formState.isDirty);
   const [[lastRemoval, ...earlierRemovals], setRemovals] = useState<Removal[]>([]);
 
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const save = async (values: DeckValues) => {
     await dispatch(saveDeck(deck.id, values.cards));
     dropDraft();
     showToast({ message: t('flashcards.editor.saved') });
     if (!navigation.isFocused()) return;
     guard.release();
     navigation.goBack();
-  });
+  };
+  const { submit, isSubmitting, error } = useSubmit(form, save, (errors) =>
+    showCard(
+      Math.max(
+        0,
+        fields.findIndex((_, index) => errors.cards?.[index]),
+      ),
+    ),
+  );
 
   // With an id from the start, a card stays the same card however often its save is tried.
-  const addCard = () =>
+  const addCard = () => {
+    showCard(fields.length);
     append(
       { id: randomUUID(), front: '', back: '' },
       { focusName: `cards.${fields.length}.front` },
     );
+  };
 
   const removeCard = useCallback(
     (index: number) => {
@@ -70,6 +83,7 @@ function DeckForm({ deck }: { deck: Artefact<'flashcards'> }) {
 
   const putBack = ({ index, card }: Removal) => {
     setRemovals(earlierRemovals);
+    showCard(index);
     insert(index, card, { shouldFocus: false });
   };
 
@@ -97,6 +111,14 @@ function DeckForm({ deck }: { deck: Artefact<'flashcards'> }) {
         }
       />
       <OfflineLine />
+      {pages.length > 1 && (
+        <FilterChips
+          label={t('flashcards.editor.pages')}
+          filters={pages}
+          chosen={String(start)}
+          onChoose={(first) => showCard(Number(first))}
+        />
+      )}
     </>
   );
   const footer = (
@@ -117,16 +139,16 @@ function DeckForm({ deck }: { deck: Artefact<'flashcards'> }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} page={start}>
       {isResumed && <Notice kind="info" message={t('flashcards.editor.resumed')} />}
       {isFull && (
         <Notice kind="info" message={t('flashcards.editor.full', { max: MAX_ITEMS.cards })} />
       )}
-      {fields.map(({ id }, index) => (
+      {fields.slice(start, end).map(({ id }, offset) => (
         <CardFields
           key={id}
           control={control}
-          index={index}
+          index={start + offset}
           canRemove={fields.length > 1}
           isLocked={isSubmitting}
           onRemove={removeCard}
