@@ -1,1 +1,1 @@
-export { Circle, Defs, G, Path, Pattern, Rect, Svg } from 'react-native-svg';
+export { Circle, ClipPath, Defs, G, Line, Path, Pattern, Rect, Svg, Text } from 'react-native-svg';

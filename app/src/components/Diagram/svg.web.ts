@@ -6,3 +6,6 @@ export const Circle = 'circle';
 export const Rect = 'rect';
 export const Defs = 'defs';
 export const Pattern = 'pattern';
+export const ClipPath = 'clipPath';
+export const Line = 'line';
+export const Text = 'text';

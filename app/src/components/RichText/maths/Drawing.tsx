@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import Svg, { ClipPath, G, Line, Path, Rect, Text } from 'react-native-svg';
+import { ClipPath, G, Line, Path, Rect, Svg, Text } from '../../Diagram/svg';
 import { viewBoxOf, type Shape } from './typeset';
 
 export { typeset } from './typeset';
