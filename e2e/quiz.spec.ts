@@ -181,3 +181,38 @@ test('the clock stands while a question is written, and the quiz can end there',
     .poll(() => attemptsOf(account))
     .toMatchObject([{ score: 100, questionIndexes: null }]);
 });
+
+test('the clock waits until a formula can be drawn', async ({ page, account, stack }) => {
+  const questions = [{ ...QUESTIONS[0], prompt: 'What carries $H_2O$ up?' }, ...QUESTIONS.slice(1)];
+  stack.model.queue(JSON.stringify({ title: 'Plant parts', questions }));
+  const held = [];
+  await page.route('**/Drawing-*.js', (route) => held.push(route));
+  await askForTimedQuiz(page, account);
+  await page.clock.fastForward(2_000);
+  expect(await secondsLeft(page)).toBe(30);
+  await expect(option(page, 'Xylem')).toHaveCount(0);
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(option(page, 'Xylem')).toBeVisible();
+  await expect(page.getByText('$H_2O$')).toHaveCount(0);
+});
+
+test('a quiz that is stopped before its first question says so', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const bot = await account.createBot();
+  await page.goto(`bots/${bot.id}`);
+  await signIn(page, account);
+  stack.model.queue({ chunks: [new Hold()] });
+  await button(page, 'Quiz').click();
+  await field(page, 'Topic').fill('Plant parts');
+  await button(page, 'Start quiz').click();
+  await expect.poll(() => stack.model.requests.length).toBeGreaterThan(0);
+  await button(page, 'Stop building').click();
+  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
+});

@@ -21,5 +21,6 @@ export * from './text/blank.ts';
 export * from './text/length.ts';
 export * from './text/search.ts';
 export * from './text/sentences.ts';
+export { text as textField } from './validation/fields.ts';
 export * from './validation/parse.ts';
 export * from './validation/problems.ts';

@@ -70,5 +70,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.inset,
   },
-  text: { flex: 1 },
+  // A number or a Latin word stays beside its badge in a right-to-left question.
+  text: { flex: 1, alignItems: 'flex-start' },
 }));

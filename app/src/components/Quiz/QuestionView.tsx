@@ -4,6 +4,9 @@ import { useShortcuts } from '@/hooks/useShortcuts';
 import { tapRight, tapWrong } from '@/services/haptics';
 import { makeStyles } from '@/theme';
 import { FadeIn } from '../FadeIn';
+import { directionOf } from '../RichText/parse/direction';
+import { shield } from '../RichText/parse/shield';
+import { flowing } from '../RichText/platform';
 import { RichText } from '../RichText/RichText';
 import { Option } from './Option';
 
@@ -21,6 +24,8 @@ export function QuestionView({ question, answer, onAnswer }: QuestionViewProps) 
   const styles = useStyles();
   const { prompt, options, correctIndex } = question;
   const isAnswered = answer !== undefined;
+  // One direction for all the options, so that their badges line up.
+  const direction = directionOf(shield(prompt));
 
   const choose = (option: number) => {
     if (isAnswered) return;
@@ -46,16 +51,18 @@ export function QuestionView({ question, answer, onAnswer }: QuestionViewProps) 
       <View style={styles.prompt}>
         <RichText variant="title" text={prompt} />
       </View>
-      {options.map((text, option) => (
-        <Option
-          key={option}
-          letter={letterOf(option)}
-          text={text}
-          verdict={verdictOf(option)}
-          disabled={isAnswered}
-          onPress={() => choose(option)}
-        />
-      ))}
+      <View {...flowing(direction, styles.question)}>
+        {options.map((text, option) => (
+          <Option
+            key={option}
+            letter={letterOf(option)}
+            text={text}
+            verdict={verdictOf(option)}
+            disabled={isAnswered}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
     </FadeIn>
   );
 }

@@ -31,7 +31,7 @@ export function Table({ rows, align, direction }: TableBlock) {
   const width = widths.reduce((sum, each) => sum + each, 0);
   return (
     <LookContext value={CELL_LOOK}>
-      <View {...flowing(direction, styles.table)}>
+      <View {...flowing(direction, styles.panel)}>
         <Sideways>
           <View role="table" style={[styles.grow, { width }]}>
             {rows.map((cells, row) => (

@@ -3,6 +3,8 @@ import { useSyncExternalStore } from 'react';
 const FIRST_RETRY_MS = 1_000;
 const SLOWEST_RETRY_MS = 15_000;
 
+const subscribeToNothing = () => () => undefined;
+
 /**
  * Makes a hook that gives a module once it has loaded. The first use starts the load, and one that
  * fails is tried again for as long as something on screen waits for it.
@@ -30,7 +32,7 @@ export function lazyModule<Module>(load: () => Promise<Module>) {
     return () => listeners.delete(listener);
   }
 
-  return function useModule() {
-    return useSyncExternalStore(subscribe, () => loaded);
+  return function useModule(isNeeded = true) {
+    return useSyncExternalStore(isNeeded ? subscribe : subscribeToNothing, () => loaded);
   };
 }

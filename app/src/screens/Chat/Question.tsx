@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import { failureText } from '@/i18n';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import type { Exchange } from '@/store/chat/exchanges';
@@ -12,7 +13,6 @@ import { sendTurn, withdrawMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useStyles } from './Chat.styles';
 import type { ComposerHandle } from './Composer';
-import { useFailureToast } from './useFailureToast';
 
 export interface QuestionProps extends Exchange {
   botId: string;

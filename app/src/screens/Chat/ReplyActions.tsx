@@ -1,18 +1,16 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/Toast';
 import { useCopy } from '@/hooks/useCopy';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useSaveAsNote } from '@/hooks/useSaveAsNote';
 import { failureText } from '@/i18n';
 import type { FailureCode } from '@/services/failure';
 import { selectCanAsk, selectLatestMessage } from '@/store/chat/chatSelectors';
 import { regenerateReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectIsMessageSaved } from '@/store/notes/notesSlice';
-import { loadNotes, saveNote } from '@/store/notes/notesThunks';
 import { useReadAloud } from './ReadAloud';
-import { useFailureToast } from './useFailureToast';
 
 interface Reply {
   botId: string;
@@ -32,23 +30,8 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
   const isLatest = useAppSelector((state) => selectLatestMessage(state, botId)?.id === id);
   const canRegenerate = useAppSelector((state) => isLatest && selectCanAsk(state, botId));
   const isRead = readingId === id;
-  const isSaved = useAppSelector((state) => selectIsMessageSaved(state, id));
-  const isSaving = useRef(false);
+  const save = useSaveAsNote({ botId, text, messageId: id });
 
-  // Only the notes know which replies are saved.
-  useEffect(() => void dispatch(loadNotes()), [dispatch]);
-
-  const save = () => {
-    if (isSaving.current) return;
-    if (isSaved) {
-      showToast({ message: t('chat.reply.alreadySaved') });
-      return;
-    }
-    isSaving.current = true;
-    void dispatch(saveNote({ botId, text, messageId: id }))
-      .then(() => showToast({ message: t('chat.reply.saved') }), showFailure)
-      .finally(() => (isSaving.current = false));
-  };
   const sayKept = (cause?: FailureCode) =>
     showToast({ message: [t('chat.reply.notRegenerated'), cause && failureText(cause)].join(' ') });
 
@@ -61,12 +44,7 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
   };
   return [
     { key: 'copy', label: t('chat.reply.copy'), icon: 'copy-outline', onPress: () => copy(text) },
-    {
-      key: 'save',
-      label: t(isSaved ? 'chat.reply.alreadySaved' : 'chat.reply.save'),
-      icon: isSaved ? 'bookmark' : 'bookmark-outline',
-      onPress: save,
-    },
+    { key: 'save', ...save },
     {
       key: 'read',
       label: t(isRead ? 'chat.reply.stopReading' : 'chat.reply.read'),

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/Toast';
+import { useFailureToast } from '@/hooks/useFailureToast';
 import type { AppScreenProps } from '@/navigation/types';
 import { loadBackTo } from '@/store/chat/threadThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { keyOfMessage } from './threadRows';
-import { useFailureToast } from './useFailureToast';
 
 const HIGHLIGHT_MS = 2_500;
 

@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotAvatar } from '@/components/BotAvatar';
+import { CardSlice } from '@/components/CardSlice';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { RowDivider } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatWhen } from '@/i18n';
@@ -38,11 +38,7 @@ export const BotRow = memo(function BotRow({
   const today = useAppSelector((state) => state.usage.deviceDay);
 
   return (
-    <View
-      role="listitem"
-      style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}
-    >
-      {!isFirst && <RowDivider />}
+    <CardSlice isFirst={isFirst} isLast={isLast}>
       <View>
         <Touchable
           aria-current={isOpen}
@@ -78,6 +74,6 @@ export const BotRow = memo(function BotRow({
           style={styles.options}
         />
       </View>
-    </View>
+    </CardSlice>
   );
 });

@@ -14,18 +14,6 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
   search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
   list: { flexGrow: 1, paddingHorizontal: space.gutter },
 
-  // Only the rows in view exist, so each draws its own slice of the card.
-  slice: { paddingHorizontal: space.xs, backgroundColor: colors.card },
-  firstSlice: {
-    paddingTop: space.xs,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastSlice: {
-    paddingBottom: space.xs,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

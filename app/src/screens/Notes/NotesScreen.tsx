@@ -1,14 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/Chip';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { NoteList } from '@/components/Notes/NoteList';
 import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
 import { selectNotes } from '@/store/notes/notesSlice';
@@ -16,16 +15,12 @@ import { useStyles } from './Notes.styles';
 import { searchNotes } from './searchNotes';
 import { useBotFilter } from './useBotFilter';
 
-// More than these would crowd out the notes, so they stay in one row.
-const MOST_WRAPPED_CHIPS = 15;
-
 export function NotesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const notes = useAppSelector(selectNotes);
   const { filters, chosen, choose } = useBotFilter(notes);
-  const wrapsChips = useIsWide() && filters.length <= MOST_WRAPPED_CHIPS;
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const matches = useMemo(() => searchNotes(chosen.notes, query), [chosen.notes, query]);
@@ -46,23 +41,12 @@ export function NotesScreen() {
           <View style={styles.search}>
             <SearchField label={t('notes.search')} value={typed} onChangeText={setTyped} />
           </View>
-          <ScrollView
-            horizontal
-            role="radiogroup"
-            aria-label={t('notes.filter')}
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.chips, wrapsChips && styles.wrapped]}
-          >
-            {filters.map(({ key, label }) => (
-              <Chip
-                key={key}
-                label={label}
-                selected={key === chosen.key}
-                onPress={() => choose(key)}
-              />
-            ))}
-          </ScrollView>
+          <FilterChips
+            label={t('notes.filter')}
+            filters={filters}
+            chosen={chosen.key}
+            onChoose={choose}
+          />
         </View>
       )}
       <NoteList

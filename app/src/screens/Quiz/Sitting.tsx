@@ -8,6 +8,8 @@ import { Screen } from '@/components/Screen';
 import { placeOf } from '@/store/quiz/runMachine';
 import { Countdown } from './Countdown';
 import { QuestionPage } from './QuestionPage';
+import { QuestionSkeleton } from './QuestionSkeleton';
+import { useAwaitsMaths } from './useAwaitsMaths';
 import { useRun, type RunOptions } from './useRun';
 import { WaitingPage } from './WaitingPage';
 
@@ -15,6 +17,10 @@ export function Sitting({ onLeave, ...options }: RunOptions & { onLeave: () => v
   const { t } = useTranslation();
   const { run, total, reported, failed } = useRun(options);
   const { quiz } = options;
+  const place = run ? placeOf(run) : 0;
+  const questionIndex = run?.questionIndexes?.[place] ?? place;
+  const question = quiz.payload.questions[questionIndex];
+  const awaitsMaths = useAwaitsMaths(quiz.payload.questions, question);
 
   if (!run || failed) {
     return (
@@ -32,9 +38,6 @@ export function Sitting({ onLeave, ...options }: RunOptions & { onLeave: () => v
     );
   }
 
-  const place = placeOf(run);
-  const questionIndex = run.questionIndexes?.[place] ?? place;
-  const question = quiz.payload.questions[questionIndex];
   const marks = marksOf(quiz.payload.questions, run).map((mark) => {
     if (reported.includes(mark.questionIndex)) return 'reported';
     return mark.isRight ? 'right' : 'wrong';
@@ -51,6 +54,15 @@ export function Sitting({ onLeave, ...options }: RunOptions & { onLeave: () => v
       <MarkStrip marks={marks} total={total} />
     </>
   );
+
+  // A question's clock starts when it is shown. Once it runs, nothing holds the question back.
+  if (awaitsMaths && run.phase.name === 'waiting') {
+    return (
+      <Screen header={header}>
+        <QuestionSkeleton />
+      </Screen>
+    );
+  }
 
   return question ? (
     <QuestionPage

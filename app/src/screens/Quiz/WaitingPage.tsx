@@ -1,4 +1,3 @@
-import { QUIZ_OPTIONS } from '@lorefinch/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -6,16 +5,14 @@ import { Notice } from '@/components/Notice';
 import { OfflineLine } from '@/components/OfflineLine';
 import { TapGuard } from '@/components/Quiz/TapGuard';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { selectIsReplying } from '@/store/chat/chatSelectors';
 import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useStyles } from './Quiz.styles';
+import { QuestionSkeleton } from './QuestionSkeleton';
 
 /** The learner has caught up with the model. The run ends if the server says that the quiz has. */
 export function WaitingPage({ header, botId }: { header: ReactNode; botId: string }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const isStreaming = useAppSelector((state) => selectIsReplying(state, botId));
   const [isStopped, setStopped] = useState(false);
@@ -34,11 +31,7 @@ export function WaitingPage({ header, botId }: { header: ReactNode; botId: strin
     <Screen header={header} footer={footer}>
       <OfflineLine />
       <Notice kind="info" message={t('quiz.waiting.message')} />
-      <Skeleton height={20} />
-      <Skeleton height={20} width="60%" />
-      {Array.from({ length: QUIZ_OPTIONS }, (_, option) => (
-        <Skeleton key={option} height={56} style={styles.optionShape} />
-      ))}
+      <QuestionSkeleton />
     </Screen>
   );
 }

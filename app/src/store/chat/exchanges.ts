@@ -43,7 +43,8 @@ function ofMessage(
     state: STATE_OF_MESSAGE[status],
     replyId: reply?.id,
     replyText: reply?.text,
-    stopped: reply?.stopped,
+    // Only Stop settles a request with neither a reply nor a refusal.
+    stopped: reply ? reply.stopped : Boolean(request) && status === 'sent' && refusal === null,
   };
 }
 

@@ -21,7 +21,7 @@ export function CodeBlock({ language, source }: CodeProps) {
   const { t } = useTranslation();
   const copy = useCopy();
   return (
-    <View {...flowing('ltr', styles.codeBlock)}>
+    <View {...flowing('ltr', styles.panel)}>
       <View style={styles.codeHead}>
         <Text variant="captionStrong" tone="muted">
           {language || t('richText.code')}

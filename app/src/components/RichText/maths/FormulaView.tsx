@@ -3,17 +3,15 @@ import { PixelRatio, View } from 'react-native';
 import { toneColor, useTheme } from '@/theme';
 import { Text } from '../../Text';
 import { flowing, onBaseline } from '../platform';
-import { lazyModule } from '../lazyModule';
 import { LookContext } from '../look';
 import { useStyles } from '../RichText.styles';
 import { Sideways } from '../Sideways';
 import type { Formula } from '../parse/types';
 import { readableTex } from './readableTex';
+import { useMathJax } from './useMathJax';
 
 // TeX's letters are smaller than Inter's at the same size.
 const OPTICAL_SCALE = 1.13;
-
-const useMathJax = lazyModule(() => import('./Drawing'));
 
 interface FormulaViewProps extends Formula {
   /** Shown until MathJax has loaded, and for broken TeX. */

@@ -1,14 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
-  chatRequestSchema,
+  MAX_LENGTH,
   problem,
   QUESTION_COUNT,
+  textField,
   TIMER_SECONDS,
   type ArtefactRequest,
 } from '@lorefinch/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { boolean, number, object, reach, type StringSchema } from 'yup';
+import { boolean, number, object } from 'yup';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
@@ -23,7 +24,7 @@ const TIMER_STEP_SEC = 15;
 const TIMINGS = ['untimed', 'timed'] as const;
 
 const setupSchema = object({
-  topic: (reach(chatRequestSchema, 'topic') as StringSchema).required(problem('required')),
+  topic: textField(MAX_LENGTH.topic).required(problem('required')),
   questionCount: number().min(QUESTION_COUNT.min).max(QUESTION_COUNT.max).defined(),
   isTimed: boolean().defined(),
   timerSec: number().min(TIMER_SECONDS.min).max(TIMER_SECONDS.max).defined(),

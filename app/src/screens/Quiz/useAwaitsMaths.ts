@@ -1,0 +1,26 @@
+import type { Question } from '@lorefinch/core';
+import { useEffect, useMemo, useState } from 'react';
+import { useMathJax } from '@/components/RichText/maths/useMathJax';
+import { shield, SHIELDED_FORMULA } from '@/components/RichText/parse/shield';
+
+// After this, a formula's source is better than no question.
+const LONGEST_WAIT_MS = 8_000;
+
+const hasFormula = ({ prompt, options }: Question) =>
+  [prompt, ...options].some((text) => SHIELDED_FORMULA.test(shield(text)));
+
+/** Loads MathJax ahead of a quiz's first formula, and says whether `current` must wait for it. */
+export function useAwaitsMaths(questions: Question[], current: Question | undefined): boolean {
+  const withFormulas = useMemo(() => questions.filter(hasFormula), [questions]);
+  const mathJax = useMathJax(withFormulas.length > 0);
+  const [hasGivenUp, setGivenUp] = useState(false);
+  const awaits = !mathJax && !hasGivenUp && current !== undefined && withFormulas.includes(current);
+
+  useEffect(() => {
+    if (!awaits) return;
+    const timer = setTimeout(() => setGivenUp(true), LONGEST_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [awaits]);
+
+  return awaits;
+}
