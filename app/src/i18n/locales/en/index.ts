@@ -16,6 +16,7 @@ import profile from './profile.json';
 import progress from './progress.json';
 import quiz from './quiz.json';
 import reader from './reader.json';
+import review from './review.json';
 import richText from './richText.json';
 import settings from './settings.json';
 import startUp from './startUp.json';
@@ -40,6 +41,7 @@ export const en = {
   progress,
   quiz,
   reader,
+  review,
   richText,
   settings,
   startUp,
