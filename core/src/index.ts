@@ -4,6 +4,7 @@ export * from './rules/days.ts';
 export * from './rules/grade.ts';
 export * from './rules/quiz-figures.ts';
 export * from './rules/streak.ts';
+export * from './rules/topics.ts';
 export * from './schemas/account.ts';
 export * from './schemas/artefact.ts';
 export * from './schemas/attempt.ts';
