@@ -40,6 +40,8 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
       Tabs: { screens: { Home: '', Notes: 'notes', Progress: 'progress', Settings: 'settings' } },
       Chat: 'bots/:botId',
       Library: 'bots/:botId/library',
+      BotProgress: 'bots/:botId/progress',
+      Review: 'review',
       Quiz: { path: 'quiz/:artefactId', parse: { timerSec: parseTimer } },
       QuizResult: 'results/:attemptId',
       Flashcards: 'flashcards/:artefactId',

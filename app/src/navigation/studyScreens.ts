@@ -6,6 +6,7 @@ export { LibraryScreen } from '@/screens/Library/LibraryScreen';
 export { MindMapScreen } from '@/screens/MindMap/MindMapScreen';
 export { NotesScreen } from '@/screens/Notes/NotesScreen';
 export { PlansScreen } from '@/screens/Plans/PlansScreen';
+export { ProgressScreen } from '@/screens/Progress/ProgressScreen';
 export { QuizResultScreen } from '@/screens/QuizResult/QuizResultScreen';
 export { QuizScreen } from '@/screens/Quiz/QuizScreen';
 export { StepsScreen } from '@/screens/Steps/StepsScreen';

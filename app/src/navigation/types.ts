@@ -15,8 +15,11 @@ export type TabParamList = {
 
 export type AppStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Opens at the message with `messageId`, or else at the newest. */
-  Chat: { botId: string; messageId?: string };
+  /**
+   * Opens at the message with `messageId`, or else at the newest. `quizOn` opens the quiz sheet
+   * with that topic, or with the usual suggestion if it is empty.
+   */
+  Chat: { botId: string; messageId?: string; quizOn?: string };
   /** With `retryOf`, an attempt's id, it asks only the questions missed in that attempt. */
   Quiz: { artefactId: string; timerSec?: number; retryOf?: string };
   QuizResult: { attemptId: string };
@@ -26,6 +29,8 @@ export type AppStackParamList = {
   Summary: { artefactId: string };
   Steps: { artefactId: string };
   Library: { botId: string };
+  BotProgress: { botId: string };
+  Review: undefined;
   Plans: undefined;
   /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */
   BotEditor: { botId?: string; starter?: string } | undefined;

@@ -85,7 +85,11 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
   drafts: ({ botId }) => ({ botId }),
   turns: ({ botId }) => ({ botId }),
   artefacts: ({ botId, id }) => ({ botId, artefactId: id }),
-  attempts: ({ botId, artefactId }) => ({ botId, artefactId }),
+  attempts: ({ botId, artefactId, finishedAt }) => ({
+    botId,
+    artefactId,
+    position: Date.parse(finishedAt),
+  }),
   reports: ({ botId, artefactId }) => ({ botId, artefactId }),
   quizRuns: ({ botId, id }) => ({ botId, artefactId: id }),
   deckRuns: ({ botId, id }) => ({ botId, artefactId: id }),

@@ -8,6 +8,7 @@ import { ArtefactChips } from './artefacts/ArtefactChips';
 import { readRequest, type Wish } from './artefacts/readRequest';
 import { RequestSheet } from './artefacts/RequestSheet';
 import { useChatTopic } from './artefacts/useChatTopic';
+import { useLinkedQuiz } from './artefacts/useLinkedQuiz';
 import { useOpenArrivingQuiz } from './artefacts/useOpenArrivingQuiz';
 import { Composer, type ComposerHandle } from './Composer';
 import { LimitNotice } from './LimitNotice';
@@ -30,6 +31,8 @@ export function ChatFooter({ bot, composer }: ChatFooterProps) {
     Keyboard.dismiss();
     setSheet({ wish: { ...wish, topic: wish.topic ?? chatTopic() }, typed });
   };
+
+  useLinkedQuiz((topic) => open({ artefactType: 'quiz', topic }));
 
   const intercept = (text: string) => {
     const wish = readRequest(text, t('artefacts.cues', { returnObjects: true }));

@@ -1,6 +1,6 @@
 import { Failure } from '../failure';
 
-type SqlValue = string | number | null;
+export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the cache uses. */
 export interface SqlConnection {

@@ -9,7 +9,7 @@ import {
   type Kind,
   type Stored,
 } from '../records';
-import type { Database } from './database';
+import type { Database, SqlValue } from './database';
 
 function rowsOf<K extends Kind>(kind: K, records: Stored<K>[] = []) {
   return records.map((record) => ({
@@ -181,8 +181,14 @@ export class UserCache {
     );
   }
 
-  private async bodies<Body>(query: string, ...values: (string | number)[]): Promise<Body[]> {
-    const rows = await this.database.read<{ body: string }>(query, this.userId, ...values);
+  /** Runs a query in which `?1` is this user, and `values` begin at `?2`. */
+  rows<Row>(query: string, ...values: SqlValue[]): Promise<Row[]> {
+    return this.database.read<Row>(query, this.userId, ...values);
+  }
+
+  /** Like `rows`, for a query whose `body` column is JSON. */
+  async bodies<Body>(query: string, ...values: SqlValue[]): Promise<Body[]> {
+    const rows = await this.rows<{ body: string }>(query, ...values);
     return rows.map(({ body }) => JSON.parse(body) as Body);
   }
 }
