@@ -12,7 +12,17 @@ export interface ScoreTotal {
   scoreSum: number;
 }
 
+export type QuizFigures = Pick<Progress, 'quizzesTaken' | 'averageScore' | 'improvement'>;
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+export const scoreTotalOf = (score: number | null): ScoreTotal => ({
+  taken: 1,
+  scored: score === null ? 0 : 1,
+  scoreSum: score ?? 0,
+});
+
+export const quizzesTakenOf = (totals: ScoreTotal[]) => sum(totals.map((total) => total.taken));
 
 export function averageScoreOf(totals: ScoreTotal[]): number | null {
   const scored = sum(totals.map((total) => total.scored));
@@ -31,9 +41,9 @@ export function improvementOf(newestFirst: number[]): number | null {
 export function quizFiguresOf(
   totals: ScoreTotal[],
   scoresNewestFirst: number[],
-): Pick<Progress, 'quizzesTaken' | 'averageScore' | 'improvement'> {
+): QuizFigures {
   return {
-    quizzesTaken: sum(totals.map((total) => total.taken)),
+    quizzesTaken: quizzesTakenOf(totals),
     averageScore: averageScoreOf(totals),
     improvement: improvementOf(scoresNewestFirst),
   };

@@ -1,0 +1,102 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/store/hooks';
+import { watchStreakGrowth } from '@/store/progress/streakGrowth';
+import { makeStyles } from '@/theme';
+import { FadeIn } from '../FadeIn';
+import { Icon } from '../Icon';
+import { easeTo, useAnimatedValue, useReducedMotion } from '../motion';
+import { Text } from '../Text';
+
+const SHOWN_MS = 2_800;
+const BURST_MS = 900;
+const SPARK_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
+
+function BurstingFlame() {
+  const styles = useStyles();
+  const burst = useAnimatedValue(0);
+  const through = (...outputRange: number[]) =>
+    burst.interpolate({ inputRange: [0, 0.7, 1], outputRange });
+
+  useEffect(() => easeTo(burst, 1, BURST_MS).start(), [burst]);
+
+  return (
+    <View style={styles.flame}>
+      {SPARK_ANGLES.map((angle) => (
+        <Animated.View
+          key={angle}
+          style={[
+            styles.spark,
+            {
+              opacity: through(0, 1, 0),
+              transform: [{ rotate: `${angle}deg` }, { translateY: through(6, 20, 28) }],
+            },
+          ]}
+        />
+      ))}
+      <Animated.View style={{ transform: [{ scale: through(0.4, 1.3, 1) }] }}>
+        <Icon name="flame" tone="flame" />
+      </Animated.View>
+    </View>
+  );
+}
+
+export function StreakCelebration() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const store = useAppStore();
+  const { top } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const [count, setCount] = useState<number>();
+  const message = count === undefined ? undefined : t('progress.grown', { count });
+  useAnnouncement(message);
+
+  useEffect(() => watchStreakGrowth(store, setCount), [store]);
+
+  useEffect(() => {
+    if (count === undefined) return;
+    const timer = setTimeout(() => setCount(undefined), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+
+  return (
+    <View aria-live="polite" style={[styles.layer, { top }]}>
+      {message !== undefined && (
+        <FadeIn style={styles.pill}>
+          {isStill ? <Icon name="flame" tone="flame" /> : <BurstingFlame />}
+          <Text variant="label" tone="streak">
+            {message}
+          </Text>
+        </FadeIn>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, floating }) => ({
+  layer: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
+  pill: {
+    ...floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.md,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.flame,
+    backgroundColor: colors.streakTint,
+  },
+  flame: { alignItems: 'center', justifyContent: 'center' },
+  spark: {
+    position: 'absolute',
+    width: 3,
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.flame,
+  },
+}));
