@@ -7,6 +7,7 @@ export default defineConfig({
   resolve: {
     // Tests run the source, so they need no build.
     alias: {
+      '@lorefinch/core/schedule': source('core/src/rules/schedule.ts'),
       '@lorefinch/core': source('core/src/index.ts'),
       '@lorefinch/server': source('server/src/index.ts'),
       '@': source('app/src'),

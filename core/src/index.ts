@@ -17,6 +17,7 @@ export * from './schemas/note.ts';
 export * from './schemas/params.ts';
 export * from './schemas/payloads.ts';
 export * from './schemas/progress.ts';
+export * from './schemas/review.ts';
 export * from './schemas/sync.ts';
 export * from './text/blank.ts';
 export * from './text/length.ts';

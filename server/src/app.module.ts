@@ -12,6 +12,7 @@ import { MemoryModule } from './memory/memory.module.ts';
 import { MessagesModule } from './messages/messages.module.ts';
 import { NotesModule } from './notes/notes.module.ts';
 import { ProgressModule } from './progress/progress.module.ts';
+import { ReviewsModule } from './reviews/reviews.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { UsageModule } from './usage/usage.module.ts';
 import { UsersModule } from './users/users.module.ts';
@@ -27,6 +28,7 @@ import { UsersModule } from './users/users.module.ts';
     NotesModule,
     ArtefactsModule,
     AttemptsModule,
+    ReviewsModule,
     UsageModule,
     ProgressModule,
     SyncModule,

@@ -8,6 +8,7 @@ import { cursor } from './list.ts';
 import { messageSchema } from './message.ts';
 import { noteSchema } from './note.ts';
 import { studyDaySchema, usageSchema } from './progress.ts';
+import { reviewItemSchema } from './review.ts';
 
 const recordSetSchema = object({
   bots: array(botSchema),
@@ -16,6 +17,7 @@ const recordSetSchema = object({
   artefacts: array(artefactSchema),
   attempts: array(attemptSchema),
   reports: array(reportSchema),
+  reviewItems: array(reviewItemSchema),
   messages: array(messageSchema),
 });
 
@@ -33,6 +35,7 @@ export const RECORD_KINDS = [
   'artefacts',
   'attempts',
   'reports',
+  'reviewItems',
   'messages',
 ] as const satisfies RecordKind[];
 

@@ -15,6 +15,7 @@ import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
+import { dropItems } from '../reviews/queue.ts';
 import { Clock } from '../runtime/clock.ts';
 import { artefactsOf, requireArtefact } from './access.ts';
 import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
@@ -124,7 +125,12 @@ export class ArtefactsService {
         await retitleAttempts(write, artefact, title);
       }
       write.changed('artefacts', id, artefact.botId);
-      return requireArtefact(write.db, userId, id);
+      const edited = await requireArtefact(write.db, userId, id);
+      if (payload && edited.type === 'flashcards') {
+        const keptCardIds = edited.payload.cards.map((card) => card.id);
+        await dropItems(write, edited, keptCardIds);
+      }
+      return edited;
     });
   }
 
@@ -132,6 +138,7 @@ export class ArtefactsService {
     return this.feed.write(userId, async (write) => {
       const artefact = await requireArtefact(write.db, userId, id);
       await announceDependants(write, artefact);
+      await dropItems(write, artefact);
       await write.db.delete(ArtefactEntity, { id });
       write.changed('artefacts', id, artefact.botId);
     });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   grade,
   marksOf,
+  type Artefact,
   type Attempt,
   type AttemptInput,
   type AttemptQuery,
@@ -17,6 +18,7 @@ import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
 import { recountDays } from '../progress/score-totals.ts';
+import { queueMisses } from '../reviews/queue.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { creditedDay } from '../users/counted-day.ts';
@@ -57,19 +59,25 @@ export class AttemptsService {
       const stored = await write.db.findOneBy(AttemptEntity, { id, userId });
       if (stored) return toAttempt(stored);
 
-      const attempt = await this.graded(write, id, input);
+      const quiz = await requireQuiz(write.db, userId, input.artefactId);
+      const attempt = await this.graded(write, quiz, id, input);
       if (!(await insertIfNew(write.db, AttemptEntity, attempt)))
         throw ApiError.notFound('attempt');
       write.changed('attempts', id, attempt.botId);
       await recountDays(write, attempt.botId, [attempt.day]);
+      await queueMisses(write, quiz, toAttempt(attempt));
       await this.usage.markStudied(write, attempt.day);
       return toAttempt(attempt);
     });
   }
 
-  private async graded(write: UserWrite, id: string, input: AttemptInput): Promise<AttemptEntity> {
+  private async graded(
+    write: UserWrite,
+    quiz: Artefact<'quiz'>,
+    id: string,
+    input: AttemptInput,
+  ): Promise<AttemptEntity> {
     const { db, user } = write;
-    const quiz = await requireQuiz(db, user.id, input.artefactId);
     const sitting = { answers: input.answers, questionIndexes: input.questionIndexes ?? null };
     checkSitting(quiz, sitting);
 

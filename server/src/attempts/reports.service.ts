@@ -15,6 +15,7 @@ import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { recountDays } from '../progress/score-totals.ts';
+import { announceReported } from '../reviews/queue.ts';
 import { AttemptEntity, toAttempt } from './attempt.entity.ts';
 import { ReportEntity, toReport } from './report.entity.ts';
 
@@ -46,6 +47,7 @@ export class ReportsService {
       if (isReported) await insertIfNew(write.db, ReportEntity, report);
       else await write.db.delete(ReportEntity, key);
       write.changed('reports', key.id, quiz.botId);
+      await announceReported(write, report);
       return { attempts: await this.regrade(write, quiz) };
     });
   }

@@ -13,6 +13,7 @@ import { RewriteEntity } from '../memory/rewrite.entity.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
 import { NoteEntity } from '../notes/note.entity.ts';
 import { ScoreTotalEntity } from '../progress/score-total.entity.ts';
+import { ReviewItemEntity } from '../reviews/review-item.entity.ts';
 import type { Logger } from '../runtime/logger.ts';
 import { SettingsError, type Settings } from '../runtime/settings.ts';
 import { ThrottleEntity } from '../throttle/throttle.entity.ts';
@@ -21,6 +22,7 @@ import { UserEntity } from '../users/user.entity.ts';
 import { AccountsBotsAndChat1799366400000 } from './migrations/1799366400000-accounts-bots-and-chat.ts';
 import { NotesAndMemory1799452800000 } from './migrations/1799452800000-notes-and-memory.ts';
 import { ArtefactsAndAttempts1799539200000 } from './migrations/1799539200000-artefacts-and-attempts.ts';
+import { ReviewItems1799625600000 } from './migrations/1799625600000-review-items.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -37,6 +39,7 @@ const ENTITIES = [
   ArtefactEntity,
   AttemptEntity,
   ReportEntity,
+  ReviewItemEntity,
   ScoreTotalEntity,
   UsageDayEntity,
   ChangeEntity,
@@ -45,6 +48,7 @@ const MIGRATIONS = [
   AccountsBotsAndChat1799366400000,
   NotesAndMemory1799452800000,
   ArtefactsAndAttempts1799539200000,
+  ReviewItems1799625600000,
 ];
 
 const CONNECT_TIMEOUT_MS = 10_000;

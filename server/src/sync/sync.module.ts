@@ -5,6 +5,7 @@ import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { NotesModule } from '../notes/notes.module.ts';
+import { ReviewsModule } from '../reviews/reviews.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { SyncController } from './sync.controller.ts';
 import { SyncService } from './sync.service.ts';
@@ -17,6 +18,7 @@ import { SyncService } from './sync.service.ts';
     ChangesModule,
     MessagesModule,
     NotesModule,
+    ReviewsModule,
     UsageModule,
   ],
   controllers: [SyncController],

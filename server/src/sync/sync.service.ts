@@ -17,6 +17,7 @@ import type { ChangeEntity } from '../changes/change.entity.ts';
 import { encodeCursor } from '../http/paging.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { NotesService } from '../notes/notes.service.ts';
+import { ReviewsService } from '../reviews/reviews.service.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { toUser, type UserEntity } from '../users/user.entity.ts';
 import { positionOf, withNextKind, type SyncPosition } from './sync-position.ts';
@@ -39,6 +40,7 @@ export class SyncService {
     private readonly artefacts: ArtefactsService,
     attempts: AttemptsService,
     reports: ReportsService,
+    reviews: ReviewsService,
     bots: BotsService,
     notes: NotesService,
     messages: MessagesService,
@@ -50,6 +52,7 @@ export class SyncService {
       artefacts: (userId, ids) => artefacts.load(userId, ids),
       attempts: (userId, ids) => attempts.load(userId, ids),
       reports: (userId, ids) => reports.load(userId, ids),
+      reviewItems: (userId, ids) => reviews.load(userId, ids),
       messages: (userId, ids) => messages.load(userId, ids),
     };
   }
