@@ -102,6 +102,8 @@ describe('an attempt', () => {
       deleted: [
         { kind: 'artefacts', id: quiz.id },
         { kind: 'reports', id: `${quiz.id}:4` },
+        { kind: 'reviewItems' },
+        { kind: 'reviewItems' },
       ],
     });
     expect(await answer(withRight(3), { id: attempt.id })).toEqual(kept);

@@ -37,19 +37,28 @@ describe('days', () => {
   });
 });
 
+/** Keeps a counter as each session happens, with a calendar that shares no code with the rule's. */
+function countDayByDay(sessions, timeZone) {
+  let [current, longest, lastStudyDate] = [0, 0, null];
+  for (const session of sessions.toSorted((a, b) => a - b)) {
+    const today = session.toLocaleDateString('sv', { timeZone });
+    const daysSince = (Date.parse(today) - Date.parse(lastStudyDate)) / 86_400_000;
+    if (daysSince !== 0) current = daysSince === 1 ? current + 1 : 1;
+    longest = Math.max(longest, current);
+    lastStudyDate = today;
+  }
+  return { current, longest, lastStudyDate };
+}
+
 describe('streakOf', () => {
-  it('equals counting day by day, in whatever order the days arrive', () => {
+  it('equals counting day by day, in any zone and in whatever order the sessions arrive', () => {
+    const quarterHours = fc.array(fc.nat(14 * 96), { minLength: 1, maxLength: 25, size: 'max' });
     fc.assert(
-      fc.property(fc.array(fc.nat(40), { minLength: 1, maxLength: 60 }), (offsets) => {
-        let [current, longest, last] = [0, 0, -9];
-        for (const offset of offsets.toSorted((a, b) => a - b)) {
-          if (offset !== last) current = offset === last + 1 ? current + 1 : 1;
-          longest = Math.max(longest, current);
-          last = offset;
-        }
-        const days = offsets.map((offset) => shiftDay('2028-02-10', offset));
-        const today = shiftDay('2028-02-10', last);
-        expect(streakOf(days, today)).toEqual({ current, longest, lastStudyDate: today });
+      fc.property(instants, quarterHours, zones, (start, offsets, timeZone) => {
+        const sessions = offsets.map((offset) => new Date(start.getTime() + offset * 900_000));
+        const counted = countDayByDay(sessions, timeZone);
+        const days = sessions.map((session) => localDay(session, timeZone));
+        expect(streakOf(days, counted.lastStudyDate)).toEqual(counted);
       }),
     );
   });
