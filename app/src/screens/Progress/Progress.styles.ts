@@ -16,5 +16,24 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
   studied: { backgroundColor: colors.streakTint },
   today: { borderWidth: 2, borderColor: colors.flame },
   studiedToday: { backgroundColor: colors.flame },
-  skeleton: { borderRadius: radius.card },
+  overview: { flexGrow: 1, gap: space.md },
+  bot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.button,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.xs },
+  // Just under a seventh, so that rounding never wraps a week.
+  cell: { width: '14.28%', alignItems: 'center' },
+  date: {
+    minWidth: 34,
+    minHeight: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  studiedDate: { borderWidth: 1, borderColor: colors.flame, backgroundColor: colors.streakTint },
+  openDate: { backgroundColor: colors.inset },
 }));

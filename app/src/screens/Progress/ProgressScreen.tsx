@@ -1,52 +1,49 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { FadeIn } from '@/components/FadeIn';
 import { FirstSyncGate } from '@/components/FirstSyncGate';
 import { Header } from '@/components/Header';
 import { OfflineLine } from '@/components/OfflineLine';
+import { NoQuizzes } from '@/components/Progress/NoQuizzes';
+import { ScoreChart } from '@/components/Progress/ScoreChart';
+import { ScoreFigures } from '@/components/Progress/ScoreFigures';
+import { CardSkeleton, Unread } from '@/components/Progress/Unread';
+import { useFigures } from '@/components/Progress/useFigures';
 import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { selectBots } from '@/store/bots/botsSlice';
 import { useAppSelector } from '@/store/hooks';
+import { readProgress } from '@/store/progress/progressThunks';
 import { selectStudiedDays } from '@/store/progress/studyDaysSlice';
+import { BotAverages } from './BotAverages';
 import { useStyles } from './Progress.styles';
 import { StreakCard } from './StreakCard';
+import { StudyCalendar } from './StudyCalendar';
 
-function NothingStudied() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const botId = useAppSelector((state) => selectBots(state)[0]?.id);
+function Overview() {
+  const styles = useStyles();
+  const hasStudied = useAppSelector((state) => selectStudiedDays(state).length > 0);
+  const lastBotId = useAppSelector((state) => selectBots(state)[0]?.id);
+  const reading = useFigures(readProgress);
+  const { figures } = reading;
 
   return (
-    <EmptyState
-      icon="flame"
-      title={t('progress.empty.title')}
-      message={t('progress.empty.message')}
-    >
-      {botId === undefined ? (
-        <Button
-          small
-          label={t('progress.empty.create')}
-          onPress={() => navigation.navigate('BotEditor')}
-        />
-      ) : (
-        <Button
-          small
-          label={t('progress.empty.ask')}
-          onPress={() => navigation.navigate('Chat', { botId })}
-        />
+    <FadeIn style={styles.overview}>
+      {hasStudied && <StreakCard />}
+      {!figures && <Unread reading={reading} />}
+      {figures?.quizzesTaken === 0 && <NoQuizzes botId={lastBotId} />}
+      {figures && figures.quizzesTaken > 0 && (
+        <>
+          <ScoreFigures scores={figures} />
+          <ScoreChart days={figures.days} />
+          <BotAverages averages={figures.bots} />
+        </>
       )}
-    </EmptyState>
+      {figures && hasStudied && <StudyCalendar />}
+    </FadeIn>
   );
 }
 
 export function ProgressScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const hasStudied = useAppSelector((state) => selectStudiedDays(state).length > 0);
-
   const header = (
     <>
       <Header large title={t('common.tabs.Progress')} />
@@ -56,17 +53,8 @@ export function ProgressScreen() {
 
   return (
     <Screen header={header}>
-      <FirstSyncGate
-        skeleton={<Skeleton height={168} style={styles.skeleton} />}
-        failureTitle={t('progress.loadFailed')}
-      >
-        {hasStudied ? (
-          <FadeIn>
-            <StreakCard />
-          </FadeIn>
-        ) : (
-          <NothingStudied />
-        )}
+      <FirstSyncGate skeleton={<CardSkeleton />} failureTitle={t('progress.loadFailed')}>
+        <Overview />
       </FirstSyncGate>
     </Screen>
   );

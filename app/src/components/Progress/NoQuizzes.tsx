@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+/** Leads to a quiz with this bot or, where there is none, to making one. */
+export function NoQuizzes({ botId }: { botId: string | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <EmptyState
+      icon="stats-chart"
+      title={t('progress.empty.title')}
+      message={t('progress.empty.message')}
+    >
+      <Button
+        small
+        label={t(botId ? 'progress.empty.start' : 'progress.empty.create')}
+        onPress={() =>
+          botId
+            ? navigation.navigate('Chat', { botId, quizOn: '' })
+            : navigation.navigate('BotEditor')
+        }
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,6 @@
+import type { TFunction } from 'i18next';
+
+export const NO_FIGURE = '–';
+
+export const scoreText = (t: TFunction, score: number | null) =>
+  score === null ? NO_FIGURE : t('progress.score', { score });

@@ -1,0 +1,31 @@
+import type { Attempt } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { scoreText } from '@/components/Progress/scoreText';
+import { Text } from '@/components/Text';
+import { formatDay, formatTime } from '@/i18n';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function AttemptRow({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id, title, score, finishedAt, questionIndexes } = attempt;
+  const when = { day: formatDay(finishedAt), time: formatTime(finishedAt) };
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={t(questionIndexes ? 'progress.attempts.retry' : 'progress.attempts.full', when)}
+      onPress={() => navigation.navigate('QuizResult', { attemptId: id })}
+      trailing={
+        <>
+          <Text variant="label" tone={questionIndexes ? 'muted' : 'default'}>
+            {scoreText(t, score)}
+          </Text>
+          <Icon name="chevron-forward" size={16} tone="muted" />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { BotAvatar } from '@/components/BotAvatar';
+import { Icon } from '@/components/Icon';
+import { ListCard } from '@/components/ListRow';
+import { ScoreBar } from '@/components/Progress/ScoreBar';
+import { scoreText } from '@/components/Progress/scoreText';
+import { Touchable } from '@/components/Touchable';
+import { useBot } from '@/hooks/useBot';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { BotAverage } from '@/store/progress/progressThunks';
+import { useStyles } from './Progress.styles';
+
+function AverageRow({ botId, averageScore, quizzesTaken: count }: BotAverage) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const bot = useBot(botId);
+  if (!bot) return null;
+
+  const { name, colour } = bot;
+  return (
+    <Touchable
+      feedback="wash"
+      aria-label={t('progress.botAverage', { name, count, score: scoreText(t, averageScore) })}
+      onPress={() => navigation.navigate('BotProgress', { botId })}
+      style={styles.bot}
+    >
+      <BotAvatar bot={bot} size={36} />
+      <ScoreBar name={name} score={averageScore} colour={colour} />
+      <Icon name="chevron-forward" size={16} tone="muted" />
+    </Touchable>
+  );
+}
+
+export function BotAverages({ averages }: { averages: BotAverage[] }) {
+  const { t } = useTranslation();
+  return (
+    <ListCard role="group" aria-label={t('progress.byBot')}>
+      {averages.map((average) => (
+        <AverageRow key={average.botId} {...average} />
+      ))}
+    </ListCard>
+  );
+}
