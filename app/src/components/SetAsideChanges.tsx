@@ -19,7 +19,7 @@ import { Touchable } from './Touchable';
 
 function textOf(change: QueuedChange): string {
   if ('note' in change) return change.note.text;
-  if ('report' in change) return change.prompt;
+  if ('prompt' in change) return change.prompt;
   const { title, correct, total } = change.attempt;
   return `${title} · ${correct}/${total}`;
 }

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StreakCelebration } from '@/components/Progress/StreakCelebration';
 import { preloadSheet } from '@/components/Sheet/Sheet';
 import { BotEditorScreen } from '@/screens/BotEditor/BotEditorScreen';
 import { ChatRoute, preloadChat } from './ChatRoute';
@@ -21,6 +22,7 @@ const MindMapScreen = lazyScreen((screens) => screens.MindMapScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
+const ReviewScreen = lazyScreen((screens) => screens.ReviewScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
@@ -80,8 +82,14 @@ export function AppNavigator() {
           component={MindMapScreen}
           options={{ title: t('artefacts.types.mindmap') }}
         />
+        <Stack.Screen
+          name="Review"
+          component={ReviewScreen}
+          options={{ title: t('review.title') }}
+        />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>
+      <StreakCelebration />
     </NavigationRoot>
   );
 }

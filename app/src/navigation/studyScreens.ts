@@ -9,5 +9,6 @@ export { PlansScreen } from '@/screens/Plans/PlansScreen';
 export { ProgressScreen } from '@/screens/Progress/ProgressScreen';
 export { QuizResultScreen } from '@/screens/QuizResult/QuizResultScreen';
 export { QuizScreen } from '@/screens/Quiz/QuizScreen';
+export { ReviewScreen } from '@/screens/Review/ReviewScreen';
 export { StepsScreen } from '@/screens/Steps/StepsScreen';
 export { SummaryScreen } from '@/screens/Summary/SummaryScreen';

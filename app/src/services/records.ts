@@ -2,15 +2,19 @@ import {
   foldForSearch,
   type ArtefactRequest,
   type Attempt,
+  type Day,
   type Note,
   type RecordSet,
   type Report,
+  type ReviewInput,
+  type ReviewItem,
   type Usage,
   type User,
 } from '@lorefinch/core';
 import type { DeckRun } from './deckRun';
 import type { FailureCode } from './failure';
 import type { QuizRun } from './quizRun';
+import type { ReviewRun } from './reviewRun';
 
 /** A message of this device's whose outcome the server has not yet confirmed. */
 export interface Turn {
@@ -42,10 +46,28 @@ type NoteChange =
 
 export type NewAttempt = Attempt & { artefactId: string };
 
+interface Rescheduling {
+  /** The review items as they will be once the server has this change. */
+  foreseen: ReviewItem[];
+}
+
+export interface AttemptChange extends Rescheduling {
+  type: 'recordAttempt';
+  attempt: NewAttempt;
+}
+
+export interface ReviewChange extends Rescheduling {
+  type: 'recordReview';
+  review: ReviewInput & { id: string };
+  day: Day;
+  prompt: string;
+}
+
 /** A change that is made on the device first and reaches the server when it can. */
 export type QueuedChange =
   | NoteChange
-  | { type: 'recordAttempt'; attempt: NewAttempt }
+  | AttemptChange
+  | ReviewChange
   | { type: 'addReport' | 'removeReport'; report: Report; prompt: string };
 
 export interface OutboxEntry {
@@ -63,6 +85,7 @@ export type DeviceRecords = RecordSet & {
   outbox?: OutboxEntry[];
   quizRuns?: QuizRun[];
   deckRuns?: DeckRun[];
+  reviewRuns?: ReviewRun[];
 };
 export type Kind = keyof DeviceRecords;
 export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
@@ -91,6 +114,12 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
     position: Date.parse(finishedAt),
   }),
   reports: ({ botId, artefactId }) => ({ botId, artefactId }),
+  reviewItems: ({ botId, artefactId, dueDay }) => ({
+    botId,
+    artefactId,
+    position: Date.parse(dueDay),
+  }),
+  reviewRuns: () => ({}),
   quizRuns: ({ botId, id }) => ({ botId, artefactId: id }),
   deckRuns: ({ botId, id }) => ({ botId, artefactId: id }),
 };
@@ -98,7 +127,7 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
 export const KINDS = Object.keys(FILING) as Kind[];
 
 /** What is deleted with an artefact. Its attempts stay, for their scores. */
-export const GOES_WITH_ARTEFACT: Kind[] = ['reports', 'quizRuns', 'deckRuns'];
+export const GOES_WITH_ARTEFACT: Kind[] = ['reports', 'reviewItems', 'quizRuns', 'deckRuns'];
 
 export const filingOf = <K extends Kind>(kind: K, record: Stored<K>): Filing =>
   FILING[kind](record);

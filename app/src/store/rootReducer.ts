@@ -7,10 +7,11 @@ import { threadsSlice } from './chat/threadsSlice';
 import { turns } from './chat/turnsSlice';
 import { accountClosed } from './events';
 import { notes, notesPhaseReducer } from './notes/notesSlice';
-import { outbox } from './outbox/outboxSlice';
+import { heldEntriesSlice, outbox } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { studyDays } from './progress/studyDaysSlice';
 import { readingsSlice } from './readings/readingsSlice';
+import { queueRevision, reviewRuns } from './reviews/reviewsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 import { usageSlice } from './usage/usageSlice';
@@ -29,8 +30,11 @@ const slices = combineReducers({
   reports: reports.reducer,
   quizRuns: quizRuns.reducer,
   deckRuns: deckRuns.reducer,
+  reviewRuns: reviewRuns.reducer,
+  queueRevision,
   readings: readingsSlice.reducer,
   outbox: outbox.reducer,
+  heldEntries: heldEntriesSlice.reducer,
   threads: threadsSlice.reducer,
   turns: turns.reducer,
   replies: repliesSlice.reducer,

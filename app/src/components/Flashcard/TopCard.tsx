@@ -1,7 +1,7 @@
+import type { ReviewRating } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { useShortcuts } from '@/hooks/useShortcuts';
-import type { Rating } from '@/services/deckRun';
 import { FadeIn } from '../FadeIn';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -20,7 +20,7 @@ const STAMPS = [
 
 export interface TopCardProps extends Sides {
   /** Keep it the same between renders, or a swipe under way starts again. */
-  onRate: (rating: Rating) => void;
+  onRate: (rating: ReviewRating) => void;
 }
 
 export function TopCard({ onRate, ...sides }: TopCardProps) {

@@ -1,4 +1,5 @@
-import type { CardRating, Rating } from '@/services/deckRun';
+import type { ReviewRating } from '@lorefinch/core';
+import type { CardRating } from '@/services/deckRun';
 
 export interface Sitting<Card> {
   /** The cards still to be known, the present one first. */
@@ -7,7 +8,7 @@ export interface Sitting<Card> {
   /** How many in the queue are there for another try. */
   repeatCount: number;
   /** How each card went when it first came up, by its id. */
-  firstRatings: Map<string, Rating>;
+  firstRatings: Map<string, ReviewRating>;
   /** The ratings that count. Add one to rate the present card, or drop the last to undo. */
   ratings: CardRating[];
 }
@@ -22,13 +23,14 @@ export function sittingOf<Card extends { id: string }>(
 ): Sitting<Card> {
   // A Map keeps its entries in the order in which they were added.
   const waiting = new Map(cards.map((card) => [card.id, card]));
-  const firstRatings = new Map<string, Rating>();
+  const firstRatings = new Map<string, ReviewRating>();
   const ratings: CardRating[] = [];
 
-  for (const { cardId, rating } of allRatings) {
+  for (const given of allRatings) {
+    const { cardId, rating } = given;
     const card = waiting.get(cardId);
     if (!card) continue;
-    ratings.push({ cardId, rating });
+    ratings.push(given);
     if (!firstRatings.has(cardId)) firstRatings.set(cardId, rating);
     waiting.delete(cardId);
     if (rating === 'again') waiting.set(cardId, card);

@@ -1,6 +1,6 @@
+import type { ReviewRating } from '@lorefinch/core';
 import { useMemo } from 'react';
 import { PanResponder } from 'react-native';
-import type { Rating } from '@/services/deckRun';
 import { easeTo, useAnimatedValue, useReducedMotion } from '../motion';
 import { scrollsSideways } from './cardInput';
 
@@ -12,7 +12,7 @@ const GLIDE_MS = 60;
 const RETURN_MS = 200;
 
 /** A drag to the right is "Knew it", and to the left "Again". A new `onRate` restarts the drag. */
-export function useSwipe(onRate: (rating: Rating) => void) {
+export function useSwipe(onRate: (rating: ReviewRating) => void) {
   const offset = useAnimatedValue(0);
   const isStill = useReducedMotion();
 

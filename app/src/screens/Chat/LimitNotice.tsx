@@ -1,9 +1,11 @@
 import { isEqual } from 'date-fns/isEqual';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useDueCount } from '@/hooks/useReviewQuery';
 import { formatTime } from '@/i18n';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
@@ -11,6 +13,20 @@ import { selectAllowance } from '@/store/usage/usageSlice';
 import { makeStyles } from '@/theme';
 
 const FEW_CALLS = 5;
+
+function ReviewInstead() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (useDueCount() === 0) return null;
+  return (
+    <Button
+      small
+      variant="tint"
+      label={t('review.instead')}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
+}
 
 export function LimitNotice() {
   const { t } = useTranslation();
@@ -36,17 +52,15 @@ export function LimitNotice() {
           ? t('chat.limit.atMidnight')
           : t('chat.limit.atTime', { time: formatTime(resetsAt) })}
       </Text>
-      <Button
-        small
-        label={t('chat.limit.plans')}
-        onPress={() => navigation.navigate('Plans')}
-        style={styles.plans}
-      />
+      <View style={styles.actions}>
+        <Button small label={t('chat.limit.plans')} onPress={() => navigation.navigate('Plans')} />
+        <ReviewInstead />
+      </View>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: space.xs },
-  plans: { alignSelf: 'flex-start', marginTop: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
 import { Button } from '@/components/Button';
 import { Flashcard } from '@/components/Flashcard/Flashcard';
+import { SittingProgress } from '@/components/Flashcard/SittingProgress';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -13,7 +14,6 @@ import type { AppScreenProps } from '@/navigation/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { DeckEnd } from './DeckEnd';
 import { DeckMenu } from './DeckMenu';
-import { DeckProgress } from './DeckProgress';
 import { useDeckSitting } from './useDeckSitting';
 
 export function FlashcardsScreen({ route }: AppScreenProps<'Flashcards'>) {
@@ -28,7 +28,7 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const { sitting, card, error, rate, undo, restart, restore } = useDeckSitting(deck);
+  const { sitting, card, error, canUndo, rate, undo, restart, restore } = useDeckSitting(deck);
   const hasBegun = sitting.ratings.length > 0;
 
   useShortcuts({ z: undo });
@@ -52,7 +52,7 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
             icon="arrow-undo-outline"
             size={22}
             label={t('flashcards.undo')}
-            disabled={!hasBegun}
+            disabled={!canUndo}
             onPress={undo}
           />
           <DeckMenu deck={deck} onRestart={hasBegun ? restartWithUndo : undefined} />
@@ -72,7 +72,7 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
       <Notice message={error} />
       {card ? (
         <>
-          <DeckProgress {...sitting} />
+          <SittingProgress label={t('flashcards.progress')} sitting={sitting} />
           <Flashcard
             turn={`${sitting.ratings.length} ${card.id}`}
             front={card.front}

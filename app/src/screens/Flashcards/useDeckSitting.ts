@@ -1,46 +1,52 @@
-import type { Artefact } from '@lorefinch/core';
-import { useCallback, useMemo, useState } from 'react';
+import type { Artefact, ReviewRating } from '@lorefinch/core';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { sittingOf } from '@/components/Flashcard/sitting';
+import { useIsVisible } from '@/hooks/useIsVisible';
 import { failureText } from '@/i18n';
-import type { CardRating, Rating } from '@/services/deckRun';
 import { toFailure } from '@/services/failure';
 import { selectDeckRun } from '@/store/artefacts/artefactsSlice';
-import { saveDeckRun } from '@/store/decks/deckThunks';
+import type { AsyncThunk } from '@/store/context';
+import { rateCard, selectCanUndo, setDeckRatings, undoRating } from '@/store/decks/deckThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { releaseHeld } from '@/store/outbox/outboxThunks';
 
-export function useDeckSitting({ id, botId, payload: { cards } }: Artefact<'flashcards'>) {
+export function useDeckSitting(deck: Artefact<'flashcards'>) {
   const dispatch = useAppDispatch();
+  const isVisible = useIsVisible();
   const [error, setError] = useState<string>();
-  const saved = useAppSelector((state) => selectDeckRun(state, id)?.ratings);
+  const { cards } = deck.payload;
+  const saved = useAppSelector((state) => selectDeckRun(state, deck.id)?.ratings);
   const sitting = useMemo(() => sittingOf(cards, saved ?? []), [cards, saved]);
   const { ratings } = sitting;
-  const [card] = sitting.queue;
+  const canUndo = useAppSelector((state) => selectCanUndo(state, ratings.at(-1)));
+
+  // The ratings wait on disk, where Undo can reach them, until the deck is out of sight.
+  useEffect(() => {
+    if (isVisible) return () => void dispatch(releaseHeld());
+  }, [dispatch, isVisible]);
 
   const save = useCallback(
-    (next: CardRating[]) => {
+    (change: AsyncThunk) => {
       setError(undefined);
-      dispatch(saveDeckRun({ id, botId, ratings: next })).catch((cause: unknown) =>
-        setError(failureText(toFailure(cause).code)),
-      );
+      dispatch(change).catch((cause: unknown) => setError(failureText(toFailure(cause).code)));
     },
-    [dispatch, id, botId],
+    [dispatch],
   );
 
   const rate = useCallback(
-    (rating: Rating) => {
-      if (card) save([...ratings, { cardId: card.id, rating }]);
-    },
-    [save, card, ratings],
+    (rating: ReviewRating) => save(rateCard(deck, ratings.length, rating)),
+    [save, deck, ratings.length],
   );
 
   return {
     sitting,
-    card,
+    card: sitting.queue[0],
     error,
+    canUndo,
     rate,
-    undo: () => save(ratings.slice(0, -1)),
-    restart: () => save([]),
+    undo: () => save(undoRating(deck)),
+    restart: () => save(setDeckRatings(deck, [])),
     /** Goes back to the sitting as it is at this render. */
-    restore: () => save(ratings),
+    restore: () => save(setDeckRatings(deck, ratings)),
   };
 }

@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   streak: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -10,6 +10,24 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.streakTint,
   },
+
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.gutter,
+    marginBottom: space.sm,
+    padding: space.lg,
+    borderRadius: radius.card,
+  },
+  bannerAction: {
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onBrand,
+  },
+  bannerActionText: { color: colors.gradientEnd },
 
   search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
   list: { flexGrow: 1, paddingHorizontal: space.gutter },

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import { BotList, type BotListProps } from './BotList';
 import { BotListSkeleton } from './BotListSkeleton';
 import { NoBots } from './NoBots';
+import { ReviewBanner } from './ReviewBanner';
 import { StreakBadge } from './StreakBadge';
 
 /** All of Home. It fills a phone's screen, and is the sidebar of a wide window. */
@@ -20,6 +21,7 @@ export function HomePane(props: Omit<BotListProps, 'bots'>) {
     <>
       <Header large title={t('home.title')} trailing={<StreakBadge />} />
       <OfflineLine />
+      <ReviewBanner />
     </>
   );
 

@@ -17,6 +17,7 @@ import { useStyles } from './Library.styles';
 
 interface ArtefactRowProps {
   artefact: Artefact;
+  dueCount: number;
   isFirst: boolean;
   isLast: boolean;
   onMenu: (artefact: Artefact) => void;
@@ -24,6 +25,7 @@ interface ArtefactRowProps {
 
 export const ArtefactRow = memo(function ArtefactRow({
   artefact,
+  dueCount,
   onMenu,
   ...place
 }: ArtefactRowProps) {
@@ -55,6 +57,13 @@ export const ArtefactRow = memo(function ArtefactRow({
               })}
             </Text>
           </View>
+          {artefact.type === 'flashcards' && dueCount > 0 && (
+            <View style={styles.due}>
+              <Text variant="captionStrong" tone="brand">
+                {t('review.due', { count: dueCount })}
+              </Text>
+            </View>
+          )}
         </Touchable>
         <IconButton
           icon="ellipsis-horizontal"

@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ radius, space }) => ({
+export const useStyles = makeStyles(({ colors, radius, space }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   // A link's text lines up with the card's, while its larger target reaches past it.
@@ -13,6 +13,12 @@ export const useStyles = makeStyles(({ radius, space }) => ({
   listHeader: { gap: space.sm, paddingVertical: space.xs },
   edgeToEdge: { marginHorizontal: -space.gutter },
   row: { flexDirection: 'row', alignItems: 'center' },
+  due: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandTint,
+  },
   opener: {
     flex: 1,
     flexDirection: 'row',

@@ -5,6 +5,8 @@ import { FlatList, View } from 'react-native';
 import { FilterChips } from '@/components/FilterChips';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCached } from '@/hooks/useCached';
+import { useReviewQuery } from '@/hooks/useReviewQuery';
+import { dueByArtefact } from '@/services/cache/reviewQueries';
 import { selectArtefactsOfBot } from '@/store/artefacts/artefactsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
@@ -29,6 +31,7 @@ export function LibraryList({ bot }: { bot: Bot }) {
   const paddingBottom = useBottomInset() + space.lg;
   const reading = useCached('library', bot.id);
   const artefacts = useAppSelector((state) => selectArtefactsOfBot(state, bot.id));
+  const due = useReviewQuery(dueByArtefact);
   const [wanted, setWanted] = useState<Filter>('all');
   const [menu, setMenu] = useState<{ artefact: Artefact; visible: boolean }>();
   const showMenu = useCallback((artefact: Artefact) => setMenu({ artefact, visible: true }), []);
@@ -64,6 +67,7 @@ export function LibraryList({ bot }: { bot: Bot }) {
         renderItem={({ item, index }) => (
           <ArtefactRow
             artefact={item}
+            dueCount={due?.find(({ artefactId }) => artefactId === item.id)?.count ?? 0}
             isFirst={index === 0}
             isLast={index === shown.length - 1}
             onMenu={showMenu}

@@ -17,7 +17,16 @@ import { PlanCard } from './PlanCard';
 import { useStyles } from './Plans.styles';
 import { UsageCard } from './UsageCard';
 
-const ON_EVERY_PLAN = ['bots', 'styles', 'notes', 'offline', 'noAds'] as const;
+const ON_EVERY_PLAN = [
+  'bots',
+  'styles',
+  'artefacts',
+  'review',
+  'progress',
+  'notes',
+  'offline',
+  'noAds',
+] as const;
 
 export function PlansScreen() {
   const { t } = useTranslation();

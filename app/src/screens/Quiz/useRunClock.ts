@@ -1,8 +1,8 @@
 import { TIMED_OUT } from '@lorefinch/core';
 import { useEffect } from 'react';
+import { useIsVisible } from '@/hooks/useIsVisible';
 import type { QuizRun } from '@/services/quizRun';
 import { placeOf, type RunEvent } from '@/store/quiz/runMachine';
-import { useIsVisible } from './useIsVisible';
 
 const TIME_UP_SHOWN_MS = 2_500;
 

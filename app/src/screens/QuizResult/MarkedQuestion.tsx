@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { QuestionActions } from '@/components/Quiz/QuestionActions';
 import { VERDICT_ICONS, type Verdict } from '@/components/Quiz/verdicts';
 import { RichText } from '@/components/RichText/RichText';
 import { useAskBot } from '@/hooks/useAskBot';
-import { QuestionActions } from '../Quiz/QuestionActions';
 import { useStyles } from './QuizResult.styles';
 
 function Answer({ verdict, text }: { verdict: Verdict; text: string }) {
@@ -46,11 +46,10 @@ export function MarkedQuestion({ quiz, mark }: { quiz: Artefact<'quiz'>; mark: M
         <Answer verdict="right" text={rightAnswer} />
         <RichText variant="small" text={explanation} />
       </View>
-      <QuestionActions quiz={quiz} question={question} questionIndex={mark.questionIndex}>
-        {!mark.isRight && (
-          <Button variant="link" label={t('quiz.result.askWhy')} onPress={askWhy} />
-        )}
-      </QuestionActions>
+      {!mark.isRight && (
+        <Button small variant="tint" label={t('quiz.result.askWhy')} onPress={askWhy} />
+      )}
+      <QuestionActions quiz={quiz} question={question} questionIndex={mark.questionIndex} />
     </Card>
   );
 }

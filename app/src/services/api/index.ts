@@ -6,6 +6,7 @@ import { chatApi } from './chatApi';
 import { createHttp, type HttpOptions } from './http';
 import { messagesApi } from './messagesApi';
 import { notesApi } from './notesApi';
+import { reviewsApi } from './reviewsApi';
 import { syncApi } from './syncApi';
 
 export type { Credentials } from './http';
@@ -20,6 +21,7 @@ export function createApi(options: HttpOptions) {
     chat: chatApi(http),
     messages: messagesApi(http),
     notes: notesApi(http),
+    reviews: reviewsApi(http),
     sync: syncApi(http),
   };
 }

@@ -25,7 +25,8 @@ const STEPS = [
    CREATE INDEX records_of_artefact ON records (userId, artefactId, kind)
      WHERE artefactId IS NOT NULL;
    UPDATE accounts SET cursor = NULL;`,
-  `CREATE INDEX records_in_order ON records (userId, kind, position) WHERE position IS NOT NULL;
+  `CREATE INDEX records_in_order ON records (userId, kind, position, id)
+     WHERE position IS NOT NULL;
    UPDATE records SET position = round(unixepoch(body ->> 'finishedAt', 'subsec') * 1000)
      WHERE kind = 'attempts';
    UPDATE accounts SET cursor = NULL;`,

@@ -111,7 +111,7 @@ export class UserCache {
     const [records = {}] = await this.bodies<DeviceRecords>(
       `SELECT json_group_object(kind, json(bodies)) AS body FROM (
          SELECT kind, json_group_array(json(body)) AS bodies FROM records
-         WHERE userId = ?1 AND artefactId = ?2 GROUP BY kind)`,
+         WHERE userId = ?1 AND artefactId = ?2 AND kind <> 'reviewItems' GROUP BY kind)`,
       artefactId,
     );
     return records;

@@ -11,6 +11,8 @@ const updateArtefact =
     const account = signedInAccount(context);
     const artefact = await account.api.artefacts.update(id, patch);
     await dispatch(commitAnswer(account, { changed: { artefacts: [artefact] } }));
+    // Deleted cards leave the review.
+    if (patch.payload) void dispatch(sync());
   };
 
 export const renameArtefact = (id: string, title: string) => updateArtefact(id, { title });

@@ -8,7 +8,7 @@ import type { RootState } from '../rootReducer';
 export const attempts = mirrorRecords('attempts');
 export const reports = mirrorRecords('reports');
 
-const selectReports = createSelector(reports.selectAll, selectWaiting, (synced, waiting) => {
+export const selectReports = createSelector(reports.selectAll, selectWaiting, (synced, waiting) => {
   const byId = new Map(synced.map((report) => [report.id, report]));
   for (const { change } of waiting) {
     if (change.type === 'addReport') byId.set(change.report.id, change.report);

@@ -11,6 +11,7 @@ import type { NewAttempt } from '@/services/records';
 import { selectArtefactOfType } from '../artefacts/artefactsSlice';
 import type { AsyncThunk } from '../context';
 import { enqueue } from '../outbox/outboxThunks';
+import { foreseeItems } from '../reviews/foresee';
 import type { RootState } from '../rootReducer';
 import { signedInUser } from '../session/signedInUser';
 import { selectReported } from './attemptsSlice';
@@ -26,12 +27,14 @@ export const recordAttempt =
   (input: AttemptInput): AsyncThunk<Attempt> =>
   async (dispatch, getState, { services }) => {
     const user = signedInUser(getState());
-    const { id, botId, title, topic, payload } = heldQuiz(getState(), input.artefactId);
+    const quiz = heldQuiz(getState(), input.artefactId);
+    const { id, botId, title, topic, payload } = quiz;
     const sitting = { answers: input.answers, questionIndexes: input.questionIndexes ?? null };
+    const marks = marksOf(payload.questions, sitting);
     const attempt: NewAttempt = {
       ...input,
       ...sitting,
-      ...grade(marksOf(payload.questions, sitting), selectReported(getState(), id)),
+      ...grade(marks, selectReported(getState(), id)),
       id: input.id ?? services.newId(),
       userId: user.id,
       botId,
@@ -40,7 +43,15 @@ export const recordAttempt =
       timerSec: input.timerSec ?? null,
       day: localDay(new Date(input.finishedAt), user.timeZone),
     };
-    await dispatch(enqueue({ type: 'recordAttempt', attempt }, [{ kind: 'quizRuns', id }]));
+    const missed = marks.filter(({ isRight }) => !isRight).map((mark) => mark.questionIndex);
+    const miss = { id: attempt.id, day: attempt.day, at: attempt.finishedAt };
+    const foreseen = await dispatch(foreseeItems(quiz, missed, { ...miss, rating: 'again' }));
+    await dispatch(
+      enqueue(
+        { type: 'recordAttempt', attempt, foreseen },
+        { deleted: [{ kind: 'quizRuns', id }] },
+      ),
+    );
     return attempt;
   };
 

@@ -1,9 +1,12 @@
 import type { Report } from '@lorefinch/core';
 import type { Api } from '@/services/api';
 import { ignoreNotFound } from '@/services/failure';
-import type { Changes, NewAttempt } from '@/services/records';
+import type { AttemptChange, Changes } from '@/services/records';
 
-export async function sendAttempt(api: Api, attempt: NewAttempt): Promise<Changes> {
+export async function sendAttempt(
+  api: Api,
+  { attempt, foreseen }: AttemptChange,
+): Promise<Changes> {
   const { id, artefactId, answers, timerSec, durationSec, finishedAt } = attempt;
   const questionIndexes = attempt.questionIndexes ?? undefined;
   const saved = await api.attempts.create({
@@ -15,7 +18,8 @@ export async function sendAttempt(api: Api, attempt: NewAttempt): Promise<Change
     durationSec,
     finishedAt,
   });
-  return { changed: { attempts: [saved], studyDays: [{ id: saved.day }] } };
+  // The foreseen items stand in until the sync that follows brings the server's own.
+  return { changed: { attempts: [saved], reviewItems: foreseen, studyDays: [{ id: saved.day }] } };
 }
 
 /** A report on a quiz that has since been deleted is dropped. */

@@ -5,7 +5,8 @@ import { sendAttempt, sendReport } from '../attempts/sendAttempt';
 import { commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { sendNewNote, sendNoteDeletion, sendNoteEdit } from '../notes/sendNote';
-import { selectWaiting } from './outboxSlice';
+import { sendReview } from '../reviews/sendReview';
+import { selectSendable } from './outboxSlice';
 
 /** Each of these must be safe to repeat, since its answer can be lost. */
 function send(
@@ -21,7 +22,9 @@ function send(
     case 'deleteNote':
       return sendNoteDeletion(api, change.note);
     case 'recordAttempt':
-      return sendAttempt(api, change.attempt);
+      return sendAttempt(api, change);
+    case 'recordReview':
+      return sendReview(api, change);
     case 'addReport':
     case 'removeReport':
       return sendReport(api, change.report, change.type === 'addReport');
@@ -44,9 +47,9 @@ export const flushOutbox =
   (account: Account): AsyncThunk =>
   async (dispatch, getState, context) => {
     while (context.account === account) {
-      const [entry] = selectWaiting(getState());
+      const [entry] = selectSendable(getState());
       if (!entry) return;
-      const sending = send(account.api, entry.change, () => selectWaiting(getState()).slice(1));
+      const sending = send(account.api, entry.change, () => selectSendable(getState()).slice(1));
       await dispatch(commitAnswer(account, await outcomeOf(entry, sending)));
     }
   };

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { mirrorRecords } from '../mirrorRecords';
 
 export const outbox = mirrorRecords('outbox', (a, b) => a.position - b.position);
@@ -6,6 +6,23 @@ export const outbox = mirrorRecords('outbox', (a, b) => a.position - b.position)
 /** In the order in which they were made. */
 export const selectWaiting = createSelector(outbox.selectAll, (entries) =>
   entries.filter(({ refusal }) => !refusal),
+);
+
+/** The ids of the entries that Undo may still take back. A restart lets them all go. */
+export const heldEntriesSlice = createSlice({
+  name: 'heldEntries',
+  initialState: [] as string[],
+  reducers: {
+    entryHeld: (ids, { payload }: PayloadAction<string>) => [...ids, payload],
+    entriesReleased: () => [],
+  },
+});
+
+export const { entryHeld, entriesReleased } = heldEntriesSlice.actions;
+
+export const selectSendable = createSelector(
+  [selectWaiting, heldEntriesSlice.selectSlice],
+  (waiting, held) => waiting.filter(({ id }) => !held.includes(id)),
 );
 
 export const selectSetAside = createSelector(outbox.selectAll, (entries) =>

@@ -3,23 +3,18 @@ import { selectQuizRun } from '../artefacts/artefactsSlice';
 import { recordAttempt } from '../attempts/attemptsThunks';
 import { commit } from '../commit';
 import type { AsyncThunk } from '../context';
+import { inTurn } from '../inTurn';
 import { newRun, stepRun, type RunEvent } from './runMachine';
-
-// Changes take turns, so each starts from what the one before it saved.
-let lastChange: Promise<unknown> = Promise.resolve();
 
 const changeRun =
   (id: string, change: (run: QuizRun | undefined) => QuizRun | undefined): AsyncThunk =>
-  (dispatch, getState, { account }) => {
-    const saved = lastChange.then(async () => {
+  (dispatch, getState, { account }) =>
+    inTurn(async () => {
       const before = selectQuizRun(getState(), id);
       const after = change(before);
       if (!account || !after || after === before) return;
       await dispatch(commit(account, { changed: { quizRuns: [after] } }));
     });
-    lastChange = saved.catch(() => undefined);
-    return saved;
-  };
 
 /** A run that is already under way goes on as it was set up. */
 export const openRun =

@@ -1,26 +1,24 @@
 import type { Artefact, Question } from '@lorefinch/core';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { selectReported } from '@/store/attempts/attemptsSlice';
 import { setReported } from '@/store/attempts/attemptsThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { saveNote } from '@/store/notes/notesThunks';
-import { useStyles } from './Quiz.styles';
+import { makeStyles } from '@/theme';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
 
 interface QuestionActionsProps {
   quiz: Artefact<'quiz'>;
   question: Question;
   questionIndex: number;
-  /** Actions that go before these. */
-  children?: ReactNode;
 }
 
-export function QuestionActions({ quiz, question, questionIndex, children }: QuestionActionsProps) {
+export function QuestionActions({ quiz, question, questionIndex }: QuestionActionsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -41,7 +39,6 @@ export function QuestionActions({ quiz, question, questionIndex, children }: Que
   return (
     <>
       <View style={styles.actions}>
-        {children}
         <Button
           variant="link"
           icon={isSaved ? 'checkmark' : undefined}
@@ -59,3 +56,13 @@ export function QuestionActions({ quiz, question, questionIndex, children }: Que
     </>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  // The links' words line up with the text, while their larger targets reach past it.
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    margin: -space.sm,
+  },
+}));

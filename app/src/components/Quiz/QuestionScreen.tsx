@@ -1,0 +1,61 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useShortcuts } from '@/hooks/useShortcuts';
+import { makeStyles } from '@/theme';
+import { Button } from '../Button';
+import { useReducedMotion } from '../motion';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { TapGuard } from './TapGuard';
+
+interface QuestionScreenProps {
+  header: ReactNode;
+  /** Given once the question is answered. It brings up the way on. */
+  feedback: ReactNode;
+  nextLabel: string;
+  onNext: () => void;
+  children: ReactNode;
+}
+
+export function QuestionScreen({
+  header,
+  feedback,
+  nextLabel,
+  onNext,
+  children,
+}: QuestionScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isStill = useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
+  // The page ends with the feedback, so this shows all of a short one and the top of a long one.
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isStill });
+
+  useShortcuts(feedback ? { Enter: onNext } : {});
+
+  const footer = feedback ? (
+    <Button label={nextLabel} onPress={onNext} />
+  ) : (
+    <View style={styles.hint}>
+      <Text variant="small" tone="muted" centered>
+        {t('quiz.choose')}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer} scroll={false}>
+      <ScrollView ref={scroller} contentContainerStyle={styles.page}>
+        {children}
+        {feedback ? <TapGuard onLayout={reveal}>{feedback}</TapGuard> : null}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  page: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  hint: { minHeight: 52, justifyContent: 'center' },
+}));

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { SittingFigures } from '@/components/Flashcard/SittingFigures';
+import { Header } from '@/components/Header';
+import { TapGuard } from '@/components/Quiz/TapGuard';
+import { Screen } from '@/components/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDueCount } from '@/hooks/useReviewQuery';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import type { ReviewSitting } from '@/store/reviews/reviewSitting';
+import { ComingBack } from './ComingBack';
+import { useStyles } from './Review.styles';
+
+interface ReviewEndProps extends Pick<ReviewSitting, 'firstRatings'> {
+  onMore: () => void;
+}
+
+/** After a sitting's last item, or in place of a sitting when nothing is due. */
+export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const count = useDueCount();
+  const hasReviewed = firstRatings.size > 0;
+  const words = `review.${hasReviewed ? 'end' : 'idle'}.${count > 0 ? 'more' : 'clear'}` as const;
+  const leave = () => navigation.goBack();
+
+  useAnnouncement(t(`${words}.title`));
+
+  return (
+    <Screen
+      header={<Header title={t('review.title')} backKind="close" onBack={leave} />}
+      footer={
+        <TapGuard style={styles.buttons}>
+          {count > 0 && (
+            <Button variant="tint" label={t('review.more', { count })} onPress={onMore} />
+          )}
+          <Button label={t('review.done')} onPress={leave} />
+        </TapGuard>
+      }
+    >
+      <EmptyState
+        icon={hasReviewed ? 'checkmark-done' : 'sunny-outline'}
+        title={t(`${words}.title`)}
+        message={t(`${words}.message`)}
+      />
+      {hasReviewed && <SittingFigures firstRatings={firstRatings} />}
+      <ComingBack />
+    </Screen>
+  );
+}

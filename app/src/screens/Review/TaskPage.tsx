@@ -1,0 +1,94 @@
+import type { ReviewRating } from '@lorefinch/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BotAvatar } from '@/components/BotAvatar';
+import { Flashcard } from '@/components/Flashcard/Flashcard';
+import { SittingProgress } from '@/components/Flashcard/SittingProgress';
+import { Header } from '@/components/Header';
+import { Feedback } from '@/components/Quiz/Feedback';
+import { QuestionActions } from '@/components/Quiz/QuestionActions';
+import { QuestionScreen } from '@/components/Quiz/QuestionScreen';
+import { QuestionView } from '@/components/Quiz/QuestionView';
+import { TapGuard } from '@/components/Quiz/TapGuard';
+import { Screen } from '@/components/Screen';
+import { useBot } from '@/hooks/useBot';
+import { useFailureToast } from '@/hooks/useFailureToast';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppDispatch } from '@/store/hooks';
+import type { ReviewSitting, Task } from '@/store/reviews/reviewSitting';
+import { answerTask, finishTask } from '@/store/reviews/reviewThunks';
+import { useStyles } from './Review.styles';
+
+export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const showFailure = useFailureToast();
+  const bot = useBot(task.source.botId);
+  const { turn, answer, queue } = sitting;
+
+  const finish = useCallback(
+    (rating: ReviewRating) => void dispatch(finishTask(turn, rating)).catch(showFailure),
+    [dispatch, turn, showFailure],
+  );
+
+  const header = (
+    <>
+      <Header
+        title={bot?.name ?? t('review.title')}
+        subtitle={t('review.from', { title: task.source.title })}
+        leading={bot && <BotAvatar bot={bot} size={36} />}
+        backKind="close"
+        onBack={() => navigation.goBack()}
+      />
+      <View style={styles.progress}>
+        <SittingProgress label={t('review.progress')} sitting={sitting} />
+      </View>
+    </>
+  );
+
+  if ('card' in task) {
+    const { front, back } = task.card;
+    return (
+      <Screen header={header}>
+        <TapGuard style={styles.grow}>
+          <Flashcard
+            turn={task.id}
+            front={front}
+            back={back}
+            cardsBelow={queue.length - 1}
+            onRate={finish}
+          />
+        </TapGuard>
+      </Screen>
+    );
+  }
+
+  const { source, question, questionIndex } = task;
+  const ratingOf = (option?: number) => (option === question.correctIndex ? 'knew' : 'again');
+  const isLast = queue.length === 1 && ratingOf(answer) === 'knew';
+  const feedback = answer !== undefined && (
+    <Feedback question={question} answer={answer}>
+      <QuestionActions quiz={source} question={question} questionIndex={questionIndex} />
+    </Feedback>
+  );
+
+  return (
+    <QuestionScreen
+      header={header}
+      feedback={feedback}
+      nextLabel={t(isLast ? 'review.finish' : 'review.next')}
+      onNext={() => finish(ratingOf(answer))}
+    >
+      <QuestionView
+        question={question}
+        answer={answer}
+        onAnswer={(option) =>
+          void dispatch(answerTask(turn, option, ratingOf(option))).catch(showFailure)
+        }
+      />
+    </QuestionScreen>
+  );
+}

@@ -1,0 +1,154 @@
+import { button, heading } from './locators.ts';
+import { expect, signIn, test } from './support/index.ts';
+
+const DAY_MS = 86_400_000;
+const QUESTIONS = [
+  ['Which planet has the shortest year?', ['Mercury', 'Venus', 'Mars', 'Saturn']],
+  ['Which moon is the largest?', ['Ganymede', 'Titan', 'Europa', 'Triton']],
+].map(([prompt, options]) => ({
+  prompt,
+  options,
+  correctIndex: 0,
+  explanation: `It is ${options[0]}.`,
+}));
+
+const option = (page, text) => page.getByRole('button', { name: new RegExp(`^[A-D]: ${text}`) });
+const banner = (page) => page.getByRole('button', { name: /to review today/ });
+
+async function store(account, type, payload) {
+  const { id: botId } = await account.createBot({ name: 'Stargazer' });
+  return account.call('POST', '/artefacts', { botId, type, title: 'The sky', payload });
+}
+
+/** Puts both clocks at noon, and returns the function that moves them on. */
+async function takeClocks(page, stack) {
+  const noon = new Date(new Date(Date.now() + DAY_MS).setUTCHours(12));
+  stack.clock.set(noon);
+  await page.clock.install({ time: noon });
+  return async (days) => {
+    stack.clock.advance(days * DAY_MS);
+    await page.clock.fastForward(days * DAY_MS);
+  };
+}
+
+async function dueLogs(account) {
+  const { items } = await account.call('GET', '/reviews/due');
+  return items.map(({ log }) => log.map(({ rating }) => rating).join(' ')).sort();
+}
+
+async function sitQuiz(page, answers) {
+  for (const text of answers) {
+    await option(page, text).click();
+    await page.getByRole('button', { name: /Next question|See result/ }).click();
+  }
+  await heading(page, 'Missed · added to your review').waitFor();
+  await button(page, 'Close').click();
+}
+
+test('a missed question comes back tomorrow, and recedes once it is known', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const passDays = await takeClocks(page, stack);
+  const quiz = await store(account, 'quiz', { questions: QUESTIONS });
+  await page.goto(`quiz/${quiz.id}`);
+  await signIn(page, account);
+  await sitQuiz(page, ['Venus', 'Ganymede']);
+  await expect(page.getByText('1 day', { exact: true })).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+
+  await passDays(1);
+  await expect(banner(page)).toHaveText('1 to review today1 missed questionStart');
+  await banner(page).click();
+  await heading(page, 'Stargazer').waitFor();
+  await option(page, 'Mercury').click();
+  await button(page, 'Finish').click();
+  await heading(page, 'Review complete').waitFor();
+  await expect(page.getByText('In 3 days')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(page.getByText('2 days', { exact: true })).toBeVisible();
+  await expect(banner(page)).toBeHidden();
+  await expect.poll(async () => (await account.call('GET', '/progress')).streak.current).toBe(2);
+  expect(await account.call('GET', '/usage')).toMatchObject({ aiCalls: 0 });
+
+  await passDays(2);
+  await page.goto('review');
+  await heading(page, 'Nothing to review today').waitFor();
+  await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
+  await passDays(1);
+  await button(page, 'Review the next 1').waitFor();
+  expect(await dueLogs(account)).toEqual(['again knew']);
+});
+
+test('offline, a miss comes round again and is rated once, and a report takes it out', async ({
+  page,
+  context,
+  account,
+  stack,
+}) => {
+  const passDays = await takeClocks(page, stack);
+  const quiz = await store(account, 'quiz', { questions: QUESTIONS });
+  await page.goto(`quiz/${quiz.id}`);
+  await signIn(page, account);
+  await option(page, 'Venus').waitFor();
+  await context.setOffline(true);
+  await sitQuiz(page, ['Venus', 'Titan']);
+
+  await passDays(1);
+  await expect(banner(page)).toContainText('2 missed questions');
+  await banner(page).click();
+  await option(page, '(Venus|Titan)').click();
+  await button(page, 'Report question').click();
+  await button(page, 'Undo report').waitFor();
+  await button(page, 'Next').click();
+  await page.getByText('1 left', { exact: true }).waitFor();
+  await option(page, '(Venus|Titan)').click();
+  await button(page, 'Next').waitFor();
+
+  await context.setOffline(false);
+  await page.reload();
+  await expect(option(page, '(Venus|Titan), your answer')).toBeVisible();
+  await button(page, 'Next').click();
+  await page.getByText('1 left, 1 to repeat').waitFor();
+  await option(page, '(Mercury|Ganymede)').click();
+  await button(page, 'Finish').click();
+  await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
+
+  await passDays(1);
+  await expect.poll(() => dueLogs(account)).toEqual(['again again']);
+});
+
+test('a deck’s first ratings are its reviews, and a backlog comes 30 at a time', async ({
+  page,
+  account,
+  stack,
+}) => {
+  const passDays = await takeClocks(page, stack);
+  const cards = Array.from({ length: 33 }, (_, n) => ({ front: `Twice ${n}`, back: `${2 * n}` }));
+  const deck = await store(account, 'flashcards', { cards });
+  async function know(count) {
+    for (let known = 0; known < count; known += 1) {
+      await page.getByText(`${known} known`, { exact: true }).waitFor();
+      await page.keyboard.press('ArrowRight');
+    }
+  }
+  await page.goto(`bots/${deck.botId}/library`);
+  await signIn(page, account);
+  await page.getByText('The sky', { exact: true }).click();
+  await button(page, 'Again').click();
+  await button(page, 'Undo last card').click();
+  await page.getByText('33 left', { exact: true }).waitFor();
+  await know(32);
+  await button(page, 'Close').click();
+
+  await passDays(7);
+  await expect(page.getByText('32 due')).toBeVisible();
+  await expect.poll(() => dueLogs(account)).toEqual(Array(32).fill('knew'));
+  await button(page, 'Back').click();
+  await expect(banner(page)).toHaveText('30 to review today30 cardsStart');
+  await banner(page).click();
+  await know(30);
+  await button(page, 'Review the next 2').click();
+  await expect(page.getByText('2 left', { exact: true })).toBeVisible();
+});
