@@ -73,12 +73,12 @@ export class ArtefactTurn {
         listener.onQuestion?.({ artefactId: started.artefact.id, index, question });
     };
 
-    const result = await this.turns.produce(turn, stop, async (signal) => {
+    const result = await this.turns.produce(turn, stop, async (brief, signal) => {
       const generated = await generateArtefact(this.model, {
         type,
         topic,
         questionCount,
-        brief: turn.brief,
+        brief,
         context: turn.context,
         recentPrompts: type === 'quiz' ? await this.artefacts.recentPrompts(userId, botId) : [],
         budgetChars: this.settings.promptBudgetChars,

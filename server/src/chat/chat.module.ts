@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ArtefactsModule } from '../artefacts/artefacts.module.ts';
 import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
+import { LearnerModule } from '../learner/learner.module.ts';
 import { MemoryModule } from '../memory/memory.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
@@ -12,7 +13,15 @@ import { ClaimsService } from './claims.service.ts';
 import { TurnsService } from './turns.service.ts';
 
 @Module({
-  imports: [ArtefactsModule, BotsModule, ChangesModule, MemoryModule, MessagesModule, UsageModule],
+  imports: [
+    ArtefactsModule,
+    BotsModule,
+    ChangesModule,
+    LearnerModule,
+    MemoryModule,
+    MessagesModule,
+    UsageModule,
+  ],
   controllers: [ChatController],
   providers: [ArtefactTurn, ChatService, ClaimsService, TurnsService],
 })

@@ -61,10 +61,10 @@ export class ChatService {
   }
 
   private async reply(turn: OpenTurn, listener: ChatListener): Promise<TurnOutcome> {
-    const prompt = chatPrompt(turn.brief, turn.context, this.settings.promptBudgetChars);
-    const result = await this.turns.produce(turn, listener.signal, (signal) =>
-      this.model.complete({ ...prompt, signal, onText: listener.onText }),
-    );
+    const result = await this.turns.produce(turn, listener.signal, (brief, signal) => {
+      const prompt = chatPrompt(brief, turn.context, this.settings.promptBudgetChars);
+      return this.model.complete({ ...prompt, signal, onText: listener.onText });
+    });
     return this.turns.settle(turn, (write) => this.store(write, turn, result));
   }
 

@@ -5,6 +5,7 @@ import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
+import { WeakSpotsService } from '../learner/weak-spots.service.ts';
 import { MemoryRewriter } from '../memory/rewriter.service.ts';
 import {
   isLastAsked,
@@ -14,6 +15,7 @@ import {
   type Utterance,
 } from '../messages/transcript.service.ts';
 import type { TutorBrief } from '../prompts/tutor-prompt.ts';
+import type { WeakSpots } from '../prompts/weak-spots.ts';
 import { Leases } from '../runtime/leases.ts';
 import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
@@ -39,6 +41,8 @@ export interface OpenTurn {
   claim: ClaimEntity;
   thread: ThreadEntity;
   brief: TutorBrief;
+  /** Read while the turn opens, so that the first word doesn't wait for them. */
+  weakSpots: Promise<WeakSpots>;
   userMessage: Message;
   /** The reply that is being regenerated, which stays until a new one takes its place. */
   oldReply?: Message;
@@ -76,17 +80,21 @@ export class TurnsService {
     private readonly claims: ClaimsService,
     private readonly leases: Leases,
     private readonly memory: MemoryRewriter,
+    private readonly weakSpots: WeakSpotsService,
   ) {}
 
   /** A message that was answered before opens no turn: its exchange comes back at no cost. */
   async open(request: TurnRequest): Promise<OpenTurn | Exchange> {
-    const { userId, signal } = request;
+    const { userId, botId, message, signal } = request;
+    const weakSpots = this.weakSpots.find(userId, botId, message.request?.topic);
+    // A failure counts in `produce`, which a refused or replayed request never reaches.
+    weakSpots.catch(() => undefined);
     let waited = 0;
     for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
       const isStopped = signal.aborted;
       const waitsForThread = waited < THREAD_WAIT_MS && !isStopped;
       const opened = await this.feed.write(userId, (write) =>
-        this.tryOpen(write, request, waitsForThread),
+        this.tryOpen(write, request, weakSpots, waitsForThread),
       );
       if (opened) return opened;
       if (isStopped) throw new ApiError('conflict', 'This message is being answered already.');
@@ -97,13 +105,13 @@ export class TurnsService {
 
   /** Runs the slow part. If it throws, the call is refunded and the message marked failed. */
   async produce<Product>(
-    { claim }: OpenTurn,
+    { claim, brief, weakSpots }: OpenTurn,
     stop: AbortSignal,
-    make: (signal: AbortSignal) => Promise<Product>,
+    make: (brief: TutorBrief, signal: AbortSignal) => Promise<Product>,
   ): Promise<Product> {
     try {
-      return await this.leases.hold(ClaimEntity, claim.id, (lost) =>
-        make(AbortSignal.any([stop, lost])),
+      return await this.leases.hold(ClaimEntity, claim.id, async (lost) =>
+        make({ ...brief, weakSpots: await weakSpots }, AbortSignal.any([stop, lost])),
       );
     } catch (error) {
       await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
@@ -143,6 +151,7 @@ export class TurnsService {
   private async tryOpen(
     write: UserWrite,
     { userId, botId, message, regenerate }: TurnRequest,
+    weakSpots: OpenTurn['weakSpots'],
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
@@ -170,6 +179,6 @@ export class TurnsService {
       memorySummary: thread.memorySummary,
       learnerGoal: write.user.goal,
     };
-    return { claim, thread, brief, userMessage, oldReply, context };
+    return { claim, thread, brief, weakSpots, userMessage, oldReply, context };
   }
 }

@@ -1,6 +1,6 @@
 import { clip, isBlank, MAX_LENGTH, parseInput } from '@lorefinch/core';
 import type { Schema } from 'yup';
-import { oneLine } from '../prompts/tutor-prompt.ts';
+import { oneLine } from '../prompts/sections.ts';
 
 /** Blank, or only the dots of a form that was never filled in. */
 const isPlaceholder = (text: string) => isBlank(text.replace(/\.{3}|…/, ''));

@@ -7,14 +7,9 @@ import { SUMMARY } from './artefacts/summary.ts';
 import { withinBudget, type Conversation, type Prompt } from './chat-prompt.ts';
 import { GROUND_RULES } from './ground-rules.ts';
 import { MATHS_NOTATION } from './notation.ts';
-import {
-  backgroundOf,
-  courseOf,
-  joinSections,
-  oneLine,
-  quoted,
-  type TutorBrief,
-} from './tutor-prompt.ts';
+import { joinSections, oneLine, quoted } from './sections.ts';
+import { backgroundOf, courseOf, type TutorBrief } from './tutor-prompt.ts';
+import { weakSpotSections } from './weak-spots.ts';
 
 export interface ArtefactBrief {
   type: ArtefactType;
@@ -55,18 +50,25 @@ ${MATHS_NOTATION}
 const SECOND_TRY = `# Take care
 Your last reply could not be used. Follow the form exactly, with the same keys, fill in every field, and keep it short enough to finish.`;
 
+const ASK_AGAIN = `Come back to the missed questions that belong to this quiz's topic, in up to half of its questions. Test the same idea in other words, with a new example or new numbers, and offer their mistake as one wrong option. Ignore those on other topics, and don't say that anything was missed.`;
+
+const COVER_AGAIN = `Give more room to the ideas behind those that belong to this topic. Ignore the others, and don't say that anything was missed.`;
+
 const LISTED_PROMPT_LENGTH = 160;
 const RECENT_SHARE_OF_BUDGET = 0.15;
 
 const listed = (prompts: string[]) =>
   prompts.map((prompt) => clip(oneLine(prompt), LISTED_PROMPT_LENGTH)).join('\n');
 
-function quizSections({ recentPrompts = [], budgetChars }: ArtefactBrief, quiz: QuizNeeds) {
+function quizSections({ brief, recentPrompts = [], budgetChars }: ArtefactBrief, quiz: QuizNeeds) {
+  // A missed question is to come back, so it can't also be one to avoid.
+  const missed = new Set(brief.weakSpots?.misses.map(({ prompt }) => prompt));
+  const toAvoid = recentPrompts.filter((prompt) => !missed.has(prompt));
   const recentCount = Math.floor((budgetChars * RECENT_SHARE_OF_BUDGET) / LISTED_PROMPT_LENGTH);
   return joinSections(
     quoted(
       'Questions that the learner was asked lately: ask about other things, or from a new angle',
-      listed(recentPrompts.slice(0, recentCount)),
+      listed(toAvoid.slice(0, recentCount)),
     ),
     quoted(
       'Questions already in this quiz: repeat none, in any wording',
@@ -93,6 +95,7 @@ export function artefactPrompt(
     MANNER,
     type === 'mindmap' ? '' : RICH_TEXT,
     backgroundOf(brief),
+    weakSpotSections(brief.weakSpots, quiz ? ASK_AGAIN : COVER_AGAIN),
     quiz ? quizSections(request, quiz) : '',
     lastWasUnusable ? SECOND_TRY : '',
   );

@@ -1,13 +1,16 @@
 import type { Bot } from '@lorefinch/core';
 import { GROUND_RULES } from './ground-rules.ts';
 import { NOTATION } from './notation.ts';
+import { joinSections, oneLine, quoted } from './sections.ts';
 import { TEACHING_METHODS } from './teaching-methods.ts';
+import { weakSpotSections, type WeakSpots } from './weak-spots.ts';
 
 /** All that the model is told of a bot and its learner. It holds no address and no id. */
 export interface TutorBrief {
   bot: Pick<Bot, 'subject' | 'level' | 'style' | 'goals' | 'instructions'>;
   memorySummary: string;
   learnerGoal: string;
+  weakSpots?: WeakSpots;
 }
 
 const UNKNOWN_LEVEL = "not given, so judge it from the learner's messages";
@@ -17,17 +20,13 @@ const MANNER = `# How to write
 - Be warm and direct. Skip greetings, praise for the question and closing offers.
 ${NOTATION}`;
 
-export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
+const USE_RESULTS = `Where the conversation touches one of these, slow down and clear up the confusion that their choice shows. If asked what to study, suggest these first. Otherwise leave them be: never recite the list, and never scold.`;
 
-/** What people wrote is quoted line by line, so that it can't pass for a section of ours. */
-export const quoted = (heading: string, text: string) =>
-  text && `# ${heading}\n${text.replace(/^/gm, '> ')}`;
+const WITHHOLD_ANSWERS = `The right answers above are for your marking only: don't give them away. Ask about the same idea in other words, and let the learner work it out.`;
 
 export const courseOf = ({ bot }: TutorBrief) => `# What you teach
 Subject: ${oneLine(bot.subject)}
 Level: ${oneLine(bot.level) || UNKNOWN_LEVEL}`;
-
-export const joinSections = (...sections: string[]) => sections.filter(Boolean).join('\n\n');
 
 export const backgroundOf = ({ bot, memorySummary, learnerGoal }: TutorBrief) =>
   joinSections(
@@ -47,4 +46,8 @@ export const tutorPrompt = (brief: TutorBrief) =>
     `# How to teach\n${TEACHING_METHODS[brief.bot.style]}`,
     MANNER,
     backgroundOf(brief),
+    weakSpotSections(
+      brief.weakSpots,
+      brief.bot.style === 'quiz' ? `${USE_RESULTS}\n${WITHHOLD_ANSWERS}` : USE_RESULTS,
+    ),
   );

@@ -1,0 +1,58 @@
+import { TIMED_OUT, topicsOf } from '@lorefinch/core';
+import { Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import type { AttemptEntity } from '../attempts/attempt.entity.ts';
+import { MOST_MISSES, MOST_WEAK_TOPICS, type Miss, type WeakSpots } from '../prompts/weak-spots.ts';
+
+/** Nothing older is read, so the cost doesn't grow with the account. */
+const ATTEMPTS_READ = 20;
+const WEAK_BELOW_SCORE = 70;
+
+// "Retry missed" is practice on answers just shown, and so proves nothing.
+const LATEST_ATTEMPTS = `
+  SELECT "artefactId", topic, answers, score, "finishedAt", seq FROM attempts
+  WHERE "userId" = $1 AND "botId" = $2 AND "questionIndexes" IS NULL
+  ORDER BY "finishedAt" DESC, seq DESC LIMIT ${ATTEMPTS_READ}`;
+
+/** Wrong in the last attempt at their quiz, and neither reported nor known in a review since. */
+const OPEN_MISSES = `
+  SELECT attempt.topic, question.prompt,
+    question.options ->> NULLIF(attempt.answers[question.place], ${TIMED_OUT}) AS chosen,
+    question.options ->> question."correctIndex" AS "right"
+  FROM (
+    SELECT DISTINCT ON ("artefactId") * FROM (${LATEST_ATTEMPTS}) latest
+    ORDER BY "artefactId", "finishedAt" DESC, seq DESC
+  ) attempt,
+  ROWS FROM (
+    json_to_recordset((SELECT payload -> 'questions' FROM artefacts WHERE id = attempt."artefactId"))
+    AS (prompt text, options json, "correctIndex" integer)
+  ) WITH ORDINALITY question (prompt, options, "correctIndex", place)
+  WHERE attempt.score < 100
+    AND attempt.answers[question.place] <> question."correctIndex"
+    AND question.place - 1 NOT IN (
+      SELECT "questionIndex" FROM reports
+      WHERE "artefactId" = attempt."artefactId" AND "userId" = $1
+      UNION ALL
+      SELECT "questionIndex" FROM review_items
+      WHERE "artefactId" = attempt."artefactId" AND "userId" = $1
+        AND log -> -1 ->> 'rating' <> 'again'
+        AND (log -> -1 ->> 'at')::timestamptz >= attempt."finishedAt"
+    )
+  ORDER BY lower(attempt.topic) = lower($3) DESC, attempt."finishedAt" DESC, attempt.seq DESC,
+    question.place
+  LIMIT ${MOST_MISSES}`;
+
+@Injectable()
+export class WeakSpotsService {
+  constructor(private readonly db: EntityManager) {}
+
+  /** Misses on `topic` come before newer ones on other topics. */
+  async find(userId: string, botId: string, topic = ''): Promise<WeakSpots> {
+    const [misses, attempts] = await Promise.all([
+      this.db.query<Miss[]>(OPEN_MISSES, [userId, botId, topic]),
+      this.db.query<Pick<AttemptEntity, 'topic' | 'score'>[]>(LATEST_ATTEMPTS, [userId, botId]),
+    ]);
+    const topics = topicsOf(attempts).filter(({ averageScore }) => averageScore < WEAK_BELOW_SCORE);
+    return { misses, topics: topics.slice(0, MOST_WEAK_TOPICS) };
+  }
+}
