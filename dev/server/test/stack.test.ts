@@ -1,4 +1,5 @@
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { ApiClient } from '../src/client/api-client.ts';
 import { createAccount } from '../src/client/index.ts';
 import { seed } from '../src/run/seed.ts';
 import { startStack } from '../src/stack/index.ts';
@@ -67,6 +68,28 @@ describe('seeding', () => {
   test('can be repeated', async () => {
     expect(logins.map(({ role }) => role)).toEqual(['learner', 'teacher']);
     expect(await seed(stack.url, stack.databaseUrl)).toEqual(logins);
+  });
+
+  test('gives the learner a month of study, and leaves today to them', async () => {
+    const [{ email, password }] = logins;
+    const { token } = await new ApiClient(stack.url).call('POST', '/auth/login', {
+      email,
+      password,
+    });
+    const read = (path) => new ApiClient(stack.url, token).call('GET', path);
+    const list = async (path) => (await read(path)).items;
+
+    expect(new Set((await list('/bots')).map(({ style }) => style)).size).toBe(3);
+    expect(new Set((await list('/artefacts')).map(({ type }) => type)).size).toBe(5);
+    expect(await list('/attempts')).toHaveLength(23);
+    expect(await list('/notes')).toHaveLength(4);
+    expect(await read('/usage')).toMatchObject({ aiCalls: 0 });
+    const { streak, improvement } = await read('/progress');
+    expect(streak).toMatchObject({ current: 5, longest: 10 });
+    expect(improvement).toBeGreaterThan(0);
+    const due = await list('/reviews/due');
+    expect(due.length).toBeGreaterThanOrEqual(8);
+    expect(due.length).toBeLessThanOrEqual(25);
   });
 
   test("leaves a database of other people's accounts alone", async ({ onTestFinished }) => {

@@ -16,16 +16,18 @@ const entriesIn = (folder: string, name: string) =>
     .map((entry) => entry.split('\n'));
 
 /** The right option is written first: shuffling is the server's job. */
+export const questionBank = (folder: string) =>
+  entriesIn(folder, 'questions').map(([prompt = '', options = '', explanation]) => ({
+    prompt,
+    options: options.split(' | '),
+    correctIndex: 0,
+    explanation,
+  }));
+
 function questionsFor(folder: string, { system, messages }: ReceivedRequest) {
   const said = [system, ...messages.map(({ content }) => content)].join('\n');
   const wasAsked = (prompt: string) => Number(said.includes(prompt.slice(0, OPENING_LENGTH)));
-  return entriesIn(folder, 'questions')
-    .map(([prompt = '', options = '', explanation]) => ({
-      prompt,
-      options: options.split(' | '),
-      correctIndex: 0,
-      explanation,
-    }))
+  return questionBank(folder)
     .sort((a, b) => wasAsked(a.prompt) - wasAsked(b.prompt))
     .slice(0, parseInt(promptLine(system, 'Questions')));
 }

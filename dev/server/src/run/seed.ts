@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { createAccount } from '../client/index.ts';
+import { createAccountWithHistory } from '../history/index.ts';
 
 const password = 'study-time';
 
@@ -24,6 +25,12 @@ export async function seed(apiUrl: string, databaseUrl: string): Promise<Login[]
   const missing = LOGINS.filter(({ email }) => !emails.includes(email));
   // A database that was filled some other way may be a real one, where no known password belongs.
   if (emails.length > 0 && missing.length === LOGINS.length) return [];
-  await Promise.all(missing.map((login) => createAccount(apiUrl, login)));
+  await Promise.all(
+    missing.map((login) =>
+      login.role === 'learner'
+        ? createAccountWithHistory(databaseUrl, login)
+        : createAccount(apiUrl, login),
+    ),
+  );
   return [...LOGINS];
 }

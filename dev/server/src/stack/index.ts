@@ -1,8 +1,7 @@
 import type { ServerOptions } from '@lorefinch/server';
-import { LOOPBACK } from '../loopback.ts';
 import { Faults } from './faults.ts';
 import { MovableClock } from './movable-clock.ts';
-import { serve } from './serve.ts';
+import { serveOnLoopback } from './serve.ts';
 import { settingsFor, startSurroundings } from './surroundings.ts';
 
 export { settingsFor, startSurroundings };
@@ -20,8 +19,8 @@ export async function startStack({ env, ...parts }: StackOptions = {}) {
   const { database, mailbox, model } = surroundings;
   const clock = new MovableClock();
   const faults = new Faults();
-  const server = await serve(
-    { ...settingsFor(surroundings), HOST: LOOPBACK, PORT: '0', LOG_LEVEL: 'error', ...env },
+  const server = await serveOnLoopback(
+    { ...settingsFor(surroundings), ...env },
     { ...parts, clock, middleware: faults.middleware },
   ).catch(async (error: unknown) => {
     await surroundings.close();
@@ -29,7 +28,7 @@ export async function startStack({ env, ...parts }: StackOptions = {}) {
   });
 
   return {
-    url: `http://${LOOPBACK}:${server.port}`,
+    url: server.url,
     databaseUrl: database.url,
     model,
     mailbox,

@@ -7,6 +7,7 @@ import {
   systemClock,
   type ServerOptions,
 } from '@lorefinch/server';
+import { LOOPBACK } from '../loopback.ts';
 
 type Parts = Partial<Pick<ServerOptions, 'clock' | 'logger' | 'middleware' | 'webRoot'>>;
 
@@ -21,4 +22,13 @@ export async function serve(env: NodeJS.ProcessEnv, { clock, logger, ...parts }:
     mailer: new SmtpMailer(settings.mail),
     model: new OpenAiCompatibleModel(settings.model),
   });
+}
+
+/** The same on a free port, for this machine alone. */
+export async function serveOnLoopback(env: NodeJS.ProcessEnv, parts: Parts) {
+  const { port, close } = await serve(
+    { HOST: LOOPBACK, PORT: '0', LOG_LEVEL: 'error', ...env },
+    parts,
+  );
+  return { url: `http://${LOOPBACK}:${port}`, close };
 }
