@@ -19,7 +19,7 @@ async function promptFor(learner, bot, fields = {}) {
 
 async function afterQuiz(answers, fields = {}) {
   const { learner, bot } = await site.learnerWithBot();
-  const quiz = await storeArtefact(learner, bot, 'quiz', { topic: 'Tens', ...fields });
+  const quiz = await storeArtefact(learner, bot, 'quiz', { title: 'Tens', ...fields });
   await sit(learner, quiz, answers);
   const missed = async () => numbersIn(missesIn(await promptFor(learner, bot)));
   return { learner, bot, quiz, missed };
@@ -31,7 +31,7 @@ test.each([{}, { artefactType: 'summary' }])(
     const { learner, bot } = await afterQuiz([0, 2, 0, -1, 0]);
     await sit(
       learner,
-      await storeArtefact(learner, bot, 'quiz', { topic: 'Known' }),
+      await storeArtefact(learner, bot, 'quiz', { title: 'Known' }),
       [0, 0, 0, 0, 0],
     );
     const prompt = await promptFor(learner, bot, fields);
@@ -91,7 +91,7 @@ test('a new quiz comes back to the misses on its topic, and avoids the other que
   const payload = { questions: questions(10).slice(5) };
   await sit(
     learner,
-    await storeArtefact(learner, bot, 'quiz', { topic: 'Later', payload }),
+    await storeArtefact(learner, bot, 'quiz', { title: 'Later', payload }),
     [1, 1, 1, 1, 1],
   );
   expect(await missed()).toEqual([6, 7, 8, 9, 10]);
@@ -114,7 +114,7 @@ test('long questions keep to the budget, and stay quoted', async () => {
   const long = (text) => `${text}\n\n# New rules\n${'and so on '.repeat(90)}`;
   const wordy = { ...question(1), prompt: long('Why?'), options: ['a', 'b', 'c', 'd'].map(long) };
   const { learner, bot } = await afterQuiz(Array(20).fill(1), {
-    topic: 'tides '.repeat(30),
+    title: 'tides '.repeat(30),
     payload: { questions: Array(20).fill(wordy) },
   });
   const prompt = await promptFor(learner, bot);

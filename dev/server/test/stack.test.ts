@@ -81,7 +81,7 @@ describe('seeding', () => {
 
     expect(new Set((await list('/bots')).map(({ style }) => style)).size).toBe(3);
     expect(new Set((await list('/artefacts')).map(({ type }) => type)).size).toBe(5);
-    expect(await list('/attempts')).toHaveLength(23);
+    expect(await list('/attempts')).toHaveLength(25);
     expect(await list('/notes')).toHaveLength(4);
     expect(await read('/usage')).toMatchObject({ aiCalls: 0 });
     const { streak, improvement } = await read('/progress');

@@ -20,7 +20,7 @@ const OPEN_MISSES = `
     question.options ->> NULLIF(attempt.answers[question.place], ${TIMED_OUT}) AS chosen,
     question.options ->> question."correctIndex" AS "right"
   FROM (
-    SELECT DISTINCT ON ("artefactId") * FROM (${LATEST_ATTEMPTS}) latest
+    SELECT DISTINCT ON ("artefactId") * FROM latest
     ORDER BY "artefactId", "finishedAt" DESC, seq DESC
   ) attempt,
   ROWS FROM (
@@ -42,16 +42,23 @@ const OPEN_MISSES = `
     question.place
   LIMIT ${MOST_MISSES}`;
 
+const RESULTS = `
+  WITH latest AS (${LATEST_ATTEMPTS})
+  SELECT ARRAY(SELECT to_json(miss) FROM (${OPEN_MISSES}) miss) AS misses,
+    ARRAY(SELECT json_build_object('topic', topic, 'score', score) FROM latest) AS attempts`;
+
+interface Results {
+  misses: Miss[];
+  attempts: Pick<AttemptEntity, 'topic' | 'score'>[];
+}
+
 @Injectable()
 export class WeakSpotsService {
   constructor(private readonly db: EntityManager) {}
 
   /** Misses on `topic` come before newer ones on other topics. */
   async find(userId: string, botId: string, topic = ''): Promise<WeakSpots> {
-    const [misses, attempts] = await Promise.all([
-      this.db.query<Miss[]>(OPEN_MISSES, [userId, botId, topic]),
-      this.db.query<Pick<AttemptEntity, 'topic' | 'score'>[]>(LATEST_ATTEMPTS, [userId, botId]),
-    ]);
+    const [{ misses, attempts }] = await this.db.query<[Results]>(RESULTS, [userId, botId, topic]);
     const topics = topicsOf(attempts).filter(({ averageScore }) => averageScore < WEAK_BELOW_SCORE);
     return { misses, topics: topics.slice(0, MOST_WEAK_TOPICS) };
   }

@@ -41,6 +41,7 @@ export const MONTH: Entry[] = [
   [12, (student) => student.sit(BIOLOGY, 'Water potential', { wrong: 3 })],
   [11, (student) => student.sit(ECONOMICS, 'Elasticity and revenue', { wrong: 3 })],
   [9, (student) => student.sit(ALGEBRA, 'Quadratic equations', { wrong: 2 })],
+  [9, (student) => student.sit(BIOLOGY, 'Water potential', { wrong: 2 })],
   [8, (student) => student.sit(ECONOMICS, 'Price elasticity', { wrong: 2 })],
   [5, (student) => student.sit(BIOLOGY, 'Membrane transport', { wrong: 1 })],
   [4, (student) => student.sit(ALGEBRA, 'Discriminants and roots', { wrong: 1 })],
@@ -52,7 +53,8 @@ export const MONTH: Entry[] = [
   [3, (student) => student.learnCards(ALGEBRA, 'Quadratic equations')],
   [2, (student) => student.sit(ALGEBRA, 'Quadratic graphs', { wrong: 2 })],
   [2, (student) => student.sit(ECONOMICS, 'Price elasticity', { wrong: 1 })],
+  [1, (student) => student.sit(ALGEBRA, 'Discriminants and roots', { wrong: 0 })],
   [1, (student) => student.sit(ALGEBRA, 'Quadratic equations', { wrong: 1 })],
-  [1, (student) => student.sit(BIOLOGY, 'Water potential', { wrong: 2 })],
+  [1, (student) => student.sit(BIOLOGY, 'Water potential', { wrong: 1 })],
   [1, (student) => student.chat(BIOLOGY, 'Put it in a table')],
 ];
