@@ -23,6 +23,7 @@ const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
 const ReviewScreen = lazyScreen((screens) => screens.ReviewScreen);
+const BotProgressScreen = lazyScreen((screens) => screens.BotProgressScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
@@ -86,6 +87,11 @@ export function AppNavigator() {
           name="Review"
           component={ReviewScreen}
           options={{ title: t('review.title') }}
+        />
+        <Stack.Screen
+          name="BotProgress"
+          component={BotProgressScreen}
+          options={{ title: t('common.tabs.Progress') }}
         />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>
