@@ -29,11 +29,12 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const xOf = ({ place }: Point) => INSET + (place * (width - 2 * INSET)) / (PROGRESS_DAYS - 1);
+  const gapAfter = (point: Point, next?: Point) => (next ? xOf(next) : width) - xOf(point);
 
   // Only days with a score are data, spaced by the days between them, so a gap can't become a zero.
   const data = points.map((point, index) => ({
     value: point.score,
-    spacing: xOf(points[index + 1] ?? point) - xOf(point),
+    spacing: gapAfter(point, points[index + 1]),
     customDataPoint: () => <View style={[styles.dot, point === chosen && styles.chosenDot]} />,
   }));
 
@@ -62,6 +63,8 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
               endSpacing={0}
               maxValue={100}
               noOfSections={2}
+              showFractionalValues={false}
+              overflowBottom={DOT}
               color={colors.brandText}
               startFillColor={colors.brand}
               endFillColor={colors.brand}
@@ -95,8 +98,8 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
 }
 
 const useStyles = makeStyles(({ colors, radius, typography }) => ({
-  plot: { height: HEIGHT + 24, overflow: 'hidden' },
-  drawing: { pointerEvents: 'none' },
+  plot: { height: HEIGHT + 28, overflow: 'hidden' },
+  drawing: { marginTop: 12, pointerEvents: 'none' },
   axisText: { ...typography.caption, color: colors.muted },
   dot: {
     width: DOT,
@@ -107,6 +110,6 @@ const useStyles = makeStyles(({ colors, radius, typography }) => ({
     backgroundColor: colors.card,
   },
   chosenDot: { backgroundColor: colors.brandText, transform: [{ scale: 1.4 }] },
-  marker: { position: 'absolute', top: 15, height: HEIGHT, width: 1, backgroundColor: colors.line },
+  marker: { position: 'absolute', top: 17, height: HEIGHT, width: 1, backgroundColor: colors.line },
   reach: { position: 'absolute', top: 0, bottom: 0 },
 }));

@@ -29,14 +29,14 @@ function CalendarDay({ day, isStudied, isToday }: CalendarDayProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const date = parseISO(day);
-  const label = isStudied ? 'progress.studiedOn' : 'progress.notStudiedOn';
+  const name = dateName.format(date);
   const studiedTone = isToday ? 'onFlame' : 'streak';
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t(label, { name: dateName.format(date) })}
+      aria-label={isStudied ? t('progress.studiedDate', { name }) : name}
       style={[
         styles.date,
         isStudied && styles.studiedDate,

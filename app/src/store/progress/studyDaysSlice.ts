@@ -6,7 +6,7 @@ import { selectToday } from '../usage/usageSlice';
 
 export const studyDays = mirrorRecords('studyDays');
 
-/** A quiz finished offline counts at once. */
+/** A quiz or review done offline counts at once. */
 export const selectStudiedDays = createSelector(
   studyDays.selectIds,
   selectWaiting,
@@ -14,6 +14,7 @@ export const selectStudiedDays = createSelector(
     ...new Set([
       ...days,
       ...waiting.flatMap(({ change }) => ('attempt' in change ? change.attempt.day : [])),
+      ...waiting.flatMap(({ change }) => ('review' in change ? change.day : [])),
     ]),
   ],
 );
