@@ -1,15 +1,15 @@
 import type { Day } from '@lorefinch/core';
 import { useEffect, useState } from 'react';
-import type { UserCache } from '@/services/cache/userCache';
+import type { AsyncThunk } from '@/store/context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { nextSitting } from '@/store/reviews/nextSitting';
+import { readNextSitting } from '@/store/reviews/readQueue';
 import { selectToday } from '@/store/usage/usageSlice';
 
 /**
  * Reads the review queue, and again whenever it or the day changes. Until a read succeeds, the
  * last answer stands: the Review screen reports a failing disk when it opens a sitting.
  */
-export function useReviewQuery<Answer>(query: (cache: UserCache, today: Day) => Promise<Answer>) {
+export function useReviewQuery<Answer>(query: (today: Day) => AsyncThunk<Answer>) {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const revision = useAppSelector((state) => state.queueRevision);
@@ -17,14 +17,11 @@ export function useReviewQuery<Answer>(query: (cache: UserCache, today: Day) => 
 
   useEffect(() => {
     // The database answers in the order in which it was asked.
-    void dispatch(
-      (_dispatch, _getState, { account }) =>
-        account && query(account.cache, today).then(setAnswer, () => undefined),
-    );
+    dispatch(query(today)).then(setAnswer, () => undefined);
   }, [dispatch, query, today, revision]);
 
   return answer;
 }
 
 /** How many items the next sitting would ask. */
-export const useDueCount = () => useReviewQuery(nextSitting)?.left.length ?? 0;
+export const useDueCount = () => useReviewQuery(readNextSitting)?.left.length ?? 0;

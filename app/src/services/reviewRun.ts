@@ -1,4 +1,4 @@
-import type { Day, ReviewItem } from '@lorefinch/core';
+import type { Day, ReviewItem, ReviewRating } from '@lorefinch/core';
 import type { CardRating } from './deckRun';
 
 /** A user has one sitting at a time. */
@@ -12,7 +12,7 @@ export interface ReviewRun {
   /** Oldest first. Each `cardId` is an item's id. */
   ratings: CardRating[];
   /** The question whose feedback is showing, and the place of the option that was chosen. */
-  answered?: { itemId: string; answer: number };
+  answered?: { itemId: string; answer: number; rating: ReviewRating };
   /** The indexes of the present question's options, as they are laid out. */
   optionOrder: number[];
 }

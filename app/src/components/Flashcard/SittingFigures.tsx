@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Sitting } from '@/store/decks/sitting';
 import { makeStyles } from '@/theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import type { Sitting } from './sitting';
 
 export function SittingFigures({ firstRatings }: Pick<Sitting<unknown>, 'firstRatings'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Sitting } from '@/store/decks/sitting';
 import { makeStyles } from '@/theme';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
-import type { Sitting } from './sitting';
 
 export function SittingProgress({ label, sitting }: { label: string; sitting: Sitting<unknown> }) {
   const { queue, knownCount, repeatCount } = sitting;

@@ -1,12 +1,12 @@
 import type { Artefact, ReviewRating } from '@lorefinch/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { sittingOf } from '@/components/Flashcard/sitting';
 import { useIsVisible } from '@/hooks/useIsVisible';
 import { failureText } from '@/i18n';
 import { toFailure } from '@/services/failure';
 import { selectDeckRun } from '@/store/artefacts/artefactsSlice';
 import type { AsyncThunk } from '@/store/context';
 import { rateCard, selectCanUndo, setDeckRatings, undoRating } from '@/store/decks/deckThunks';
+import { sittingOf } from '@/store/decks/sitting';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { releaseHeld } from '@/store/outbox/outboxThunks';
 

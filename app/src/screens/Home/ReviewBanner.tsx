@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { nextSitting } from '@/store/reviews/nextSitting';
+import { readNextSitting } from '@/store/reviews/readQueue';
 import { radius } from '@/theme';
 import { useStyles } from './Home.styles';
 
@@ -13,7 +13,7 @@ export function ReviewBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { left = [], resumed } = useReviewQuery(nextSitting) ?? {};
+  const { left = [], resumed } = useReviewQuery(readNextSitting) ?? {};
   if (left.length === 0) return null;
 
   const kinds = (['card', 'question'] as const).flatMap((kind) => {

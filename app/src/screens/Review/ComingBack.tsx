@@ -6,8 +6,8 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
-import { comingDays } from '@/services/cache/reviewQueries';
 import { useAppSelector } from '@/store/hooks';
+import { readComingDays } from '@/store/reviews/readQueue';
 import { selectToday } from '@/store/usage/usageSlice';
 import { useStyles } from './Review.styles';
 
@@ -15,7 +15,7 @@ export function ComingBack() {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = parseISO(useAppSelector(selectToday));
-  const days = useReviewQuery(comingDays);
+  const days = useReviewQuery(readComingDays);
   if (!days?.length) return null;
 
   return (

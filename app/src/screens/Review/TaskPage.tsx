@@ -27,10 +27,10 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
   const dispatch = useAppDispatch();
   const showFailure = useFailureToast();
   const bot = useBot(task.source.botId);
-  const { turn, answer, queue } = sitting;
+  const { turn, answered, queue } = sitting;
 
   const finish = useCallback(
-    (rating: ReviewRating) => void dispatch(finishTask(turn, rating)).catch(showFailure),
+    (rating?: ReviewRating) => void dispatch(finishTask(turn, rating)).catch(showFailure),
     [dispatch, turn, showFailure],
   );
 
@@ -67,10 +67,10 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
   }
 
   const { source, question, questionIndex } = task;
-  const ratingOf = (option?: number) => (option === question.correctIndex ? 'knew' : 'again');
-  const isLast = queue.length === 1 && ratingOf(answer) === 'knew';
-  const feedback = answer !== undefined && (
-    <Feedback question={question} answer={answer}>
+  const ratingOf = (option: number) => (option === question.correctIndex ? 'knew' : 'again');
+  const isLast = queue.length === 1 && answered?.rating === 'knew';
+  const feedback = answered && (
+    <Feedback question={question} answer={answered.answer}>
       <QuestionActions quiz={source} question={question} questionIndex={questionIndex} />
     </Feedback>
   );
@@ -80,11 +80,11 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
       header={header}
       feedback={feedback}
       nextLabel={t(isLast ? 'review.finish' : 'review.next')}
-      onNext={() => finish(ratingOf(answer))}
+      onNext={() => finish()}
     >
       <QuestionView
         question={question}
-        answer={answer}
+        answer={answered?.answer}
         onAnswer={(option) =>
           void dispatch(answerTask(turn, option, ratingOf(option))).catch(showFailure)
         }

@@ -1,5 +1,4 @@
 import type { Artefact, ReviewRating } from '@lorefinch/core';
-import { sittingOf } from '@/components/Flashcard/sitting';
 import type { CardRating } from '@/services/deckRun';
 import type { Changes } from '@/services/records';
 import { selectDeckRun } from '../artefacts/artefactsSlice';
@@ -9,6 +8,7 @@ import { inTurn } from '../inTurn';
 import { enqueueHeld } from '../outbox/outboxThunks';
 import { draftReview } from '../reviews/foresee';
 import type { RootState } from '../rootReducer';
+import { sittingOf } from './sitting';
 
 type Deck = Artefact<'flashcards'>;
 

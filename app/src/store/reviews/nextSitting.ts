@@ -1,8 +1,8 @@
 import type { Day, ReviewItem } from '@lorefinch/core';
-import { sittingOf } from '@/components/Flashcard/sitting';
 import { dueItems, queuedItems } from '@/services/cache/reviewQueries';
 import type { UserCache } from '@/services/cache/userCache';
 import { REVIEW_RUN_ID, type ReviewRun } from '@/services/reviewRun';
+import { sittingOf } from '../decks/sitting';
 
 // A week away shouldn't be a wall.
 const MOST_IN_A_SITTING = 30;

@@ -1,8 +1,8 @@
 import type { Artefact, Flashcard, Question, ReviewItem } from '@lorefinch/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { sittingOf } from '@/components/Flashcard/sitting';
 import { artefacts } from '../artefacts/artefactsSlice';
 import { selectReports } from '../attempts/attemptsSlice';
+import { sittingOf } from '../decks/sitting';
 import { selectReviewRun } from './reviewsSlice';
 
 interface CardTask {
@@ -59,7 +59,7 @@ export const selectReviewSitting = createSelector(
       run,
       turn: run.ratings.length,
       task: answeredTask ?? sitting.queue[0],
-      answer: answeredTask && answered?.answer,
+      answered: answeredTask && answered,
     };
   },
 );

@@ -64,21 +64,24 @@ export const answerTask =
   (dispatch, getState) =>
     inTurn(async () => {
       const sitting = selectReviewSitting(getState());
-      if (!sitting?.task || sitting.turn !== turn || sitting.answer !== undefined) return;
+      if (!sitting?.task || sitting.turn !== turn || sitting.answered) return;
       const { run, task, firstRatings } = sitting;
-      const next = { ...run, answered: { itemId: task.id, answer } };
+      const next = { ...run, answered: { itemId: task.id, answer, rating } };
       await dispatch(saveOutcome(next, task, rating, !firstRatings.has(task.id)));
     });
 
+/** A card comes with its rating. A question's is that of its answer, which it has to have. */
 export const finishTask =
-  (turn: number, rating: ReviewRating): AsyncThunk =>
+  (turn: number, cardRating?: ReviewRating): AsyncThunk =>
   (dispatch, getState) =>
     inTurn(async () => {
       const sitting = selectReviewSitting(getState());
       if (!sitting?.task || sitting.turn !== turn) return;
-      const { run, task, answer, firstRatings } = sitting;
+      const { run, task, answered, firstRatings } = sitting;
+      const rating = cardRating ?? answered?.rating;
+      if (!rating) return;
       const ratings = [...run.ratings, { cardId: task.id, rating }];
       const next = { ...run, ratings, answered: undefined, optionOrder: newOptionOrder() };
-      const isFirst = answer === undefined && !firstRatings.has(task.id);
+      const isFirst = !answered && !firstRatings.has(task.id);
       await dispatch(saveOutcome(next, task, rating, isFirst));
     });
