@@ -36,6 +36,12 @@ async function dueLogs(account) {
   return items.map(({ log }) => log.map(({ rating }) => rating).join(' ')).sort();
 }
 
+async function openQuiz(page, account) {
+  const quiz = await store(account, 'quiz', { questions: QUESTIONS });
+  await page.goto(`quiz/${quiz.id}`);
+  await signIn(page, account);
+}
+
 async function sitQuiz(page, answers) {
   for (const text of answers) {
     await option(page, text).click();
@@ -51,9 +57,7 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   stack,
 }) => {
   const passDays = await takeClocks(page, stack);
-  const quiz = await store(account, 'quiz', { questions: QUESTIONS });
-  await page.goto(`quiz/${quiz.id}`);
-  await signIn(page, account);
+  await openQuiz(page, account);
   await sitQuiz(page, ['Venus', 'Ganymede']);
   await expect(page.getByText('1 day', { exact: true })).toBeVisible();
   await expect(banner(page)).toBeHidden();
@@ -88,9 +92,7 @@ test('offline, a miss comes round again and is rated once, and a report takes it
   stack,
 }) => {
   const passDays = await takeClocks(page, stack);
-  const quiz = await store(account, 'quiz', { questions: QUESTIONS });
-  await page.goto(`quiz/${quiz.id}`);
-  await signIn(page, account);
+  await openQuiz(page, account);
   await option(page, 'Venus').waitFor();
   await context.setOffline(true);
   await sitQuiz(page, ['Venus', 'Titan']);

@@ -33,7 +33,7 @@ export function QuestionScreen({
   const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isStill });
 
-  useShortcuts(feedback ? { Enter: onNext } : {});
+  useShortcuts({ Enter: onNext });
 
   const footer = feedback ? (
     <Button label={nextLabel} onPress={onNext} />
