@@ -5,6 +5,8 @@ import { LineChart } from 'react-native-gifted-charts';
 import { makeStyles, useTheme } from '@/theme';
 
 const HEIGHT = 110;
+const TOP = 17;
+const CHART_HEADROOM = 5;
 const AXIS_WIDTH = 28;
 // Keeps a point on the first or last day whole.
 const INSET = 8;
@@ -35,8 +37,17 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
   const data = points.map((point, index) => ({
     value: point.score,
     spacing: gapAfter(point, points[index + 1]),
-    customDataPoint: () => <View style={[styles.dot, point === chosen && styles.chosenDot]} />,
   }));
+
+  // The chart ends its shading as if all gaps were `spacing`, so that has to be their mean.
+  const firstX = xOf(points[0] ?? chosen);
+  const meanGap = (xOf(points.at(-1) ?? chosen) - firstX) / Math.max(points.length - 1, 1);
+
+  // The chart would cut its own dot in half at 0%.
+  const dotOf = (point: Point) => ({
+    start: AXIS_WIDTH + xOf(point) - DOT / 2,
+    top: TOP + HEIGHT * (1 - point.score / 100) - DOT / 2,
+  });
 
   // A tap anywhere goes to the nearest point.
   const reachOf = (point: Point, before?: Point, after?: Point) => ({
@@ -59,19 +70,18 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
               data={data}
               width={width}
               height={HEIGHT}
-              initialSpacing={xOf(points[0] ?? chosen)}
+              initialSpacing={firstX}
+              spacing={meanGap}
               endSpacing={0}
               maxValue={100}
               noOfSections={2}
               showFractionalValues={false}
-              overflowBottom={DOT}
               color={colors.brandText}
               startFillColor={colors.brand}
               endFillColor={colors.brand}
               startOpacity={0.26}
               endOpacity={0.04}
-              dataPointsWidth={DOT}
-              dataPointsHeight={DOT}
+              hideDataPoints
               rulesType="solid"
               rulesColor={colors.line}
               xAxisColor={colors.line}
@@ -81,6 +91,12 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
               yAxisTextStyle={styles.axisText}
             />
           </View>
+          {points.map((point) => (
+            <View
+              key={point.date}
+              style={[styles.dot, point === chosen && styles.chosenDot, dotOf(point)]}
+            />
+          ))}
           {points.map((point, index) => (
             <Pressable
               key={point.date}
@@ -99,9 +115,10 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
 
 const useStyles = makeStyles(({ colors, radius, typography }) => ({
   plot: { height: HEIGHT + 28, overflow: 'hidden' },
-  drawing: { marginTop: 12, pointerEvents: 'none' },
+  drawing: { marginTop: TOP - CHART_HEADROOM, pointerEvents: 'none' },
   axisText: { ...typography.caption, color: colors.muted },
   dot: {
+    position: 'absolute',
     width: DOT,
     height: DOT,
     borderRadius: radius.pill,
@@ -110,6 +127,12 @@ const useStyles = makeStyles(({ colors, radius, typography }) => ({
     backgroundColor: colors.card,
   },
   chosenDot: { backgroundColor: colors.brandText, transform: [{ scale: 1.4 }] },
-  marker: { position: 'absolute', top: 17, height: HEIGHT, width: 1, backgroundColor: colors.line },
+  marker: {
+    position: 'absolute',
+    top: TOP,
+    height: HEIGHT,
+    width: 1,
+    backgroundColor: colors.line,
+  },
   reach: { position: 'absolute', top: 0, bottom: 0 },
 }));
