@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { SCORE_TOTALS_STEP } from './scoreTotals';
 
 // The schema's version is the number of steps applied. A released step is never edited. A step
 // that brings a new synced kind also clears `cursor`, so that the records skipped so far arrive.
@@ -30,6 +31,7 @@ const STEPS = [
    UPDATE records SET position = round(unixepoch(body ->> 'finishedAt', 'subsec') * 1000)
      WHERE kind = 'attempts';
    UPDATE accounts SET cursor = NULL;`,
+  SCORE_TOTALS_STEP,
 ];
 
 export async function migrate(database: Database): Promise<void> {

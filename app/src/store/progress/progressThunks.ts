@@ -53,7 +53,7 @@ const queriesWithOutbox =
 
 async function scoresOf(queries: ProgressQueries, totals: ScoreTotal[], today: Day) {
   const latest = await queries.latestScores(IMPROVEMENT_SCORES);
-  const dayTotals = await queries.totalsByDay(shiftDay(today, 1 - PROGRESS_DAYS));
+  const dayTotals = await queries.totalsBy('day', shiftDay(today, 1 - PROGRESS_DAYS));
   return {
     ...quizFiguresOf(totals, latest),
     scoresNeeded: IMPROVEMENT_SCORES - latest.length,
@@ -67,7 +67,7 @@ async function scoresOf(queries: ProgressQueries, totals: ScoreTotal[], today: D
 export const readProgress =
   (): AsyncThunk<Scores & { bots: BotAverage[] }> => async (dispatch, getState) => {
     const queries = await dispatch(queriesWithOutbox());
-    const totals = await queries.totalsByBot();
+    const totals = await queries.totalsBy('botId');
     return {
       ...(await scoresOf(queries, totals, selectToday(getState()))),
       bots: totals.map((total) => ({
@@ -82,7 +82,7 @@ export const readBotProgress =
   (botId: string): AsyncThunk<Scores & { topics: Topic[] }> =>
   async (dispatch, getState) => {
     const queries = await dispatch(queriesWithOutbox(botId));
-    const totals = await queries.totalsByTopic();
+    const totals = await queries.totalsBy('topic');
     const scores = await scoresOf(queries, totals, selectToday(getState()));
     return { ...scores, topics: rankTopics(totals) };
   };
