@@ -19,7 +19,7 @@ export const artefactInputSchema = record({
   title,
   payload: mixed().when('type', ([given], schema) => {
     const type = ARTEFACT_TYPES.find((known) => known === given);
-    return type ? PAYLOAD_SCHEMAS[type] : schema;
+    return type ? PAYLOAD_SCHEMAS[type] : schema.nullable();
   }),
 });
 
