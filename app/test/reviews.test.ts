@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { comingDays } from '@/services/cache/reviewQueries';
 import { selectDeckRun } from '@/store/artefacts/artefactsSlice';
 import { saveDeck } from '@/store/artefacts/artefactsThunks';
+import { recordAttempt } from '@/store/attempts/attemptsThunks';
 import { rateCard, undoRating } from '@/store/decks/deckThunks';
 import { outbox } from '@/store/outbox/outboxSlice';
 import { releaseHeld } from '@/store/outbox/outboxThunks';
@@ -86,4 +87,35 @@ test('a waiting review of a deleted card leaves the queue, and is dropped quietl
   await device.run(sync());
   expect(device.select(outbox.selectAll)).toEqual([]);
   expect(await logsOn(device)).toEqual([]);
+});
+
+test.each([
+  ['reviewed', [['again', 'knew']]],
+  ['deleted', []],
+])('a resent attempt leaves alone an item that was %s meanwhile', async (fate, logs) => {
+  const { account, bot, device } = await learnerOnDevice();
+  const options = ['4', '5', '6', '7'];
+  const questions = [{ prompt: 'Twice 2?', options, correctIndex: 0, explanation: 'Add 2 to 2.' }];
+  const quiz = { botId: bot.id, type: 'quiz', title: 'Doubles', payload: { questions } };
+  const { id: artefactId } = await account.call('POST', '/artefacts', quiz);
+  await device.run(sync());
+  const finishedAt = stack.clock.now().toISOString();
+  const sitting = { artefactId, answers: [1], durationSec: 3, finishedAt };
+  const { id } = await account.call('POST', '/attempts', sitting);
+  stack.faults.add({ route: /POST \/attempts/, drop: 'answer' });
+  await device.run(recordAttempt({ ...sitting, id }));
+
+  const review = { itemId: reviewItemId(artefactId, 0), rating: 'knew' };
+  await (fate === 'deleted'
+    ? account.call('DELETE', `/artefacts/${artefactId}`)
+    : account.call('POST', '/reviews', { ...review, reviewedAt: stack.clock.now() }));
+  stack.faults.clear();
+  stack.faults.add({ route: /POST \/attempts/, error: 'internal' });
+  await device.run(sync());
+  await expect.poll(() => device.run(sync()).then(() => logsOn(device))).toEqual(logs);
+
+  stack.faults.clear();
+  await device.run(sync());
+  expect(device.select(outbox.selectAll)).toEqual([]);
+  expect(await logsOn(device)).toEqual(logs);
 });

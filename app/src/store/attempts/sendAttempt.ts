@@ -1,10 +1,22 @@
-import type { Report } from '@lorefinch/core';
+import type { Attempt, Report, ReviewItem } from '@lorefinch/core';
 import type { Api } from '@/services/api';
+import type { UserCache } from '@/services/cache/userCache';
 import { ignoreNotFound } from '@/services/failure';
 import type { AttemptChange, Changes } from '@/services/records';
+import type { Account } from '../context';
+
+/**
+ * Foreseen items stand in until a sync brings the server's own. After a lost answer, a sync may
+ * have brought or deleted those already, and none will do so again.
+ */
+async function stillAwaited(cache: UserCache, saved: Attempt, foreseen: ReviewItem[]) {
+  if (!saved.artefactId) return [];
+  const cached = await Promise.all(foreseen.map(({ id }) => cache.find('reviewItems', id)));
+  return foreseen.filter((_, place) => !cached[place]?.log.some(({ id }) => id === saved.id));
+}
 
 export async function sendAttempt(
-  api: Api,
+  { api, cache }: Account,
   { attempt, foreseen }: AttemptChange,
 ): Promise<Changes> {
   const { id, artefactId, answers, timerSec, durationSec, finishedAt } = attempt;
@@ -18,8 +30,8 @@ export async function sendAttempt(
     durationSec,
     finishedAt,
   });
-  // The foreseen items stand in until the sync that follows brings the server's own.
-  return { changed: { attempts: [saved], reviewItems: foreseen, studyDays: [{ id: saved.day }] } };
+  const reviewItems = await stillAwaited(cache, saved, foreseen);
+  return { changed: { attempts: [saved], reviewItems, studyDays: [{ id: saved.day }] } };
 }
 
 /** A report on a quiz that has since been deleted is dropped. */

@@ -1,4 +1,3 @@
-import type { Api } from '@/services/api';
 import { isPermanent, toFailure } from '@/services/failure';
 import type { Changes, OutboxEntry, QueuedChange } from '@/services/records';
 import { sendAttempt, sendReport } from '../attempts/sendAttempt';
@@ -10,10 +9,11 @@ import { selectSendable } from './outboxSlice';
 
 /** Each of these must be safe to repeat, since its answer can be lost. */
 function send(
-  api: Api,
+  account: Account,
   change: QueuedChange,
   entriesBehind: () => OutboxEntry[],
 ): Promise<Changes> {
+  const { api } = account;
   switch (change.type) {
     case 'createNote':
       return sendNewNote(api, change.note);
@@ -22,7 +22,7 @@ function send(
     case 'deleteNote':
       return sendNoteDeletion(api, change.note);
     case 'recordAttempt':
-      return sendAttempt(api, change);
+      return sendAttempt(account, change);
     case 'recordReview':
       return sendReview(api, change);
     case 'addReport':
@@ -49,7 +49,7 @@ export const flushOutbox =
     while (context.account === account) {
       const [entry] = selectSendable(getState());
       if (!entry) return;
-      const sending = send(account.api, entry.change, () => selectSendable(getState()).slice(1));
+      const sending = send(account, entry.change, () => selectSendable(getState()).slice(1));
       await dispatch(commitAnswer(account, await outcomeOf(entry, sending)));
     }
   };
