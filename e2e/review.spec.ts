@@ -40,15 +40,26 @@ async function openQuiz(page, account) {
   const quiz = await store(account, 'quiz', { questions: QUESTIONS });
   await page.goto(`quiz/${quiz.id}`);
   await signIn(page, account);
+  return quiz;
 }
 
-async function sitQuiz(page, answers) {
+async function sitQuiz(page, answers, outcome = 'Missed · added to your review') {
   for (const text of answers) {
     await option(page, text).click();
     await page.getByRole('button', { name: /Next question|See result/ }).click();
   }
-  await heading(page, 'Missed · added to your review').waitFor();
+  await page.getByText(outcome, { exact: true }).waitFor();
   await button(page, 'Close').click();
+}
+
+async function expectProgress(page, { current, longest }, figures) {
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await expect(heading(page, `${current}-day streak`)).toBeVisible();
+  await expect(page.getByText(`Longest ${longest}`)).toBeVisible();
+  for (const name of figures) {
+    await expect(page.getByRole('img', { name, exact: true })).toBeVisible();
+  }
+  await page.getByRole('tab').first().click();
 }
 
 test('a missed question comes back tomorrow, and recedes once it is known', async ({
@@ -57,10 +68,11 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   stack,
 }) => {
   const passDays = await takeClocks(page, stack);
-  await openQuiz(page, account);
+  const quiz = await openQuiz(page, account);
   await sitQuiz(page, ['Venus', 'Ganymede']);
   await expect(page.getByText('1 day', { exact: true })).toBeVisible();
   await expect(banner(page)).toBeHidden();
+  await expectProgress(page, { current: 1, longest: 1 }, ['Quiz: 1', 'Average: 50%']);
 
   await passDays(1);
   await expect(banner(page)).toHaveText('1 to review today1 missed questionStart');
@@ -73,6 +85,7 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   await button(page, 'Done').click();
   await expect(page.getByText('2 days', { exact: true })).toBeVisible();
   await expect(banner(page)).toBeHidden();
+  await expectProgress(page, { current: 2, longest: 2 }, ['Quiz: 1', 'Average: 50%']);
   await expect.poll(async () => (await account.call('GET', '/progress')).streak.current).toBe(2);
   expect(await account.call('GET', '/usage')).toMatchObject({ aiCalls: 0 });
 
@@ -83,6 +96,10 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   await passDays(1);
   await button(page, 'Review the next 1').waitFor();
   expect(await dueLogs(account)).toEqual(['again knew']);
+
+  await page.goto(`quiz/${quiz.id}`);
+  await sitQuiz(page, ['Mercury', 'Ganymede'], '+50');
+  await expectProgress(page, { current: 1, longest: 2 }, ['Quizzes: 2', 'Average: 75%']);
 });
 
 test('offline, a miss comes round again and is rated once, and a report takes it out', async ({

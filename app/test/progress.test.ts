@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 import { recordAttempt, setReported } from '@/store/attempts/attemptsThunks';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { selectWaiting } from '@/store/outbox/outboxSlice';
-import { readBotProgress, readPastAttempts, readProgress } from '@/store/progress/progressThunks';
+import {
+  readAverageBefore,
+  readBotProgress,
+  readPastAttempts,
+  readProgress,
+} from '@/store/progress/progressThunks';
 import { watchStreakGrowth } from '@/store/progress/streakGrowth';
 import { sync } from '@/store/sync/syncThunks';
 import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
@@ -44,6 +49,15 @@ it('shows, with unsent work, the figures that the server gives once it has that 
   const past = await device.run(readPastAttempts(bot.id, 2));
   expect(device.select(selectWaiting)).toHaveLength(2);
   expect(past).toMatchObject([{ id: unsent.id }, { questionIndexes: [1] }]);
+  for (const { botId } of quizzes) {
+    const all = await device.run(readPastAttempts(botId, 30));
+    for (const [place, { finishedAt }] of all.entries()) {
+      const earlier = all.slice(place + 1).filter(({ questionIndexes }) => !questionIndexes);
+      const mean = earlier.reduce((sum, { score }) => sum + score, 0) / earlier.length;
+      const average = await device.run(readAverageBefore(botId, finishedAt));
+      expect(average).toBe(earlier.length > 0 ? Math.round(mean) : null);
+    }
+  }
 
   stack.reset();
   await device.run(sync());

@@ -1,12 +1,13 @@
 import type { Attempt } from '@lorefinch/core';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { useFigures } from '@/components/Progress/useFigures';
 import { Text } from '@/components/Text';
-import { selectAttempts } from '@/store/attempts/attemptsSlice';
 import { useAppSelector } from '@/store/hooks';
+import { readAverageBefore } from '@/store/progress/progressThunks';
 import { selectStreak } from '@/store/progress/studyDaysSlice';
-import { pointsOverAverage } from '@/store/quiz/outcome';
 import type { Tone } from '@/theme';
 import { useStyles } from './QuizResult.styles';
 
@@ -32,7 +33,11 @@ function Figure({ value, label, tone }: { value: string; label: string; tone?: T
 export function Figures({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const points = pointsOverAverage(attempt, useAppSelector(selectAttempts));
+  const { botId, finishedAt, questionIndexes, score } = attempt;
+  const { figures: average = null } = useFigures(
+    useCallback(() => readAverageBefore(botId, finishedAt), [botId, finishedAt]),
+  );
+  const points = questionIndexes || score === null || average === null ? null : score - average;
   const streak = useAppSelector(selectStreak).current;
 
   return (

@@ -9,11 +9,9 @@ export function QuizResultScreen({ route, navigation }: AppScreenProps<'QuizResu
   const { attemptId } = route.params;
   const attempt = useAppSelector((state) => selectAttempt(state, attemptId));
   const reading = useCached('attempt', attemptId);
-  const unread = [
-    useCached('artefact', attempt?.artefactId),
-    useCached('scores', attempt?.botId),
-  ].find(({ phase }) => phase !== 'read');
-  if (!attempt || unread) return <AbsentRecord {...(unread ?? reading)} />;
+  const quizReading = useCached('artefact', attempt?.artefactId);
+  if (!attempt) return <AbsentRecord {...reading} />;
+  if (quizReading.phase !== 'read') return <AbsentRecord {...quizReading} />;
 
   const { botId, timerSec } = attempt;
   return (

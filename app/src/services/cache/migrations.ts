@@ -1,5 +1,5 @@
 import type { Database } from './database';
-import { SCORE_TOTALS_STEP } from './scoreTotals';
+import { SCORE_TOTALS_SCHEMA } from './scoreTotals';
 
 // The schema's version is the number of steps applied. A released step is never edited. A step
 // that brings a new synced kind also clears `cursor`, so that the records skipped so far arrive.
@@ -16,22 +16,18 @@ const STEPS = [
      kind TEXT NOT NULL,
      id TEXT NOT NULL,
      botId TEXT,
+     artefactId TEXT,
      position INTEGER,
      search TEXT,
      body TEXT NOT NULL,
      PRIMARY KEY (userId, kind, id)
    );
-   CREATE INDEX records_of_bot ON records (userId, botId, kind, position);`,
-  `ALTER TABLE records ADD COLUMN artefactId TEXT;
+   CREATE INDEX records_of_bot ON records (userId, botId, kind, position);
    CREATE INDEX records_of_artefact ON records (userId, artefactId, kind)
      WHERE artefactId IS NOT NULL;
-   UPDATE accounts SET cursor = NULL;`,
-  `CREATE INDEX records_in_order ON records (userId, kind, position, id)
+   CREATE INDEX records_in_order ON records (userId, kind, position, id)
      WHERE position IS NOT NULL;
-   UPDATE records SET position = round(unixepoch(body ->> 'finishedAt', 'subsec') * 1000)
-     WHERE kind = 'attempts';
-   UPDATE accounts SET cursor = NULL;`,
-  SCORE_TOTALS_STEP,
+   ${SCORE_TOTALS_SCHEMA}`,
 ];
 
 export async function migrate(database: Database): Promise<void> {

@@ -14,15 +14,13 @@ const tally = (row: 'new' | 'old', sign: 1 | -1) =>
        (${row}.userId, ${row}.botId, ${row}.body ->> 'day');
    END;`;
 
-/** A migration step: running totals, so that Progress needn't read every attempt. */
-export const SCORE_TOTALS_STEP = `
+/** Running totals, so that Progress needn't read every attempt. */
+export const SCORE_TOTALS_SCHEMA = `
   CREATE TABLE score_totals (
     userId TEXT, botId TEXT, day TEXT, topic TEXT, taken INTEGER, scored INTEGER, scoreSum INTEGER,
     PRIMARY KEY (userId, botId, day, topic)
   );
   CREATE TRIGGER attempt_added AFTER INSERT ON records ${tally('new', 1)}
-  -- Counts the attempts that are cached already.
-  REPLACE INTO records SELECT * FROM records WHERE kind = 'attempts';
   CREATE TRIGGER attempt_removed AFTER DELETE ON records ${tally('old', -1)}
   -- REPLACE alone fires no delete trigger.
   CREATE TRIGGER attempt_replaced BEFORE INSERT ON records WHEN new.kind = 'attempts' BEGIN

@@ -92,3 +92,11 @@ export const readPastAttempts =
   (botId: string, limit: number): AsyncThunk<Attempt[]> =>
   async (dispatch) =>
     (await dispatch(queriesWithOutbox(botId))).latestAttempts(limit);
+
+/** The mean of the bot's full attempts that finished before `time`. Null if none has a score. */
+export const readAverageBefore =
+  (botId: string, time: string): AsyncThunk<number | null> =>
+  async (dispatch) => {
+    const queries = await dispatch(queriesWithOutbox(botId));
+    return averageScoreOf(await queries.totalsBefore(time));
+  };

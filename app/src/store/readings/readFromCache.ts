@@ -25,7 +25,6 @@ const READERS: Record<Scope, (cache: UserCache, id: string, show: Show) => Promi
     const attempt = await cache.find('attempts', id);
     if (attempt) show({ attempts: [attempt] });
   },
-  scores: (cache, botId, show) => readOfBot(cache, 'attempts', botId, show),
   async library(cache, botId, show) {
     for (const kind of LIBRARY_KINDS) await readOfBot(cache, kind, botId, show);
   },

@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /**
  * A part of the cache that the store gets only when a screen needs it: an `artefact` with its
- * attempts, reports and run, one `attempt`, a bot's `scores`, or its whole `library`.
+ * attempts, reports and run, one `attempt`, or a bot's whole `library`.
  */
-export type Scope = 'artefact' | 'attempt' | 'scores' | 'library';
+export type Scope = 'artefact' | 'attempt' | 'library';
 export type ReadingPhase = 'reading' | 'read' | 'failed';
 
 const initialState: Partial<Record<`${Scope}:${string}`, ReadingPhase>> = {};
