@@ -5,7 +5,7 @@ import { seed } from '../src/run/seed.ts';
 import { startStack } from '../src/stack/index.ts';
 
 const stack = await startStack();
-const logins = await seed(stack.url, stack.databaseUrl);
+const logins = await seed(stack);
 afterEach(stack.reset);
 afterAll(stack.close);
 
@@ -67,7 +67,7 @@ test('the server follows the clock', async () => {
 describe('seeding', () => {
   test('can be repeated', async () => {
     expect(logins.map(({ role }) => role)).toEqual(['learner', 'teacher']);
-    expect(await seed(stack.url, stack.databaseUrl)).toEqual(logins);
+    expect(await seed(stack)).toEqual(logins);
   });
 
   test('gives the learner a month of study, and leaves today to them', async () => {
@@ -96,6 +96,6 @@ describe('seeding', () => {
     const foreign = await startStack();
     onTestFinished(foreign.close);
     await createAccount(foreign.url);
-    expect(await seed(foreign.url, foreign.databaseUrl)).toEqual([]);
+    expect(await seed(foreign)).toEqual([]);
   });
 });

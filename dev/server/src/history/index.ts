@@ -1,9 +1,5 @@
 import { createAccount, type AccountOptions } from '../client/account.ts';
-import { startMailbox } from '../mail/index.ts';
-import { startStandInModel } from '../model/index.ts';
-import { MovableClock } from '../stack/movable-clock.ts';
-import { serveOnLoopback } from '../stack/serve.ts';
-import { settingsFor } from '../stack/surroundings.ts';
+import type { startStack } from '../stack/index.ts';
 import { MONTH } from './month.ts';
 import { Student } from './student.ts';
 
@@ -21,26 +17,26 @@ async function liveMonth(student: Student, goBack: (days: number) => void) {
 }
 
 /**
- * Makes an account that has studied for a month, up to yesterday. It uses a server of its own, so
- * that the clock can move and no real model is called.
+ * It must be its database's only server: one on the real clock would take a reply dated weeks ago
+ * for a lapsed one, and end it.
  */
-export async function createAccountWithHistory(databaseUrl: string, login: AccountOptions) {
+export type SoleServer = Pick<
+  Awaited<ReturnType<typeof startStack>>,
+  'url' | 'databaseUrl' | 'clock' | 'model'
+>;
+
+/** Makes an account that has studied for a month, up to yesterday. */
+export async function createAccountWithHistory(
+  { url, clock, model }: SoleServer,
+  login: AccountOptions,
+) {
   const today = new Date();
-  const clock = new MovableClock();
   const goBack = (days: number) =>
     clock.set(new Date(today.getFullYear(), today.getMonth(), today.getDate() - days, STUDY_HOUR));
   goBack(Math.max(...MONTH.map(([daysAgo]) => daysAgo)));
 
-  const [mailbox, model] = await Promise.all([startMailbox(), startStandInModel()]);
-  const server = await serveOnLoopback(
-    settingsFor({ database: { url: databaseUrl }, mailbox, model }),
-    { clock },
-  );
-  try {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    const account = await createAccount(server.url, { ...login, goal: GOAL, timeZone });
-    await liveMonth(new Student(account, clock, model), goBack);
-  } finally {
-    await Promise.all([server.close(), mailbox.close(), model.close()]);
-  }
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const account = await createAccount(url, { ...login, goal: GOAL, timeZone });
+  await liveMonth(new Student(account, clock, model), goBack);
+  clock.reset();
 }

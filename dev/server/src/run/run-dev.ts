@@ -8,7 +8,7 @@ import { settingsFor } from '../stack/index.ts';
 import { relayApiConditions } from './api-conditions.ts';
 import { printBanner, printMail } from './banner.ts';
 import { startApi, startBundler, startCompiler } from './processes.ts';
-import { seed } from './seed.ts';
+import { seedDatabase } from './seed.ts';
 
 const LIFELIKE_PACE = { firstTokenMs: 300, chunkMs: 20 };
 const USUAL_APP_PORT = 8081;
@@ -35,6 +35,7 @@ export async function runDev(): Promise<void> {
     ...(MODEL_BASE_URL && { MODEL_BASE_URL, MODEL_NAME }),
   };
   const settings = readSettings({ ...process.env, ...env });
+  const logins = await seedDatabase(database.url);
   const ports = { api: await freePortFrom(settings.port), app: await freePortFrom(USUAL_APP_PORT) };
 
   const stop = new AbortController();
@@ -45,7 +46,6 @@ export async function runDev(): Promise<void> {
   async function announce() {
     const apiUrl = `http://localhost:${ports.api}`;
     await untilAnswering(`${apiUrl}/health`, stop.signal);
-    const logins = await seed(apiUrl, database.url);
     await untilAnswering(`http://localhost:${ports.app}/status`, stop.signal);
     printBanner({ ports, logins, realModel: MODEL_BASE_URL ? settings.model : undefined });
   }
