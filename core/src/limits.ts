@@ -11,6 +11,8 @@ export const MAX_LENGTH = {
   memory: 1_500,
   message: 16_000,
   note: 50_000,
+  /** All of one bot's source material. */
+  material: 5_000_000,
   search: 200,
   topic: 200,
   title: 200,
@@ -40,6 +42,8 @@ export const RESET_CODE_DIGITS = 6;
 export const RESET_CODE_MINUTES = 10;
 
 export const MAX_JSON_BYTES = 2 * 1024 * 1024;
+export const MAX_FILE_BYTES = 25 * 1024 * 1024;
+export const MAX_FILE_PAGES = 1_000;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 

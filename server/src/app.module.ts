@@ -13,6 +13,7 @@ import { MessagesModule } from './messages/messages.module.ts';
 import { NotesModule } from './notes/notes.module.ts';
 import { ProgressModule } from './progress/progress.module.ts';
 import { ReviewsModule } from './reviews/reviews.module.ts';
+import { SourcesModule } from './sources/sources.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { UsageModule } from './usage/usage.module.ts';
 import { UsersModule } from './users/users.module.ts';
@@ -31,6 +32,7 @@ import { UsersModule } from './users/users.module.ts';
     ReviewsModule,
     UsageModule,
     ProgressModule,
+    SourcesModule,
     SyncModule,
   ],
   controllers: [HealthController],

@@ -38,10 +38,7 @@ export function improvementOf(newestFirst: number[]): number | null {
   return Math.round((latest - before) / COMPARED) || 0;
 }
 
-export function quizFiguresOf(
-  totals: ScoreTotal[],
-  scoresNewestFirst: number[],
-): QuizFigures {
+export function quizFiguresOf(totals: ScoreTotal[], scoresNewestFirst: number[]): QuizFigures {
   return {
     quizzesTaken: quizzesTakenOf(totals),
     averageScore: averageScoreOf(totals),

@@ -1,4 +1,5 @@
 import type { Problems } from '../validation/problems.ts';
+import type { RefusalReason } from './source.ts';
 
 export const ERROR_STATUS = {
   invalid_input: 400,
@@ -9,6 +10,7 @@ export const ERROR_STATUS = {
   conflict: 409,
   too_large: 413,
   artefact_failed: 422,
+  unreadable_file: 422,
   daily_limit: 429,
   throttled: 429,
   internal: 500,
@@ -28,4 +30,6 @@ export interface ApiErrorBody {
   problems?: Problems;
   /** With `daily_limit` and `throttled`: when to try again. */
   resetsAt?: string;
+  /** Why source material was refused. */
+  reason?: RefusalReason;
 }

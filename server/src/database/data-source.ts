@@ -16,6 +16,7 @@ import { ScoreTotalEntity } from '../progress/score-total.entity.ts';
 import { ReviewItemEntity } from '../reviews/review-item.entity.ts';
 import type { Logger } from '../runtime/logger.ts';
 import { SettingsError, type Settings } from '../runtime/settings.ts';
+import { SOURCE_ENTITIES } from '../sources/entities.ts';
 import { ThrottleEntity } from '../throttle/throttle.entity.ts';
 import { UsageDayEntity } from '../usage/usage-day.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
@@ -23,6 +24,7 @@ import { AccountsBotsAndChat1799366400000 } from './migrations/1799366400000-acc
 import { NotesAndMemory1799452800000 } from './migrations/1799452800000-notes-and-memory.ts';
 import { ArtefactsAndAttempts1799539200000 } from './migrations/1799539200000-artefacts-and-attempts.ts';
 import { ReviewItems1799625600000 } from './migrations/1799625600000-review-items.ts';
+import { SourceMaterial1799712000000 } from './migrations/1799712000000-source-material.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -43,12 +45,14 @@ const ENTITIES = [
   ScoreTotalEntity,
   UsageDayEntity,
   ChangeEntity,
+  ...SOURCE_ENTITIES,
 ];
 const MIGRATIONS = [
   AccountsBotsAndChat1799366400000,
   NotesAndMemory1799452800000,
   ArtefactsAndAttempts1799539200000,
   ReviewItems1799625600000,
+  SourceMaterial1799712000000,
 ];
 
 const CONNECT_TIMEOUT_MS = 10_000;

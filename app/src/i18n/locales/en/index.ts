@@ -2,12 +2,15 @@ import account from './account.json';
 import artefacts from './artefacts.json';
 import bots from './bots.json';
 import chat from './chat.json';
+import classwork from './classwork.json';
 import common from './common.json';
 import diagram from './diagram.json';
 import editor from './editor.json';
 import errors from './errors.json';
 import flashcards from './flashcards.json';
 import home from './home.json';
+import join from './join.json';
+import lesson from './lesson.json';
 import library from './library.json';
 import mindMap from './mindMap.json';
 import notes from './notes.json';
@@ -19,6 +22,7 @@ import reader from './reader.json';
 import review from './review.json';
 import richText from './richText.json';
 import settings from './settings.json';
+import sources from './sources.json';
 import startUp from './startUp.json';
 
 /** One file a feature. A key starts with its file's name, as in `t('common.save')`. */
@@ -27,12 +31,15 @@ export const en = {
   artefacts,
   bots,
   chat,
+  classwork,
   common,
   diagram,
   editor,
   errors,
   flashcards,
   home,
+  join,
+  lesson,
   library,
   mindMap,
   notes,
@@ -44,5 +51,6 @@ export const en = {
   review,
   richText,
   settings,
+  sources,
   startUp,
 };
