@@ -25,11 +25,14 @@ export type AppStackParamList = {
   QuizResult: { attemptId: string };
   Flashcards: { artefactId: string };
   DeckEditor: { artefactId: string };
+  QuizEditor: { artefactId: string };
   MindMap: { artefactId: string };
   Summary: { artefactId: string };
   Steps: { artefactId: string };
   Library: { botId: string };
   BotProgress: { botId: string };
+  Lesson: { botId: string };
+  Join: { code?: string } | undefined;
   Review: undefined;
   Plans: undefined;
   /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */

@@ -1,24 +1,43 @@
-import type { ArtefactPatch } from '@lorefinch/core';
+import type { Artefact, ArtefactPatch } from '@lorefinch/core';
+import type { Api } from '@/services/api';
 import { ignoreNotFound } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
 import { selectWaiting } from '../outbox/outboxSlice';
 import { sync } from '../sync/syncThunks';
 
-const updateArtefact =
-  (id: string, patch: ArtefactPatch): AsyncThunk =>
+type PayloadPatch = NonNullable<ArtefactPatch['payload']>;
+type Edited<Key extends string> = Extract<PayloadPatch, Record<Key, unknown>>[Key];
+
+const changeArtefact =
+  (send: (api: Api) => Promise<Artefact>): AsyncThunk<Artefact> =>
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
-    const artefact = await account.api.artefacts.update(id, patch);
+    const artefact = await send(account.api);
     await dispatch(commitAnswer(account, { changed: { artefacts: [artefact] } }));
-    // Deleted cards leave the review.
-    if (patch.payload) void dispatch(sync());
+    return artefact;
   };
 
-export const renameArtefact = (id: string, title: string) => updateArtefact(id, { title });
+const savePayload =
+  (id: string, payload: PayloadPatch): AsyncThunk<Artefact> =>
+  async (dispatch) => {
+    const artefact = await dispatch(changeArtefact((api) => api.artefacts.update(id, { payload })));
+    // Deleted cards leave the review, and a quiz's new version replaces the old.
+    void dispatch(sync());
+    return artefact;
+  };
 
-export const saveDeck = (id: string, cards: NonNullable<ArtefactPatch['payload']>['cards']) =>
-  updateArtefact(id, { payload: { cards } });
+export const renameArtefact = (id: string, title: string) =>
+  changeArtefact((api) => api.artefacts.update(id, { title }));
+
+export const setShared = (id: string, shared: boolean) =>
+  changeArtefact((api) => api.artefacts.setShared(id, shared));
+
+export const saveDeck = (id: string, cards: Edited<'cards'>) => savePayload(id, { cards });
+
+/** A quiz that has been sat comes back as a new version, under a new id. */
+export const saveQuiz = (id: string, questions: Edited<'questions'>) =>
+  savePayload(id, { questions });
 
 export const deleteArtefact =
   (id: string): AsyncThunk =>
