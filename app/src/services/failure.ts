@@ -9,15 +9,17 @@ export class Failure extends Error {
   readonly code: FailureCode;
   readonly problems: Problems;
   readonly resetsAt: string | undefined;
+  readonly reason: ApiErrorBody['reason'];
 
   constructor(
     code: FailureCode,
-    details: Pick<ApiErrorBody, 'problems' | 'resetsAt'> & { cause?: unknown } = {},
+    details: Pick<ApiErrorBody, 'problems' | 'resetsAt' | 'reason'> & { cause?: unknown } = {},
   ) {
     super(code, { cause: details.cause });
     this.code = code;
     this.problems = details.problems ?? {};
     this.resetsAt = details.resetsAt;
+    this.reason = details.reason;
   }
 }
 
