@@ -1,0 +1,32 @@
+import type { RefusalReason, SourceFormat } from '@lorefinch/core';
+
+export interface DocumentFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface DocumentPart {
+  /** The page or slide, from 1, where the format has them. */
+  page: number | null;
+  text: string;
+}
+
+export interface ReadDocument {
+  format: SourceFormat;
+  pageCount: number | null;
+  parts: DocumentPart[];
+}
+
+export interface ContentLimits {
+  pages: number;
+  characters: number;
+}
+
+export class UnreadableDocument extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}

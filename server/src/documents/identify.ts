@@ -1,0 +1,34 @@
+import { extname } from 'node:path';
+import type { SourceFormat } from '@lorefinch/core';
+import { listArchive } from './formats/archive.ts';
+import { refusal } from './refusals.ts';
+
+const ZIP = Buffer.from('504b0304', 'hex');
+/** The container of .doc and .ppt, and of any Office file with a password. */
+const COMPOUND_FILE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+const TEXT_EXTENSIONS = ['.txt', '.text', '.md', '.markdown'];
+
+/** Goes by content first, since names are often wrong. Only text has no mark of its own. */
+export function identify(name: string, bytes: Buffer): SourceFormat {
+  const extension = extname(name.trim()).toLowerCase();
+  const head = bytes.subarray(0, 1024);
+
+  if (bytes.length === 0) throw refusal('empty');
+  if (head.indexOf('%PDF-') === 0) return 'pdf';
+  if (head.indexOf(COMPOUND_FILE) === 0) {
+    throw refusal(bytes.includes('EncryptedPackage', 0, 'utf16le') ? 'locked' : 'old_format');
+  }
+  if (head.indexOf(ZIP) === 0) return identifyArchive(bytes);
+  if (TEXT_EXTENSIONS.includes(extension)) return 'text';
+  // Viewers accept stray bytes before a PDF's header.
+  if (head.includes('%PDF-')) return 'pdf';
+  if (['.doc', '.ppt'].includes(extension)) throw refusal('old_format');
+  throw refusal(['.pdf', '.docx', '.pptx'].includes(extension) ? 'damaged' : 'unknown_format');
+}
+
+function identifyArchive(bytes: Buffer): SourceFormat {
+  const paths = listArchive(bytes);
+  if (paths.some((path) => path.startsWith('word/'))) return 'docx';
+  if (paths.some((path) => path.startsWith('ppt/'))) return 'pptx';
+  throw refusal('unknown_format');
+}

@@ -1,0 +1,37 @@
+import type { SourceFormat } from '@lorefinch/core';
+import { cleanText } from './clean-text.ts';
+import type { ContentLimits, DocumentFile, ReadDocument } from './document.ts';
+import { identify } from './identify.ts';
+import { refusal } from './refusals.ts';
+
+/** The text of each page or, in a format without pages, all of it. */
+type Content = string[] | string;
+type Reader = (bytes: Buffer, limits: ContentLimits) => Content | Promise<Content>;
+
+// A process reads one file, so it loads that file's library alone.
+const READERS: Record<SourceFormat, () => Promise<Reader>> = {
+  pdf: async () => (await import('./formats/pdf.ts')).readPdf,
+  docx: async () => (await import('./formats/docx.ts')).readDocx,
+  pptx: async () => (await import('./formats/pptx.ts')).readPptx,
+  text: async () => (await import('./formats/text.ts')).readText,
+};
+
+export async function readDocument(
+  file: DocumentFile,
+  limits: ContentLimits,
+): Promise<ReadDocument> {
+  const bytes = Buffer.from(file.bytes);
+  const format = identify(file.name, bytes);
+  const read = await READERS[format]();
+  const content = await read(bytes, limits);
+  const paged = Array.isArray(content);
+  const parts = [content]
+    .flat()
+    .map((text, index) => ({ page: paged ? index + 1 : null, text: cleanText(text) }))
+    .filter(({ text }) => text);
+
+  const characters = parts.reduce((sum, { text }) => sum + text.length, 0);
+  if (characters === 0) throw refusal('empty');
+  if (characters > limits.characters) throw refusal('material_full');
+  return { format, pageCount: paged ? content.length : null, parts };
+}
