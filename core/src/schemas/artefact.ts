@@ -23,10 +23,15 @@ export const artefactInputSchema = record({
   }),
 });
 
-/** Only a deck's payload can change. */
+type EditedPayload = InferType<(typeof PAYLOAD_SCHEMAS)['quiz' | 'flashcards']>;
+
+/** Only a quiz's or a deck's payload can change. */
 export const artefactPatchSchema = record({
   title: title.optional(),
-  payload: PAYLOAD_SCHEMAS.flashcards.optional().default(undefined),
+  payload: mixed<EditedPayload>().when('.', ([given], schema) => {
+    if (given === undefined) return schema;
+    return PAYLOAD_SCHEMAS['questions' in Object(given) ? 'quiz' : 'flashcards'];
+  }),
 });
 
 export const artefactQuerySchema = record({ botId: uuid(), ...pagingFields });
@@ -44,6 +49,13 @@ export const artefactSchema = object({
   building: boolean().defined(),
   /** On a generated quiz: how many were asked for. It ended short if it has fewer. */
   questionCount: number().nullable().defined(),
+  /** The bot's owner has shared it with the class. Only they, its `userId`, can change it. */
+  shared: boolean().defined(),
+  /**
+   * On a quiz that was corrected: its latest version. This one is kept for the attempts made on
+   * it, and libraries leave it out.
+   */
+  replacedById: uuid().nullable().defined(),
   createdAt: instant().defined(),
 });
 

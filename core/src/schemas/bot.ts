@@ -2,6 +2,7 @@ import { boolean, object, string, type InferType } from 'yup';
 import { MAX_LENGTH } from '../limits.ts';
 import {
   choice,
+  flag,
   instant,
   patterned,
   record,
@@ -74,6 +75,7 @@ export const botInputSchema = record({
   instructions: instructions.default(''),
   colour: colour.default(BOT_COLOURS[0]),
   icon: icon.default(BOT_ICONS[0]),
+  hintsFirst: flag().default(true),
 });
 
 export const botPatchSchema = record({
@@ -85,6 +87,7 @@ export const botPatchSchema = record({
   instructions,
   colour,
   icon,
+  hintsFirst: flag(),
 });
 
 /** An empty text clears the memory. */
@@ -92,7 +95,10 @@ export const memoryInputSchema = record({
   memorySummary: text(MAX_LENGTH.memory).defined(problem('required')),
 });
 
-/** A bot as one user sees it: `memorySummary`, `lastUsedAt` and `readOnly` are that user's own. */
+/**
+ * A bot as one user sees it: `memorySummary`, `lastUsedAt` and `readOnly` are that user's own. A
+ * member of a lesson gets empty `instructions` and no `joinCode`.
+ */
 export const botSchema = object({
   id: requiredUuid(),
   ownerId: requiredUuid(),
@@ -104,6 +110,9 @@ export const botSchema = object({
   instructions: instructions.defined(),
   colour: colour.defined(),
   icon: icon.defined(),
+  /** In a lesson, the bot guides with hints before it gives an answer. */
+  hintsFirst: boolean().defined(),
+  /** True from its first publishing on. */
   isLesson: boolean().defined(),
   joinCode: string().nullable().defined(),
   published: boolean().defined(),

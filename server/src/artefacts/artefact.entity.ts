@@ -4,6 +4,7 @@ import { ThreadEntity } from '../bots/thread.entity.ts';
 
 @Entity('artefacts')
 @Index(['userId', 'botId', 'createdAt', 'id'])
+@Index(['botId', 'shared'])
 @ForeignKey(() => ThreadEntity, ['userId', 'botId'], ['userId', 'botId'], { onDelete: 'CASCADE' })
 export class ArtefactEntity {
   @PrimaryColumn('uuid')
@@ -37,6 +38,16 @@ export class ArtefactEntity {
   @Column('integer', { nullable: true })
   questionCount!: number | null;
 
+  /** Members can read it. A quiz's earlier versions follow its latest in this. */
+  @Column('boolean', { default: false })
+  shared!: boolean;
+
+  /** Always the latest version, however many came between. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey(() => ArtefactEntity, { onDelete: 'CASCADE' })
+  @Index()
+  replacedById!: string | null;
+
   @Column('timestamptz')
   createdAt!: Date;
 }
@@ -57,6 +68,8 @@ export function toArtefact(artefact: ArtefactEntity): Artefact {
     payload: artefact.payload,
     building: artefact.building,
     questionCount: artefact.questionCount,
+    shared: artefact.shared && artefact.replacedById === null,
+    replacedById: artefact.replacedById,
     createdAt: artefact.createdAt.toISOString(),
   } as Artefact;
 }

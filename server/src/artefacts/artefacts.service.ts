@@ -24,7 +24,7 @@ import { announceDependants, retitleAttempts } from './dependants.ts';
 import { countFitting } from './page-budget.ts';
 
 export type NewArtefact = ArtefactInput &
-  Partial<Pick<Artefact, 'topic' | 'building' | 'questionCount'>>;
+  Partial<Pick<Artefact, 'topic' | 'building' | 'questionCount' | 'shared'>>;
 
 const ONLY_FOR_DECKS = problem('wrong_type', 'left out, since only a deck can be edited');
 const RECENT_QUIZZES = 3;
@@ -101,6 +101,8 @@ export class ArtefactsService {
       topic: input.topic ?? input.title,
       building: input.building ?? false,
       questionCount: input.questionCount ?? null,
+      shared: input.shared ?? false,
+      replacedById: null,
       createdAt: this.clock.now(),
     });
     if (!(await insertIfNew(db, ArtefactEntity, row))) throw ApiError.notFound('artefact');

@@ -36,6 +36,9 @@ export class BotEntity {
   @Column('text')
   icon!: BotIcon;
 
+  @Column('boolean', { default: true })
+  hintsFirst!: boolean;
+
   @Column('boolean', { default: false })
   isLesson!: boolean;
 

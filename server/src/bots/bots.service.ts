@@ -29,6 +29,13 @@ export class BotsService {
     return thread;
   }
 
+  /** 403 for a member, and 404 for a stranger. */
+  async requireOwned(db: EntityManager, userId: string, botId: string): Promise<ThreadEntity> {
+    const thread = await this.requireThread(db, userId, botId);
+    if (thread.bot.ownerId === userId) return thread;
+    throw new ApiError('forbidden', "Only the bot's owner can do this.");
+  }
+
   async get(userId: string, botId: string): Promise<Bot> {
     return toBot(await this.requireThread(this.db, userId, botId));
   }
@@ -71,7 +78,7 @@ export class BotsService {
 
   update(userId: string, botId: string, patch: BotPatch): Promise<Bot> {
     return this.feed.write(userId, async (write) => {
-      const thread = await this.requireOwned(write, botId);
+      const thread = await this.requireOwned(write.db, userId, botId);
       await write.db.save(write.db.merge(BotEntity, thread.bot, patch));
       write.changed('bots', botId);
       return toBot(thread);
@@ -80,7 +87,7 @@ export class BotsService {
 
   remove(userId: string, botId: string): Promise<void> {
     return this.feed.write(userId, async (write) => {
-      await this.requireOwned(write, botId);
+      await this.requireOwned(write.db, userId, botId);
       await announceOrphanedNotes(write, { botId });
       await write.db.delete(BotEntity, { id: botId });
       write.changed('bots', botId);
@@ -92,11 +99,5 @@ export class BotsService {
     const key = { userId: write.user.id, botId };
     await write.db.update(ThreadEntity, key, { lastSeq, lastUsedAt: this.clock.now() });
     write.changed('bots', botId);
-  }
-
-  private async requireOwned({ db, user }: UserWrite, botId: string): Promise<ThreadEntity> {
-    const thread = await this.requireThread(db, user.id, botId);
-    if (thread.bot.ownerId === user.id) return thread;
-    throw new ApiError('forbidden', 'Only its owner can change a bot.');
   }
 }

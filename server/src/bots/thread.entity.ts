@@ -3,7 +3,7 @@ import { Column, Entity, ForeignKey, Index, ManyToOne, PrimaryColumn } from 'typ
 import { UserEntity } from '../users/user.entity.ts';
 import { BotEntity } from './bot.entity.ts';
 
-/** One user's own side of a bot. Having a thread is what gives a user access to the bot. */
+/** One user's own side of a bot. A thread that they haven't left is what gives them access. */
 @Entity('threads')
 @Index(['userId', 'lastUsedAt', 'botId'])
 export class ThreadEntity {
@@ -31,10 +31,19 @@ export class ThreadEntity {
 
   @Column('timestamptz')
   lastUsedAt!: Date;
+
+  /** When a member last joined the lesson. Null for the owner. */
+  @Column('timestamptz', { nullable: true })
+  joinedAt!: Date | null;
+
+  /** A thread that was left is hidden with all that is in it, until its user joins again. */
+  @Column('timestamptz', { nullable: true })
+  leftAt!: Date | null;
 }
 
 /** The bot as the thread's user sees it. */
 export function toBot({ bot, userId, memorySummary, lastUsedAt }: ThreadEntity): Bot {
+  const readOnly = bot.ownerId !== userId;
   return {
     id: bot.id,
     ownerId: bot.ownerId,
@@ -43,13 +52,14 @@ export function toBot({ bot, userId, memorySummary, lastUsedAt }: ThreadEntity):
     level: bot.level,
     style: bot.style,
     goals: bot.goals,
-    instructions: bot.instructions,
+    instructions: readOnly ? '' : bot.instructions,
     colour: bot.colour,
     icon: bot.icon,
+    hintsFirst: bot.hintsFirst,
     isLesson: bot.isLesson,
-    joinCode: bot.joinCode,
+    joinCode: readOnly ? null : bot.joinCode,
     published: bot.joinCode !== null,
-    readOnly: bot.ownerId !== userId,
+    readOnly,
     memorySummary,
     createdAt: bot.createdAt.toISOString(),
     lastUsedAt: lastUsedAt.toISOString(),

@@ -25,6 +25,7 @@ import { NotesAndMemory1799452800000 } from './migrations/1799452800000-notes-an
 import { ArtefactsAndAttempts1799539200000 } from './migrations/1799539200000-artefacts-and-attempts.ts';
 import { ReviewItems1799625600000 } from './migrations/1799625600000-review-items.ts';
 import { SourceMaterial1799712000000 } from './migrations/1799712000000-source-material.ts';
+import { Lessons1799798400000 } from './migrations/1799798400000-lessons.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -53,6 +54,7 @@ const MIGRATIONS = [
   ArtefactsAndAttempts1799539200000,
   ReviewItems1799625600000,
   SourceMaterial1799712000000,
+  Lessons1799798400000,
 ];
 
 const CONNECT_TIMEOUT_MS = 10_000;

@@ -1,0 +1,23 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class Lessons1799798400000 implements MigrationInterface {
+  async up(runner: QueryRunner): Promise<void> {
+    await runner.query(`
+      ALTER TABLE bots ADD "hintsFirst" boolean NOT NULL DEFAULT true;
+      ALTER TABLE threads ADD "joinedAt" timestamptz, ADD "leftAt" timestamptz;
+      ALTER TABLE artefacts
+        ADD "shared" boolean NOT NULL DEFAULT false,
+        ADD "replacedById" uuid REFERENCES artefacts ON DELETE CASCADE;
+      CREATE INDEX ON artefacts ("botId", "shared");
+      CREATE INDEX ON artefacts ("replacedById");
+    `);
+  }
+
+  async down(runner: QueryRunner): Promise<void> {
+    await runner.query(`
+      ALTER TABLE artefacts DROP "shared", DROP "replacedById";
+      ALTER TABLE threads DROP "joinedAt", DROP "leftAt";
+      ALTER TABLE bots DROP "hintsFirst";
+    `);
+  }
+}
