@@ -2,6 +2,7 @@ import type { Artefact } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { useIsFromTeacher } from '@/components/Classwork/useIsFromTeacher';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/Toast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -14,10 +15,12 @@ interface DeckMenuProps {
   onRestart?: () => void;
 }
 
-export function DeckMenu({ deck: { id, title, payload }, onRestart }: DeckMenuProps) {
+export function DeckMenu({ deck, onRestart }: DeckMenuProps) {
+  const { id, title, payload } = deck;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const isFromTeacher = useIsFromTeacher(deck);
   const [isOpen, setOpen] = useState(false);
 
   const exportDeck = () => {
@@ -29,13 +32,14 @@ export function DeckMenu({ deck: { id, title, payload }, onRestart }: DeckMenuPr
   };
 
   const actions: MenuAction[] = [
-    {
+    { label: t('flashcards.export'), icon: 'download-outline', onPress: exportDeck },
+  ];
+  if (!isFromTeacher)
+    actions.unshift({
       label: t('flashcards.edit'),
       icon: 'create-outline',
       onPress: () => navigation.navigate('DeckEditor', { artefactId: id }),
-    },
-    { label: t('flashcards.export'), icon: 'download-outline', onPress: exportDeck },
-  ];
+    });
   if (onRestart)
     actions.push({ label: t('flashcards.restart'), icon: 'refresh-outline', onPress: onRestart });
 

@@ -2,13 +2,17 @@ import type { Artefact } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
+import { useSharing } from '@/components/Classwork/useSharing';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Dialog } from '@/components/Dialog';
 import { useToast } from '@/components/Toast';
 import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { deleteArtefact } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { RenameForm } from './RenameForm';
+
+const EDITORS = { quiz: 'QuizEditor', flashcards: 'DeckEditor' } as const;
 
 interface ArtefactMenuProps {
   artefact: Artefact;
@@ -21,9 +25,11 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const navigation = useAppNavigation();
+  const { canShare, share, stopSharing } = useSharing(artefact);
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const closeDialog = () => setDialog(undefined);
-  const { id, title, type } = artefact;
+  const { id, title, type, shared, building } = artefact;
 
   const deletion = useAction(async () => {
     await dispatch(deleteArtefact(id));
@@ -35,15 +41,34 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
     setDialog('delete');
   };
 
-  const actions: MenuAction[] = [
+  const actions: MenuAction[] = [];
+  if ((type === 'quiz' || type === 'flashcards') && !building)
+    actions.push({
+      label: t('library.edit'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate(EDITORS[type], { artefactId: id }),
+    });
+  if (canShare)
+    actions.push({
+      label: t('classwork.share'),
+      icon: 'people-outline',
+      onPress: () => void share(),
+    });
+  if (shared)
+    actions.push({
+      label: t('classwork.stopSharing'),
+      icon: 'eye-off-outline',
+      onPress: () => void stopSharing(),
+    });
+  actions.push(
     {
       label: t('library.rename'),
-      icon: 'create-outline',
+      icon: 'text-outline',
       takesFocus: true,
       onPress: () => setDialog('rename'),
     },
     { label: t('library.delete'), icon: 'trash-outline', destructive: true, onPress: askToDelete },
-  ];
+  );
 
   return (
     <>

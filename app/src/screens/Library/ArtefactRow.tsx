@@ -7,6 +7,9 @@ import { artefactFacts } from '@/components/Artefacts/artefactFacts';
 import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
 import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
 import { CardSlice } from '@/components/CardSlice';
+import { SharedMark } from '@/components/Classwork/SharedMark';
+import { useIsFromTeacher } from '@/components/Classwork/useIsFromTeacher';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -32,6 +35,7 @@ export const ArtefactRow = memo(function ArtefactRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const open = useOpenArtefact();
+  const isFromTeacher = useIsFromTeacher(artefact);
   const today = useAppSelector((state) => state.usage.deviceDay);
   const score = useAppSelector((state) => selectLastAttempt(state, artefact.id)?.score ?? null);
   const facts = score === null ? artefactFacts(artefact) : t('library.scored', { score });
@@ -42,8 +46,8 @@ export const ArtefactRow = memo(function ArtefactRow({
         <Touchable
           feedback="wash"
           onPress={() => open(artefact)}
-          onLongPress={() => onMenu(artefact)}
-          style={styles.opener}
+          onLongPress={isFromTeacher ? undefined : () => onMenu(artefact)}
+          style={[styles.opener, !isFromTeacher && styles.beforeMenu]}
         >
           <ArtefactTile type={artefact.type} />
           <View style={styles.fill}>
@@ -56,6 +60,7 @@ export const ArtefactRow = memo(function ArtefactRow({
                 day: formatDay(artefact.createdAt, parseISO(today)),
               })}
             </Text>
+            {artefact.shared && <SharedMark isFromTeacher={isFromTeacher} />}
           </View>
           {artefact.type === 'flashcards' && dueCount > 0 && (
             <View style={styles.due}>
@@ -64,14 +69,17 @@ export const ArtefactRow = memo(function ArtefactRow({
               </Text>
             </View>
           )}
+          {isFromTeacher && <Icon name="chevron-forward" size={18} tone="muted" />}
         </Touchable>
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('library.options', { title: artefact.title })}
-          size={18}
-          tone="muted"
-          onPress={() => onMenu(artefact)}
-        />
+        {!isFromTeacher && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('library.options', { title: artefact.title })}
+            size={18}
+            tone="muted"
+            onPress={() => onMenu(artefact)}
+          />
+        )}
       </View>
     </CardSlice>
   );

@@ -25,8 +25,8 @@ export const useStyles = makeStyles(({ colors, radius, space }) => ({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
-    paddingEnd: 0,
     borderRadius: radius.button,
     userSelect: 'none',
   },
+  beforeMenu: { paddingEnd: 0 },
 }));

@@ -16,14 +16,14 @@ import { useStyles } from './Library.styles';
 import { MemoryCard } from './MemoryCard';
 import { NoArtefacts } from './NoArtefacts';
 
-type Filter = ArtefactType | 'all';
-const FILTERS: Filter[] = ['all', 'quiz', 'flashcards', 'mindmap', 'summary', 'steps'];
+type Filter = ArtefactType | 'all' | 'shared';
+const FILTERS: Filter[] = ['all', 'shared', 'quiz', 'flashcards', 'mindmap', 'summary', 'steps'];
 const SCREENS_OF_ROWS_KEPT = 7;
 
 const passes =
   (filter: Filter) =>
-  ({ type }: Artefact) =>
-    filter === 'all' || filter === type;
+  ({ type, shared }: Artefact) =>
+    filter === 'all' || filter === type || (filter === 'shared' && shared);
 
 export function LibraryList({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
@@ -41,6 +41,10 @@ export function LibraryList({ bot }: { bot: Bot }) {
   // Deleting the last of a type takes its filter away.
   const chosen = filters.includes(wanted) ? wanted : 'all';
   const shown = all.filter(passes(chosen));
+  const labelOf = (filter: Filter) =>
+    filter === 'shared' && bot.readOnly
+      ? t('classwork.fromTeacher')
+      : t(`library.filters.${filter}`);
 
   const header = (
     <View style={styles.listHeader}>
@@ -49,7 +53,7 @@ export function LibraryList({ bot }: { bot: Bot }) {
         <View style={styles.edgeToEdge}>
           <FilterChips
             label={t('library.filter')}
-            filters={filters.map((key) => ({ key, label: t(`library.filters.${key}`) }))}
+            filters={filters.map((key) => ({ key, label: labelOf(key) }))}
             chosen={chosen}
             onChoose={setWanted}
           />

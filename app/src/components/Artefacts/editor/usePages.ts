@@ -6,18 +6,18 @@ const PAGE_SIZE = 40;
 
 const startOfPage = (index: number) => index - (index % PAGE_SIZE);
 
-/** Splits a deck into pages, since a form with hundreds of fields is slow to draw and to type in. */
-export function useCardPages(count: number) {
+/** Splits a list into pages, since a form with hundreds of fields is slow to draw and to type in. */
+export function usePages(count: number) {
   const { t } = useTranslation();
-  const [shownCard, showCard] = useState(0);
-  const start = startOfPage(Math.min(shownCard, count - 1));
+  const [shownItem, showItem] = useState(0);
+  const start = startOfPage(Math.min(shownItem, count - 1));
   const pages = Array.from({ length: Math.ceil(count / PAGE_SIZE) }, (_, page) => {
     const first = page * PAGE_SIZE;
     const range = { from: first + 1, to: Math.min(first + PAGE_SIZE, count) };
     return {
       key: String(first),
-      label: t('flashcards.editor.page', { ...range, count: range.to - first }),
+      label: t('library.editor.page', { ...range, count: range.to - first }),
     };
   });
-  return { pages, start, end: start + PAGE_SIZE, showCard };
+  return { pages, start, end: start + PAGE_SIZE, showItem };
 }
