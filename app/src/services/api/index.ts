@@ -7,6 +7,7 @@ import { createHttp, type HttpOptions } from './http';
 import { messagesApi } from './messagesApi';
 import { notesApi } from './notesApi';
 import { reviewsApi } from './reviewsApi';
+import { sourcesApi } from './sourcesApi';
 import { syncApi } from './syncApi';
 
 export type { Credentials } from './http';
@@ -22,6 +23,7 @@ export function createApi(options: HttpOptions) {
     messages: messagesApi(http),
     notes: notesApi(http),
     reviews: reviewsApi(http),
+    sources: sourcesApi(http),
     sync: syncApi(http),
   };
 }
