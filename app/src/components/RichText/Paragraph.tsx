@@ -2,6 +2,7 @@ import { use, useMemo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { font, type TextVariant } from '@/theme';
 import { Text } from '../Text';
+import { CitationMark } from './CitationMark';
 import { flowing, linesWithFormulas, linkTo } from './platform';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';
@@ -23,9 +24,13 @@ export function Paragraph({ spans, direction, variant, style, ...props }: Paragr
   return (
     <LookContext value={look}>
       <Text {...look} {...props} {...flowing(direction, [hasFormula && linesWithFormulas, style])}>
-        {spans.map((span, index) => (
-          <SpanView key={index} {...span} />
-        ))}
+        {spans.map((span, index) =>
+          span.citation ? (
+            <CitationMark key={index} number={span.citation} />
+          ) : (
+            <SpanView key={index} {...span} />
+          ),
+        )}
       </Text>
     </LookContext>
   );

@@ -21,6 +21,7 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
   struck: { textDecorationLine: 'line-through' },
   link: { textDecorationLine: 'underline' },
   linkColor: { color: colors.brandText },
+  citation: { marginHorizontal: 1, borderRadius: radius.pill, backgroundColor: colors.brandTint },
   formula: { justifyContent: 'center', paddingVertical: space.xs },
   codeSpan: {
     fontFamily: monospace,

@@ -2,6 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Blocks } from './Blocks';
 import { LookContext, type Look } from './look';
+import type { Cited } from './parse/citations';
 import { createParser } from './parse/createParser';
 import { mendLastLine } from './parse/mendLastLine';
 import { useStyles } from './RichText.styles';
@@ -12,6 +13,8 @@ interface RichTextProps extends Partial<Look> {
   streaming?: boolean;
   /** The text is a phrase, such as a quiz option, so "1990." or "- 5" starts no list. */
   inline?: boolean;
+  /** Marks such as [1] that name one of these open it, through `OpenCitationContext`. */
+  cited?: Cited;
 }
 
 /** Draws Markdown with maths, code and diagrams. HTML stays text, and no image is loaded. */
@@ -19,6 +22,7 @@ export const RichText = memo(function RichText({
   text,
   streaming,
   inline,
+  cited,
   variant = 'body',
   tone = 'default',
   centered,
@@ -29,7 +33,9 @@ export const RichText = memo(function RichText({
   return (
     <LookContext value={look}>
       <View style={styles.blocks}>
-        <Blocks blocks={parse(text, { inline, mend: streaming ? mendLastLine : undefined })} />
+        <Blocks
+          blocks={parse(text, { inline, cited, mend: streaming ? mendLastLine : undefined })}
+        />
       </View>
     </LookContext>
   );

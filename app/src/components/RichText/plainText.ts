@@ -1,6 +1,7 @@
-import { diagramLines, parseDiagram } from '@lorefinch/core';
+import { diagramLines, parseDiagram, type Message } from '@lorefinch/core';
 import { outlineOf } from '../Diagram/outline';
 import { readableTex } from './maths/readableTex';
+import { withoutCitations } from './parse/citations';
 import { createParser } from './parse/createParser';
 import { wordsOfSpans } from './parse/spans';
 import type { Block, Span } from './parse/types';
@@ -47,3 +48,6 @@ export function plainText(markdown: string, options?: { inline?: boolean }): str
   const blocks = createParser()(markdown, options);
   return linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
 }
+
+export const replyWords = ({ text, citations }: Pick<Message, 'text' | 'citations'>) =>
+  plainText(withoutCitations(text, citations));

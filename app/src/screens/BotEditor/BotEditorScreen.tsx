@@ -2,6 +2,7 @@ import { MissingBot } from '@/components/MissingBot';
 import { STARTERS } from '@/config/starters';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
+import { AboutLesson } from './AboutLesson';
 import { BotForm } from './BotForm';
 import { EditorSkeleton } from './EditorSkeleton';
 
@@ -10,5 +11,6 @@ export function BotEditorScreen({ route: { params }, navigation }: AppScreenProp
   const starter = STARTERS.find((name) => name === params?.starter);
 
   if (params?.botId !== undefined && !bot) return <MissingBot skeleton={<EditorSkeleton />} />;
+  if (bot?.readOnly) return <AboutLesson bot={bot} navigation={navigation} />;
   return <BotForm key={bot?.id} bot={bot} starter={starter} navigation={navigation} />;
 }

@@ -1,4 +1,5 @@
-import type { Bot } from '@lorefinch/core';
+import type { Bot, BotInput } from '@lorefinch/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -6,6 +7,8 @@ import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
+import { MaterialCard } from '@/components/Sources/MaterialCard';
+import { useMaterial } from '@/components/Sources/useMaterial';
 import { useToast } from '@/components/Toast';
 import type { Starter } from '@/config/starters';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -16,6 +19,7 @@ import { ExtraFields } from './ExtraFields';
 import { LookPicker } from './LookPicker';
 import { StarterChips } from './StarterChips';
 import { StylePicker } from './StylePicker';
+import { TeacherFields } from './TeacherFields';
 import { useBotForm } from './useBotForm';
 
 interface BotFormProps extends Pick<AppScreenProps<'BotEditor'>, 'navigation'> {
@@ -27,19 +31,37 @@ interface BotFormProps extends Pick<AppScreenProps<'BotEditor'>, 'navigation'> {
 export function BotForm({ bot, starter, navigation }: BotFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { form, save } = useBotForm(bot, starter);
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { form, save, savedId, isTeacher } = useBotForm(bot, starter);
+  const material = useMaterial(savedId);
+  const [materialPhase, setMaterialPhase] = useState<'sending' | 'incomplete'>();
+  const guard = useLeaveGuard(form.formState.isDirty || material.hasUnsent);
   const close = () => navigation.goBack();
 
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
-    const saved = await save(values);
-    if (bot) showToast({ message: t('editor.saved') });
+  const saveThen = (goOn: (botId: string) => void) => async (values: BotInput) => {
+    const { id } = await save(values);
+    setMaterialPhase('sending');
+    const isComplete = await material.finish(id);
+    setMaterialPhase(isComplete ? undefined : 'incomplete');
     // The user may have gone elsewhere during a slow save.
-    if (!navigation.isFocused()) return;
+    if (!isComplete || !navigation.isFocused()) return;
     guard.release();
-    if (bot) close();
-    else navigation.replace('Chat', { botId: saved.id });
-  });
+    goOn(id);
+  };
+  const done = useSubmit(
+    form,
+    saveThen((botId) => {
+      if (!bot) return navigation.replace('Chat', { botId });
+      showToast({ message: t('editor.saved') });
+      close();
+    }),
+  );
+  const toLesson = useSubmit(
+    form,
+    saveThen((botId) => navigation.popTo('Lesson', { botId })),
+  );
+  const hasLeftovers =
+    materialPhase === 'incomplete' && material.uploads.some(({ failure }) => failure);
+  const newBotLabel = savedId ? 'editor.startChatting' : 'editor.create';
 
   const header = (
     <>
@@ -49,22 +71,31 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
   );
   const footer = (
     <>
-      <Notice message={error} />
+      <Notice message={done.error} />
+      {hasLeftovers && <Notice message={t('editor.materialLeft')} />}
       <Button
-        label={t(bot ? 'editor.save' : 'editor.create')}
-        loading={isSubmitting}
-        onPress={submit}
+        label={t(bot ? 'editor.save' : newBotLabel)}
+        loading={done.isSubmitting || materialPhase === 'sending'}
+        onPress={done.submit}
       />
     </>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      {!bot && !starter && <StarterChips form={form} />}
+      {!savedId && !starter && <StarterChips form={form} />}
       <LookPicker form={form} />
       <BasicFields form={form} />
       <StylePicker form={form} />
+      <MaterialCard material={material} />
       <ExtraFields form={form} />
+      {isTeacher && (
+        <TeacherFields
+          form={form}
+          isPublished={Boolean(bot?.published)}
+          onOpenLesson={toLesson.submit}
+        />
+      )}
       <ConfirmDialog
         visible={guard.isAsking}
         title={t('editor.discard.title')}

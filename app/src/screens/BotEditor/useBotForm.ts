@@ -13,6 +13,7 @@ import { starterBot, type Starter } from '@/config/starters';
 import { selectBots } from '@/store/bots/botsSlice';
 import { createBot, updateBot } from '@/store/bots/botsThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session/sessionSlice';
 
 /** Sending only what was edited leaves alone what another device has changed meanwhile. */
 function editedFields(before: BotInput, after: BotInput): BotPatch {
@@ -28,23 +29,34 @@ export function useBotForm(bot: Bot | undefined, starter: Starter | undefined) {
   const colour = useAppSelector(
     (state) => BOT_COLOURS[selectBots(state).length % BOT_COLOURS.length],
   );
+  const isTeacher = useAppSelector((state) => selectUser(state)?.role === 'teacher');
+  const [savedId, setSavedId] = useState(bot?.id);
   // One id for every try, so that a save whose answer was lost can't make a second bot.
   const [newId] = useState(randomUUID);
-  const [defaultValues] = useState(() =>
+  const [defaultValues, setDefaultValues] = useState(() =>
     botInputSchema.cast(
-      bot ?? (starter ? starterBot(starter) : { name: '', subject: '', style: 'simple', colour }),
+      bot ?? {
+        ...(starter ? starterBot(starter) : { name: '', subject: '', style: 'simple', colour }),
+        hintsFirst: isTeacher,
+      },
     ),
   );
   const form = useForm({ resolver: yupResolver(botInputSchema), defaultValues });
 
-  const save = (values: BotInput) =>
-    dispatch(
-      bot
-        ? updateBot(bot.id, editedFields(defaultValues, values))
+  const save = async (values: BotInput) => {
+    const saved = await dispatch(
+      savedId
+        ? updateBot(savedId, editedFields(defaultValues, values))
         : createBot({ ...values, id: newId }),
     );
+    // The form stays open if some of its material fails.
+    setSavedId(saved.id);
+    setDefaultValues(values);
+    form.reset(values, { keepValues: true, keepIsSubmitted: true });
+    return saved;
+  };
 
-  return { form, save };
+  return { form, save, savedId, isTeacher };
 }
 
 export interface BotFormPart {

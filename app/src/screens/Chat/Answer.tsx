@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { OpenCitationContext } from '@/components/RichText/CitationMark';
+import { withoutCitations } from '@/components/RichText/parse/citations';
 import { RichText } from '@/components/RichText/RichText';
 import { Text } from '@/components/Text';
 import { useLongPress } from '@/components/useLongPress';
@@ -9,8 +11,10 @@ import type { Exchange } from '@/store/chat/exchanges';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
 import { useAppSelector } from '@/store/hooks';
 import { useStyles } from './Chat.styles';
+import { Citations } from './Citations';
 import { ReplyActions } from './ReplyActions';
 import { TypingDots } from './TypingDots';
+import { useCitations } from './useCitations';
 
 export function Answer({
   botId,
@@ -23,6 +27,8 @@ export function Answer({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const [openedCitation, openCitation] = useState<number>();
+  const citations = useCitations(botId, replyId);
   const longPress = useLongPress(replyId ? () => setMenuOpen(true) : undefined);
   const text = useAppSelector((store) =>
     state === 'live' ? selectLiveTurn(store, botId)?.replyText : replyText,
@@ -48,16 +54,27 @@ export function Answer({
           tabIndex={-1}
           style={[styles.bubble, styles.reply, styles.holdable]}
         >
-          {text ? <RichText text={text} streaming={state === 'live'} /> : <TypingDots />}
+          <OpenCitationContext value={openCitation}>
+            {text ? (
+              <RichText
+                text={text}
+                streaming={state === 'live'}
+                cited={replyId ? citations : 'unknown'}
+              />
+            ) : (
+              <TypingDots />
+            )}
+          </OpenCitationContext>
         </Pressable>
       )}
+      <Citations citations={citations} opened={openedCitation} onOpen={openCitation} />
       {state === 'done' && (
         <View style={styles.actions}>
           {replyId && text ? (
             <ReplyActions
               botId={botId}
               id={replyId}
-              text={text}
+              text={withoutCitations(text, citations)}
               isMenuOpen={isMenuOpen}
               onCloseMenu={() => setMenuOpen(false)}
             />

@@ -1,6 +1,7 @@
 import type { Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '@/components/ActionMenu';
 import { BotAvatar } from '@/components/BotAvatar';
 import { BotMenu } from '@/components/BotMenu';
 import { Header } from '@/components/Header';
@@ -25,12 +26,23 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
   const isWide = useIsWide();
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'search' | 'style'>();
   const close = () => setSheet(undefined);
+  const tagline = botTagline(bot);
+  const changeStyle: MenuAction = {
+    label: t('chat.changeStyle'),
+    icon: 'options-outline',
+    onPress: () => setSheet('style'),
+  };
+  const aboutLesson: MenuAction = {
+    label: t('editor.lesson.title'),
+    icon: 'information-circle-outline',
+    onPress: () => navigation.navigate('BotEditor', { botId: bot.id }),
+  };
 
   return (
     <>
       <Header
         title={bot.name}
-        subtitle={botTagline(bot)}
+        subtitle={bot.isLesson ? t('chat.lesson', { tagline }) : tagline}
         onBack={isWide ? undefined : () => navigation.goBack()}
         leading={<BotAvatar bot={bot} size={40} />}
         trailing={
@@ -64,11 +76,7 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
             takesFocus: true,
             onPress: () => setSheet('search'),
           },
-          {
-            label: t('chat.changeStyle'),
-            icon: 'options-outline',
-            onPress: () => setSheet('style'),
-          },
+          bot.readOnly ? aboutLesson : changeStyle,
         ]}
         onClose={close}
         onDeleted={goHome}

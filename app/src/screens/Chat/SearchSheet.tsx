@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Dialog } from '@/components/Dialog';
 import { ListCard } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { plainText } from '@/components/RichText/plainText';
+import { replyWords } from '@/components/RichText/plainText';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -108,7 +108,7 @@ export function SearchSheet({ bot, onChoose, onClose }: SearchSheetProps) {
 
 const Excerpt = memo(function Excerpt({ message, query }: { message: Message; query: string }) {
   const styles = useStyles();
-  const text = message.role === 'bot' ? plainText(message.text) : message.text;
+  const text = message.role === 'bot' ? replyWords(message) : message.text;
   const { before, match, after } = excerptAround(text, query);
   return (
     <Text variant="small" tone="muted">

@@ -1,4 +1,4 @@
-import type { PastedSourceInput, Source } from '@lorefinch/core';
+import type { Page, PastedSourceInput, Source } from '@lorefinch/core';
 import type { PickedFile } from '../filePicker';
 import type { Http } from './http';
 
@@ -7,8 +7,7 @@ const UPLOAD_TIMEOUT_MS = 600_000;
 
 /** It keeps its `id` across tries, so a lost answer can't add it twice. */
 export type NewSource = { id: string; name: string } & (
-  | Pick<PastedSourceInput, 'text'>
-  | { picked: PickedFile }
+  Pick<PastedSourceInput, 'text'> | { picked: PickedFile }
 );
 
 export interface Transfer {
@@ -27,7 +26,20 @@ function formOf(id: string, { file, uri, name, mimeType }: PickedFile) {
 }
 
 export const sourcesApi = ({ request }: Http) => ({
-  list: (botId: string) => request<{ items: Source[] }>({ url: `/bots/${botId}/sources` }),
+  /** All of them, oldest first. */
+  async list(botId: string) {
+    const sources: Source[] = [];
+    let cursor: string | null = null;
+    do {
+      const page: Page<Source> = await request({
+        url: `/bots/${botId}/sources`,
+        params: { cursor },
+      });
+      sources.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return sources.reverse();
+  },
   add: (botId: string, source: NewSource, { signal, onProgress }: Transfer) =>
     request<Source>({
       method: 'post',

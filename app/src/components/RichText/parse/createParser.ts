@@ -1,4 +1,5 @@
 import { blocksOf, paragraphBlocks } from './blocks';
+import { tagCitations, type Cited } from './citations';
 import { directionOf } from './direction';
 import { blockTokens } from './lexer';
 import { FENCED, shield } from './shield';
@@ -13,6 +14,7 @@ interface ParseOptions {
   inline?: boolean;
   /** Given while more text is on its way: completes the marks left open in the last section. */
   mend?: (section: string) => string;
+  cited?: Cited;
 }
 
 /** Cuts at blank lines, other than those inside a fence or between a list's items. */
@@ -40,14 +42,14 @@ const reusing = (earlier: Block[], blocks: Block[]) =>
 export function createParser() {
   let sections: { source: string; isOpen: boolean; blocks: Block[] }[] = [];
 
-  return (text: string, { inline, mend }: ParseOptions = {}): Block[] => {
+  return (text: string, { inline, mend, cited = [] }: ParseOptions = {}): Block[] => {
     const phrase = text.trim();
     if (!phrase) return [];
     if (!MAY_HOLD_MARKUP.test(phrase))
       return [{ kind: 'paragraph', direction: directionOf(phrase), spans: [{ text: phrase }] }];
     if (inline && !phrase.includes('\n')) return paragraphBlocks(shield(phrase));
 
-    sections = sectionsOf(shield(text)).map((source, index, { length }) => {
+    sections = sectionsOf(tagCitations(shield(text), cited)).map((source, index, { length }) => {
       const isOpen = mend !== undefined && index === length - 1;
       const earlier = sections[index];
       if (earlier?.source === source && earlier.isOpen === isOpen) return earlier;

@@ -14,9 +14,11 @@ export const SHIELDED_FORMULA = /\ufdee([^\ufdee\ufdef]*)\ufdef/;
 export const FENCED =
   /^[ \t>]*(?:[-*+] |\d+[.)] )?(`{3,}(?!`)|~{3,}(?!~))[^`\n]*$[^]*?(?:^[ \t>]*\1[`~]*[ \t]*$|(?![^]))/m;
 
+export const CODE_SPAN = /(``[^`\n].{0,500}?``|`[^`\n]{1,500}`)/;
+
 const LANDMARK = [
   FENCED,
-  /(``[^`\n].{0,500}?``|`[^`\n]{1,500}`)/,
+  CODE_SPAN,
   /(\$\$?|\\[([]|\\ce\{|\\begin\{[a-zA-Z]{1,20}\*?\})/,
   /\\./,
   // "2*3*4" and "~5 to ~10" are arithmetic, not emphasis.

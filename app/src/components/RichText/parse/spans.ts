@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import type { MarkedToken, Token } from 'marked';
 import { readableTex } from '../maths/readableTex';
+import { TAGGED_CITATION } from './citations';
 import { inlineTokens } from './lexer';
 import { formulaOf, SHIELDED_FORMULA, unshield } from './shield';
 import type { Marks, Span } from './types';
@@ -9,9 +10,15 @@ const WEB_ADDRESS = /^https?:\/\/\S+$/i;
 
 const decoded = (text: string) => unshield(decodeHTMLStrict(text));
 
+const proseSpans = (text: string, marks: Marks): Span[] =>
+  text.split(TAGGED_CITATION).flatMap((piece, index) => {
+    if (index % 2 === 1) return { text: '', citation: Number(piece) };
+    return piece ? { ...marks, text: decoded(piece) } : [];
+  });
+
 const textSpans = (text: string, marks: Marks): Span[] =>
   text.split(SHIELDED_FORMULA).flatMap((piece, index) => {
-    if (index % 2 === 0) return piece ? { ...marks, text: decoded(piece) } : [];
+    if (index % 2 === 0) return proseSpans(piece, marks);
     const source = unshield(piece);
     return { ...marks, text: source, formula: formulaOf(source) };
   });

@@ -15,6 +15,8 @@ export interface Formula {
 export interface Span extends Marks {
   text: string;
   formula?: Formula;
+  /** The number of a cited passage. Such a span has no text. */
+  citation?: number;
 }
 
 export type Direction = 'ltr' | 'rtl';

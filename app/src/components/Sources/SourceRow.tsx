@@ -1,0 +1,78 @@
+import type { Source } from '@lorefinch/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAction } from '@/hooks/useAction';
+import { ActionMenu } from '../ActionMenu';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Excerpt } from './Excerpt';
+import { extentOf, FORMAT_ICONS } from './sourceFacts';
+import { SourceLabel } from './SourceLabel';
+import { useStyles } from './Sources.styles';
+
+export function SourceRow({ source, onRemove }: { source: Source; onRemove: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [open, setOpen] = useState<'menu' | 'preview' | 'removal'>();
+  const removal = useAction(onRemove);
+  const { name } = source;
+  const preview = () => setOpen('preview');
+  const close = () => {
+    setOpen(undefined);
+    removal.clearError();
+  };
+
+  return (
+    <View style={styles.row}>
+      <Touchable feedback="wash" onPress={preview} style={styles.label}>
+        <SourceLabel name={name} detail={extentOf(source)} icon={FORMAT_ICONS[source.format]} />
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        size={18}
+        tone="muted"
+        label={t('sources.options', { name })}
+        onPress={() => setOpen('menu')}
+      />
+      <ActionMenu
+        visible={open === 'menu'}
+        title={name}
+        actions={[
+          { label: t('sources.preview.open'), icon: 'eye-outline', onPress: preview },
+          {
+            label: t('sources.remove.confirm'),
+            icon: 'trash-outline',
+            destructive: true,
+            onPress: () => setOpen('removal'),
+          },
+        ]}
+        onClose={close}
+      />
+      {open === 'preview' && (
+        <Excerpt
+          sourceName={name}
+          place={t('sources.preview.place', { extent: extentOf(source) })}
+          text={source.preview}
+          onClose={close}
+        >
+          <Text variant="caption" tone="muted" centered>
+            {t('sources.preview.about')}
+          </Text>
+        </Excerpt>
+      )}
+      <ConfirmDialog
+        visible={open === 'removal'}
+        title={t('sources.remove.title', { name })}
+        message={t('sources.remove.message')}
+        confirmLabel={t('sources.remove.confirm')}
+        loading={removal.isRunning}
+        error={removal.error}
+        onConfirm={removal.run}
+        onCancel={close}
+      />
+    </View>
+  );
+}

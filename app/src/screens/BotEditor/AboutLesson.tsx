@@ -1,0 +1,62 @@
+import type { Bot } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BotAvatar } from '@/components/BotAvatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import type { AppScreenProps } from '@/navigation/types';
+import { useStyles } from './BotEditor.styles';
+
+type AboutLessonProps = Pick<AppScreenProps<'BotEditor'>, 'navigation'> & { bot: Bot };
+
+/** What a member sees in place of the editor. */
+export function AboutLesson({ bot, navigation }: AboutLessonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const facts = [
+    [t('editor.subject.label'), bot.subject],
+    [t('editor.level.label'), bot.level],
+    [t('editor.lesson.style'), t(`bots.styles.${bot.style}.name`)],
+    [t('editor.goals.label'), bot.goals],
+  ].filter(([, value]) => value);
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('editor.lesson.title')}
+          backKind="close"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        <Button
+          label={t('editor.lesson.chat')}
+          onPress={() => navigation.popTo('Chat', { botId: bot.id })}
+        />
+      }
+    >
+      <View style={styles.look}>
+        <BotAvatar bot={bot} size={72} ringed />
+        <Text variant="title" centered>
+          {bot.name}
+        </Text>
+      </View>
+      <Card>
+        {facts.map(([label, value]) => (
+          <View key={label}>
+            <Text variant="caption" tone="muted">
+              {label}
+            </Text>
+            <Text>{value}</Text>
+          </View>
+        ))}
+      </Card>
+      <Notice kind="info" message={t('editor.lesson.readOnly')} />
+    </Screen>
+  );
+}

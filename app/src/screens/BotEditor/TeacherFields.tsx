@@ -1,0 +1,42 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/Icon';
+import { ListCard, ListRow } from '@/components/ListRow';
+import type { BotFormPart } from './useBotForm';
+
+interface TeacherFieldsProps extends BotFormPart {
+  isPublished: boolean;
+  onOpenLesson: () => void;
+}
+
+export function TeacherFields({ form, isPublished, onOpenLesson }: TeacherFieldsProps) {
+  const { t } = useTranslation();
+  const { field } = useController({ control: form.control, name: 'hintsFirst' });
+  const lesson = isPublished ? 'published' : 'unpublished';
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="bulb-outline"
+        title={t('editor.hints.title')}
+        subtitle={t('editor.hints.about')}
+        role="checkbox"
+        aria-checked={field.value}
+        onPress={() => field.onChange(!field.value)}
+        trailing={
+          <Icon
+            name={field.value ? 'checkbox' : 'square-outline'}
+            size={26}
+            tone={field.value ? 'brand' : 'muted'}
+          />
+        }
+      />
+      <ListRow
+        icon="people-outline"
+        title={t(`editor.${lesson}.title`)}
+        subtitle={t(`editor.${lesson}.about`)}
+        onPress={onOpenLesson}
+      />
+    </ListCard>
+  );
+}
