@@ -5,8 +5,10 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { deleteBot } from '@/store/bots/botsThunks';
 import { useAppDispatch } from '@/store/hooks';
+import { leaveLesson } from '@/store/lessons/lessonsThunks';
 import { ActionMenu, type MenuAction } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useDeletionWarning } from './Lessons/useDeletionWarning';
 import { useToast } from './Toast';
 
 interface BotMenuProps {
@@ -19,34 +21,44 @@ interface BotMenuProps {
   onDeleted?: () => void;
 }
 
-/** Edit and delete, wherever a bot has a menu. */
+/** Wherever a bot has a menu. Its owner can edit and delete it, and a member look at it and leave. */
 export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted }: BotMenuProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const [isConfirming, setConfirming] = useState(false);
+  const { id: botId, readOnly: isMember } = bot;
+  const deletionWarning = useDeletionWarning(bot, isConfirming && !isMember);
+  const wording = isMember ? 'join.leaving' : 'bots.deletion';
 
-  const deletion = useAction(async () => {
-    await dispatch(deleteBot(bot.id));
+  const removal = useAction(async () => {
+    await dispatch(isMember ? leaveLesson(botId) : deleteBot(botId));
     setConfirming(false);
-    showToast({ message: t('bots.deletion.done') });
+    showToast({ message: t(`${wording}.done`) });
     onDeleted?.();
   });
 
+  const openLesson: MenuAction = {
+    label: t('lesson.open'),
+    icon: 'people-outline',
+    onPress: () => navigation.navigate('Lesson', { botId }),
+  };
+
   const actions: MenuAction[] = [
     ...leadingActions,
+    ...(bot.isLesson && !isMember ? [openLesson] : []),
     {
-      label: t('bots.edit'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('BotEditor', { botId: bot.id }),
+      label: t(isMember ? 'join.about' : 'bots.edit'),
+      icon: isMember ? 'information-circle-outline' : 'create-outline',
+      onPress: () => navigation.navigate('BotEditor', { botId }),
     },
     {
-      label: t('bots.delete'),
-      icon: 'trash-outline',
+      label: t(isMember ? 'join.leave' : 'bots.delete'),
+      icon: isMember ? 'exit-outline' : 'trash-outline',
       destructive: true,
       onPress: () => {
-        deletion.clearError();
+        removal.clearError();
         setConfirming(true);
       },
     },
@@ -57,12 +69,12 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
       <ActionMenu visible={visible} title={bot.name} actions={actions} onClose={onClose} />
       <ConfirmDialog
         visible={isConfirming}
-        title={t('bots.deletion.title', { name: bot.name })}
-        message={t('bots.deletion.message')}
-        confirmLabel={t('bots.deletion.confirm')}
-        loading={deletion.isRunning}
-        error={deletion.error}
-        onConfirm={deletion.run}
+        title={t(`${wording}.title`, { name: bot.name })}
+        message={isMember ? t('join.leaving.message') : deletionWarning}
+        confirmLabel={t(`${wording}.confirm`)}
+        loading={removal.isRunning}
+        error={removal.error}
+        onConfirm={removal.run}
         onCancel={() => setConfirming(false)}
       />
     </>

@@ -65,9 +65,9 @@ export function Header({
 }
 
 // The negative margins line an icon up with the gutter, while its larger target reaches past it.
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, size }) => ({
   header: {
-    minHeight: 64,
+    minHeight: size.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { failureText } from '@/i18n';
 import { toFailure } from '@/services/failure';
 import type { AsyncThunk } from '@/store/context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOffline } from '@/store/sync/syncSlice';
+import { useIsVisible } from './useIsVisible';
 
 interface Outcome<Data> {
   read: () => AsyncThunk<Data>;
@@ -16,15 +16,15 @@ interface Outcome<Data> {
  * Reads from the server what the cache doesn't hold, and again when the screen or the connection
  * comes back. The last answer stays until the next one. Memoise `read`: a new one starts afresh.
  */
-export function useRemote<Data>(read: () => AsyncThunk<Data>) {
+export function useRemote<Data>(read: () => AsyncThunk<Data>, refreshMs?: number) {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+  const isVisible = useIsVisible();
   const isOffline = useAppSelector(selectIsOffline);
   const [outcome, setOutcome] = useState<Outcome<Data>>();
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isVisible) return;
     let isCurrent = true;
     dispatch(read()).then(
       (data) => isCurrent && setOutcome({ read, data }),
@@ -36,7 +36,13 @@ export function useRemote<Data>(read: () => AsyncThunk<Data>) {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, read, isFocused, isOffline, tries]);
+  }, [dispatch, read, isVisible, isOffline, tries]);
+
+  useEffect(() => {
+    if (refreshMs === undefined || !outcome) return;
+    const timer = setTimeout(() => setTries((count) => count + 1), refreshMs);
+    return () => clearTimeout(timer);
+  }, [refreshMs, outcome]);
 
   const retry = useCallback(() => {
     setOutcome((last) => last && { ...last, error: undefined });

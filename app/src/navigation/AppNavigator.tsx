@@ -24,6 +24,8 @@ const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
 const ReviewScreen = lazyScreen((screens) => screens.ReviewScreen);
 const BotProgressScreen = lazyScreen((screens) => screens.BotProgressScreen);
+const LessonScreen = lazyScreen((screens) => screens.LessonScreen);
+const JoinScreen = lazyScreen((screens) => screens.JoinScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
@@ -93,6 +95,12 @@ export function AppNavigator() {
           component={BotProgressScreen}
           options={{ title: t('common.tabs.Progress') }}
         />
+        <Stack.Screen
+          name="Lesson"
+          component={LessonScreen}
+          options={{ title: t('lesson.title') }}
+        />
+        <Stack.Screen name="Join" component={JoinScreen} options={{ title: t('join.title') }} />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
       </Stack.Navigator>
       <StreakCelebration />

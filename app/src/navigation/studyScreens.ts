@@ -3,6 +3,8 @@ export { BotProgressScreen } from '@/screens/BotProgress/BotProgressScreen';
 export { ChatScreen } from '@/screens/Chat/ChatScreen';
 export { DeckEditorScreen } from '@/screens/DeckEditor/DeckEditorScreen';
 export { FlashcardsScreen } from '@/screens/Flashcards/FlashcardsScreen';
+export { JoinScreen } from '@/screens/Join/JoinScreen';
+export { LessonScreen } from '@/screens/Lesson/LessonScreen';
 export { LibraryScreen } from '@/screens/Library/LibraryScreen';
 export { MindMapScreen } from '@/screens/MindMap/MindMapScreen';
 export { NotesScreen } from '@/screens/Notes/NotesScreen';

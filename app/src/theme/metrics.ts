@@ -9,6 +9,8 @@ export const size = {
   narrowColumn: 440,
   /** The widest that content gets while its lines stay easy to read. */
   column: 720,
+  /** The least height of a screen's header. */
+  header: 64,
   sidebar: 380,
   /** From this window width, Home stands beside the open screen. */
   wide: 900,

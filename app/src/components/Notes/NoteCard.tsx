@@ -21,7 +21,7 @@ export const NoteCard = memo(function NoteCard({ note, namesBot, onMenu }: NoteC
   const styles = useStyles();
   const bot = useBot(note.botId ?? undefined);
   const origin = namesBot
-    ? (bot?.name ?? t('notes.fromDeletedBot'))
+    ? (bot?.name ?? t(note.botId ? 'notes.fromLeftLesson' : 'notes.fromDeletedBot'))
     : note.messageId && t('notes.fromReply');
   const day = formatDay(note.createdAt);
 

@@ -7,7 +7,7 @@ import { Card } from '../Card';
 import { Text } from '../Text';
 import { NO_FIGURE, scoreText } from './scoreText';
 
-function Figure({ name, value, tone }: { name: string; value: string; tone?: Tone }) {
+export function Figure({ name, value, tone }: { name: string; value: string; tone?: Tone }) {
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label={`${name}: ${value}`} style={styles.figure}>

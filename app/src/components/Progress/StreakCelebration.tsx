@@ -76,14 +76,15 @@ export function StreakCelebration() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, floating }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
   layer: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
   pill: {
     ...floating,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginTop: space.md,
+    // Below the header, so that the screen's title stays readable.
+    marginTop: size.header,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,

@@ -3,10 +3,12 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { BotMenu } from '@/components/BotMenu';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
 import { useAction } from '@/hooks/useAction';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import { sync } from '@/store/sync/syncThunks';
 import { space } from '@/theme';
@@ -27,6 +29,7 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const paddingBottom = useBottomInset() + space.lg;
   const refresh = useAction(() => dispatch(sync()));
 
@@ -43,7 +46,14 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
+        <View style={styles.searchField}>
+          <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
+        </View>
+        <Chip
+          icon="key-outline"
+          label={t('join.open')}
+          onPress={() => navigation.navigate('Join')}
+        />
       </View>
       <FlatList
         role="list"

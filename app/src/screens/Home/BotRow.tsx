@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { BotAvatar } from '@/components/BotAvatar';
 import { CardSlice } from '@/components/CardSlice';
 import { Icon } from '@/components/Icon';
@@ -50,10 +51,11 @@ export const BotRow = memo(function BotRow({
           <BotAvatar bot={bot} />
           <View style={styles.fill}>
             <View style={styles.nameLine}>
-              <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+              <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
                 {bot.name}
               </Text>
-              <Text variant="caption" tone="muted">
+              {bot.isLesson && <Badge label={t('lesson.title')} />}
+              <Text variant="caption" tone="muted" style={styles.when}>
                 {formatWhen(bot.lastUsedAt, parseISO(today))}
               </Text>
             </View>

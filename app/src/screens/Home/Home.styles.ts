@@ -29,7 +29,15 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   },
   bannerActionText: { color: colors.gradientEnd },
 
-  search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  search: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  searchField: { flex: 1, minWidth: 120 },
   list: { flexGrow: 1, paddingHorizontal: space.gutter },
 
   row: {
@@ -43,6 +51,8 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   openRow: { backgroundColor: colors.brandTint },
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+  when: { marginStart: 'auto' },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xl },
   options: { position: 'absolute', end: -space.xs, bottom: space.xs },
   skeletonLines: { flex: 1, gap: space.md },

@@ -26,6 +26,7 @@ export function NoBots() {
         message={t('home.empty.message')}
       />
       <Button label={t('home.empty.create')} onPress={() => navigation.navigate('BotEditor')} />
+      <Button variant="tint" label={t('join.open')} onPress={() => navigation.navigate('Join')} />
       <Text role="heading" aria-level={2} variant="label" style={styles.startersTitle}>
         {t('home.empty.starters')}
       </Text>

@@ -17,14 +17,17 @@ export function useBotFilter(notes: Note[]) {
   const [chosenKey, choose] = useState<string>();
 
   const filters = useMemo((): [Filter, ...Filter[]] => {
-    const ofBots = new Map<string | null, Filter>(
+    const ofBots = new Map<string, Filter>(
       bots.map(({ id, name }) => [id, { key: id, label: name, notes: [] }]),
     );
     const ofDeleted: Filter = { key: 'deleted', label: t('notes.deletedBots'), notes: [] };
-    for (const note of notes) (ofBots.get(note.botId) ?? ofDeleted).notes.push(note);
+    const ofLeft: Filter = { key: 'left', label: t('notes.leftLessons'), notes: [] };
+    for (const note of notes) {
+      (note.botId ? (ofBots.get(note.botId) ?? ofLeft) : ofDeleted).notes.push(note);
+    }
     return [
       { key: 'all', label: t('notes.all'), notes },
-      ...[...ofBots.values(), ofDeleted].filter((filter) => filter.notes.length > 0),
+      ...[...ofBots.values(), ofLeft, ofDeleted].filter((filter) => filter.notes.length > 0),
     ];
   }, [bots, notes, t]);
 

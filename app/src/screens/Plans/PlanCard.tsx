@@ -1,6 +1,7 @@
 import { DAILY_AI_CALLS, type Plan } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useStyles } from './Plans.styles';
@@ -12,13 +13,7 @@ export function PlanCard({ plan, isOwn }: { plan: Plan; isOwn: boolean }) {
     <Card accessible style={[styles.plan, isOwn && styles.ownPlan]}>
       <View style={styles.line}>
         <Text variant="bodyStrong">{t(`plans.names.${plan}`)}</Text>
-        {isOwn && (
-          <View style={styles.badge}>
-            <Text variant="captionStrong" tone="brand">
-              {t('plans.yours')}
-            </Text>
-          </View>
-        )}
+        {isOwn && <Badge label={t('plans.yours')} />}
       </View>
       <View>
         <Text variant="display" style={styles.figure}>

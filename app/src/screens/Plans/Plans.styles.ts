@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useStyles = makeStyles(({ colors, space }) => ({
   usage: { gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   spread: { justifyContent: 'space-between' },
@@ -13,12 +13,6 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.line,
   },
   ownPlan: { borderColor: colors.brandText },
-  badge: {
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.small,
-    backgroundColor: colors.brandTint,
-  },
   figure: { fontSize: 40, lineHeight: 48 },
   benefit: { flexDirection: 'row', gap: space.sm },
   benefitText: { flex: 1 },

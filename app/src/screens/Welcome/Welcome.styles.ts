@@ -12,12 +12,4 @@ export const useStyles = makeStyles(({ space }) => ({
   },
   name: { marginTop: space.md, fontSize: 30, lineHeight: 40 },
   forgot: { alignSelf: 'flex-end', margin: -space.sm },
-  promise: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
-  },
-  promiseText: { flexShrink: 1 },
 }));

@@ -7,9 +7,9 @@ import { Card } from '@/components/Card';
 import { EMAIL_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/credentialFields';
 import { FadeIn } from '@/components/FadeIn';
 import { FormField, onNext } from '@/components/FormField';
-import { Icon } from '@/components/Icon';
 import { Mark } from '@/components/Mark';
 import { Notice } from '@/components/Notice';
+import { PrivacyLine } from '@/components/PrivacyLine';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
@@ -86,12 +86,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         <Notice message={error} />
         <Button label={t(`account.${mode}`)} loading={isSubmitting} onPress={submit} />
       </FadeIn>
-      <View style={styles.promise}>
-        <Icon name="lock-closed-outline" size={14} tone="muted" />
-        <Text variant="caption" tone="muted" style={styles.promiseText}>
-          {t('account.promise')}
-        </Text>
-      </View>
+      <PrivacyLine message={t('account.promise')} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { attemptsApi } from './attemptsApi';
 import { botsApi } from './botsApi';
 import { chatApi } from './chatApi';
 import { createHttp, type HttpOptions } from './http';
+import { lessonsApi } from './lessonsApi';
 import { messagesApi } from './messagesApi';
 import { notesApi } from './notesApi';
 import { reviewsApi } from './reviewsApi';
@@ -20,6 +21,7 @@ export function createApi(options: HttpOptions) {
     attempts: attemptsApi(http),
     bots: botsApi(http),
     chat: chatApi(http),
+    lessons: lessonsApi(http),
     messages: messagesApi(http),
     notes: notesApi(http),
     reviews: reviewsApi(http),

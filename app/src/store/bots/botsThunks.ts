@@ -3,6 +3,8 @@ import type { Api } from '@/services/api';
 import { ignoreNotFound } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
+import { selectWaiting } from '../outbox/outboxSlice';
+import { sync } from '../sync/syncThunks';
 
 /** The form keeps one `id` across its tries, so a lost answer can't make a second bot. */
 export const createBot =
@@ -18,7 +20,7 @@ export const createBot =
     return bot;
   };
 
-const changeBot =
+export const changeBot =
   (send: (api: Api) => Promise<Bot>): AsyncThunk<Bot> =>
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
@@ -33,10 +35,16 @@ export const updateBot = (id: string, patch: BotPatch) =>
 export const saveMemory = (id: string, input: MemoryInput) =>
   changeBot((api) => api.bots.saveMemory(id, input));
 
-export const deleteBot =
-  (id: string): AsyncThunk =>
-  async (dispatch, _, context) => {
+/** Takes a bot off this device, once the server has deleted it or let its member go. */
+export const dropBot =
+  (id: string, send: (api: Api) => Promise<unknown>): AsyncThunk =>
+  async (dispatch, getState, context) => {
     const account = signedInAccount(context);
-    await account.api.bots.remove(id).catch(ignoreNotFound);
+    // Work that still waits needs its bot to be accepted.
+    if (selectWaiting(getState()).length > 0) await dispatch(sync());
+    await send(account.api).catch(ignoreNotFound);
     await dispatch(commitAnswer(account, { deleted: [{ kind: 'bots', id }] }));
+    void dispatch(sync());
   };
+
+export const deleteBot = (id: string) => dropBot(id, (api) => api.bots.remove(id));

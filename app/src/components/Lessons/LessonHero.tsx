@@ -1,0 +1,28 @@
+import type { LessonPreview } from '@lorefinch/core';
+import { View } from 'react-native';
+import { botTagline } from '@/i18n';
+import { makeStyles } from '@/theme';
+import { BotAvatar } from '../BotAvatar';
+import { Text } from '../Text';
+
+export function LessonHero({ lesson }: { lesson: LessonPreview }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <View style={styles.avatar}>
+        <BotAvatar bot={lesson} size={72} ringed />
+      </View>
+      <Text role="heading" aria-level={2} variant="title" centered>
+        {lesson.name}
+      </Text>
+      <Text variant="small" tone="muted" centered>
+        {botTagline(lesson)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  hero: { paddingVertical: space.sm },
+  avatar: { alignItems: 'center', marginBottom: space.md },
+}));

@@ -1,0 +1,35 @@
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/TextField';
+import { problemText } from '@/i18n';
+import { codeIn } from '@/navigation/joinLink';
+
+interface CodeFieldProps {
+  control: Control<{ code: string }>;
+  onSubmit: () => void;
+}
+
+export function CodeField({ control, onSubmit }: CodeFieldProps) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'code' });
+  const problem = error?.message && problemText(error.message);
+
+  return (
+    <TextField
+      ref={ref}
+      label={t('join.code')}
+      hint={t('join.codeHint')}
+      value={value}
+      error={error?.type === 'not_found' ? t('join.notFound') : problem}
+      autoFocus={value === ''}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      enterKeyHint="go"
+      onChangeText={(text) => onChange(codeIn(text))}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { Bot } from '@lorefinch/core';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ClassQuizzes } from '@/components/Classwork/ClassQuizzes';
+import { Notice } from '@/components/Notice';
+import { Figure } from '@/components/Progress/ScoreFigures';
+import { scoreText } from '@/components/Progress/scoreText';
+import { Skeleton } from '@/components/Skeleton';
+import { useRemote } from '@/hooks/useRemote';
+import { readLessonStats } from '@/store/lessons/lessonsThunks';
+import { useStyles } from './Lesson.styles';
+
+// A teacher keeps this screen open to watch the class arrive.
+const REFRESH_MS = 10_000;
+
+export function ClassFigures({ bot }: { bot: Bot }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const read = useCallback(() => readLessonStats(bot.id), [bot.id]);
+  const { data: stats, error, isLoading, retry } = useRemote(read, REFRESH_MS);
+
+  return (
+    <>
+      {isLoading && (
+        <View role="progressbar" aria-label={t('common.loading')}>
+          <Skeleton height={70} style={styles.unreadFigures} />
+        </View>
+      )}
+      {error !== undefined && (
+        <Card>
+          <Text variant="label">{t(stats ? 'lesson.figuresStale' : 'lesson.figuresFailed')}</Text>
+          <Notice message={error} />
+          <Button small variant="tint" label={t('common.tryAgain')} onPress={retry} />
+        </Card>
+      )}
+      {stats && (
+        <>
+          <View style={styles.figures}>
+            <Card style={styles.figure}>
+              <Figure
+                name={t('lesson.students', { count: stats.students })}
+                value={String(stats.students)}
+              />
+            </Card>
+            <Card style={styles.figure}>
+              <Figure name={t('lesson.average')} value={scoreText(t, stats.averageScore)} />
+            </Card>
+          </View>
+          <ClassQuizzes bot={bot} quizzes={stats.quizzes} />
+        </>
+      )}
+    </>
+  );
+}

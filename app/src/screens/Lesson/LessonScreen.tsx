@@ -1,0 +1,69 @@
+import type { Bot } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/Header';
+import { FactsCard } from '@/components/Lessons/FactsCard';
+import { LessonHero } from '@/components/Lessons/LessonHero';
+import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
+import { MissingBot } from '@/components/MissingBot';
+import { Notice } from '@/components/Notice';
+import { PrivacyLine } from '@/components/PrivacyLine';
+import { CardSkeleton } from '@/components/Progress/Unread';
+import { Screen } from '@/components/Screen';
+import { SourcesCard } from '@/components/Sources/SourcesCard';
+import { useBot } from '@/hooks/useBot';
+import type { AppScreenProps } from '@/navigation/types';
+import { ClassFigures } from './ClassFigures';
+import { JoinCodeCard } from './JoinCodeCard';
+import { PublishActions } from './PublishActions';
+import { UnpublishButton } from './UnpublishButton';
+
+/** How students get in: the code, or why there is none. */
+function Admission({ bot }: { bot: Bot }) {
+  const { t } = useTranslation();
+  if (bot.published && bot.joinCode) return <JoinCodeCard name={bot.name} code={bot.joinCode} />;
+  if (bot.isLesson) return <Notice kind="info" message={t('lesson.unpublished')} />;
+  return (
+    <>
+      <LessonHero lesson={bot} />
+      <FactsCard
+        title={t('lesson.outlook.title')}
+        facts={[
+          { icon: 'key-outline', text: t('lesson.outlook.code') },
+          { icon: 'chatbubbles-outline', text: t('lesson.outlook.students') },
+          { icon: 'stats-chart-outline', text: t('lesson.outlook.figures') },
+        ]}
+      />
+    </>
+  );
+}
+
+export function LessonScreen({ route, navigation }: AppScreenProps<'Lesson'>) {
+  const { t } = useTranslation();
+  const bot = useBot(route.params.botId);
+  if (!bot) return <MissingBot skeleton={<CardSkeleton />} />;
+
+  const header = (
+    <Header title={t('lesson.heading', { name: bot.name })} onBack={() => navigation.goBack()} />
+  );
+  // A teacher may have passed on this screen's address.
+  if (bot.readOnly) {
+    return (
+      <Screen header={header}>
+        <LessonHero lesson={bot} />
+        <WhatTeacherSees />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={bot.published ? <UnpublishButton bot={bot} /> : <PublishActions bot={bot} />}
+    >
+      <Admission bot={bot} />
+      {bot.isLesson && <ClassFigures bot={bot} />}
+      <SourcesCard botId={bot.id} />
+      <PrivacyLine message={t('lesson.privacy')} />
+    </Screen>
+  );
+}
