@@ -16,6 +16,12 @@ export function PrivacyLine({ message }: { message: string }) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
   message: { flexShrink: 1 },
 }));

@@ -22,7 +22,7 @@ export function useSubmit<Values extends FieldValues, Output>(
     for (const [name, message] of ofFields) {
       form.setError(name as Path<Values>, { message }, { shouldFocus: true });
     }
-    if (ofFields.length === 0) form.setError('root', { message: failureText(code) });
+    if (ofFields.length === 0) form.setError('root', { type: code, message: failureText(code) });
   };
 
   const submit = () => {

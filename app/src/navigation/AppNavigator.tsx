@@ -21,6 +21,7 @@ const StepsScreen = lazyScreen((screens) => screens.StepsScreen);
 const MindMapScreen = lazyScreen((screens) => screens.MindMapScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
+const QuizEditorScreen = lazyScreen((screens) => screens.QuizEditorScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
 const ReviewScreen = lazyScreen((screens) => screens.ReviewScreen);
 const BotProgressScreen = lazyScreen((screens) => screens.BotProgressScreen);
@@ -43,6 +44,11 @@ export function AppNavigator() {
         <Stack.Screen
           name="Quiz"
           component={QuizScreen}
+          options={{ title: t('artefacts.types.quiz') }}
+        />
+        <Stack.Screen
+          name="QuizEditor"
+          component={QuizEditorScreen}
           options={{ title: t('artefacts.types.quiz') }}
         />
         <Stack.Screen

@@ -10,6 +10,7 @@ export { MindMapScreen } from '@/screens/MindMap/MindMapScreen';
 export { NotesScreen } from '@/screens/Notes/NotesScreen';
 export { PlansScreen } from '@/screens/Plans/PlansScreen';
 export { ProgressScreen } from '@/screens/Progress/ProgressScreen';
+export { QuizEditorScreen } from '@/screens/QuizEditor/QuizEditorScreen';
 export { QuizResultScreen } from '@/screens/QuizResult/QuizResultScreen';
 export { QuizScreen } from '@/screens/Quiz/QuizScreen';
 export { ReviewScreen } from '@/screens/Review/ReviewScreen';

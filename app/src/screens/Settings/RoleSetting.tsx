@@ -9,6 +9,8 @@ export function RoleSetting({ role }: { role: Role }) {
   const { t } = useTranslation();
   const setting = useSettingForm({ role });
   const { value, onChange } = useController({ control: setting.form.control, name: 'role' }).field;
+  const hasPublishedLessons = setting.form.formState.errors.root?.type === 'conflict';
+  const error = hasPublishedLessons ? t('lesson.blocksRole') : setting.error;
 
   // A choice left unsaved would pass for the real role when the sheet next opens.
   const close = () => {
@@ -21,7 +23,7 @@ export function RoleSetting({ role }: { role: Role }) {
       icon="school-outline"
       title={t('profile.role')}
       value={t(`profile.roles.${role}.name`)}
-      setting={{ ...setting, close }}
+      setting={{ ...setting, close, error }}
     >
       <RolePicker value={value} onChange={onChange} />
     </SettingRow>

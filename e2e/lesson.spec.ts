@@ -1,0 +1,78 @@
+import { button, field, heading } from './locators.ts';
+import { expect, signIn, test } from './support/index.ts';
+
+const menuItem = (page, name) => page.getByRole('menuitem', { name });
+const figure = (page, name) => page.getByRole('img', { name });
+
+test('a teacher publishes, a student joins by code, and the class counts one', async ({
+  page,
+  otherDevice: student,
+  account,
+  createAccount,
+}) => {
+  const teacher = await createAccount({ role: 'teacher' });
+  const bot = await teacher.createBot({ name: 'Titration' });
+  await page.goto(`bots/${bot.id}/lesson`);
+  await Promise.all([signIn(page, teacher), signIn(student, account)]);
+  await button(page, 'Publish').click();
+  const code = await figure(page, /^Join code/).textContent();
+  await expect(figure(page, 'Students: 0')).toBeVisible();
+
+  await button(student, 'Join with code').click();
+  await field(student, 'Join code').fill('OOO111');
+  await button(student, 'Find lesson').click();
+  await expect(student.getByRole('alert')).toContainText('Code not found');
+  await field(student, 'Join code').fill(` ${code.slice(0, 3)}-${code.slice(3)}`.toLowerCase());
+  await button(student, 'Find lesson').click();
+  await expect(heading(student, 'Your teacher can’t see')).toBeVisible();
+  await button(student, 'Join lesson').click();
+  await expect(student.getByRole('button', { name: /^Titration Lesson/ })).toBeVisible();
+  await button(student, 'Options for Titration').click();
+  await expect(student.getByRole('menuitem')).toHaveText([/About this lesson/, /Leave lesson/]);
+
+  await page.reload();
+  await expect(figure(page, 'Student: 1')).toBeVisible();
+  await button(page, 'Unpublish').click();
+  await button(page.getByRole('dialog'), 'Unpublish').click();
+  await expect(button(page, 'Publish with a new code')).toBeVisible();
+  await expect(figure(page, 'Student: 1')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Options for Titration').click();
+  await menuItem(page, 'Delete bot').click();
+  await expect(page.getByText('1 student loses this lesson')).toBeVisible();
+
+  await menuItem(student, 'Leave lesson').click();
+  await button(student, 'Leave').click();
+  await expect(button(student, 'Create your first study bot')).toBeVisible();
+  expect(await teacher.call('GET', `/bots/${bot.id}/stats`)).toMatchObject({ students: 0 });
+});
+
+test('a join link outlasts signing up, and its teacher stays a teacher', async ({
+  page,
+  otherDevice: student,
+  createAccount,
+}) => {
+  const teacher = await createAccount({ role: 'teacher' });
+  const bot = await teacher.createBot({ name: 'Titration' });
+  await teacher.call('POST', `/bots/${bot.id}/publish`);
+  await page.goto(`bots/${bot.id}/lesson`);
+  await signIn(page, teacher);
+  await button(page, 'QR code').click();
+
+  await student.goto(await page.getByText('/join/').textContent());
+  await student.getByRole('radio', { name: 'Create account' }).click();
+  await field(student, 'E-mail').fill(`${crypto.randomUUID()}@example.com`);
+  await field(student, 'Password').fill('burette and pipette');
+  await button(student, 'Create account').click();
+  await student.getByRole('radio', { name: 'I’m learning' }).click();
+  await button(student, 'Continue').click();
+  await expect(heading(student, 'Titration')).toBeVisible();
+  await button(student, 'Join lesson').click();
+  await expect(button(student, 'Options for Titration')).toBeVisible();
+
+  await page.goto('settings');
+  await button(page, 'Role Teacher').click();
+  await page.getByRole('radio', { name: 'I’m learning' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Unpublish it first');
+});
