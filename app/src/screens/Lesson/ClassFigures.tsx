@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Figure } from '@/components/Progress/ScoreFigures';
 import { scoreText } from '@/components/Progress/scoreText';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { useRemote } from '@/hooks/useRemote';
 import { readLessonStats } from '@/store/lessons/lessonsThunks';
 import { useStyles } from './Lesson.styles';

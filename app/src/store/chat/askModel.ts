@@ -21,6 +21,8 @@ const growQuiz =
       title: request.topic,
       topic: request.topic,
       building: true,
+      shared: false,
+      replacedById: null,
       questionCount: request.questionCount ?? null,
       createdAt,
       ...held,
