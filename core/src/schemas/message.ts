@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type InferType } from 'yup';
+import { array, boolean, number, object, string, type InferType } from 'yup';
 import { MAX_LENGTH } from '../limits.ts';
 import {
   choice,
@@ -11,6 +11,7 @@ import {
 } from '../validation/fields.ts';
 import { pagingFields } from './list.ts';
 import { ARTEFACT_TYPES } from './payloads.ts';
+import { citationSchema } from './source.ts';
 
 export const MESSAGE_ROLES = ['user', 'bot'] as const;
 export const MESSAGE_STATUSES = ['sending', 'sent', 'failed'] as const;
@@ -52,6 +53,8 @@ export const messageSchema = object({
   request: artefactRequestSchema.nullable().defined(),
   /** On a reply: the artefact that it brought, while that exists. */
   artefactId: uuid().nullable().defined(),
+  /** On a reply: the passages of the bot's material that it cites. */
+  citations: array(citationSchema).defined(),
   createdAt: instant().defined(),
 });
 

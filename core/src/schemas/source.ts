@@ -33,6 +33,8 @@ export const pastedSourceInputSchema = record({
   text: requiredText(MAX_LENGTH.material),
 });
 
+export const sourceParamsSchema = record({ id: requiredUuid(), sourceId: requiredUuid() });
+
 export const sourceSchema = object({
   id: requiredUuid(),
   botId: requiredUuid(),
@@ -58,5 +60,6 @@ export const citationSchema = object({
 export type SourceFormat = (typeof SOURCE_FORMATS)[number];
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 export type PastedSourceInput = InferType<typeof pastedSourceInputSchema>;
+export type SourceParams = InferType<typeof sourceParamsSchema>;
 export type Source = InferType<typeof sourceSchema>;
 export type Citation = InferType<typeof citationSchema>;

@@ -122,6 +122,7 @@ export class ArtefactTurn {
       text: `${TYPE_NAMES[artefact.type]}: ${artefact.title}`,
       artefactId: artefact.id,
       stopped: false,
+      citations: [],
     });
     return { artefact, reply };
   }

@@ -5,6 +5,7 @@ import { ChangesModule } from '../changes/changes.module.ts';
 import { LearnerModule } from '../learner/learner.module.ts';
 import { MemoryModule } from '../memory/memory.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
+import { SourcesModule } from '../sources/sources.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { ArtefactTurn } from './artefact-turn.service.ts';
 import { ChatController } from './chat.controller.ts';
@@ -20,6 +21,7 @@ import { TurnsService } from './turns.service.ts';
     LearnerModule,
     MemoryModule,
     MessagesModule,
+    SourcesModule,
     UsageModule,
   ],
   controllers: [ChatController],

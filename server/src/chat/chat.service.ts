@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { problem, streakOf, type ChatAnswer, type ChatRequest } from '@lorefinch/core';
+import { problem, streakOf, type ChatAnswer, type ChatRequest, type Citation } from '@lorefinch/core';
 import { Inject, Injectable } from '@nestjs/common';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -7,6 +7,7 @@ import { Transcript, type Exchange } from '../messages/transcript.service.ts';
 import { LanguageModel, type ModelResult } from '../model/language-model.ts';
 import { chatPrompt } from '../prompts/chat-prompt.ts';
 import { SETTINGS, type Settings } from '../runtime/settings.ts';
+import { citedIn } from '../sources/citations.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import type { UserEntity } from '../users/user.entity.ts';
 import { artefactRequestOf } from './artefact-request.ts';
@@ -61,9 +62,10 @@ export class ChatService {
   }
 
   private async reply(turn: OpenTurn, listener: ChatListener): Promise<TurnOutcome> {
-    const result = await this.turns.produce(turn, listener.signal, (brief, signal) => {
+    const result = await this.turns.produce(turn, listener.signal, async (brief, signal) => {
       const prompt = chatPrompt(brief, turn.context, this.settings.promptBudgetChars);
-      return this.model.complete({ ...prompt, signal, onText: listener.onText });
+      const answer = await this.model.complete({ ...prompt, signal, onText: listener.onText });
+      return { ...answer, citations: citedIn(answer.text, brief.passages) };
     });
     return this.turns.settle(turn, (write) => this.store(write, turn, result));
   }
@@ -71,7 +73,7 @@ export class ChatService {
   private async store(
     write: UserWrite,
     { userMessage: asked, oldReply }: OpenTurn,
-    { text, ending }: ModelResult,
+    { text, ending, citations }: ModelResult & { citations: Citation[] },
   ): Promise<TurnOutcome> {
     const refusal = ending === 'refused' ? refusalNotice(text) : null;
     // A message that keeps its old reply stays in the conversation, so no refusal is put on it.
@@ -84,7 +86,7 @@ export class ChatService {
     if (oldReply) await this.transcript.removeReply(write, oldReply);
     return {
       userMessage,
-      reply: await this.transcript.addReply(write, asked, { text, stopped, artefactId: null }),
+      reply: await this.transcript.addReply(write, asked, { text, stopped, citations, artefactId: null }),
     };
   }
 

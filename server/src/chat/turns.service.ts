@@ -17,6 +17,7 @@ import {
 import type { TutorBrief } from '../prompts/tutor-prompt.ts';
 import type { WeakSpots } from '../prompts/weak-spots.ts';
 import { Leases } from '../runtime/leases.ts';
+import { MaterialSearch, type Material } from '../sources/search/material-search.service.ts';
 import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
 
@@ -42,7 +43,7 @@ export interface OpenTurn {
   thread: ThreadEntity;
   brief: TutorBrief;
   /** Read while the turn opens, so that the first word doesn't wait for them. */
-  weakSpots: Promise<WeakSpots>;
+  background: Promise<[WeakSpots, Material]>;
   userMessage: Message;
   /** The reply that is being regenerated, which stays until a new one takes its place. */
   oldReply?: Message;
@@ -81,20 +82,21 @@ export class TurnsService {
     private readonly leases: Leases,
     private readonly memory: MemoryRewriter,
     private readonly weakSpots: WeakSpotsService,
+    private readonly search: MaterialSearch,
   ) {}
 
   /** A message that was answered before opens no turn: its exchange comes back at no cost. */
   async open(request: TurnRequest): Promise<OpenTurn | Exchange> {
     const { userId, botId, message, signal } = request;
-    const weakSpots = this.weakSpots.find(userId, botId, message.request?.topic);
+    const background = Promise.all([this.weakSpots.find(userId, botId, message.request?.topic), this.search.materialOf(botId)]);
     // A failure counts in `produce`, which a refused or replayed request never reaches.
-    weakSpots.catch(() => undefined);
+    background.catch(() => undefined);
     let waited = 0;
     for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
       const isStopped = signal.aborted;
       const waitsForThread = waited < THREAD_WAIT_MS && !isStopped;
       const opened = await this.feed.write(userId, (write) =>
-        this.tryOpen(write, request, weakSpots, waitsForThread),
+        this.tryOpen(write, request, background, waitsForThread),
       );
       if (opened) return opened;
       if (isStopped) throw new ApiError('conflict', 'This message is being answered already.');
@@ -105,14 +107,17 @@ export class TurnsService {
 
   /** Runs the slow part. If it throws, the call is refunded and the message marked failed. */
   async produce<Product>(
-    { claim, brief, weakSpots }: OpenTurn,
+    { claim, brief, background, userMessage, context }: OpenTurn,
     stop: AbortSignal,
     make: (brief: TutorBrief, signal: AbortSignal) => Promise<Product>,
   ): Promise<Product> {
     try {
-      return await this.leases.hold(ClaimEntity, claim.id, async (lost) =>
-        make({ ...brief, weakSpots: await weakSpots }, AbortSignal.any([stop, lost])),
-      );
+      return await this.leases.hold(ClaimEntity, claim.id, async (lost) => {
+        const [weakSpots, material] = await background;
+        const asked = userMessage.request?.topic ?? userMessage.text;
+        const passages = await this.search.find(material, asked, context.slice(0, -1));
+        return make({ ...brief, weakSpots, passages }, AbortSignal.any([stop, lost]));
+      });
     } catch (error) {
       await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
       throw error;
@@ -151,7 +156,7 @@ export class TurnsService {
   private async tryOpen(
     write: UserWrite,
     { userId, botId, message, regenerate }: TurnRequest,
-    weakSpots: OpenTurn['weakSpots'],
+    background: OpenTurn['background'],
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
@@ -179,6 +184,6 @@ export class TurnsService {
       memorySummary: thread.memorySummary,
       learnerGoal: write.user.goal,
     };
-    return { claim, thread, brief, weakSpots, userMessage, oldReply, context };
+    return { claim, thread, brief, background, userMessage, oldReply, context };
   }
 }

@@ -1,3 +1,4 @@
+import type { Citation } from '@lorefinch/core';
 import {
   ModelUnavailableError,
   type LanguageModel,
@@ -5,6 +6,7 @@ import {
   type ModelResult,
 } from '../model/language-model.ts';
 import { isWorthRetrying, pauseAfter } from '../model/retry.ts';
+import { withoutCitations } from '../sources/citations.ts';
 import type { Builder, Generation, GenerationRequest } from './generation.ts';
 import { JsonScanner } from './json/scanner.ts';
 import { QuizBuilder } from './quiz/quiz-builder.ts';
@@ -16,8 +18,8 @@ type Outcome = ModelResult | { ending: 'unavailable'; error: ModelUnavailableErr
 const isAnswer = ({ ending }: Outcome) => ending === 'complete' || ending === 'cut';
 
 /** Makes one call, and hangs up as soon as the builder has enough. */
-async function callModel(model: LanguageModel, request: ModelRequest, builder: Builder) {
-  const scanner = new JsonScanner((documents) => builder.readPart?.(documents));
+async function callModel(model: LanguageModel, request: ModelRequest, builder: Builder, passages?: Citation[]) {
+  const scanner = new JsonScanner((documents) => builder.readPart?.(documents), (text) => withoutCitations(text, passages));
   const enough = new AbortController();
   const outcome: Outcome = await model
     .complete({
@@ -43,12 +45,12 @@ async function callModel(model: LanguageModel, request: ModelRequest, builder: B
 
 async function build(
   model: LanguageModel,
-  { type, signal }: Pick<GenerationRequest, 'type' | 'signal'>,
+  { type, brief, signal }: GenerationRequest,
   builder: Builder,
 ): Promise<Generation> {
   const format = responseFormat(type);
   const ask = (lastWasUnusable: boolean) =>
-    callModel(model, { ...builder.nextPrompt(lastWasUnusable), format, signal }, builder);
+    callModel(model, { ...builder.nextPrompt(lastWasUnusable), format, signal }, builder, brief.passages);
 
   let outcome = await ask(false);
   if (!builder.isComplete) {
@@ -90,7 +92,7 @@ export async function generateArtefact(
   });
   const signal = AbortSignal.any([request.signal, undeliverable.signal]);
   try {
-    return await build(model, { type, signal }, builder);
+    return await build(model, { ...request, signal }, builder);
   } finally {
     await deliveries;
   }

@@ -6,7 +6,7 @@ import {
   type Problems,
 } from '@lorefinch/core';
 
-type Details = Pick<ApiErrorBody, 'fields' | 'problems' | 'resetsAt'>;
+type Details = Pick<ApiErrorBody, 'fields' | 'problems' | 'resetsAt' | 'reason'>;
 
 /** An error that the client is told as it stands. */
 export class ApiError extends Error {

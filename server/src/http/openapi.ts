@@ -1,4 +1,4 @@
-import { ERROR_STATUS } from '@lorefinch/core';
+import { ERROR_STATUS, REFUSAL_REASONS } from '@lorefinch/core';
 import { applyDecorators, HttpCode, HttpStatus, type INestApplication } from '@nestjs/common';
 import { ApiResponse, DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
@@ -38,6 +38,7 @@ const outline = new DocumentBuilder()
         fields: textByField,
         problems: textByField,
         resetsAt: { type: 'string', format: 'date-time' },
+        reason: { type: 'string', enum: [...REFUSAL_REASONS] },
       },
     },
   })

@@ -1,4 +1,4 @@
-import type { ArtefactRequest, Message, MessageRole, MessageStatus } from '@lorefinch/core';
+import type { ArtefactRequest, Citation, Message, MessageRole, MessageStatus } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
 import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
@@ -44,6 +44,10 @@ export class MessageEntity {
   @ForeignKey(() => ArtefactEntity, { onDelete: 'SET NULL' })
   @Index()
   artefactId!: string | null;
+
+  /** Copies, so that a reply can still be checked once its source has been removed. */
+  @Column('jsonb', { default: [] })
+  citations!: Citation[];
 
   @Column('timestamptz')
   createdAt!: Date;

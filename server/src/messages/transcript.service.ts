@@ -59,6 +59,7 @@ export class Transcript {
       replyToId: null,
       stopped: false,
       artefactId: null,
+      citations: [],
     });
     await this.bots.markUsed(write, botId, replySeq(message.seq));
     return message;
@@ -82,7 +83,7 @@ export class Transcript {
   addReply(
     write: UserWrite,
     { id, userId, botId, seq }: Message,
-    fields: Pick<Message, 'text' | 'stopped' | 'artefactId'>,
+    fields: Pick<Message, 'text' | 'stopped' | 'artefactId' | 'citations'>,
   ): Promise<Message> {
     return this.insert(write, {
       ...fields,

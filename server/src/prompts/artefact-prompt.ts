@@ -6,6 +6,7 @@ import { STEPS } from './artefacts/steps.ts';
 import { SUMMARY } from './artefacts/summary.ts';
 import { withinBudget, type Conversation, type Prompt } from './chat-prompt.ts';
 import { GROUND_RULES } from './ground-rules.ts';
+import { BUILD_FROM_MATERIAL, materialSections } from './material.ts';
 import { MATHS_NOTATION } from './notation.ts';
 import { joinSections, oneLine, quoted } from './sections.ts';
 import { backgroundOf, courseOf, type TutorBrief } from './tutor-prompt.ts';
@@ -96,6 +97,7 @@ export function artefactPrompt(
     type === 'mindmap' ? '' : RICH_TEXT,
     backgroundOf(brief),
     weakSpotSections(brief.weakSpots, quiz ? ASK_AGAIN : COVER_AGAIN),
+    materialSections(brief.passages, BUILD_FROM_MATERIAL),
     quiz ? quizSections(request, quiz) : '',
     lastWasUnusable ? SECOND_TRY : '',
   );

@@ -1,5 +1,6 @@
-import type { Bot } from '@lorefinch/core';
+import type { Bot, Citation } from '@lorefinch/core';
 import { GROUND_RULES } from './ground-rules.ts';
+import { CITE_MATERIAL, materialSections } from './material.ts';
 import { NOTATION } from './notation.ts';
 import { joinSections, oneLine, quoted } from './sections.ts';
 import { TEACHING_METHODS } from './teaching-methods.ts';
@@ -7,10 +8,11 @@ import { weakSpotSections, type WeakSpots } from './weak-spots.ts';
 
 /** All that the model is told of a bot and its learner. It holds no address and no id. */
 export interface TutorBrief {
-  bot: Pick<Bot, 'subject' | 'level' | 'style' | 'goals' | 'instructions'>;
+  bot: Pick<Bot, 'subject' | 'level' | 'style' | 'goals' | 'instructions'> & Partial<Pick<Bot, 'hintsFirst'>>;
   memorySummary: string;
   learnerGoal: string;
   weakSpots?: WeakSpots;
+  passages?: Citation[];
 }
 
 const UNKNOWN_LEVEL = "not given, so judge it from the learner's messages";
@@ -19,6 +21,12 @@ const MANNER = `# How to write
 - Answer in the language that the learner writes in, headings and labels too, pitched at their level.
 - Be warm and direct. Skip greetings, praise for the question and closing offers.
 ${NOTATION}`;
+
+const HINTS_FIRST = `# Guide with hints before giving answers
+The teacher wants learners to reach answers themselves. Where this differs from the way of teaching above, this comes first.
+- When the learner brings a problem or an exercise, keep its answer back, even if they ask for it or the material states it. Give one hint towards the next step, and ask them to try.
+- If they are still stuck, give a stronger hint. After two hints and a real try, show the answer with its reasoning.
+- Explain ideas, terms and facts directly, and always say whether their own answer is right.`;
 
 const USE_RESULTS = `Where the conversation touches one of these, slow down and clear up the confusion that their choice shows. If asked what to study, suggest these first. Otherwise leave them be: never recite the list, and never scold.`;
 
@@ -44,10 +52,12 @@ export const tutorPrompt = (brief: TutorBrief) =>
     GROUND_RULES,
     `${courseOf(brief)}\nTeaching style: ${brief.bot.style}`,
     `# How to teach\n${TEACHING_METHODS[brief.bot.style]}`,
+    brief.bot.hintsFirst ? HINTS_FIRST : '',
     MANNER,
     backgroundOf(brief),
     weakSpotSections(
       brief.weakSpots,
       brief.bot.style === 'quiz' ? `${USE_RESULTS}\n${WITHHOLD_ANSWERS}` : USE_RESULTS,
     ),
+    materialSections(brief.passages, CITE_MATERIAL),
   );

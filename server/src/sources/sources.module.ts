@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { BotsModule } from '../bots/bots.module.ts';
+import { DocumentsModule } from '../documents/documents.module.ts';
+import { MaterialSearch } from './search/material-search.service.ts';
+import { SourcesController } from './sources.controller.ts';
+import { SourcesService } from './sources.service.ts';
 
-@Module({})
+@Module({
+  imports: [BotsModule, DocumentsModule],
+  controllers: [SourcesController],
+  providers: [MaterialSearch, SourcesService],
+  exports: [MaterialSearch],
+})
 export class SourcesModule {}

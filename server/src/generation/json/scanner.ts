@@ -30,7 +30,7 @@ export class JsonScanner {
   private current: JsonDocument | undefined;
   private openString: { quote: string; raw: string } | undefined;
 
-  constructor(private readonly onSegment: (documents: JsonDocument[]) => void) {}
+  constructor(private readonly onSegment: (documents: JsonDocument[]) => void, private readonly tidy: (text: string) => string) {}
 
   push(piece: string): void {
     for (const part of piece.split(/(?<=\})/)) {
@@ -107,7 +107,7 @@ export class JsonScanner {
 
     string.raw += raw;
     if (end === segment.length) return end;
-    document.addString(unescapeString(string.raw));
+    document.addString(this.tidy(unescapeString(string.raw)));
     this.openString = undefined;
     return end + 1;
   }

@@ -1,0 +1,23 @@
+import { idParamsSchema } from '@lorefinch/core';
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import type { Request } from 'express';
+import { EntityManager } from 'typeorm';
+import { sessionOf } from '../auth/access.decorators.ts';
+import { BotsService } from '../bots/bots.service.ts';
+import { requireValid } from '../http/validation.pipe.ts';
+
+/** As a guard, it turns others away before their upload is read. */
+@Injectable()
+export class BotOwnerGuard implements CanActivate {
+  constructor(
+    private readonly db: EntityManager,
+    private readonly bots: BotsService,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const { params } = context.switchToHttp().getRequest<Request>();
+    const { id } = requireValid(idParamsSchema, params);
+    await this.bots.requireOwned({ db: this.db, user: sessionOf(context).user }, id);
+    return true;
+  }
+}

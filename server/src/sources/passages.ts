@@ -1,0 +1,20 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { isBlank, lengthOf } from '@lorefinch/core';
+import type { PageText } from './passage.entity.ts';
+import { requireRoomFor } from './refusal.ts';
+import { split } from './split.ts';
+
+/** Cuts each page into passages, and gives up as soon as they are more than a bot can hold. */
+export async function passagesOf(parts: PageText[]) {
+  const passages: PageText[] = [];
+  let characters = 0;
+  for (const { page, text } of parts) {
+    for (const piece of split(text)) {
+      characters += lengthOf(piece);
+      requireRoomFor(characters);
+      if (!isBlank(piece)) passages.push({ page, text: piece.trim() });
+      await letOthersRun();
+    }
+  }
+  return { passages, characters };
+}

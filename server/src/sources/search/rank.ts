@@ -1,0 +1,56 @@
+import type { EntityManager } from 'typeorm';
+import type { PassageKey } from '../passage.entity.ts';
+import { STRENGTHS } from './posting.entity.ts';
+import type { Query } from './queries.ts';
+
+export interface Match extends PassageKey {
+  /** The index of the query that found it. */
+  query: number;
+  /** Its place among that query's matches, from 1. */
+  place: number;
+  /** Its score against that of a passage which alone has every term of the query. */
+  closeness: number;
+}
+
+const MATCHES_PER_QUERY = 24;
+
+/**
+ * Each query's best passages by BM25, all in one list, best first. Terms are read from the rarest
+ * on until the query's effort is spent: the common ones cost the most and tell the least.
+ */
+export function rank(
+  db: EntityManager,
+  { botId, passageCount }: { botId: string; passageCount: number },
+  queries: Query[],
+): Promise<Match[]> {
+  return db.sql<Match[]>`
+    SELECT (number - 1)::integer AS query, "sourceId", position, place::integer,
+      score / ln(1 + ${passageCount}::float8) / (
+        SELECT sum(weight) FROM jsonb_to_recordset(terms) AS asked(weight float8)
+      ) AS closeness
+    FROM ROWS FROM (
+      jsonb_to_recordset(${JSON.stringify(queries)}) AS (terms jsonb, weight float8, effort integer)
+    ) WITH ORDINALITY AS queries(terms, weight, effort, number),
+    LATERAL (
+      WITH found AS (
+        SELECT asked.*, postings.*
+        FROM jsonb_to_recordset(terms) AS asked(term text COLLATE "C", weight float8),
+        LATERAL (
+          SELECT "sourceId", hits, sum(cardinality(hits)) OVER ()::float8 AS frequency
+          FROM postings WHERE "botId" = ${botId} AND term = asked.term
+        ) postings
+      ), weighed AS MATERIALIZED (
+        SELECT "sourceId", hits,
+          weight * ln((${passageCount}::float8 + 1) / (frequency + 0.5)) AS worth,
+          sum(cardinality(hits)) OVER (ORDER BY frequency / weight, term) - frequency AS spent
+        FROM found
+      ), scored AS (
+        SELECT "sourceId", hit / ${STRENGTHS} AS position,
+          sum(worth * (hit % ${STRENGTHS})) / ${STRENGTHS} AS score
+        FROM (SELECT "sourceId", worth, unnest(hits) AS hit FROM weighed WHERE spent < effort) read
+        GROUP BY 1, 2 ORDER BY score DESC, 2, 1 LIMIT ${MATCHES_PER_QUERY}
+      )
+      SELECT *, row_number() OVER (ORDER BY score DESC) AS place FROM scored
+    ) best
+    ORDER BY score * queries.weight DESC, place`;
+}
