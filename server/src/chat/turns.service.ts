@@ -183,6 +183,8 @@ export class TurnsService {
       bot: thread.bot,
       memorySummary: thread.memorySummary,
       learnerGoal: write.user.goal,
+      // A teacher who tries a bot before publishing it gets what the class will get.
+      hintsFirst: thread.bot.hintsFirst && (thread.bot.isLesson || write.user.role === 'teacher'),
     };
     return { claim, thread, brief, background, userMessage, oldReply, context };
   }

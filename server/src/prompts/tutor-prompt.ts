@@ -8,9 +8,10 @@ import { weakSpotSections, type WeakSpots } from './weak-spots.ts';
 
 /** All that the model is told of a bot and its learner. It holds no address and no id. */
 export interface TutorBrief {
-  bot: Pick<Bot, 'subject' | 'level' | 'style' | 'goals' | 'instructions'> & Partial<Pick<Bot, 'hintsFirst'>>;
+  bot: Pick<Bot, 'subject' | 'level' | 'style' | 'goals' | 'instructions'>;
   memorySummary: string;
   learnerGoal: string;
+  hintsFirst?: boolean;
   weakSpots?: WeakSpots;
   passages?: Citation[];
 }
@@ -52,7 +53,7 @@ export const tutorPrompt = (brief: TutorBrief) =>
     GROUND_RULES,
     `${courseOf(brief)}\nTeaching style: ${brief.bot.style}`,
     `# How to teach\n${TEACHING_METHODS[brief.bot.style]}`,
-    brief.bot.hintsFirst ? HINTS_FIRST : '',
+    brief.hintsFirst ? HINTS_FIRST : '',
     MANNER,
     backgroundOf(brief),
     weakSpotSections(

@@ -1,8 +1,7 @@
 import { idParamsSchema } from '@lorefinch/core';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
-import type { Request } from 'express';
 import { EntityManager } from 'typeorm';
-import { sessionOf } from '../auth/access.decorators.ts';
+import type { SignedInRequest } from '../auth/access.decorators.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import { requireValid } from '../http/validation.pipe.ts';
 
@@ -15,9 +14,9 @@ export class BotOwnerGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const { params } = context.switchToHttp().getRequest<Request>();
+    const { params, session } = context.switchToHttp().getRequest<SignedInRequest>();
     const { id } = requireValid(idParamsSchema, params);
-    await this.bots.requireOwned({ db: this.db, user: sessionOf(context).user }, id);
+    await this.bots.requireOwned(this.db, session.user.id, id);
     return true;
   }
 }

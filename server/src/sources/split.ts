@@ -1,8 +1,9 @@
 const SHORTEST = 200;
 export const LONGEST_PASSAGE = 1_200;
 
+const BETWEEN_CHARACTERS = /.(?=\P{Surrogate})/gu;
 const PARAGRAPH_ENDS = [/\n\s*\n/, /\p{Sentence_Terminal}[\p{Pe}\p{Pf}"' \r]*\n/u];
-const PAUSES = [/\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*\s+(?!\p{Ll})|[。！？][」”]?/gu, /\n/g, /\s+/g];
+const PAUSES = [/\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*\s+(?!\p{Ll})|[。！？][」”]?/gu, /\n/g, /\s+/g, BETWEEN_CHARACTERS];
 
 const endOf = (match: RegExpExecArray) => SHORTEST + match.index + match[0].length;
 
@@ -21,7 +22,7 @@ function firstPassageLength(text: string): number {
     const pause = [...text.slice(SHORTEST, room).matchAll(pattern)].at(-1);
     if (pause) return endOf(pause);
   }
-  return new Intl.Segmenter().segment(text.slice(0, LONGEST_PASSAGE)).containing(room)?.index || room;
+  return room;
 }
 
 /** Cuts a text into pieces of a passage's size, which add up to the whole of it. */
