@@ -28,7 +28,9 @@ it('keeps a file once under its own name, and removes it with its index', async 
   const answers = await times(2, () => upload('Marés 潮汐.txt', NOTES.text, { id }));
 
   expect(tally(answers)).toEqual({ 201: 2 });
-  expect(await stored()).toMatchObject([{ id, name: 'Marés 潮汐.txt', preview: NOTES.text, characters: 29 }]);
+  expect(await stored()).toMatchObject([
+    { id, name: 'Marés 潮汐.txt', preview: NOTES.text, characters: 29 },
+  ]);
   expect((await learner.delete(`${path}/${id}`)).status).toBe(204);
   expect(await stored()).toEqual([]);
   expect(await sql('SELECT 1 FROM postings WHERE "sourceId" = $1', [id])).toEqual([]);
@@ -38,7 +40,10 @@ it('says why it refuses, and stores nothing', async () => {
   const { learner, path, upload, stored } = await setUp();
 
   for (const size of [MAX_FILE_BYTES + 1, MAX_FILE_BYTES * 2]) {
-    expect((await upload('big.txt', Buffer.alloc(size))).body).toMatchObject({ statusCode: 413, reason: 'file_too_large' });
+    expect((await upload('big.txt', Buffer.alloc(size))).body).toMatchObject({
+      statusCode: 413,
+      reason: 'file_too_large',
+    });
   }
   expect((await upload('blank.txt', ' ')).body).toMatchObject({ statusCode: 422, reason: 'empty' });
   expect((await upload('a.txt', 'Ebb', { field: 'other' })).body.fields).toHaveProperty('file');

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { problem, streakOf, type ChatAnswer, type ChatRequest, type Citation } from '@lorefinch/core';
+import {
+  problem,
+  streakOf,
+  type ChatAnswer,
+  type ChatRequest,
+  type Citation,
+} from '@lorefinch/core';
 import { Inject, Injectable } from '@nestjs/common';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -86,7 +92,12 @@ export class ChatService {
     if (oldReply) await this.transcript.removeReply(write, oldReply);
     return {
       userMessage,
-      reply: await this.transcript.addReply(write, asked, { text, stopped, citations, artefactId: null }),
+      reply: await this.transcript.addReply(write, asked, {
+        text,
+        stopped,
+        citations,
+        artefactId: null,
+      }),
     };
   }
 

@@ -88,7 +88,10 @@ export class TurnsService {
   /** A message that was answered before opens no turn: its exchange comes back at no cost. */
   async open(request: TurnRequest): Promise<OpenTurn | Exchange> {
     const { userId, botId, message, signal } = request;
-    const background = Promise.all([this.weakSpots.find(userId, botId, message.request?.topic), this.search.materialOf(botId)]);
+    const background = Promise.all([
+      this.weakSpots.find(userId, botId, message.request?.topic),
+      this.search.materialOf(botId),
+    ]);
     // A failure counts in `produce`, which a refused or replayed request never reaches.
     background.catch(() => undefined);
     let waited = 0;

@@ -18,8 +18,16 @@ type Outcome = ModelResult | { ending: 'unavailable'; error: ModelUnavailableErr
 const isAnswer = ({ ending }: Outcome) => ending === 'complete' || ending === 'cut';
 
 /** Makes one call, and hangs up as soon as the builder has enough. */
-async function callModel(model: LanguageModel, request: ModelRequest, builder: Builder, passages?: Citation[]) {
-  const scanner = new JsonScanner((documents) => builder.readPart?.(documents), (text) => withoutCitations(text, passages));
+async function callModel(
+  model: LanguageModel,
+  request: ModelRequest,
+  builder: Builder,
+  passages?: Citation[],
+) {
+  const scanner = new JsonScanner(
+    (documents) => builder.readPart?.(documents),
+    (text) => withoutCitations(text, passages),
+  );
   const enough = new AbortController();
   const outcome: Outcome = await model
     .complete({
@@ -50,7 +58,12 @@ async function build(
 ): Promise<Generation> {
   const format = responseFormat(type);
   const ask = (lastWasUnusable: boolean) =>
-    callModel(model, { ...builder.nextPrompt(lastWasUnusable), format, signal }, builder, brief.passages);
+    callModel(
+      model,
+      { ...builder.nextPrompt(lastWasUnusable), format, signal },
+      builder,
+      brief.passages,
+    );
 
   let outcome = await ask(false);
   if (!builder.isComplete) {

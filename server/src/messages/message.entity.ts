@@ -1,4 +1,10 @@
-import type { ArtefactRequest, Citation, Message, MessageRole, MessageStatus } from '@lorefinch/core';
+import type {
+  ArtefactRequest,
+  Citation,
+  Message,
+  MessageRole,
+  MessageStatus,
+} from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
 import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';

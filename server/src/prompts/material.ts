@@ -24,5 +24,9 @@ export function presentPassage({ number, sourceName, format, page, quote }: Cita
 /** `advice` says what to do with the passages, and is left out when there are none. */
 export function materialSections(passages: Citation[] | undefined, advice: string): string {
   if (!passages?.length) return '';
-  return joinSections(INTRODUCTION, ...passages.map(presentPassage), `# How to use the material\n${advice}`);
+  return joinSections(
+    INTRODUCTION,
+    ...passages.map(presentPassage),
+    `# How to use the material\n${advice}`,
+  );
 }

@@ -8,7 +8,10 @@ const CODE_OR_MATHS = [
   /(?<![\p{L}\p{M}\p{N}'’°])[a-zA-Z](?:\[\d+\])+/u,
 ];
 const MARK = / ?[[【［](?<numbers>\d+(?: ?[-–,，、;] ?\d+)*)[\]】］](?!\()/;
-const MARK_OR_OTHER = new RegExp([...CODE_OR_MATHS, MARK].map(({ source }) => source).join('|'), 'gu');
+const MARK_OR_OTHER = new RegExp(
+  [...CODE_OR_MATHS, MARK].map(({ source }) => source).join('|'),
+  'gu',
+);
 const LIST_OF_NUMBERS = /\[-?\d+, ?-?\d/;
 
 function passagesNamed(numbers: string, passages: Citation[]): Citation[] {

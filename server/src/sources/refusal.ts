@@ -4,7 +4,9 @@ import { ApiError } from '../http/api-error.ts';
 const PAST_A_LIMIT: RefusalReason[] = ['file_too_large', 'too_many_pages', 'material_full'];
 
 export const refusal = (reason: RefusalReason, message: string) =>
-  new ApiError(PAST_A_LIMIT.includes(reason) ? 'too_large' : 'unreadable_file', message, { reason });
+  new ApiError(PAST_A_LIMIT.includes(reason) ? 'too_large' : 'unreadable_file', message, {
+    reason,
+  });
 
 export function requireRoomFor(characters: number): void {
   if (characters <= MAX_LENGTH.material) return;

@@ -9,7 +9,17 @@ import {
   type PageQuery,
   type SourceParams,
 } from '@lorefinch/core';
-import { Controller, Delete, Get, HttpStatus, Param, Post, Query, UseGuards, UseInterceptors } from '@nestjs/common';
+import {
+  Controller,
+  Delete,
+  Get,
+  HttpStatus,
+  Param,
+  Post,
+  Query,
+  UseGuards,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { Disconnect } from '../http/disconnect.decorator.ts';
 import { Answers, AnswersNothing, jsonSchemaOf } from '../http/openapi.ts';
@@ -24,7 +34,10 @@ export class SourcesController {
 
   @Get()
   @Answers(pageOf(sourceSchema))
-  list(@Param({ schema: idParamsSchema }) { id }: IdParams, @Query({ schema: pageQuerySchema }) query: PageQuery) {
+  list(
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ) {
     return this.sources.list(id, query);
   }
 
@@ -39,7 +52,10 @@ export class SourcesController {
           schema: {
             type: 'object',
             required: ['file'],
-            properties: { id: { type: 'string', format: 'uuid' }, file: { type: 'string', format: 'binary' } },
+            properties: {
+              id: { type: 'string', format: 'uuid' },
+              file: { type: 'string', format: 'binary' },
+            },
           },
         },
       },

@@ -86,7 +86,10 @@ export class SourcesService {
     return this.inTurn(() =>
       this.db.transaction(async (db) => {
         await db.sql`SELECT pg_advisory_xact_lock(hashtext('material'), hashtext(${botId}))`;
-        const bot = await db.findOne(BotEntity, { where: { id: botId }, lock: { mode: 'for_key_share' } });
+        const bot = await db.findOne(BotEntity, {
+          where: { id: botId },
+          lock: { mode: 'for_key_share' },
+        });
         if (!bot) throw ApiError.notFound('bot');
         return change(db);
       }),

@@ -14,13 +14,19 @@ it('splits any text into short pieces, losing and breaking no character', () => 
     fc.property(fc.array(run), (runs) => {
       const pieces = [...split(runs.join(''))];
       expect(pieces.join('')).toBe(runs.join(''));
-      expect(pieces.every((piece) => piece.length <= LONGEST_PASSAGE && piece.isWellFormed())).toBe(true);
+      expect(pieces.every((piece) => piece.length <= LONGEST_PASSAGE && piece.isWellFormed())).toBe(
+        true,
+      );
     }),
   );
 });
 
 it('never joins two pages', async () => {
-  const pages = [{ page: 1, text: 'High' }, { page: 2, text: ' ' }, { page: 3, text: 'water' }];
+  const pages = [
+    { page: 1, text: 'High' },
+    { page: 2, text: ' ' },
+    { page: 3, text: 'water' },
+  ];
   expect((await passagesOf(pages)).passages).toEqual([pages[0], pages[2]]);
 });
 
@@ -38,7 +44,11 @@ it.each([
 });
 
 it('takes citation marks out of an artefact, but leaves notation', () => {
-  expect(withoutCitations('Ebb [1][2], then `flow[1]` [1, 3].', PASSAGES)).toBe('Ebb, then `flow[1]`.');
+  expect(withoutCitations('Ebb [1][2], then `flow[1]` [1, 3].', PASSAGES)).toBe(
+    'Ebb, then `flow[1]`.',
+  );
   expect(withoutCitations('[1, 3]', PASSAGES)).toBe('[1, 3]');
-  expect(withoutCitations('Sort [1, 3].', [{ number: 1, quote: 'Take [5, 2]' }])).toBe('Sort [1, 3].');
+  expect(withoutCitations('Sort [1, 3].', [{ number: 1, quote: 'Take [5, 2]' }])).toBe(
+    'Sort [1, 3].',
+  );
 });

@@ -1,9 +1,14 @@
 const SHORTEST = 200;
 export const LONGEST_PASSAGE = 1_200;
 
-const BETWEEN_CHARACTERS = /.(?=\P{Surrogate})/gu;
+const BETWEEN_CHARACTERS = [/.(?=\p{L})/gu, /.(?=\P{Surrogate})/gu];
 const PARAGRAPH_ENDS = [/\n\s*\n/, /\p{Sentence_Terminal}[\p{Pe}\p{Pf}"' \r]*\n/u];
-const PAUSES = [/\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*\s+(?!\p{Ll})|[。！？][」”]?/gu, /\n/g, /\s+/g, BETWEEN_CHARACTERS];
+const PAUSES = [
+  /\p{Sentence_Terminal}[\p{Pe}\p{Pf}"']*\s+(?!\p{Ll})|[。！？][」”]?/gu,
+  /\n/g,
+  /\s+/g,
+  ...BETWEEN_CHARACTERS,
+];
 
 const endOf = (match: RegExpExecArray) => SHORTEST + match.index + match[0].length;
 
@@ -27,7 +32,7 @@ function firstPassageLength(text: string): number {
 
 /** Cuts a text into pieces of a passage's size, which add up to the whole of it. */
 export function* split(text: string): Generator<string> {
-  for (let rest = text; rest; ) {
+  for (let rest = text; rest;) {
     const length = firstPassageLength(rest);
     yield rest.slice(0, length);
     rest = rest.slice(length);

@@ -1,3 +1,4 @@
+/// <reference types="multer" />
 import {
   clip,
   MAX_FILE_BYTES,

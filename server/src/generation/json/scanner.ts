@@ -30,7 +30,10 @@ export class JsonScanner {
   private current: JsonDocument | undefined;
   private openString: { quote: string; raw: string } | undefined;
 
-  constructor(private readonly onSegment: (documents: JsonDocument[]) => void, private readonly tidy: (text: string) => string) {}
+  constructor(
+    private readonly onSegment: (documents: JsonDocument[]) => void,
+    private readonly tidy: (text: string) => string,
+  ) {}
 
   push(piece: string): void {
     for (const part of piece.split(/(?<=\})/)) {

@@ -31,7 +31,11 @@ export class MaterialSearch {
   }
 
   /** The passages for one call to the model, numbered from 1. */
-  async find({ botId, sources }: Material, asked: string, earlier: Conversation): Promise<Citation[]> {
+  async find(
+    { botId, sources }: Material,
+    asked: string,
+    earlier: Conversation,
+  ): Promise<Citation[]> {
     if (sources.length === 0) return [];
     const passageCount = passageCountOf(sources);
     const matches = await rank(this.db, { botId, passageCount }, queriesOf(asked, earlier));
