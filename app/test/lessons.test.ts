@@ -1,5 +1,7 @@
 import { createAccount } from '@lorefinch/dev-server/client';
 import { expect, it } from 'vitest';
+import { selectArtefactsOfBot } from '@/store/artefacts/artefactsSlice';
+import { saveQuiz } from '@/store/artefacts/artefactsThunks';
 import { recordAttempt } from '@/store/attempts/attemptsThunks';
 import { selectBots } from '@/store/bots/botsSlice';
 import { sendMessage } from '@/store/chat/turnThunks';
@@ -89,6 +91,22 @@ it('shows a teacher’s edit, and keeps the lesson once it is unpublished', asyn
   expect(device.select(selectBots)).toMatchObject([
     { name: 'Powers', isLesson: true, readOnly: true, instructions: '', joinCode: null },
   ]);
+});
+
+it('lists only the new version of a corrected quiz, and keeps the score on the old', async () => {
+  const { teacher, device, botId, quiz, study } = await studentInLesson();
+  await study();
+  await device.run(sync());
+  const desk = await deviceOf(teacher);
+  const corrected = await desk.run(
+    saveQuiz(quiz.id, questions.with(0, { ...questions[0], prompt: 'What is 2 × 2 × 2?' })),
+  );
+  expect(corrected.id).not.toBe(quiz.id);
+  for (const each of [desk, device]) {
+    await each.run(sync());
+    expect(each.select(selectArtefactsOfBot, botId)).toMatchObject([{ id: corrected.id }]);
+  }
+  expect(await cached(device, 'attempts')).toMatchObject([{ artefactId: quiz.id, score: 80 }]);
 });
 
 it('keeps the unsent score of a quiz that the teacher takes back', async () => {

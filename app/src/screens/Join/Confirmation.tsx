@@ -27,7 +27,10 @@ export function Confirmation({ code, lesson, onBack, onCodeGone }: ConfirmationP
 
   const joining = useAction(async () => {
     const bot = await dispatch(joinLesson(code)).catch(ignoreNotFound);
-    if (!bot) return onCodeGone();
+    if (!bot) {
+      onCodeGone();
+      return;
+    }
     showToast({ message: t(bot.readOnly ? 'join.done' : 'join.ownLesson', { name: bot.name }) });
     goHome();
   });

@@ -21,11 +21,11 @@ export function selectArtefactOfType<Type extends ArtefactType>(
   return artefact?.type === type ? (artefact as Artefact<Type>) : undefined;
 }
 
-/** Newest first. */
+/** Newest first, and of a corrected quiz only the latest version. */
 export const selectArtefactsOfBot = createSelector(
   [(state: RootState) => artefacts.selectAll(state), (_: RootState, botId: string) => botId],
   (all, botId): Artefact[] =>
     all
-      .filter((artefact) => artefact.botId === botId)
+      .filter((artefact) => artefact.botId === botId && !artefact.replacedById)
       .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
 );
