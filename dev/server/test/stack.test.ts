@@ -1,4 +1,5 @@
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { turnOf } from '../src/client/account.ts';
 import { ApiClient } from '../src/client/api-client.ts';
 import { createAccount } from '../src/client/index.ts';
 import { seed } from '../src/run/seed.ts';
@@ -65,18 +66,22 @@ test('the server follows the clock', async () => {
 });
 
 describe('seeding', () => {
+  async function signInAs({ email, password }) {
+    const { token } = await new ApiClient(stack.url).call('POST', '/auth/login', {
+      email,
+      password,
+    });
+    return new ApiClient(stack.url, token);
+  }
+
   test('can be repeated', async () => {
     expect(logins.map(({ role }) => role)).toEqual(['learner', 'teacher']);
     expect(await seed(stack)).toEqual(logins);
   });
 
   test('gives the learner a month of study, and leaves today to them', async () => {
-    const [{ email, password }] = logins;
-    const { token } = await new ApiClient(stack.url).call('POST', '/auth/login', {
-      email,
-      password,
-    });
-    const read = (path) => new ApiClient(stack.url, token).call('GET', path);
+    const learner = await signInAs(logins[0]);
+    const read = (path) => learner.call('GET', path);
     const list = async (path) => (await read(path)).items;
 
     expect(new Set((await list('/bots')).map(({ style }) => style)).size).toBe(3);
@@ -90,6 +95,23 @@ describe('seeding', () => {
     const due = await list('/reviews/due');
     expect(due.length).toBeGreaterThanOrEqual(8);
     expect(due.length).toBeLessThanOrEqual(25);
+  });
+
+  test('gives the teacher a class, and a lesson that cites its handout', async () => {
+    const teacher = await signInAs(logins[1]);
+    const [{ id }] = (await teacher.call('GET', '/bots')).items;
+    const { reply } = await teacher.call(
+      'POST',
+      `/bots/${id}/chat`,
+      turnOf('What is plasmolysis?'),
+    );
+
+    expect(await teacher.call('GET', `/bots/${id}/stats`)).toMatchObject({
+      students: 4,
+      averageScore: 75,
+    });
+    expect(reply.text).toMatch(/called plasmolysis[^]*stand-in/);
+    expect(reply.citations).toMatchObject([{ sourceName: 'Practical handout' }]);
   });
 
   test("leaves a database of other people's accounts alone", async ({ onTestFinished }) => {

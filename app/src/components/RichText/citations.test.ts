@@ -16,8 +16,9 @@ it.each([
   ['Ice floats [1].', 'Ice floats <1>.', 'Ice floats.'],
   ['Ice floats[2][1], mostly.', 'Ice floats<2><1>, mostly.', 'Ice floats, mostly.'],
   ['**Ice floats.**[1, 9]', 'Ice floats.<1>', '**Ice floats.**'],
+  ['It melts at 0 °C[1–3].', 'It melts at 0 °C<1><2>.', 'It melts at 0 °C.'],
   ['Ice sinks [9].', 'Ice sinks.', 'Ice sinks.'],
-  ['冰会浮起来[1]。', '冰会浮起来<1>。', '冰会浮起来。'],
+  ['冰会浮起来【1】。', '冰会浮起来<1>。', '冰会浮起来。'],
 ])('reads the marks of %s', (text, drawn, bare) => {
   expect(shown(text)).toBe(drawn);
   expect(withoutCitations(text, cited)).toBe(bare);

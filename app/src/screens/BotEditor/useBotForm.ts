@@ -35,10 +35,7 @@ export function useBotForm(bot: Bot | undefined, starter: Starter | undefined) {
   const [newId] = useState(randomUUID);
   const [defaultValues, setDefaultValues] = useState(() =>
     botInputSchema.cast(
-      bot ?? {
-        ...(starter ? starterBot(starter) : { name: '', subject: '', style: 'simple', colour }),
-        hintsFirst: isTeacher,
-      },
+      bot ?? (starter ? starterBot(starter) : { name: '', subject: '', style: 'simple', colour }),
     ),
   );
   const form = useForm({ resolver: yupResolver(botInputSchema), defaultValues });

@@ -32,11 +32,6 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
     icon: 'options-outline',
     onPress: () => setSheet('style'),
   };
-  const aboutLesson: MenuAction = {
-    label: t('editor.lesson.title'),
-    icon: 'information-circle-outline',
-    onPress: () => navigation.navigate('BotEditor', { botId: bot.id }),
-  };
 
   return (
     <>
@@ -76,7 +71,7 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
             takesFocus: true,
             onPress: () => setSheet('search'),
           },
-          bot.readOnly ? aboutLesson : changeStyle,
+          ...(bot.readOnly ? [] : [changeStyle]),
         ]}
         onClose={close}
         onDeleted={goHome}

@@ -2,6 +2,7 @@ import { buildArtefact } from './artefacts.ts';
 import { obeyCommand } from './commands.ts';
 import { COURSES } from './courses.ts';
 import { readLesson } from './lessons.ts';
+import { NOT_IN_MATERIAL, quoteMaterial, sentencesIn } from './material.ts';
 import { continueQuiz, startQuiz } from './quiz.ts';
 import { promptLine, type ReceivedRequest } from './received-request.ts';
 import type { ScriptedReply } from './script.ts';
@@ -57,5 +58,12 @@ export function improvise(request: ReceivedRequest): ScriptedReply {
   if (artefact) return artefact;
   // Unanswered messages reach the model joined to the new one, and their commands are spent.
   const question = request.messages.at(-1)?.content.split('\n\n').at(-1) ?? '';
-  return obeyCommand(question, teach(question, request) ?? readLesson('stand-in.md'));
+  const material = sentencesIn(request.system);
+  const lesson = teach(question, request);
+  const isChip = lesson !== undefined && CHIPS.some(({ asks }) => asks.test(question));
+  const reply = isChip ? lesson : (quoteMaterial(question, material) ?? lesson);
+  return obeyCommand(
+    question,
+    reply ?? (material.length > 0 ? NOT_IN_MATERIAL : readLesson('stand-in.md')),
+  );
 }

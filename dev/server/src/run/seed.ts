@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { createAccount } from '../client/index.ts';
+import { createAccountWithClass } from '../history/classroom.ts';
 import { createAccountWithHistory, type SoleServer } from '../history/index.ts';
 import { startMailbox } from '../mail/index.ts';
 import { startStandInModel } from '../model/index.ts';
@@ -32,7 +32,7 @@ export async function seed(server: SoleServer): Promise<Login[]> {
   if (emails.length > 0 && missing.length === LOGINS.length) return [];
   for (const login of missing) {
     if (login.role === 'learner') await createAccountWithHistory(server, login);
-    else await createAccount(server.url, login);
+    else await createAccountWithClass(server, login);
   }
   return [...LOGINS];
 }

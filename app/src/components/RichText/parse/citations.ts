@@ -8,10 +8,19 @@ export type Cited = readonly Pick<Citation, 'number'>[] | 'unknown';
 export const TAGGED_CITATION = /\[\uffff(\d+)\]/;
 
 // A bracket that clings to a one-letter name is an index, and one before "(" is a link.
-const MARKS = /( ?)(?<![\]\\]|\b[a-zA-Z])((?:\[\d{1,2}(?:, ?\d{1,2}){0,9}\]){1,10})(?![([])/;
+const MARKS =
+  /( ?)(?<![\]\\]|(?<![\wÀ-ɏ'’°])[a-zA-Z])((?:[[【［]\d{1,2}(?: ?[-–,，、;] ?\d{1,2}){0,9}[\]】］]){1,10})(?![([])/;
 const CODE_OR_MARKS = new RegExp(`${FENCED.source}|${CODE_SPAN.source}|${MARKS.source}`, 'gm');
-const HALF_WRITTEN = / ?\[[\d, ]{0,20}$/;
+const HALF_WRITTEN = / ?[[【［][-–\d, ]{0,20}$/;
 const STOP = /^$|[\n.,;:!?|*)。、，！？،؟।]/;
+
+function numbersIn(marks: string): number[] {
+  const numbers = new Set<number>();
+  for (const [, from, to = from] of marks.matchAll(/(\d+)(?: ?[-–] ?(\d+))?/g)) {
+    for (let number = Number(from); number <= Number(to); number++) numbers.add(number);
+  }
+  return [...numbers];
+}
 
 function rewriteMarks(shielded: string, cited: Cited, draw: (number: number) => string) {
   if (cited.length === 0) return shielded;
@@ -22,7 +31,7 @@ function rewriteMarks(shielded: string, cited: Cited, draw: (number: number) => 
     CODE_OR_MARKS,
     (found, _fence, _code, gap: string, marks: string | undefined, start: number) => {
       if (!marks) return found;
-      const numbers = [...new Set(marks.match(/\d+/g)?.map(Number))];
+      const numbers = numbersIn(marks);
       if (numbers.includes(0)) return found;
       const real = numbers.filter((number) => known.includes(number));
       if (real.length > 0) {

@@ -45,7 +45,7 @@ export function createParser() {
   return (text: string, { inline, mend, cited = [] }: ParseOptions = {}): Block[] => {
     const phrase = text.trim();
     if (!phrase) return [];
-    if (!MAY_HOLD_MARKUP.test(phrase))
+    if (cited.length === 0 && !MAY_HOLD_MARKUP.test(phrase))
       return [{ kind: 'paragraph', direction: directionOf(phrase), spans: [{ text: phrase }] }];
     if (inline && !phrase.includes('\n')) return paragraphBlocks(shield(phrase));
 
