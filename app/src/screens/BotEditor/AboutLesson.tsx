@@ -1,26 +1,23 @@
 import type { Bot } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BotAvatar } from '@/components/BotAvatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
+import { LessonHero } from '@/components/Lessons/LessonHero';
+import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { AppScreenProps } from '@/navigation/types';
-import { useStyles } from './BotEditor.styles';
 
 type AboutLessonProps = Pick<AppScreenProps<'BotEditor'>, 'navigation'> & { bot: Bot };
 
 /** What a member sees in place of the editor. */
 export function AboutLesson({ bot, navigation }: AboutLessonProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const facts = [
     [t('editor.subject.label'), bot.subject],
-    [t('editor.level.label'), bot.level],
-    [t('editor.lesson.style'), t(`bots.styles.${bot.style}.name`)],
     [t('editor.goals.label'), bot.goals],
   ].filter(([, value]) => value);
 
@@ -40,12 +37,7 @@ export function AboutLesson({ bot, navigation }: AboutLessonProps) {
         />
       }
     >
-      <View style={styles.look}>
-        <BotAvatar bot={bot} size={72} ringed />
-        <Text variant="title" centered>
-          {bot.name}
-        </Text>
-      </View>
+      <LessonHero lesson={bot} />
       <Card>
         {facts.map(([label, value]) => (
           <View key={label}>
@@ -56,6 +48,7 @@ export function AboutLesson({ bot, navigation }: AboutLessonProps) {
           </View>
         ))}
       </Card>
+      <WhatTeacherSees />
       <Notice kind="info" message={t('editor.lesson.readOnly')} />
     </Screen>
   );

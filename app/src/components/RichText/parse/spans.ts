@@ -12,7 +12,7 @@ const decoded = (text: string) => unshield(decodeHTMLStrict(text));
 
 const proseSpans = (text: string, marks: Marks): Span[] =>
   text.split(TAGGED_CITATION).flatMap((piece, index) => {
-    if (index % 2 === 1) return { text: '', citation: Number(piece) };
+    if (index % 2 === 1) return { text: piece, citation: Number(piece) };
     return piece ? { ...marks, text: decoded(piece) } : [];
   });
 

@@ -15,7 +15,7 @@ export interface Formula {
 export interface Span extends Marks {
   text: string;
   formula?: Formula;
-  /** The number of a cited passage. Such a span has no text. */
+  /** The number of a cited passage. */
   citation?: number;
 }
 
