@@ -8,6 +8,7 @@ import { ChatModule } from './chat/chat.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { ValidationPipe } from './http/validation.pipe.ts';
+import { LessonsModule } from './lessons/lessons.module.ts';
 import { MemoryModule } from './memory/memory.module.ts';
 import { MessagesModule } from './messages/messages.module.ts';
 import { NotesModule } from './notes/notes.module.ts';
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.ts';
     AuthModule,
     UsersModule,
     BotsModule,
+    LessonsModule,
     MessagesModule,
     ChatModule,
     MemoryModule,

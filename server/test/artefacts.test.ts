@@ -75,13 +75,13 @@ describe('editing an artefact', () => {
     expect(new Set(body.payload.cards.flatMap(({ id }) => id ?? [])).size).toBe(3);
   });
 
-  it('renames a quiz and its attempts, but never changes its questions', async () => {
+  it('renames a quiz and its attempts, and refuses a payload that is no quiz', async () => {
     const { learner, bot } = await learnerWithBot();
     const quiz = await storeArtefact(learner, bot, 'quiz');
     await sit(learner, quiz, [0, 0, 0, 0, 0]);
     const patch = (fields) => learner.patch(`/artefacts/${quiz.id}`, fields);
 
-    for (const payload of [{ questions: questions(6) }, PAYLOADS.flashcards]) {
+    for (const payload of [{ questions: [] }, PAYLOADS.flashcards, null, 7]) {
       expect((await patch({ payload })).status).toBe(400);
     }
     expect((await patch({ title: 'Tens' })).body).toEqual({ ...quiz, title: 'Tens' });

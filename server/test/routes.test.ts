@@ -1,32 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { clientOf } from './support/client.ts';
+import { OPEN_ON_PURPOSE, routeFinder } from './support/routes.ts';
 import { startSite } from './support/site.ts';
 
-const OPEN_ON_PURPOSE = [
-  'GET /health',
-  'GET /openapi.json',
-  'POST /auth/login',
-  'POST /auth/reset',
-  'POST /auth/reset/confirm',
-  'POST /auth/signup',
-];
-
-// The routes come from the router itself, so that none can be left out of the walk.
-let router;
-const { origin, visitor } = await startSite({
-  middleware(request, _response, next) {
-    router = request.app.router;
-    next();
-  },
-});
+const { middleware, listRoutes } = routeFinder();
+const { origin, visitor } = await startSite({ middleware });
 const document = await visitor.read('/openapi.json');
-const routes = router.stack.flatMap(({ route }) =>
-  Object.keys(route?.methods ?? {}).map((method) => ({
-    name: `${method.toUpperCase()} ${route.path}`,
-    operation: document.paths[route.path.replace(/:(\w+)/g, '{$1}')]?.[method],
-  })),
-);
+const routes = listRoutes().map(({ name, method, path }) => ({
+  name,
+  operation: document.paths[path.replace(/:(\w+)/g, '{$1}')]?.[method],
+}));
 
 it.each([
   ['no token', undefined],

@@ -24,11 +24,15 @@ import {
 import { Caller } from '../auth/access.decorators.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
 import type { UserEntity } from '../users/user.entity.ts';
+import { ArtefactEditor } from './artefact-editor.service.ts';
 import { ArtefactsService } from './artefacts.service.ts';
 
 @Controller('artefacts')
 export class ArtefactsController {
-  constructor(private readonly artefacts: ArtefactsService) {}
+  constructor(
+    private readonly artefacts: ArtefactsService,
+    private readonly editor: ArtefactEditor,
+  ) {}
 
   @Get()
   @Answers(pageOf(artefactSchema))
@@ -55,12 +59,24 @@ export class ArtefactsController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
     @Body({ schema: artefactPatchSchema }) patch: ArtefactPatch,
   ) {
-    return this.artefacts.update(user.id, id, patch);
+    return this.editor.update(user.id, id, patch);
   }
 
   @Delete(':id')
   @AnswersNothing()
   remove(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
-    return this.artefacts.remove(user.id, id);
+    return this.editor.remove(user.id, id);
+  }
+
+  @Post(':id/share')
+  @Answers(artefactSchema)
+  share(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.editor.setShared(user.id, id, true);
+  }
+
+  @Delete(':id/share')
+  @Answers(artefactSchema)
+  unshare(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.editor.setShared(user.id, id, false);
   }
 }

@@ -1,32 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import {
-  problem,
   type Artefact,
   type ArtefactInput,
-  type ArtefactPatch,
   type ArtefactQuery,
   type Payloads,
   type Page,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { EntityManager, In } from 'typeorm';
+import { EntityManager, In, IsNull } from 'typeorm';
 import { BotsService } from '../bots/bots.service.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
-import { dropItems } from '../reviews/queue.ts';
 import { Clock } from '../runtime/clock.ts';
 import { artefactsOf, requireArtefact } from './access.ts';
 import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
 import { withCardIds } from './card-ids.ts';
-import { announceDependants, retitleAttempts } from './dependants.ts';
 import { countFitting } from './page-budget.ts';
 
 export type NewArtefact = ArtefactInput &
   Partial<Pick<Artefact, 'topic' | 'building' | 'questionCount' | 'shared'>>;
 
-const ONLY_FOR_DECKS = problem('wrong_type', 'left out, since only a deck can be edited');
+const IS_LATEST = { replacedById: IsNull() };
 const RECENT_QUIZZES = 3;
 const SIZE_COLUMNS = ['artefact.id', 'artefact.payloadBytes'];
 
@@ -44,7 +40,9 @@ export class ArtefactsService {
   }
 
   async list(userId: string, { botId, ...query }: ArtefactQuery): Promise<Page<Artefact>> {
-    const outlines = artefactsOf(this.db, userId).select([...SIZE_COLUMNS, 'artefact.createdAt']);
+    const outlines = artefactsOf(this.db, userId)
+      .select([...SIZE_COLUMNS, 'artefact.createdAt'])
+      .andWhere(IS_LATEST);
     if (botId) {
       await this.bots.requireThread(this.db, userId, botId);
       outlines.andWhere({ botId });
@@ -74,7 +72,7 @@ export class ArtefactsService {
   /** The questions of the user's latest quizzes with a bot, the newest quiz first. */
   async recentPrompts(userId: string, botId: string): Promise<string[]> {
     const latest = await artefactsOf(this.db, userId)
-      .andWhere({ botId, type: 'quiz' })
+      .andWhere({ botId, type: 'quiz', ...IS_LATEST })
       .orderBy('artefact.createdAt', 'DESC')
       .limit(RECENT_QUIZZES)
       .getMany();
@@ -108,41 +106,5 @@ export class ArtefactsService {
     if (!(await insertIfNew(db, ArtefactEntity, row))) throw ApiError.notFound('artefact');
     changed('artefacts', row.id, row.botId);
     return toArtefact(row);
-  }
-
-  update(userId: string, id: string, { title, payload }: ArtefactPatch): Promise<Artefact> {
-    return this.feed.write(userId, async (write) => {
-      const artefact = await requireArtefact(write.db, userId, id);
-      const { type } = artefact;
-      if (payload) {
-        if (type !== 'flashcards') throw ApiError.ofFields({ payload: ONLY_FOR_DECKS });
-        await write.db.update(
-          ArtefactEntity,
-          { id },
-          payloadColumns(withCardIds({ type, payload })),
-        );
-      }
-      if (title && title !== artefact.title) {
-        await write.db.update(ArtefactEntity, { id }, { title });
-        await retitleAttempts(write, artefact, title);
-      }
-      write.changed('artefacts', id, artefact.botId);
-      const edited = await requireArtefact(write.db, userId, id);
-      if (payload && edited.type === 'flashcards') {
-        const keptCardIds = edited.payload.cards.map((card) => card.id);
-        await dropItems(write, edited, keptCardIds);
-      }
-      return edited;
-    });
-  }
-
-  remove(userId: string, id: string): Promise<void> {
-    return this.feed.write(userId, async (write) => {
-      const artefact = await requireArtefact(write.db, userId, id);
-      await announceDependants(write, artefact);
-      await dropItems(write, artefact);
-      await write.db.delete(ArtefactEntity, { id });
-      write.changed('artefacts', id, artefact.botId);
-    });
   }
 }

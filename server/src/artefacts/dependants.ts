@@ -1,42 +1,43 @@
-import { reportId, type Artefact } from '@lorefinch/core';
+import type { Artefact } from '@lorefinch/core';
+import { In } from 'typeorm';
 import { AttemptEntity } from '../attempts/attempt.entity.ts';
 import { ReportEntity } from '../attempts/report.entity.ts';
-import type { UserWrite } from '../changes/change-feed.service.ts';
+import { announceToClass } from '../bots/membership.ts';
+import { HELD_RECORD, type UserWrite } from '../changes/change-feed.service.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
 
-async function announceAttempts({ db, user, changed }: UserWrite, artefact: Artefact) {
-  const where = { artefactId: artefact.id, userId: user.id };
-  for (const { id } of await db.find(AttemptEntity, { where, select: { id: true } })) {
-    changed('attempts', id, artefact.botId);
-  }
+/** Tells all who have an artefact that it, or these versions of it, changed. */
+export async function announceArtefact(
+  write: UserWrite,
+  { id, botId, shared }: Artefact,
+  versionIds = [id],
+): Promise<void> {
+  if (shared) await announceToClass(write, botId, 'artefacts', versionIds);
+  else for (const versionId of versionIds) write.changed('artefacts', versionId, botId);
 }
 
 /** Attempts have a copy of their quiz's title, since they outlive it. */
 export async function retitleAttempts(
-  write: UserWrite,
-  artefact: Artefact,
+  { db, changedFor }: UserWrite,
+  { id, botId }: Artefact,
   title: string,
 ): Promise<void> {
-  await write.db.update(
-    AttemptEntity,
-    { artefactId: artefact.id, userId: write.user.id },
-    { title },
-  );
-  await announceAttempts(write, artefact);
+  const where = { artefactId: id };
+  await db.update(AttemptEntity, where, { title });
+  changedFor('attempts', await db.find(AttemptEntity, { where, select: HELD_RECORD }), botId);
 }
 
 /**
- * Call it before deleting an artefact. The database then unlinks its reply and attempts and
- * deletes its reports, and this tells the user's devices.
+ * Call it before deleting artefacts. The database then unlinks their replies and attempts and
+ * deletes their reports, and this tells everyone's devices.
  */
-export async function announceDependants(write: UserWrite, artefact: Artefact): Promise<void> {
-  const { db, user, changed } = write;
-  const where = { artefactId: artefact.id, userId: user.id };
-  await announceAttempts(write, artefact);
-  for (const { id } of await db.find(MessageEntity, { where, select: { id: true } })) {
-    changed('messages', id, artefact.botId);
-  }
-  for (const { questionIndex } of await db.findBy(ReportEntity, where)) {
-    changed('reports', reportId(artefact.id, questionIndex), artefact.botId);
-  }
+export async function announceDependants(
+  { db, changedFor }: UserWrite,
+  botId: string,
+  artefactIds: string[],
+): Promise<void> {
+  const dependants = { where: { artefactId: In(artefactIds) }, select: HELD_RECORD };
+  changedFor('attempts', await db.find(AttemptEntity, dependants), botId);
+  changedFor('messages', await db.find(MessageEntity, dependants), botId);
+  changedFor('reports', await db.find(ReportEntity, dependants), botId);
 }

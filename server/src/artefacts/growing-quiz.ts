@@ -1,8 +1,7 @@
 import type { Artefact, Question } from '@lorefinch/core';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
-import { findArtefact } from './access.ts';
-import { ArtefactEntity, payloadColumns } from './artefact.entity.ts';
+import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
 
 /** False if the quiz has been deleted meanwhile. */
 export async function storeQuestions(
@@ -21,11 +20,14 @@ export async function storeQuestions(
 
 /** Ends the building of the quiz that answers a message, if there is one, and returns it. */
 export async function finishQuiz(
-  { db, user, changed }: UserWrite,
+  { db, changed }: UserWrite,
   messageId: string,
 ): Promise<Artefact<'quiz'> | undefined> {
   const reply = await db.findOneBy(MessageEntity, { replyToId: messageId });
-  const quiz = reply?.artefactId ? await findArtefact(db, user.id, reply.artefactId) : undefined;
+  // Read without the access check, since its maker may have left the lesson meanwhile.
+  const stored =
+    reply?.artefactId && (await db.findOneBy(ArtefactEntity, { id: reply.artefactId }));
+  const quiz = stored ? toArtefact(stored) : undefined;
   if (quiz?.type !== 'quiz') return undefined;
   await db.update(ArtefactEntity, { id: quiz.id }, { building: false });
   changed('artefacts', quiz.id, quiz.botId);

@@ -12,13 +12,15 @@ import { Injectable } from '@nestjs/common';
 import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
 import { requireQuiz } from '../artefacts/access.ts';
+import { onCorrectedQuestions } from '../artefacts/versions.ts';
 import { BotsService } from '../bots/bots.service.ts';
+import { notLeftBy } from '../bots/membership.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
 import { recountDays } from '../progress/score-totals.ts';
-import { queueMisses } from '../reviews/queue.ts';
+import { dropItems, queueMisses } from '../reviews/queue.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { creditedDay } from '../users/counted-day.ts';
@@ -45,13 +47,15 @@ export class AttemptsService {
     if (artefactId) await requireQuiz(this.db, userId, artefactId);
     const attempts = this.db
       .createQueryBuilder(AttemptEntity, 'attempt')
-      .where({ userId, ...(botId && { botId }), ...(artefactId && { artefactId }) });
+      .where({ userId, ...(botId && { botId }), ...(artefactId && { artefactId }) })
+      .andWhere(notLeftBy(userId));
     const found = (await newestFirst(attempts, 'finishedAt', query)).map(toAttempt);
     return toPage(found, Number(query.limit), ({ finishedAt, id }) => timePosition(finishedAt, id));
   }
 
   async load(userId: string, ids: string[]): Promise<Attempt[]> {
-    return (await this.db.findBy(AttemptEntity, { userId, id: In(ids) })).map(toAttempt);
+    const where = { userId, id: In(ids), ...notLeftBy(userId) };
+    return (await this.db.findBy(AttemptEntity, where)).map(toAttempt);
   }
 
   create(userId: string, { id = randomUUID(), ...input }: AttemptInput): Promise<Attempt> {
@@ -66,8 +70,20 @@ export class AttemptsService {
       write.changed('attempts', id, attempt.botId);
       await recountDays(write, attempt.botId, [attempt.day]);
       await queueMisses(write, quiz, toAttempt(attempt));
+      await this.dropCorrectedMisses(write, quiz);
       await this.usage.markStudied(write, attempt.day);
       return toAttempt(attempt);
+    });
+  }
+
+  /** An attempt can arrive after its quiz was corrected. A faulty question isn't worth learning. */
+  private async dropCorrectedMisses(write: UserWrite, quiz: Artefact<'quiz'>): Promise<void> {
+    if (!quiz.replacedById) return;
+    const userId = write.user.id;
+    const { payload } = await requireQuiz(write.db, userId, quiz.replacedById);
+    await dropItems(write, quiz.botId, {
+      userId,
+      ...onCorrectedQuestions(quiz, payload.questions),
     });
   }
 

@@ -1,12 +1,14 @@
 import { problem, type Artefact, type Attempt } from '@lorefinch/core';
+import { requireBuilt } from '../artefacts/access.ts';
 import { ApiError } from '../http/api-error.ts';
 
 /** Refuses answers that don't fit the quiz. */
 export function checkSitting(
-  { building, payload: { questions } }: Artefact<'quiz'>,
+  quiz: Artefact<'quiz'>,
   { answers, questionIndexes }: Pick<Attempt, 'answers' | 'questionIndexes'>,
 ): void {
-  if (building) throw new ApiError('conflict', 'This quiz is still being built.');
+  requireBuilt(quiz);
+  const { questions } = quiz.payload;
 
   for (const [place, index] of questionIndexes?.entries() ?? []) {
     const field = `questionIndexes[${place}]`;

@@ -11,6 +11,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
 import { requireQuiz } from '../artefacts/access.ts';
+import { notLeftBy } from '../bots/membership.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -27,7 +28,8 @@ export class ReportsService {
   ) {}
 
   async load(userId: string, ids: string[]): Promise<Report[]> {
-    return (await this.db.findBy(ReportEntity, { userId, id: In(ids) })).map(toReport);
+    const where = { userId, id: In(ids), ...notLeftBy(userId) };
+    return (await this.db.findBy(ReportEntity, where)).map(toReport);
   }
 
   /** The indexes of the questions that the user has reported in a quiz. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Bot, BotInput, BotPatch, Page, PageQuery } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { EntityManager, In } from 'typeorm';
+import { EntityManager, In, IsNull, Not } from 'typeorm';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -9,10 +9,16 @@ import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
 import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
 import { BotEntity } from './bot.entity.ts';
+import { announceToClass } from './membership.ts';
 import { ThreadEntity, toBot } from './thread.entity.ts';
 
-const threadsWithBots = (db: EntityManager) =>
-  db.createQueryBuilder(ThreadEntity, 'thread').innerJoinAndSelect('thread.bot', 'bot');
+type Revision = Partial<BotEntity> | Promise<Partial<BotEntity>>;
+
+const threadsOf = (db: EntityManager, userId: string) =>
+  db
+    .createQueryBuilder(ThreadEntity, 'thread')
+    .innerJoinAndSelect('thread.bot', 'bot')
+    .where({ userId, leftAt: IsNull() });
 
 @Injectable()
 export class BotsService {
@@ -24,7 +30,7 @@ export class BotsService {
 
   /** The access check for all that belongs to a bot. */
   async requireThread(db: EntityManager, userId: string, botId: string): Promise<ThreadEntity> {
-    const thread = await threadsWithBots(db).where({ userId, botId }).getOne();
+    const thread = await threadsOf(db, userId).andWhere({ botId }).getOne();
     if (!thread) throw ApiError.notFound('bot');
     return thread;
   }
@@ -42,8 +48,7 @@ export class BotsService {
 
   async list(userId: string, query: PageQuery): Promise<Page<Bot>> {
     const limit = Number(query.limit);
-    const threads = threadsWithBots(this.db)
-      .where({ userId })
+    const threads = threadsOf(this.db, userId)
       .orderBy({ 'thread.lastUsedAt': 'DESC', 'thread.botId': 'DESC' })
       .limit(limit + 1);
     if (query.cursor) {
@@ -57,8 +62,17 @@ export class BotsService {
   }
 
   async load(userId: string, ids: string[]): Promise<Bot[]> {
-    const threads = threadsWithBots(this.db).where({ userId, botId: In(ids) });
+    const threads = threadsOf(this.db, userId).andWhere({ botId: In(ids) });
     return (await threads.getMany()).map(toBot);
+  }
+
+  /** Those of a user's records that aren't in a lesson which they have left. */
+  async withoutLeft<Held extends { botId: string }>(
+    userId: string,
+    records: Held[],
+  ): Promise<Held[]> {
+    const left = await this.db.findBy(ThreadEntity, { userId, leftAt: Not(IsNull()) });
+    return records.filter((record) => !left.some(({ botId }) => botId === record.botId));
   }
 
   create(userId: string, { id = randomUUID(), ...fields }: BotInput): Promise<Bot> {
@@ -77,20 +91,29 @@ export class BotsService {
   }
 
   update(userId: string, botId: string, patch: BotPatch): Promise<Bot> {
-    return this.feed.write(userId, async (write) => {
+    return this.revise(userId, botId, () => patch);
+  }
+
+  /** Changes an owner's bot for them and its members, by what `decide` returns under the lock. */
+  revise(
+    userId: string,
+    botId: string,
+    decide: (write: UserWrite, bot: BotEntity) => Revision,
+  ): Promise<Bot> {
+    return this.feed.writeToClass(userId, botId, async (write) => {
       const thread = await this.requireOwned(write.db, userId, botId);
-      await write.db.save(write.db.merge(BotEntity, thread.bot, patch));
-      write.changed('bots', botId);
+      await write.db.save(write.db.merge(BotEntity, thread.bot, await decide(write, thread.bot)));
+      await announceToClass(write, botId, 'bots', [botId]);
       return toBot(thread);
     });
   }
 
   remove(userId: string, botId: string): Promise<void> {
-    return this.feed.write(userId, async (write) => {
+    return this.feed.writeToClass(userId, botId, async (write) => {
       await this.requireOwned(write.db, userId, botId);
       await announceOrphanedNotes(write, { botId });
+      await announceToClass(write, botId, 'bots', [botId]);
       await write.db.delete(BotEntity, { id: botId });
-      write.changed('bots', botId);
     });
   }
 

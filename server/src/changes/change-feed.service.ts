@@ -5,6 +5,14 @@ import { ApiError } from '../http/api-error.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { ChangeEntity } from './change.entity.ts';
 
+/** A record, and a user whose devices keep it. */
+export interface HeldRecord {
+  userId: string;
+  id: string;
+}
+
+export const HELD_RECORD = { userId: true, id: true } as const;
+
 /** A transaction that holds one user's lock. */
 export interface UserWrite {
   db: EntityManager;
@@ -12,9 +20,12 @@ export interface UserWrite {
   user: UserEntity;
   /** Tells the user's devices that a record was made, edited or deleted. */
   changed: (kind: RecordKind, recordId: string, parentBotId?: string) => void;
+  /** The same for each record's own user. Only `writeToClass` may name anyone else. */
+  changedFor: (kind: RecordKind, records: HeldRecord[], parentBotId?: string) => void;
 }
 
-type Change = Pick<ChangeEntity, 'kind' | 'recordId'> & { parentBotId?: string };
+type Change = Pick<ChangeEntity, 'userId' | 'kind' | 'recordId'> & { parentBotId?: string };
+type Work<Result> = (write: UserWrite) => Promise<Result>;
 
 @Injectable()
 export class ChangeFeed {
@@ -25,24 +36,42 @@ export class ChangeFeed {
    * else, so one user's writes can't deadlock and they commit in the order of their sequence
    * numbers: a device that has seen a number has missed nothing below it.
    */
-  write<Result>(userId: string, work: (write: UserWrite) => Promise<Result>): Promise<Result> {
-    return this.db.transaction(async (db) => {
-      const user = await db.findOne(UserEntity, {
-        where: { id: userId },
-        lock: { mode: 'for_no_key_update' },
-      });
-      if (!user) throw ApiError.unauthorized();
+  write<Result>(userId: string, work: Work<Result>): Promise<Result> {
+    return this.db.transaction((db) => this.run(db, userId, work));
+  }
 
-      const changes = new Map<string, Change>();
-      const result = await work({
-        db,
-        user,
-        changed: (kind, recordId, parentBotId) =>
-          changes.set(`${kind} ${recordId}`, { kind, recordId, parentBotId }),
-      });
-      if (changes.size > 0) await this.append(db, user, [...changes.values()]);
-      return result;
+  /**
+   * A write that, if the user owns the bot, may reach the records of all who ever joined it. It
+   * shuts out joins, and then locks those users in the order of their ids. Nobody waits for a class
+   * while holding a user, so even teachers in each other's classes can't deadlock.
+   */
+  writeToClass<Result>(userId: string, botId: string, work: Work<Result>): Promise<Result> {
+    return this.db.transaction(async (db) => {
+      const owned = await db.sql<unknown[]>`
+        SELECT pg_advisory_xact_lock(hashtextextended(${botId}, 0))
+        FROM bots WHERE id = ${botId} AND "ownerId" = ${userId}`;
+      if (owned.length > 0) {
+        await db.sql`
+          SELECT FROM users WHERE id IN (SELECT "userId" FROM threads WHERE "botId" = ${botId})
+          ORDER BY id FOR NO KEY UPDATE`;
+      }
+      return this.run(db, userId, work);
     });
+  }
+
+  /** Runs beside other joins, but wholly before or after any write to the class. */
+  writeToJoin<Result>(userId: string, botId: string, work: Work<Result>): Promise<Result> {
+    return this.db.transaction(async (db) => {
+      await db.sql`SELECT pg_advisory_xact_lock_shared(hashtextextended(${botId}, 0))`;
+      return this.run(db, userId, work);
+    });
+  }
+
+  /** Has the user's devices fetch again all that they were ever sent under a bot. */
+  async repeatUnder({ db, user, changed }: UserWrite, parentBotId: string): Promise<void> {
+    const where = { userId: user.id, parentBotId };
+    const earlier = await db.find(ChangeEntity, { where, order: { seq: 'ASC' } });
+    for (const { kind, recordId } of earlier) changed(kind, recordId, parentBotId);
   }
 
   /** Whether the user has this record, or once had it. */
@@ -62,19 +91,47 @@ export class ChangeFeed {
     return this.db.find(ChangeEntity, { where, order: { seq: 'DESC' }, take });
   }
 
-  private async append(db: EntityManager, user: UserEntity, changes: Change[]): Promise<void> {
-    const head = user.lastChangeSeq;
-    const rows = changes.map((change, index) => ({
-      ...change,
-      userId: user.id,
-      seq: head + index + 1,
-    }));
+  private async run<Result>(db: EntityManager, userId: string, work: Work<Result>) {
+    const user = await db.findOne(UserEntity, {
+      where: { id: userId },
+      lock: { mode: 'for_no_key_update' },
+    });
+    if (!user) throw ApiError.unauthorized();
+
+    const changes = new Map<string, Change>();
+    const add = (change: Change) =>
+      changes.set(`${change.userId} ${change.kind} ${change.recordId}`, change);
+    const result = await work({
+      db,
+      user,
+      changed: (kind, recordId, parentBotId) => add({ userId, kind, recordId, parentBotId }),
+      changedFor: (kind, records, parentBotId) => {
+        for (const held of records)
+          add({ userId: held.userId, kind, recordId: held.id, parentBotId });
+      },
+    });
+    if (changes.size > 0) await this.append(db, [...changes.values()]);
+    return result;
+  }
+
+  /** One statement, however many users there are. */
+  private async append(db: EntityManager, changes: Change[]): Promise<void> {
+    const counts: Record<string, number> = {};
+    const rows = changes.map((change) => {
+      const seq = (counts[change.userId] ?? 0) + 1;
+      counts[change.userId] = seq;
+      return { ...change, seq };
+    });
     await db.sql`
-      WITH advanced AS (
-        UPDATE users SET "lastChangeSeq" = ${head + rows.length} WHERE id = ${user.id}
+      WITH counts (by_user) AS (SELECT ${JSON.stringify(counts)}::jsonb), advanced AS (
+        UPDATE users SET "lastChangeSeq" = "lastChangeSeq" + (by_user -> id::text)::int
+        FROM counts WHERE id = ANY(${Object.keys(counts)})
+        RETURNING id AS "userId", "lastChangeSeq" - (by_user -> id::text)::int AS head
       )
-      INSERT INTO changes
-      SELECT * FROM json_populate_recordset(NULL::changes, ${JSON.stringify(rows)})
+      INSERT INTO changes ("userId", kind, "recordId", seq, "parentBotId")
+      SELECT "userId", kind, "recordId", head + seq, "parentBotId"
+      FROM json_populate_recordset(NULL::changes, ${JSON.stringify(rows)})
+      JOIN advanced USING ("userId")
       ON CONFLICT ("userId", kind, "recordId") DO UPDATE SET seq = excluded.seq`;
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
+import { notLeftBy } from '../bots/membership.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { countedDay } from '../users/counted-day.ts';
@@ -31,7 +32,7 @@ export class ProgressService {
     const [studiedDays, botTotals, dayTotals, latest] = await Promise.all([
       this.usage.studiedDays(user.id),
       totalsByBot(this.db, user.id),
-      this.db.findBy(ScoreTotalEntity, { userId: user.id, day: In(dates) }),
+      this.db.findBy(ScoreTotalEntity, { userId: user.id, day: In(dates), ...notLeftBy(user.id) }),
       latestScores(this.db, user.id),
     ]);
     return {

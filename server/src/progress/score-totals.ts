@@ -22,7 +22,8 @@ export const totalsByBot = (db: EntityManager, userId: string) =>
   db.sql<(ScoreTotal & { botId: string })[]>`
     SELECT "botId", sum(taken)::int AS taken, sum(scored)::int AS scored,
       sum("scoreSum")::int AS "scoreSum"
-    FROM score_totals WHERE "userId" = ${userId}
+    FROM score_totals JOIN threads USING ("userId", "botId")
+    WHERE "userId" = ${userId} AND "leftAt" IS NULL
     GROUP BY "botId" ORDER BY max(day) DESC, "botId"`;
 
 /** The scores that each bot's improvement compares, newest first. The user's own are among them. */
@@ -34,4 +35,4 @@ export const latestScores = (db: EntityManager, userId: string) =>
         AND "questionIndexes" IS NULL AND score IS NOT NULL
       ORDER BY "finishedAt" DESC, seq DESC LIMIT ${IMPROVEMENT_SCORES}
     ) latest
-    WHERE "userId" = ${userId} ORDER BY "finishedAt" DESC, seq DESC`;
+    WHERE "userId" = ${userId} AND "leftAt" IS NULL ORDER BY "finishedAt" DESC, seq DESC`;

@@ -6,8 +6,9 @@ import {
   type ReviewItem,
 } from '@lorefinch/core';
 import { newReviewItem, reviewItemId, withReview } from '@lorefinch/core/schedule';
-import { In, Not, type EntityManager } from 'typeorm';
-import type { UserWrite } from '../changes/change-feed.service.ts';
+import type { EntityManager, FindOptionsWhere } from 'typeorm';
+import { notLeftBy } from '../bots/membership.ts';
+import type { HeldRecord, UserWrite } from '../changes/change-feed.service.ts';
 import { ReviewItemEntity } from './review-item.entity.ts';
 
 const IS_NOT_REPORTED = `NOT EXISTS (
@@ -17,7 +18,10 @@ const IS_NOT_REPORTED = `NOT EXISTS (
 
 /** A reported question is left out. It keeps its row, for when the report is undone. */
 export const queueOf = (db: EntityManager, userId: string) =>
-  db.createQueryBuilder(ReviewItemEntity, 'item').where({ userId }).andWhere(IS_NOT_REPORTED);
+  db
+    .createQueryBuilder(ReviewItemEntity, 'item')
+    .where({ userId, ...notLeftBy(userId) })
+    .andWhere(IS_NOT_REPORTED);
 
 export async function saveItems(
   { db, user, changed }: UserWrite,
@@ -60,22 +64,18 @@ export async function announceReported(
   }
 }
 
-/** Deletes an artefact's items, or only those of the cards that are not among `keptCardIds`. */
+/** Deletes a bot's items that match, whoever's they are. */
 export async function dropItems(
-  { db, user, changed }: UserWrite,
-  artefact: Artefact,
-  keptCardIds?: string[],
+  { db, changedFor }: UserWrite,
+  botId: string,
+  where: FindOptionsWhere<ReviewItemEntity>,
 ): Promise<void> {
   const dropped = await db
     .createQueryBuilder()
     .delete()
     .from(ReviewItemEntity)
-    .where({
-      artefactId: artefact.id,
-      userId: user.id,
-      ...(keptCardIds && { cardId: Not(In(keptCardIds)) }),
-    })
-    .returning('id')
+    .where(where)
+    .returning(['userId', 'id'])
     .execute();
-  for (const { id } of dropped.raw as { id: string }[]) changed('reviewItems', id, artefact.botId);
+  changedFor('reviewItems', dropped.raw as HeldRecord[], botId);
 }

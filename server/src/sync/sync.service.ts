@@ -53,7 +53,7 @@ export class SyncService {
       attempts: (userId, ids) => attempts.load(userId, ids),
       reports: (userId, ids) => reports.load(userId, ids),
       reviewItems: (userId, ids) => reviews.load(userId, ids),
-      messages: (userId, ids) => messages.load(userId, ids),
+      messages: async (userId, ids) => bots.withoutLeft(userId, await messages.load(userId, ids)),
     };
   }
 

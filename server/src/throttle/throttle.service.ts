@@ -12,6 +12,7 @@ const RULES = {
   password: { tries: 10, minutes: 15 },
   resetMail: { tries: 5, minutes: 60 },
   resetCode: { tries: 15, minutes: 60 },
+  joinCode: { tries: 10, minutes: 15 },
 } as const;
 
 type Rule = keyof typeof RULES;
@@ -34,9 +35,9 @@ export class ThrottleService implements OnModuleInit {
   }
 
   /** Call it before checking a guess, so that guesses sent together are all counted. */
-  async spend(rule: Rule, account: string): Promise<void> {
+  async spend(rule: Rule, account: string, db = this.db): Promise<void> {
     const now = this.clock.now();
-    const [{ tries, resetsAt }] = await this.db.sql<[ThrottleEntity]>`
+    const [{ tries, resetsAt }] = await db.sql<[ThrottleEntity]>`
       INSERT INTO throttles AS held (key, tries, "resetsAt")
       VALUES (${keyOf(rule, account)}, 1, ${addMinutes(now, RULES[rule].minutes)})
       ON CONFLICT (key) DO UPDATE SET
@@ -49,6 +50,23 @@ export class ThrottleService implements OnModuleInit {
         resetsAt: resetsAt.toISOString(),
       });
     }
+  }
+
+  /**
+   * Counts a guess only if it finds nothing. A right one leaves the count as it is, or anyone who
+   * knew one answer could guess on for ever. An account's guesses take turns.
+   */
+  guess<Found>(
+    rule: Rule,
+    account: string,
+    find: (db: EntityManager) => Promise<Found | null>,
+  ): Promise<Found | null> {
+    return this.db.transaction(async (db) => {
+      await this.spend(rule, account, db);
+      const found = await find(db);
+      if (found) await db.decrement(ThrottleEntity, { key: keyOf(rule, account) }, 'tries', 1);
+      return found;
+    });
   }
 
   async forgive(db: EntityManager, rule: Rule, account: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { problem, type User, type UserPatch } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { EntityManager } from 'typeorm';
+import { EntityManager, IsNull, Not } from 'typeorm';
+import { BotEntity } from '../bots/bot.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -51,6 +52,10 @@ export class UsersService {
   }
 
   async applyPatch({ db, user }: UserWrite, patch: Omit<UserPatch, 'plan'>): Promise<User> {
+    const published = { ownerId: user.id, joinCode: Not(IsNull()) };
+    if (patch.role === 'learner' && (await db.existsBy(BotEntity, published))) {
+      throw new ApiError('conflict', 'Unpublish your lessons before you become a learner.');
+    }
     const changes: Partial<UserEntity> = { ...patch, onboarded: user.onboarded || !!patch.role };
     if (patch.timeZone && patch.timeZone !== user.timeZone) {
       changes.dayAtZoneChange = countedDay(user, this.clock.now());

@@ -1,0 +1,29 @@
+import { botSchema, idParamsSchema, lessonStatsSchema, type IdParams } from '@lorefinch/core';
+import { Controller, Delete, Get, Param, Post } from '@nestjs/common';
+import { Caller } from '../auth/access.decorators.ts';
+import { Answers } from '../http/openapi.ts';
+import type { UserEntity } from '../users/user.entity.ts';
+import { LessonsService } from './lessons.service.ts';
+
+@Controller('bots/:id')
+export class LessonsController {
+  constructor(private readonly lessons: LessonsService) {}
+
+  @Post('publish')
+  @Answers(botSchema)
+  publish(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.lessons.publish(user.id, id);
+  }
+
+  @Delete('publish')
+  @Answers(botSchema)
+  unpublish(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.lessons.unpublish(user.id, id);
+  }
+
+  @Get('stats')
+  @Answers(lessonStatsSchema)
+  stats(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
+    return this.lessons.stats(user.id, id);
+  }
+}
