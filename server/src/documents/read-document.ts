@@ -1,6 +1,11 @@
 import type { SourceFormat } from '@lorefinch/core';
 import { cleanText } from './clean-text.ts';
-import type { ContentLimits, DocumentFile, ReadDocument } from './document.ts';
+import {
+  UnreadableDocument,
+  type ContentLimits,
+  type DocumentFile,
+  type ReadDocument,
+} from './document.ts';
 import { identify } from './identify.ts';
 import { refusal } from './refusals.ts';
 
@@ -10,20 +15,28 @@ type Reader = (bytes: Buffer, limits: ContentLimits) => Content | Promise<Conten
 
 // A process reads one file, so it loads that file's library alone.
 const READERS: Record<SourceFormat, () => Promise<Reader>> = {
-  pdf: async () => (await import('./formats/pdf.ts')).readPdf,
+  pdf: async () => (await import('./formats/pdf/pdf.ts')).readPdf,
   docx: async () => (await import('./formats/docx.ts')).readDocx,
   pptx: async () => (await import('./formats/pptx.ts')).readPptx,
   text: async () => (await import('./formats/text.ts')).readText,
 };
+
+async function orDamaged<Result>(parse: () => Result | Promise<Result>) {
+  try {
+    return await parse();
+  } catch (error) {
+    throw error instanceof UnreadableDocument ? error : refusal('damaged');
+  }
+}
 
 export async function readDocument(
   file: DocumentFile,
   limits: ContentLimits,
 ): Promise<ReadDocument> {
   const bytes = Buffer.from(file.bytes);
-  const format = identify(file.name, bytes);
+  const format = await orDamaged(() => identify(file.name, bytes));
   const read = await READERS[format]();
-  const content = await read(bytes, limits);
+  const content = await orDamaged(() => read(bytes, limits));
   const paged = Array.isArray(content);
   const parts = [content]
     .flat()

@@ -20,7 +20,8 @@ export interface ReadingJob {
   limits: ReadingLimits;
 }
 
-export type ReadingOutcome = ReadDocument | { reason: RefusalReason; message: string };
+export type ReadingOutcome =
+  ReadDocument | { reason: RefusalReason; message: string } | { fault: unknown };
 
 // The entry is in the same form as this file: compiled, or TypeScript that needs a loader.
 const EXTENSION = extname(import.meta.filename);
@@ -58,6 +59,7 @@ export async function readIsolated(job: ReadingJob, signal?: AbortSignal): Promi
     if (child.signalCode) throw refusal('too_complex');
     throw new Error(`The reading process ended with code ${String(child.exitCode)}`);
   }
+  if ('fault' in outcome) throw outcome.fault;
   if ('reason' in outcome) throw new UnreadableDocument(outcome.reason, outcome.message);
   return outcome;
 }

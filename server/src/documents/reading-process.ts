@@ -2,7 +2,6 @@ import { Worker } from 'node:worker_threads';
 import { UnreadableDocument } from './document.ts';
 import { readDocument } from './read-document.ts';
 import type { ReadingJob, ReadingOutcome } from './read-isolated.ts';
-import { refusal } from './refusals.ts';
 
 // Ends this process when it outgrows its memory or outlives the server. It runs in a thread,
 // since a busy parser never yields to a timer.
@@ -19,8 +18,8 @@ async function outcomeOf({ file, limits }: ReadingJob): Promise<ReadingOutcome> 
   try {
     return await readDocument(file, limits);
   } catch (error) {
-    const { reason, message } = error instanceof UnreadableDocument ? error : refusal('damaged');
-    return { reason, message };
+    if (!(error instanceof UnreadableDocument)) return { fault: error };
+    return { reason: error.reason, message: error.message };
   }
 }
 

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { docx, link, pptx, read, textOf } from './files.ts';
+
+const paragraph = (ns, text, more = '') =>
+  `<${ns}:p><${ns}:r><${ns}:t>${text}</${ns}:t></${ns}:r>${more}</${ns}:p>`;
+const table = (ns, ...cells) =>
+  `<${ns}:tbl><${ns}:tr>${cells.map((cell) => `<${ns}:tc>${paragraph(ns, cell)}</${ns}:tc>`).join('')}</${ns}:tr></${ns}:tbl>`;
+const twice = (xml) =>
+  `<mc:AlternateContent><mc:Choice>${xml}</mc:Choice><mc:Fallback>${xml}</mc:Fallback></mc:AlternateContent>`;
+const shape = (text, type = 'body') => `<p:sp><p:ph type="${type}"/>${paragraph('a', text)}</p:sp>`;
+
+test('a Word file gives its tables, exponents, footnotes and each text box once', async () => {
+  const box = `<w:pict><v:shape><v:textbox><w:txbxContent>${paragraph('w', 'Boxed')}</w:txbxContent></v:textbox></v:shape></w:pict>`;
+  const body = [
+    paragraph('w', 'Salt &amp; water', '<w:r><w:footnoteReference w:id="1"/></w:r>'),
+    table('w', 'Sodium', 'Na'),
+    paragraph(
+      'w',
+      '10',
+      '<w:r><w:rPr><w:vertAlign w:val="superscript"/></w:rPr><w:t>23</w:t></w:r>',
+    ),
+    `<w:p><w:r>${twice(box)}</w:r></w:p>`,
+  ];
+  const file = docx(body.join(''), `<w:footnote w:id="1">${paragraph('w', 'Brine')}</w:footnote>`);
+  expect(await textOf('a.docx', file)).toBe(
+    'Salt & water\n\nSodium | Na\n\n10^23\n\nBoxed\n\n- Brine',
+  );
+});
+
+test('slides are numbered as shown, not as stored', async () => {
+  const order = [1, 2, 11, 3, 4, 5, 6, 7, 8, 9, 10];
+  expect(await read('a.pptx', pptx(order.map((n) => [n, shape(`Topic ${n}`)])))).toEqual({
+    format: 'pptx',
+    pageCount: 11,
+    parts: order.map((n, index) => ({ page: index + 1, text: `Topic ${n}` })),
+  });
+});
+
+test('a slide gives its groups, tables and notes, without its number', async () => {
+  const slide = `<p:grpSp>${shape('Tides')}${twice(shape('Moon'))}</p:grpSp>${table('a', 'High', 'Noon')}`;
+  const file = pptx([[1, slide]], {
+    'ppt/slides/_rels/slide1.xml.rels': link('r1', 'notesSlide', '../notesSlides/notes7.xml'),
+    'ppt/notesSlides/notes7.xml': shape('Ask why') + shape('1', 'sldNum'),
+  });
+  expect(await textOf('a.pptx', file)).toBe('Tides\n\nMoon\n\nHigh | Noon\n\nAsk why');
+});
