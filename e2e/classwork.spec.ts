@@ -40,6 +40,10 @@ test('a teacher corrects and shares a quiz, which a student finds but cannot cha
   await button(page, 'Edit question 1').click();
   await field(page, 'Option D').fill('58');
   await page.getByRole('radio', { name: 'B', exact: true }).click();
+  await button(page, 'Add question').click();
+  await button(page, 'Remove question 1').click();
+  await button(page, 'Undo removing question 1').click();
+  await button(page, 'Remove question 2').click();
   await button(page, 'Save and share').click();
   await expect(field(page, 'Option D')).toHaveAccessibleDescription(/repeats an option/);
   await field(page, 'Option C').fill('48');

@@ -1,4 +1,3 @@
-import { questionSchema } from '@lorefinch/core';
 import { memo, useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { ItemCard, type ItemProps } from '@/components/Artefacts/editor/ItemCard
 import { Button } from '@/components/Button';
 import { QuestionFields } from './QuestionFields';
 import { QuestionPreview } from './QuestionPreview';
+import { quizFormSchema } from './quizFormSchema';
 import type { QuizForm } from './useQuizForm';
 
 type QuestionCardProps = ItemProps & Pick<QuizForm, 'control' | 'trigger'>;
@@ -21,7 +21,7 @@ export const QuestionCard = memo(function QuestionCard({
   const name = `questions.${index}` as const;
   const question = useWatch({ control, name });
   const hasProblem = Boolean(useFormState({ control, name }).errors.questions?.[index]);
-  const [isOpen, setOpen] = useState(() => !questionSchema.isValidSync(question));
+  const [isOpen, setOpen] = useState(() => !quizFormSchema.isValidSync({ questions: [question] }));
 
   // Typing in one option can mend its twin, which the form alone wouldn't check again.
   useEffect(() => {
