@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { joinInputSchema, type LessonPreview } from '@lorefinch/core';
+import { joinInputSchema, problem, type LessonPreview } from '@lorefinch/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSubmit } from '@/hooks/useSubmit';
-import { ignoreNotFound } from '@/services/failure';
+import { Failure, ignoreNotFound } from '@/services/failure';
 import { useAppDispatch } from '@/store/hooks';
 import { previewLesson } from '@/store/lessons/lessonsThunks';
 
@@ -28,6 +28,9 @@ export function useCodeForm(linkedCode = '') {
   };
 
   const submission = useSubmit(form, async ({ code }) => {
+    // An empty field shouldn't use up one of the account's guesses.
+    if (code === '')
+      throw new Failure('invalid_input', { problems: { code: problem('required') } });
     const lesson = await dispatch(previewLesson(code)).catch(ignoreNotFound);
     if (lesson) setFound({ code, lesson });
     else rejectCode();
