@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import type { NewSource } from '@/services/api/sourcesApi';
+import type { Upload } from '@/store/sources/uploadQueue';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -15,7 +15,7 @@ import { FormField, onNext } from '../FormField';
 interface PasteDialogProps {
   /** Text that hasn't been taken yet, to be changed. */
   earlier?: PastedSourceInput;
-  onAdd: (source: NewSource) => void;
+  onAdd: (source: Upload['source']) => void;
   onClose: () => void;
 }
 

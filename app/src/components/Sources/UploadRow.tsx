@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Upload } from '@/store/sources/uploadQueue';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
@@ -9,7 +10,6 @@ import { PasteDialog } from './PasteDialog';
 import { statusOf } from './sourceFacts';
 import { SourceLabel } from './SourceLabel';
 import { useStyles } from './Sources.styles';
-import type { Upload } from './uploadQueue';
 import type { Material } from './useMaterial';
 
 export function UploadRow({ upload, material }: { upload: Upload; material: Material }) {

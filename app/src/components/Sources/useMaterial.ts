@@ -1,10 +1,9 @@
 import type { Source } from '@lorefinch/core';
 import { useCallback, useEffect, useState } from 'react';
 import { useRemote } from '@/hooks/useRemote';
-import type { NewSource } from '@/services/api/sourcesApi';
 import { useAppDispatch } from '@/store/hooks';
 import { addSource, readSources, removeSource } from '@/store/sources/sourcesThunks';
-import { createUploadQueue, isAtStake, type Upload } from './uploadQueue';
+import { createUploadQueue, isAtStake, type Upload } from '@/store/sources/uploadQueue';
 
 const noSources = () => Promise.resolve<Source[]>([]);
 
@@ -46,7 +45,7 @@ export function useMaterial(botId: string | undefined) {
     remove,
     uploads,
     hasUnsent: uploads.some(isAtStake),
-    add: (source: NewSource) => queue.add(botId, source),
+    add: (source: Upload['source']) => queue.add(botId, source),
     finish: queue.finish,
     discard: ({ source, state }: Upload) => {
       queue.drop(source.id);

@@ -50,9 +50,10 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
   const done = useSubmit(
     form,
     saveThen((botId) => {
-      if (!bot) return navigation.replace('Chat', { botId });
-      showToast({ message: t('editor.saved') });
-      close();
+      if (bot) {
+        showToast({ message: t('editor.saved') });
+        close();
+      } else navigation.replace('Chat', { botId });
     }),
   );
   const toLesson = useSubmit(
