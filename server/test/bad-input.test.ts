@@ -107,7 +107,11 @@ describe.each(operations.filter(({ parameters }) => parameters.length))(
           place === 'path'
             ? path.replace(`{${name}}`, `x${text}`)
             : `${path}?${others}${name}=${text}`;
-        return learner.request(method, url, schema && GOOD);
+        return learner.request(
+          method,
+          url.replace('/bots/{id}/', `/bots/${bot.id}/`),
+          schema && GOOD,
+        );
       };
 
       expect((await send(`1&${name}=2`)).body.fields).toHaveProperty(name);

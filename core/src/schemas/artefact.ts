@@ -28,9 +28,9 @@ type EditedPayload = InferType<(typeof PAYLOAD_SCHEMAS)['quiz' | 'flashcards']>;
 /** Only a quiz's or a deck's payload can change. */
 export const artefactPatchSchema = record({
   title: title.optional(),
-  payload: mixed<EditedPayload>().when('.', ([given], schema) => {
+  payload: mixed<EditedPayload>().when('.', ([given]: unknown[], schema) => {
     if (given === undefined) return schema;
-    return PAYLOAD_SCHEMAS['questions' in Object(given) ? 'quiz' : 'flashcards'];
+    return PAYLOAD_SCHEMAS[given instanceof Object && 'questions' in given ? 'quiz' : 'flashcards'];
   }),
 });
 

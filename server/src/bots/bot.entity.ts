@@ -42,8 +42,12 @@ export class BotEntity {
   @Column('boolean', { default: false })
   isLesson!: boolean;
 
-  /** A bot is published while it has a code. */
-  @Column('text', { nullable: true, unique: true })
+  /**
+   * A bot is published while it has a code. The index is partial so that PostgreSQL doesn't take
+   * the code for a key: changing a key would wait for any upload to the bot that is under way.
+   */
+  @Column('text', { nullable: true })
+  @Index({ unique: true, where: '"joinCode" IS NOT NULL' })
   joinCode!: string | null;
 
   @Column('timestamptz')
