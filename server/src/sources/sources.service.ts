@@ -42,7 +42,7 @@ export class SourcesService {
     const { format, pageCount, parts } = await this.read(input, signal);
     const { passages, characters } = await passagesOf(parts);
     const opening = passages.slice(0, PREVIEW.passages).map(({ text }) => text);
-    const source: SourceEntity = {
+    const source = this.db.create(SourceEntity, {
       id,
       botId,
       name,
@@ -52,7 +52,7 @@ export class SourcesService {
       passageCount: passages.length,
       preview: clip(opening.join('\n\n'), PREVIEW.characters),
       createdAt: this.clock.now(),
-    };
+    });
 
     return this.changeMaterial(botId, async (db) => {
       const sentBefore = await db.findOneBy(SourceEntity, { id, botId });

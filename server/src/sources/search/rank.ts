@@ -24,13 +24,20 @@ export function rank(
   queries: Query[],
 ): Promise<Match[]> {
   return db.sql<Match[]>`
-    SELECT (number - 1)::integer AS query, "sourceId", position, place::integer,
-      score / ln(1 + ${passageCount}::float8) / (
+    WITH queries AS MATERIALIZED (
+      SELECT *, ln(1 + ${passageCount}::float8) * (
         SELECT sum(weight) FROM jsonb_to_recordset(terms) AS asked(weight float8)
-      ) AS closeness
-    FROM ROWS FROM (
-      jsonb_to_recordset(${JSON.stringify(queries)}) AS (terms jsonb, weight float8, effort integer)
-    ) WITH ORDINALITY AS queries(terms, weight, effort, number),
+      ) AS ideal
+      FROM ROWS FROM (
+        jsonb_to_recordset(${JSON.stringify(queries)})
+          AS (terms jsonb, weight float8, effort integer)
+      ) WITH ORDINALITY
+      -- Untold, the planner expects a hundred, and may find the plan worth the wait of compiling.
+      LIMIT ${queries.length}
+    )
+    SELECT (ordinality - 1)::integer AS query, "sourceId", position, place::integer,
+      score / ideal AS closeness
+    FROM queries,
     LATERAL (
       WITH found AS (
         SELECT asked.*, postings.*

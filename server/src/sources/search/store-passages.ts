@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { EntityManager } from 'typeorm';
-import type { PageText, PassageEntity } from '../passage.entity.ts';
+import type { PageText, PassageKey } from '../passage.entity.ts';
 import type { SourceEntity } from '../source.entity.ts';
 import { LONGEST_PASSAGE } from '../split.ts';
 import { STRENGTHS } from './posting.entity.ts';
@@ -20,7 +20,7 @@ function strengthOf(occurrences: number, length: number): number {
   return Math.floor((STRENGTHS * occurrences) / (occurrences + damping));
 }
 
-async function postingsOf(passages: PassageEntity[]) {
+async function postingsOf(passages: (PassageKey & PageText)[]) {
   const postings = new Map<string, { term: string; hits: number[] }>();
   const known = new Map<string, string[]>();
   for (const { position, text } of passages) {
