@@ -76,3 +76,12 @@ it('fills a bot exactly to its limit, however many uploads come at once', async 
 
   expect(tally(answers)).toEqual({ 201: 2, 413: 3 });
 });
+
+it('reads text in the encoding that its byte-order mark names', async () => {
+  const { upload } = await setUp();
+  const marked = (encoding) => Buffer.from('\uFEFFMarés 潮汐 🌊', encoding);
+
+  for (const bytes of [marked('utf8'), marked('utf16le'), marked('utf16le').swap16()]) {
+    expect((await upload('notes.txt', bytes)).body.preview).toBe('Marés 潮汐 🌊');
+  }
+});

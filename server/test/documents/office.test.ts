@@ -44,3 +44,21 @@ test('a slide gives its groups, tables and notes, without its number', async () 
   });
   expect(await textOf('a.pptx', file)).toBe('Tides\n\nMoon\n\nHigh | Noon\n\nAsk why');
 });
+
+test('an equation is read on one line, in Word and on a slide', async () => {
+  const m = (name, ...inside) => `<m:${name}>${inside.join('')}</m:${name}>`;
+  const run = (text) => m('r', m('t', text));
+  const square = m('sSup', m('e', run('𝑣')), m('sup', run('2')));
+  const root = m('rad', m('deg'), m('e', run('2g')));
+  const equation = m(
+    'oMath',
+    run('h&lt;'),
+    m('f', m('num', square, run('+1')), m('den', run('4'))),
+    root,
+  );
+  const text = 'So h<((v^2+1)/4)√(2g)';
+
+  expect(await textOf('a.docx', docx(paragraph('w', 'So ', equation)))).toBe(text);
+  expect(await textOf('a.docx', docx(paragraph('w', 'So ', m('oMathPara', equation))))).toBe(text);
+  expect(await textOf('a.pptx', pptx([[1, paragraph('a', 'So ', equation)]]))).toBe(text);
+});

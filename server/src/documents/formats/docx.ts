@@ -1,12 +1,17 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import mammoth from 'mammoth';
 import { unpackXml } from './archive.ts';
+import { equationText } from './equation.ts';
 import { raised, tableRow, type MarkupNode } from './markup.ts';
+
+const EQUATION = /<m:(oMathPara|oMath)(?:\s[^>]*)?(?<!\/)>[^]*?<\/m:\1>/g;
 
 export async function readDocx(bytes: Buffer): Promise<string> {
   // Mammoth inflates without a bound, so it is given only what was unpacked within one.
-  const buffer = Buffer.from(zipSync(unpackXml(bytes), { level: 0 }));
+  const files = unpackXml(bytes);
+  for (const [path, xml] of Object.entries(files)) files[path] = withEquationsAsText(xml);
+  const buffer = Buffer.from(zipSync(files, { level: 0 }));
   // Its plain-text output leaves out footnotes and the rows of tables.
   const { value: html } = await mammoth.convertToHtml(
     { buffer },
@@ -16,6 +21,16 @@ export async function readDocx(bytes: Buffer): Promise<string> {
     },
   );
   return parseDocument(html).children.map(textOf).join('');
+}
+
+/** Mammoth skips equations, so each becomes a run of text first, with its entities still escaped. */
+function withEquationsAsText(xml: Uint8Array) {
+  return strToU8(
+    strFromU8(xml).replace(EQUATION, (equation) => {
+      const { children } = parseDocument(equation, { xmlMode: true, decodeEntities: false });
+      return `<w:r><w:t>${children.map(equationText).join('')}</w:t></w:r>`;
+    }),
+  );
 }
 
 function textOf(node: MarkupNode): string {

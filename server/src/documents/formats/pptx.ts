@@ -4,6 +4,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import type { ContentLimits } from '../document.ts';
 import { refusal } from '../refusals.ts';
 import { unpackXml } from './archive.ts';
+import { equationText } from './equation.ts';
 import { raised, tableRow, type MarkupNode } from './markup.ts';
 
 const PRESENTATION = 'ppt/presentation.xml';
@@ -63,6 +64,9 @@ function textOf(node: MarkupNode): string {
       const baseline = parseInt(elements('rPr', children)[0]?.attribs.baseline ?? '0');
       return baseline > 0 ? raised(textIn(children)) : textIn(children);
     }
+    case 'oMathPara':
+    case 'oMath':
+      return equationText(node);
     case 'br':
     case 'p':
       return `${textIn(children)}\n`;

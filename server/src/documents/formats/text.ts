@@ -1,8 +1,10 @@
 import { isUtf8 } from 'node:buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { refusal } from '../refusals.ts';
 
 export function readText(bytes: Buffer): string {
-  // NUL is valid UTF-8, but in a text file it is half of a UTF-16 character.
-  if (!isUtf8(bytes) || bytes.includes(0)) throw refusal('encoding');
-  return bytes.toString('utf8');
+  const text = legacyHookDecode(bytes);
+  const isGarbled = text.includes('\0') || (text.includes('\uFFFD') && !isUtf8(bytes));
+  if (isGarbled) throw refusal('encoding');
+  return text;
 }
