@@ -33,6 +33,22 @@ describe('a shared artefact', () => {
     expect(await stats()).toEqual({ students: 1, averageScore: 80, quizzes: [] });
   });
 
+  it('takes a late result once unshared, only from a member who had it', async () => {
+    const { teacher, student, bot, share, join } = await startLesson(site);
+    const quiz = await share('quiz');
+    await teacher.delete(`/artefacts/${quiz.id}/share`);
+    const newcomer = await site.signUp();
+    await join(newcomer);
+    const answers = [0, 1, 0, 0, 0];
+
+    expect((await sit(student, quiz, answers)).score).toBe(80);
+    expect(await deviceOf(student)('reviewItems')).toEqual([]);
+    expect((await student.get(`/artefacts/${quiz.id}`)).status).toBe(404);
+    expect((await sit(newcomer, quiz, answers)).statusCode).toBe(404);
+    const neverShared = await storeArtefact(teacher, bot, 'quiz');
+    expect((await sit(student, neverShared, answers)).statusCode).toBe(404);
+  });
+
   it("takes a deck's edits to its members' queues", async () => {
     const { teacher, student, share } = await startLesson(site);
     const cards = ['Ebb', 'Flood'].map((front) => ({ front, back: 'A tide' }));

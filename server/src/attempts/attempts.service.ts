@@ -11,7 +11,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
-import { requireQuiz } from '../artefacts/access.ts';
+import { findUnsharedQuiz, requireQuiz } from '../artefacts/access.ts';
 import { onCorrectedQuestions } from '../artefacts/versions.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import { notLeftBy } from '../bots/membership.ts';
@@ -63,14 +63,18 @@ export class AttemptsService {
       const stored = await write.db.findOneBy(AttemptEntity, { id, userId });
       if (stored) return toAttempt(stored);
 
-      const quiz = await requireQuiz(write.db, userId, input.artefactId);
+      // An attempt made offline can arrive after its quiz was unshared.
+      const unshared = await findUnsharedQuiz(write.db, userId, input.artefactId);
+      const quiz = unshared ?? (await requireQuiz(write.db, userId, input.artefactId));
       const attempt = await this.graded(write, quiz, id, input);
       if (!(await insertIfNew(write.db, AttemptEntity, attempt)))
         throw ApiError.notFound('attempt');
       write.changed('attempts', id, attempt.botId);
       await recountDays(write, attempt.botId, [attempt.day]);
-      await queueMisses(write, quiz, toAttempt(attempt));
-      await this.dropCorrectedMisses(write, quiz);
+      if (!unshared) {
+        await queueMisses(write, quiz, toAttempt(attempt));
+        await this.dropCorrectedMisses(write, quiz);
+      }
       await this.usage.markStudied(write, attempt.day);
       return toAttempt(attempt);
     });
