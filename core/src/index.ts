@@ -22,6 +22,7 @@ export * from './schemas/review.ts';
 export * from './schemas/source.ts';
 export * from './schemas/sync.ts';
 export * from './text/blank.ts';
+export * from './text/citation-marks.ts';
 export * from './text/length.ts';
 export * from './text/search.ts';
 export * from './text/sentences.ts';

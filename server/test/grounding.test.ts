@@ -97,3 +97,14 @@ it("guides with hints in a teacher's bot until that is switched off", async () =
   await learner.patch(`/bots/${bot.id}`, { hintsFirst: false });
   expect(await givesHints()).toBe(false);
 });
+
+it('takes an invented mark out of the stored reply, but not an index or an interval', async () => {
+  const { learner, bot } = await studying(BORE);
+  model.queue('Read `depth [6]` and h[6] on [7, 9]. It runs upriver [6].');
+  await learner.chat(bot, 'What is a bore?');
+
+  expect((await learner.thread(bot))[1]).toMatchObject({
+    text: 'Read `depth [6]` and h[6] on [7, 9]. It runs upriver.',
+    citations: [],
+  });
+});

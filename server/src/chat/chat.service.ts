@@ -13,7 +13,7 @@ import { Transcript, type Exchange } from '../messages/transcript.service.ts';
 import { LanguageModel, type ModelResult } from '../model/language-model.ts';
 import { chatPrompt } from '../prompts/chat-prompt.ts';
 import { SETTINGS, type Settings } from '../runtime/settings.ts';
-import { citedIn } from '../sources/citations.ts';
+import { citedIn, withoutInvented } from '../sources/citations.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import type { UserEntity } from '../users/user.entity.ts';
 import { artefactRequestOf } from './artefact-request.ts';
@@ -71,7 +71,8 @@ export class ChatService {
     const result = await this.turns.produce(turn, listener.signal, async (brief, signal) => {
       const prompt = chatPrompt(brief, turn.context, this.settings.promptBudgetChars);
       const answer = await this.model.complete({ ...prompt, signal, onText: listener.onText });
-      return { ...answer, citations: citedIn(answer.text, brief.passages) };
+      const text = withoutInvented(answer.text, brief.passages);
+      return { ...answer, text, citations: citedIn(text, brief.passages) };
     });
     return this.turns.settle(turn, (write) => this.store(write, turn, result));
   }
