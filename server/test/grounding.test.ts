@@ -87,14 +87,17 @@ it('builds an artefact on the material, without citation marks', async () => {
   expect(body.artefact.payload.text).toBe('A bore runs upriver.');
 });
 
-it("guides with hints in a teacher's bot until that is switched off", async () => {
+it('guides with hints once published, unless the teacher has chosen', async () => {
   const { learner, bot, promptFor } = await studying();
   const givesHints = async () => (await promptFor('Solve it')).includes('# Guide with hints');
 
-  expect(await givesHints()).toBe(false);
   await learner.patch('/me', { role: 'teacher' });
+  expect(await givesHints()).toBe(false);
+  expect((await learner.makeBot({ hintsFirst: true })).hintsFirst).toBe(true);
+  await learner.post(`/bots/${bot.id}/publish`);
   expect(await givesHints()).toBe(true);
   await learner.patch(`/bots/${bot.id}`, { hintsFirst: false });
+  await learner.post(`/bots/${bot.id}/publish`);
   expect(await givesHints()).toBe(false);
 });
 

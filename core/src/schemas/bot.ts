@@ -75,7 +75,7 @@ export const botInputSchema = record({
   instructions: instructions.default(''),
   colour: colour.default(BOT_COLOURS[0]),
   icon: icon.default(BOT_ICONS[0]),
-  hintsFirst: flag().default(true),
+  hintsFirst: flag(),
 });
 
 export const botPatchSchema = record({

@@ -36,8 +36,9 @@ export class BotEntity {
   @Column('text')
   icon!: BotIcon;
 
-  @Column('boolean', { default: true })
-  hintsFirst!: boolean;
+  /** Null until the owner chooses. */
+  @Column('boolean', { nullable: true })
+  hintsFirst!: boolean | null;
 
   @Column('boolean', { default: false })
   isLesson!: boolean;
@@ -53,3 +54,5 @@ export class BotEntity {
   @Column('timestamptz')
   createdAt!: Date;
 }
+
+export const givesHintsFirst = (bot: BotEntity) => bot.hintsFirst ?? bot.isLesson;

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Message } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
+import { givesHintsFirst } from '../bots/bot.entity.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
@@ -186,8 +187,7 @@ export class TurnsService {
       bot: thread.bot,
       memorySummary: thread.memorySummary,
       learnerGoal: write.user.goal,
-      // A teacher who tries a bot before publishing it gets what the class will get.
-      hintsFirst: thread.bot.hintsFirst && (thread.bot.isLesson || write.user.role === 'teacher'),
+      hintsFirst: givesHintsFirst(thread.bot),
     };
     return { claim, thread, brief, background, userMessage, oldReply, context };
   }

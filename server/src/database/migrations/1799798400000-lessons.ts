@@ -3,7 +3,7 @@ import type { MigrationInterface, QueryRunner } from 'typeorm';
 export class Lessons1799798400000 implements MigrationInterface {
   async up(runner: QueryRunner): Promise<void> {
     await runner.query(`
-      ALTER TABLE bots ADD "hintsFirst" boolean NOT NULL DEFAULT true;
+      ALTER TABLE bots ADD "hintsFirst" boolean;
       ALTER TABLE bots DROP CONSTRAINT "bots_joinCode_key";
       CREATE UNIQUE INDEX ON bots ("joinCode") WHERE "joinCode" IS NOT NULL;
       ALTER TABLE threads ADD "joinedAt" timestamptz, ADD "leftAt" timestamptz;
