@@ -85,3 +85,11 @@ it('reads text in the encoding that its byte-order mark names', async () => {
     expect((await upload('notes.txt', bytes)).body.preview).toBe('Marés 潮汐 🌊');
   }
 });
+
+it('shortens a long name without losing its extension', async () => {
+  const { upload } = await setUp();
+  const { body } = await upload(`${'Tides'.repeat(49)}.md`, NOTES.text);
+
+  expect(body.name).toHaveLength(MAX_LENGTH.title);
+  expect(body.name.endsWith('.md')).toBe(true);
+});

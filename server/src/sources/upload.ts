@@ -60,5 +60,12 @@ export const SentSource = createParamDecorator((_data: unknown, context): NewSou
   if (!request.is('multipart')) return requireValid(pastedSourceInputSchema, body);
   if (!file) throw ApiError.ofFields({ file: problem('required') });
   const { id } = requireValid(uploadFieldsSchema, { ...body });
-  return { id, name: clip(toStorable(file.originalname), MAX_LENGTH.title), bytes: file.buffer };
+  return { id, name: shortName(toStorable(file.originalname)), bytes: file.buffer };
 });
+
+/** Keeps the extension, since a text file is known by it. */
+function shortName(name: string): string {
+  const [extension = ''] = /\.\w{1,8}$/.exec(name) ?? [];
+  const stem = name.slice(0, name.length - extension.length);
+  return clip(stem, MAX_LENGTH.title - extension.length) + extension;
+}
