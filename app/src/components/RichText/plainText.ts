@@ -43,11 +43,23 @@ function diagramWords(block: Block): string[] {
   return diagram ? outlineOf(diagram).map(({ text }) => text) : diagramLines(block.source);
 }
 
-/** Markdown's words without markup or TeX, a line for each block. Diagrams count only when alone. */
-export function plainText(markdown: string, options?: { inline?: boolean }): string {
-  const blocks = createParser()(markdown, options);
-  return linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
+interface WordsOptions {
+  inline?: boolean;
+  /** Tables count only when alone, for a place too small to make sense of their cells. */
+  prefersProse?: boolean;
 }
 
-export const replyWords = ({ text, citations }: Pick<Message, 'text' | 'citations'>) =>
-  plainText(withoutCitations(text, citations));
+/** Markdown's words without markup or TeX, a line for each block. Diagrams count only when alone. */
+export function plainText(
+  markdown: string,
+  { prefersProse, ...options }: WordsOptions = {},
+): string {
+  const blocks = createParser()(markdown, options);
+  const prose = prefersProse ? linesOf(blocks.filter(({ kind }) => kind !== 'table')) : '';
+  return prose || linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
+}
+
+export const replyWords = (
+  { text, citations }: Pick<Message, 'text' | 'citations'>,
+  options?: WordsOptions,
+) => plainText(withoutCitations(text, citations), options);

@@ -4,7 +4,7 @@ import { highlight } from './code/highlight';
 import { typeset } from './maths/typeset';
 import { createParser } from './parse/createParser';
 import { mendLastLine as mend } from './parse/mendLastLine';
-import { plainText } from './plainText';
+import { plainText, replyWords } from './plainText';
 
 const tex = String.raw;
 const parse = (text, options = {}) => createParser()(text, options);
@@ -155,4 +155,12 @@ test('highlighting keeps every character', () => {
       ).toBe(source);
     }),
   );
+});
+
+test('a preview has no citation marks, and a table only when there is no prose', () => {
+  const table = '| Tide | Moon |\n|---|---|\n| Neap | Half |';
+  const preview = (text) =>
+    replyWords({ text, citations: [{ number: 1 }] }, { prefersProse: true });
+  expect(preview(`${table}\n\nNeap tides are weak [1].`)).toBe('Neap tides are weak.');
+  expect(preview(table)).toBe('Tide, Moon\nNeap, Half');
 });

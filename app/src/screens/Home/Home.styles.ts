@@ -52,7 +52,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
-  when: { marginStart: 'auto' },
+  when: { flexShrink: 0, marginStart: 'auto' },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xl },
   options: { position: 'absolute', end: -space.xs, bottom: space.xs },
   skeletonLines: { flex: 1, gap: space.md },

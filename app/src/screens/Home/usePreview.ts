@@ -1,7 +1,7 @@
 import { clip, type Bot } from '@lorefinch/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { plainText } from '@/components/RichText/plainText';
+import { plainText, replyWords } from '@/components/RichText/plainText';
 import { useCached } from '@/hooks/useCached';
 import { botTagline } from '@/i18n';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
@@ -13,8 +13,8 @@ import {
 } from '@/store/chat/chatSelectors';
 import { useAppSelector } from '@/store/hooks';
 
-// One line is all that shows, so only a reply's opening is parsed.
-const PARSED_LENGTH = 600;
+// One line is all that shows, so only a reply's opening is parsed: enough to get past a table.
+const PARSED_LENGTH = 2000;
 const PREVIEW_LENGTH = 120;
 
 function useArtefactPreview(id: string | null | undefined) {
@@ -39,7 +39,10 @@ export function usePreview(bot: Bot) {
   const lastWords = useMemo(() => {
     if (!latest) return '';
     const text = clip(latest.text, PARSED_LENGTH);
-    const words = latest.role === 'bot' ? plainText(text) : t('home.fromYou', { text });
+    const words =
+      latest.role === 'bot'
+        ? replyWords({ ...latest, text }, { prefersProse: true })
+        : t('home.fromYou', { text });
     return clip(words.replace(/\s+/g, ' '), PREVIEW_LENGTH);
   }, [latest, t]);
 
