@@ -65,3 +65,47 @@ test('a teacher corrects and shares a quiz, which a student finds but cannot cha
   await otherDevice.goto(`quiz/${replacedById}/edit`);
   await expect(heading(otherDevice, 'Only your teacher can edit this')).toBeVisible();
 });
+
+test('a report opens the editor at its question, and Space turns hints off', async ({
+  page,
+  createAccount,
+}) => {
+  const teacher = await createAccount({ role: 'teacher' });
+  const { id: botId } = await teacher.createBot({ hintsFirst: true });
+  const { joinCode } = await teacher.call('POST', `/bots/${botId}/publish`);
+  const questions = Array.from({ length: 9 }, (_, index) => ({
+    prompt: `${index} × 0?`,
+    options: ['0', '1', '2', '3'],
+    correctIndex: 0,
+    explanation: 'No lots of anything make nothing.',
+  }));
+  const quiz = await teacher.call('POST', '/artefacts', {
+    botId,
+    type: 'quiz',
+    title: 'Zero',
+    payload: { questions },
+  });
+  await teacher.call('POST', `/artefacts/${quiz.id}/share`);
+  const students = await Promise.all(Array.from({ length: 3 }, () => createAccount()));
+  for (const student of students) {
+    await student.call('POST', '/join', { code: joinCode });
+    await student.call('POST', '/attempts', {
+      artefactId: quiz.id,
+      answers: questions.map(() => 0),
+      durationSec: 30,
+      finishedAt: new Date().toISOString(),
+    });
+  }
+  await students[0].call('PUT', `/artefacts/${quiz.id}/reports/6`);
+  await page.goto(`bots/${botId}/lesson`);
+  await signIn(page, teacher);
+
+  await page.getByText('1 report · check question 7').click();
+  await expect(page.getByRole('group', { name: 'Question 7' })).toBeInViewport({ ratio: 0.95 });
+
+  await page.goto(`editor/${botId}`);
+  const hints = page.getByRole('checkbox', { name: 'Guide with hints' });
+  await expect(hints).toBeChecked();
+  await hints.press('Space');
+  await expect(hints).not.toBeChecked();
+});

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { makeStyles, space } from '@/theme';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+
+export type ScreenScroller = ComponentRef<typeof KeyboardAwareScrollView>;
 
 interface ScreenProps {
   /** Stays at the top. */
@@ -16,6 +18,7 @@ interface ScreenProps {
   narrow?: boolean;
   /** Another page starts at its top. */
   page?: number;
+  scrollRef?: Ref<ScreenScroller>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -26,6 +29,7 @@ export function Screen({
   scroll = true,
   narrow,
   page,
+  scrollRef,
   contentStyle,
   children,
 }: ScreenProps) {
@@ -42,6 +46,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           key={page}
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scroller}
         >

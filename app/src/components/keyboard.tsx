@@ -1,7 +1,9 @@
+import type { RefAttributes } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView as AvoidingView,
   KeyboardAwareScrollView as AwareScrollView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +13,9 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 const CARET_CLEARANCE = 120;
 
 /** Keeps the focused field in view above the keyboard. */
-export function KeyboardAwareScrollView(props: ScrollViewProps) {
+export function KeyboardAwareScrollView(
+  props: ScrollViewProps & RefAttributes<KeyboardAwareScrollViewRef>,
+) {
   return <AwareScrollView bottomOffset={CARET_CLEARANCE} {...props} />;
 }
 

@@ -12,7 +12,7 @@ const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 
 /** react-native-web gives these roles only Enter. People also expect Space and the arrow keys. */
 export function keysForRole(role: Role): object | undefined {
   const groupRole = GROUP_ROLES[role];
-  if (!groupRole) return undefined;
+  if (!groupRole && role !== 'checkbox') return undefined;
 
   const onKeyDown = (event: KeyboardEvent<HTMLElement>) => {
     const control = event.currentTarget;
@@ -20,7 +20,7 @@ export function keysForRole(role: Role): object | undefined {
     if (event.key === ' ') {
       event.preventDefault();
       control.click();
-    } else if (step && !event.altKey && !event.metaKey) {
+    } else if (groupRole && step && !event.altKey && !event.metaKey) {
       event.preventDefault();
       const group = control.closest(`[role=${groupRole}]`);
       const members = Array.from(group?.querySelectorAll<HTMLElement>(`[role=${role}]`) ?? []);

@@ -45,7 +45,7 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
       Join: 'join/:code?',
       Review: 'review',
       Quiz: { path: 'quiz/:artefactId', parse: { timerSec: parseTimer } },
-      QuizEditor: 'quiz/:artefactId/edit',
+      QuizEditor: { path: 'quiz/:artefactId/edit', parse: { questionIndex: Number } },
       QuizResult: 'results/:attemptId',
       Flashcards: 'flashcards/:artefactId',
       DeckEditor: 'flashcards/:artefactId/edit',

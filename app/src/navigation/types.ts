@@ -25,7 +25,7 @@ export type AppStackParamList = {
   QuizResult: { attemptId: string };
   Flashcards: { artefactId: string };
   DeckEditor: { artefactId: string };
-  QuizEditor: { artefactId: string };
+  QuizEditor: { artefactId: string; questionIndex?: number };
   MindMap: { artefactId: string };
   Summary: { artefactId: string };
   Steps: { artefactId: string };

@@ -16,7 +16,8 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [showsAll, setShowsAll] = useState(false);
-  const edit = () => navigation.navigate('QuizEditor', { artefactId });
+  const edit = (questionIndex?: number) =>
+    navigation.navigate('QuizEditor', { artefactId, questionIndex });
 
   const notable =
     questions?.filter(({ missedShare, reports }) => missedShare > 0 || reports > 0) ?? [];
@@ -41,7 +42,7 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
           variant="link"
           label={t('classwork.editor.edit')}
           aria-label={t('classwork.quizzes.edit', { title })}
-          onPress={edit}
+          onPress={() => edit()}
           style={styles.link}
         />
       </View>
@@ -53,7 +54,11 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
         </Text>
       )}
       {(showsAll ? notable : leading).map((question) => (
-        <MissedQuestion key={question.index} question={question} onCheck={edit} />
+        <MissedQuestion
+          key={question.index}
+          question={question}
+          onCheck={() => edit(question.index)}
+        />
       ))}
       {foldedCount > 0 && (
         <Button

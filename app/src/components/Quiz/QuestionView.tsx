@@ -8,9 +8,8 @@ import { directionOf } from '../RichText/parse/direction';
 import { shield } from '../RichText/parse/shield';
 import { flowing } from '../RichText/platform';
 import { RichText } from '../RichText/RichText';
+import { letterOf } from './letterOf';
 import { Option } from './Option';
-
-const letterOf = (option: number) => 'ABCD'.charAt(option);
 
 interface QuestionViewProps {
   question: Question;

@@ -63,6 +63,8 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
   const hasLeftovers =
     materialPhase === 'incomplete' && material.uploads.some(({ failure }) => failure);
   const newBotLabel = savedId ? 'editor.startChatting' : 'editor.create';
+  const doneLabel = bot ? 'editor.save' : newBotLabel;
+  const awaitsMaterial = materialPhase === 'sending' && material.hasUnsent;
 
   const header = (
     <>
@@ -75,7 +77,7 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
       <Notice message={done.error} />
       {hasLeftovers && <Notice message={t('editor.materialLeft')} />}
       <Button
-        label={t(bot ? 'editor.save' : newBotLabel)}
+        label={t(awaitsMaterial ? 'editor.addingMaterial' : doneLabel)}
         loading={done.isSubmitting || materialPhase === 'sending'}
         onPress={done.submit}
       />

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { FormField } from '@/components/FormField';
+import { letterOf } from '@/components/Quiz/letterOf';
 import { Text } from '@/components/Text';
 import { OptionField } from './OptionField';
 import { useStyles } from './QuizEditor.styles';
 import type { QuizForm } from './useQuizForm';
-
-const letterOf = (option: number) => 'ABCD'.charAt(option);
 
 interface QuestionFieldsProps extends Pick<QuizForm, 'control'> {
   index: number;

@@ -14,12 +14,12 @@ import { blankQuestion, useQuizForm } from './useQuizForm';
 export function QuizEditorScreen({ route }: AppScreenProps<'QuizEditor'>) {
   return (
     <EditorGate artefactId={route.params.artefactId} type="quiz">
-      {(quiz) => <QuizEditor quiz={quiz} />}
+      {(quiz) => <QuizEditor quiz={quiz} openAt={route.params.questionIndex} />}
     </EditorGate>
   );
 }
 
-function QuizEditor({ quiz }: { quiz: Artefact<'quiz'> }) {
+function QuizEditor({ quiz, openAt }: { quiz: Artefact<'quiz'>; openAt?: number }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const draft = useQuizForm(quiz);
@@ -39,6 +39,7 @@ function QuizEditor({ quiz }: { quiz: Artefact<'quiz'> }) {
       draft={draft}
       list={{ ...questions, read }}
       maxItems={MAX_ITEMS.questions}
+      openAt={openAt}
       saveNote={isTaken || quiz.shared ? versionNote : undefined}
       hasProblem={(errors, index) => Boolean(errors.questions?.[index])}
       renderItem={(item) => <QuestionCard control={control} trigger={trigger} {...item} />}

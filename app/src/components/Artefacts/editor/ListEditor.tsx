@@ -1,8 +1,8 @@
 import type { Artefact } from '@lorefinch/core';
-import { Fragment, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { FieldErrors, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/Button';
 import { SharedLine } from '@/components/Classwork/SharedLine';
 import { useSharing } from '@/components/Classwork/useSharing';
@@ -11,7 +11,7 @@ import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { OfflineLine } from '@/components/OfflineLine';
-import { Screen } from '@/components/Screen';
+import { Screen, type ScreenScroller } from '@/components/Screen';
 import { useToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -28,6 +28,8 @@ interface ListEditorProps<Values extends FieldValues, Output, Item> {
   draft: ReturnType<typeof useDraftForm<Values, Output>>;
   list: ItemList<Item>;
   maxItems: number;
+  /** The index of the item that is in view at first. */
+  openAt?: number;
   /** What to know before saving a change. */
   saveNote?: string;
   hasProblem: (errors: FieldErrors<Values>, index: number) => boolean;
@@ -43,6 +45,7 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
   draft: { form, isResumed, dropDraft },
   list,
   maxItems,
+  openAt,
   saveNote,
   hasProblem,
   renderItem,
@@ -56,11 +59,19 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
   const showToast = useToast();
   const { fields } = list;
   const { isDirty } = form.formState;
-  const { pages, start, end, showItem } = usePages(fields.length);
+  const { pages, start, end, showItem } = usePages(fields.length, openAt);
   const { removedIndex, removeItem, putBack } = useRemovals(list);
   const guard = useLeaveGuard(isDirty);
   const { canShare, share } = useSharing(artefact);
   const [isSharing, setSharing] = useState(false);
+  const scrollRef = useRef<ScreenScroller>(null);
+  const hasScrolled = useRef(false);
+
+  const scrollOnceTo = ({ nativeEvent }: LayoutChangeEvent) => {
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  };
 
   const saveThen = (finish: (savedId: string) => unknown) => async (values: Output) => {
     await finish(isDirty ? await onSave(values) : artefact.id);
@@ -153,20 +164,20 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
   );
 
   return (
-    <Screen header={header} footer={footer} page={start}>
+    <Screen header={header} footer={footer} page={start} scrollRef={scrollRef}>
       {artefact.shared && <SharedLine artefact={artefact} />}
       {isResumed && <Notice kind="info" message={t('library.editor.resumed')} />}
       <Notice kind="info" message={saveNote} />
       {isFull && <Notice kind="info" message={words('full', { max: maxItems })} />}
       {fields.slice(start, end).map(({ id }, offset) => (
-        <Fragment key={id}>
+        <View key={id} onLayout={start + offset === openAt ? scrollOnceTo : undefined}>
           {renderItem({
             index: start + offset,
             canRemove: fields.length > 1,
             isLocked: isSubmitting,
             onRemove: removeItem,
           })}
-        </Fragment>
+        </View>
       ))}
       <ConfirmDialog
         visible={guard.isAsking}

@@ -7,9 +7,9 @@ const PAGE_SIZE = 40;
 const startOfPage = (index: number) => index - (index % PAGE_SIZE);
 
 /** Splits a list into pages, since a form with hundreds of fields is slow to draw and to type in. */
-export function usePages(count: number) {
+export function usePages(count: number, firstShown = 0) {
   const { t } = useTranslation();
-  const [shownItem, showItem] = useState(0);
+  const [shownItem, showItem] = useState(firstShown > 0 ? firstShown : 0);
   const start = startOfPage(Math.min(shownItem, count - 1));
   const pages = Array.from({ length: Math.ceil(count / PAGE_SIZE) }, (_, page) => {
     const first = page * PAGE_SIZE;

@@ -1,0 +1,1 @@
+export const letterOf = (option: number) => 'ABCD'.charAt(option);
