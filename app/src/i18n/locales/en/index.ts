@@ -15,10 +15,12 @@ import library from './library.json';
 import mindMap from './mindMap.json';
 import notes from './notes.json';
 import plans from './plans.json';
+import privacy from './privacy.json';
 import profile from './profile.json';
 import progress from './progress.json';
 import quiz from './quiz.json';
 import reader from './reader.json';
+import reminder from './reminder.json';
 import review from './review.json';
 import richText from './richText.json';
 import settings from './settings.json';
@@ -44,10 +46,12 @@ export const en = {
   mindMap,
   notes,
   plans,
+  privacy,
   profile,
   progress,
   quiz,
   reader,
+  reminder,
   review,
   richText,
   settings,
