@@ -17,10 +17,12 @@ import { problem } from '../validation/problems.ts';
 export const ROLES = ['learner', 'teacher'] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const PLANS = ['free', 'paid'] as const;
+const MAIL_LANGUAGES = ['en', 'pt'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
 export type Plan = (typeof PLANS)[number];
+export type MailLanguage = (typeof MAIL_LANGUAGES)[number];
 
 // yup alone passes slips such as ana@gmail and ana..b@gmail.com, which no reset code would reach.
 const emailFormat = string()
@@ -62,8 +64,10 @@ const resetCode = rawString()
 
 export const signUpSchema = record({ email, password: newPassword, timeZone });
 export const signInSchema = record({ email, password, timeZone });
-export const resetRequestSchema = record({ email });
+export const resetRequestSchema = record({ email, language: choice(MAIL_LANGUAGES) });
 export const resetConfirmSchema = record({ email, code: resetCode, password: newPassword });
+export const passwordChangeSchema = record({ password, newPassword });
+export const accountDeletionSchema = record({ password });
 
 export const userPatchSchema = record({
   role: choice(ROLES),
@@ -92,6 +96,8 @@ export type SignUpInput = InferType<typeof signUpSchema>;
 export type SignInInput = InferType<typeof signInSchema>;
 export type ResetRequestInput = InferType<typeof resetRequestSchema>;
 export type ResetConfirmInput = InferType<typeof resetConfirmSchema>;
+export type PasswordChangeInput = InferType<typeof passwordChangeSchema>;
+export type AccountDeletionInput = InferType<typeof accountDeletionSchema>;
 export type UserPatch = InferType<typeof userPatchSchema>;
 export type User = InferType<typeof userSchema>;
 export type Session = InferType<typeof sessionSchema>;

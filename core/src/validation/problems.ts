@@ -14,6 +14,7 @@ const WORDING = {
   bad_email: 'must be an e-mail address',
   bad_reset_code: 'must be {detail} digits',
   email_taken: 'already has an account',
+  wrong_password: 'is wrong',
   wrong_reset_code: 'is wrong or has expired',
 } as const;
 
