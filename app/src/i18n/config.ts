@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { FALLBACK_LANGUAGE, languageOf } from './languages';
 import { en } from './locales/en';
 
 declare module 'i18next' {
@@ -22,3 +23,5 @@ void i18n.use(initReactI18next).init({
   // React never reads text as markup.
   interpolation: { escapeValue: false },
 });
+
+export const currentLanguage = () => languageOf(i18n.language) ?? FALLBACK_LANGUAGE;

@@ -1,5 +1,6 @@
 import { QUESTION_COUNT, TIMER_SECONDS, type ThemeChoice, type User } from '@lorefinch/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LanguageChoice } from '@/i18n/languages';
 import { accountClosed, accountOpened, changesApplied } from '../events';
 
 export interface QuizSetup {
@@ -22,6 +23,9 @@ interface Preferences {
   expiredEmail: string | null;
   /** As it was last chosen. */
   quizSetup?: QuizSetup;
+  language?: LanguageChoice;
+  /** The daily reminder's local time as `HH:mm`, or null while it is off. */
+  reminderTime?: string | null;
 }
 
 const initialState: Preferences = { theme: 'system', themeIsUnsent: false, expiredEmail: null };
@@ -37,6 +41,12 @@ export const preferencesSlice = createSlice({
   reducers: {
     quizSetUp(state, { payload }: PayloadAction<QuizSetup>) {
       state.quizSetup = payload;
+    },
+    languageChosen(state, { payload }: PayloadAction<LanguageChoice>) {
+      state.language = payload;
+    },
+    reminderTimeChosen(state, { payload }: PayloadAction<string | null>) {
+      state.reminderTime = payload;
     },
     themeChosen(state, { payload }: PayloadAction<ThemeChoice>) {
       state.theme = payload;
@@ -55,14 +65,23 @@ export const preferencesSlice = createSlice({
       .addCase(accountClosed, (state, { payload }) => {
         state.expiredEmail = payload.expiredEmail;
         state.themeIsUnsent = false;
+        state.reminderTime = null;
       }),
   selectors: {
     selectQuizSetup: (state) => state.quizSetup ?? USUAL_QUIZ,
     selectThemeChoice: (state) => state.theme,
+    selectLanguageChoice: (state) => state.language ?? 'system',
+    selectReminderTime: (state) => state.reminderTime ?? null,
     selectExpiredEmail: (state) => state.expiredEmail,
   },
 });
 
-export const { quizSetUp, themeChosen } = preferencesSlice.actions;
-export const { selectQuizSetup, selectThemeChoice, selectExpiredEmail } =
-  preferencesSlice.selectors;
+export const { quizSetUp, languageChosen, reminderTimeChosen, themeChosen } =
+  preferencesSlice.actions;
+export const {
+  selectQuizSetup,
+  selectThemeChoice,
+  selectLanguageChoice,
+  selectReminderTime,
+  selectExpiredEmail,
+} = preferencesSlice.selectors;

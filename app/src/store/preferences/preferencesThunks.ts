@@ -1,7 +1,8 @@
 import type { ThemeChoice } from '@lorefinch/core';
+import type { LanguageChoice } from '@/i18n/languages';
 import type { Thunk } from '../context';
 import { sync } from '../sync/syncThunks';
-import { themeChosen } from './preferencesSlice';
+import { languageChosen, themeChosen } from './preferencesSlice';
 
 /** Applies at once, also offline. The next sync tells the server. */
 export const chooseTheme =
@@ -9,4 +10,10 @@ export const chooseTheme =
   (dispatch) => {
     dispatch(themeChosen(theme));
     void dispatch(sync());
+  };
+
+export const chooseLanguage =
+  (choice: LanguageChoice): Thunk =>
+  (dispatch) => {
+    dispatch(languageChosen(choice));
   };
