@@ -6,5 +6,8 @@
     window.localStorage.getItem('persist:lorefinch') ?? '{}',
   );
   const { theme } = JSON.parse(preferences);
-  if (theme === 'light' || theme === 'dark') document.documentElement.style.colorScheme = theme;
+  const page = document.documentElement;
+  if (theme === 'light' || theme === 'dark') page.style.colorScheme = theme;
+  const { backgroundColor } = window.getComputedStyle(page);
+  document.querySelector('meta[name="theme-color"]').content = backgroundColor;
 }

@@ -10,7 +10,7 @@ import { i18n } from '@/i18n/config';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashBoundary } from '@/screens/StartUp/CrashBoundary';
 import { StartUpGate } from '@/screens/StartUp/StartUpGate';
-import { createDeviceServices } from '@/services/deviceServices';
+import { createDeviceServices, type DeviceOptions } from '@/services/deviceServices';
 import { createStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
@@ -31,9 +31,9 @@ function ThemedApp() {
   );
 }
 
-export function App({ apiUrl }: { apiUrl: string }) {
+export function App({ apiUrl, billing }: DeviceOptions) {
   const [{ store, persistor }] = useState(() =>
-    createStore(createDeviceServices({ apiUrl }), AsyncStorage),
+    createStore(createDeviceServices({ apiUrl, billing }), AsyncStorage),
   );
 
   return (

@@ -1,11 +1,26 @@
 import { App } from '@lorefinch/app/src/App';
 import { registerRootComponent } from 'expo';
-import { bundleHost } from './bundleHost';
-
-const apiUrl = `http://${bundleHost}:${String(process.env.EXPO_PUBLIC_DEV_API_PORT)}`;
+import { useState } from 'react';
+import { apiUrl } from './apiUrl';
+import { createLocalBilling, type Verdict } from './localBilling';
+import { TestStore, type StoreVisit } from './TestStore';
 
 function DevApp() {
-  return <App apiUrl={apiUrl} />;
+  const [visit, setVisit] = useState<StoreVisit>();
+  const [billing] = useState(() =>
+    createLocalBilling(async (question) => {
+      const verdict = await new Promise<Verdict>((answer) => setVisit({ question, answer }));
+      setVisit(undefined);
+      return verdict;
+    }),
+  );
+
+  return (
+    <>
+      <App apiUrl={apiUrl} billing={billing} />
+      {visit && <TestStore {...visit} />}
+    </>
+  );
 }
 
 registerRootComponent(DevApp);

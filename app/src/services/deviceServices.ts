@@ -11,7 +11,11 @@ import type { Services } from './services';
 
 const DATABASE_NAME = 'lorefinch.db';
 
-export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
+export interface DeviceOptions extends Pick<Services, 'billing'> {
+  apiUrl: string;
+}
+
+export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Services {
   // Left alone, netinfo would check reachability against a third party's address.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
@@ -20,6 +24,7 @@ export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
 
   return {
     api: (credentials) => createApi({ apiUrl, fetch, credentials }),
+    billing,
     openCache: async (onWaiting) => {
       await holdDatabaseLock(onWaiting);
       return DeviceCache.open(await openDatabaseAsync(DATABASE_NAME));

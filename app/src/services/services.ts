@@ -1,4 +1,5 @@
 import type { Api, Credentials } from './api';
+import type { BillingService } from './billing';
 import type { DeviceCache } from './cache/deviceCache';
 
 type Unsubscribe = () => void;
@@ -6,6 +7,8 @@ type Unsubscribe = () => void;
 /** All that the store needs from the network and the device. */
 export interface Services {
   api: (credentials?: Credentials) => Api;
+  /** Without one nothing is sold, and the server's operator grants the paid plan. */
+  billing?: BillingService;
   /** `onWaiting` is called if another browser tab has the database, until that tab closes. */
   openCache: (onWaiting: () => void) => Promise<DeviceCache>;
   newId: () => string;

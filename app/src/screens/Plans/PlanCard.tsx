@@ -6,11 +6,20 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { useStyles } from './Plans.styles';
 
-export function PlanCard({ plan, isOwn }: { plan: Plan; isOwn: boolean }) {
+interface PlanCardProps {
+  plan: Plan;
+  isOwn: boolean;
+  isHighlighted: boolean;
+}
+
+export function PlanCard({ plan, isOwn, isHighlighted }: PlanCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card accessible style={[styles.plan, isOwn && styles.ownPlan]}>
+    <Card
+      accessible
+      style={[styles.plan, isHighlighted && (isOwn ? styles.ownPlan : styles.offeredPlan)]}
+    >
       <View style={styles.line}>
         <Text variant="bodyStrong">{t(`plans.names.${plan}`)}</Text>
         {isOwn && <Badge label={t('plans.yours')} />}

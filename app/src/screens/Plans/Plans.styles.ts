@@ -13,6 +13,7 @@ export const useStyles = makeStyles(({ colors, space }) => ({
     borderColor: colors.line,
   },
   ownPlan: { borderColor: colors.brandText },
+  offeredPlan: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
   figure: { fontSize: 40, lineHeight: 48 },
   benefit: { flexDirection: 'row', gap: space.sm },
   benefitText: { flex: 1 },

@@ -1,5 +1,5 @@
 import { PLANS } from '@lorefinch/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -10,11 +10,13 @@ import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { hasBilling } from '@/store/billing/billingThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session/sessionSlice';
 import { sync } from '@/store/sync/syncThunks';
 import { PlanCard } from './PlanCard';
 import { useStyles } from './Plans.styles';
+import { PurchaseActions } from './PurchaseActions';
 import { UsageCard } from './UsageCard';
 
 const ON_EVERY_PLAN = [
@@ -34,28 +36,39 @@ export function PlansScreen() {
   const navigation = useAppNavigation();
   const ownPlan = useAppSelector((state) => selectUser(state)?.plan);
   const dispatch = useAppDispatch();
+  const [isOnSale] = useState(() => dispatch(hasBilling()));
 
   // The plan may have been granted, or calls used on another device, since the last sync.
   useEffect(() => void dispatch(sync()), [dispatch]);
 
   if (!ownPlan) return null;
 
+  const goBack = () => navigation.goBack();
+  const highlighted = isOnSale ? 'paid' : ownPlan;
   const header = (
     <>
-      <Header title={t('plans.title')} onBack={() => navigation.goBack()} />
+      <Header title={t('plans.title')} onBack={goBack} />
       <OfflineLine />
     </>
   );
 
   return (
-    <Screen header={header}>
+    <Screen
+      header={header}
+      footer={isOnSale && <PurchaseActions ownPlan={ownPlan} onDone={goBack} />}
+    >
       <UsageCard />
       <View style={styles.plans}>
         {PLANS.map((plan) => (
-          <PlanCard key={plan} plan={plan} isOwn={plan === ownPlan} />
+          <PlanCard
+            key={plan}
+            plan={plan}
+            isOwn={plan === ownPlan}
+            isHighlighted={plan === highlighted}
+          />
         ))}
       </View>
-      <Notice kind="info" message={t(`plans.operator.${ownPlan}`)} />
+      {!isOnSale && <Notice kind="info" message={t(`plans.operator.${ownPlan}`)} />}
       <Card>
         <Text role="heading" aria-level={2} variant="label">
           {t('plans.everyPlan')}

@@ -1,1 +1,0 @@
-export const bundleHost = window.location.hostname;
