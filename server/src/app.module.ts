@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { AccountModule } from './account/account.module.ts';
 import { ArtefactsModule } from './artefacts/artefacts.module.ts';
 import { AttemptsModule } from './attempts/attempts.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.ts';
   imports: [
     AuthModule,
     UsersModule,
+    AccountModule,
     BotsModule,
     LessonsModule,
     MessagesModule,

@@ -9,6 +9,7 @@ export {
   type ModelResult,
 } from './model/language-model.ts';
 export { OpenAiCompatibleModel, type ModelSettings } from './model/openai-compatible-model.ts';
+export { PurchaseVerifier } from './plans/purchase-verifier.ts';
 export { chatPrompt } from './prompts/chat-prompt.ts';
 export { Clock, systemClock } from './runtime/clock.ts';
 export { createLogger, type Logger } from './runtime/logger.ts';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { clientOf, tally, times } from './support/client.ts';
 import { PASSWORD, startSite } from './support/site.ts';
 
-const { origin, visitor, signUp, signIn, sql, clock } = await startSite();
+const { origin, visitor, signUp, signIn, sql, clock, addServer } = await startSite();
 
 describe('signing up', () => {
   it('starts a session for a free learner who has yet to choose a role', async () => {
@@ -87,6 +87,14 @@ describe('signing in', () => {
     expect((await signIn(neighbour.email)).status).toBe(200);
     clock.advance({ minutes: 15 });
     expect((await signIn(target.email)).status).toBe(200);
+  });
+
+  it('keeps one count of guesses for all servers', async () => {
+    const { email } = await signUp();
+    await times(10, () => signIn(email, 'a guess'));
+    const elsewhere = visitor.at(await addServer());
+
+    expect((await elsewhere.post('/auth/login', { email, password: PASSWORD })).status).toBe(429);
   });
 
   it('forgets earlier slips once the password is right', async () => {

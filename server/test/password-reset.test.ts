@@ -72,6 +72,18 @@ it('treats known and unknown addresses alike, and mails only the known one', asy
   ]);
 });
 
+it.each([
+  [undefined, /^Your Lorefinch code is (\d{6})/],
+  ['pt', /^Seu código do Lorefinch é (\d{6})/],
+])('words the mail for the language %s', async (language, wording) => {
+  const { email } = await signUp();
+  await visitor.post('/auth/reset', { email, language });
+
+  const [, code] = wording.exec((await mailbox.nextMail(email)).text);
+
+  expect((await confirm(email, code)).status).toBe(204);
+});
+
 it('throttles guesses at a code', async () => {
   const guesses = await times(16, () => confirm('guessed@example.org', '123456'));
 

@@ -5,7 +5,7 @@ import { PAYLOADS, sit, storeArtefact } from './support/artefacts.ts';
 import { eventually } from './support/client.ts';
 import { startLesson } from './support/lessons.ts';
 import { OPEN_ON_PURPOSE, routeFinder } from './support/routes.ts';
-import { startSite } from './support/site.ts';
+import { PASSWORD, startSite } from './support/site.ts';
 
 const { middleware, listRoutes } = routeFinder();
 const site = await startSite({ middleware });
@@ -126,6 +126,9 @@ function triesOn({ bot, source, draft, quiz, own, attempt, message, note }) {
     ['DELETE /bots/:id/publish', [404, 403, 403], [botId]],
     ['DELETE /bots/:id', [404, 403, 403], [botId]],
     ['GET /sync', forAll(200)],
+    ['GET /me/export', forAll(200)],
+    ['POST /me/password', forAll(204), [], { password: PASSWORD, newPassword: text }],
+    ['DELETE /me', forAll(401), [], { password: PASSWORD }],
     ['POST /auth/logout', forAll(204)],
   ];
 }

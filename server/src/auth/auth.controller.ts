@@ -48,8 +48,8 @@ export class AuthController {
   @Post('reset')
   @Public()
   @AnswersNothing()
-  requestReset(@Body({ schema: resetRequestSchema }) { email }: ResetRequestInput) {
-    return this.resets.request(email);
+  requestReset(@Body({ schema: resetRequestSchema }) input: ResetRequestInput) {
+    return this.resets.request(input);
   }
 
   @Post('reset/confirm')

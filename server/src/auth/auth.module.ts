@@ -18,5 +18,6 @@ import { SessionsService } from './sessions.service.ts';
     SessionsService,
     { provide: APP_GUARD, useClass: SessionGuard },
   ],
+  exports: [SessionsService],
 })
 export class AuthModule {}

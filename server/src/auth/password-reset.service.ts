@@ -4,6 +4,7 @@ import {
   RESET_CODE_DIGITS,
   RESET_CODE_MINUTES,
   type ResetConfirmInput,
+  type ResetRequestInput,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -39,9 +40,9 @@ export class PasswordResetService {
   ) {}
 
   /** Returns before the address is looked up, so neither the answer nor its time can differ. */
-  async request(email: string): Promise<void> {
-    await this.throttle.spend('resetMail', email);
-    this.work.inBackground('mailing a reset code', this.mailCode(email));
+  async request(input: ResetRequestInput): Promise<void> {
+    await this.throttle.spend('resetMail', input.email);
+    this.work.inBackground('mailing a reset code', this.mailCode(input));
   }
 
   async confirm({ email, code, password }: ResetConfirmInput): Promise<void> {
@@ -62,7 +63,7 @@ export class PasswordResetService {
     });
   }
 
-  private async mailCode(email: string): Promise<void> {
+  private async mailCode({ email, language }: ResetRequestInput): Promise<void> {
     const expiresAt = addMinutes(this.clock.now(), RESET_CODE_MINUTES);
     const user = await this.users.findByEmail(email);
     if (!user) return;
@@ -72,7 +73,7 @@ export class PasswordResetService {
       { userId: user.id, codeHash: await hashSecret(code), triesLeft: TRIES_PER_CODE, expiresAt },
       ['userId'],
     );
-    await this.mailer.send(resetMail(email, code));
+    await this.mailer.send(resetMail(email, code, language));
   }
 
   /** The address's code, if it is still good for a try. */

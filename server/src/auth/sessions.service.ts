@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { EntityManager, LessThan, MoreThan } from 'typeorm';
+import { EntityManager, LessThan, MoreThan, Not } from 'typeorm';
 import { Clock } from '../runtime/clock.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { SessionEntity } from './session.entity.ts';
@@ -57,6 +57,10 @@ export class SessionsService implements OnModuleInit {
 
   async endAll(db: EntityManager, userId: string): Promise<void> {
     await db.delete(SessionEntity, { userId });
+  }
+
+  async endOthers(db: EntityManager, { userId, tokenHash }: SessionEntity): Promise<void> {
+    await db.delete(SessionEntity, { userId, tokenHash: Not(tokenHash) });
   }
 
   private daysAgo(days: number): Date {

@@ -6,9 +6,9 @@ import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
-import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
 import { BotEntity } from './bot.entity.ts';
+import { deleteBot } from './delete-bot.ts';
 import { announceToClass } from './membership.ts';
 import { ThreadEntity, toBot } from './thread.entity.ts';
 
@@ -111,9 +111,7 @@ export class BotsService {
   remove(userId: string, botId: string): Promise<void> {
     return this.feed.writeToClass(userId, botId, async (write) => {
       await this.requireOwned(write.db, userId, botId);
-      await announceOrphanedNotes(write, { botId });
-      await announceToClass(write, botId, 'bots', [botId]);
-      await write.db.delete(BotEntity, { id: botId });
+      await deleteBot(write, botId);
     });
   }
 

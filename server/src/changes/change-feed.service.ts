@@ -59,6 +59,27 @@ export class ChangeFeed {
     });
   }
 
+  /** The same for every bot that the user owns. Only a published one has joins to shut out. */
+  writeToAllClasses<Result>(userId: string, work: Work<Result>): Promise<Result> {
+    return this.db.transaction(async (db) => {
+      const shut = await db.sql<{ id: string }[]>`
+        SELECT id, pg_advisory_xact_lock(hashtextextended(id::text, 0))
+        FROM bots WHERE "ownerId" = ${userId} AND "joinCode" IS NOT NULL ORDER BY id`;
+      await db.sql`
+        SELECT FROM users WHERE id IN (
+          SELECT "userId" FROM threads JOIN bots ON bots.id = "botId" WHERE "ownerId" = ${userId}
+          UNION SELECT ${userId}::uuid)
+        ORDER BY id FOR NO KEY UPDATE`;
+      const publishedSince = await db.sql<unknown[]>`
+        SELECT id FROM bots WHERE "ownerId" = ${userId} AND "joinCode" IS NOT NULL
+          AND id <> ALL(${shut.map(({ id }) => id)})`;
+      if (publishedSince.length > 0) {
+        throw new ApiError('conflict', 'A lesson was published just now. Try again.');
+      }
+      return this.run(db, userId, work);
+    });
+  }
+
   /** Runs beside other joins, but wholly before or after any write to the class. */
   writeToJoin<Result>(userId: string, botId: string, work: Work<Result>): Promise<Result> {
     return this.db.transaction(async (db) => {

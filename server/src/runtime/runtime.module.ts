@@ -2,6 +2,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { EntityManager, type DataSource } from 'typeorm';
 import { Mailer } from '../mail/mailer.ts';
 import { LanguageModel } from '../model/language-model.ts';
+import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
 import { Clock } from './clock.ts';
 import { Leases } from './leases.ts';
 import { LOGGER, type Logger } from './logger.ts';
@@ -15,6 +16,8 @@ export interface ServerParts {
   mailer: Mailer;
   model: LanguageModel;
   logger: Logger;
+  /** Without one, only the operator can change a plan. */
+  purchaseVerifier?: PurchaseVerifier;
 }
 
 /** Lets any service inject the parts that the server was started with. */
@@ -26,6 +29,7 @@ export class RuntimeModule {
       { provide: Clock, useValue: parts.clock },
       { provide: Mailer, useValue: parts.mailer },
       { provide: LanguageModel, useValue: parts.model },
+      { provide: PurchaseVerifier, useValue: parts.purchaseVerifier },
       { provide: LOGGER, useValue: parts.logger },
       { provide: EntityManager, useValue: database.manager },
       { provide: PendingWork, useValue: work },

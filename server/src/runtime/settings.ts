@@ -56,6 +56,8 @@ const url = (protocol: RegExp, example: string) =>
       test: (value) => protocol.test(value) && URL.canParse(value),
     });
 
+const databaseUrl = url(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/lorefinch');
+
 const modelFields = {
   MODEL_BASE_URL: url(/^https?:\/\//, 'http://localhost:11434/v1'),
   MODEL_NAME: string().required(MISSING),
@@ -66,7 +68,7 @@ const modelFields = {
 };
 
 const environmentSchema = object({
-  DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/lorefinch'),
+  DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: wholeNumber(10, 1, 1_000),
   PORT: wholeNumber(3000, 0, 65_535),
   HOST: string(),
@@ -91,6 +93,11 @@ function checked<Values>(schema: Schema<Values> & { fields: object }, environmen
     if (!ValidationError.isError(error)) throw error;
     throw new SettingsError([...new Set(error.errors)].join('\n'));
   }
+}
+
+/** @throws SettingsError */
+export function readDatabaseUrl(environment: Environment): string {
+  return checked(object({ DATABASE_URL: databaseUrl }), environment).DATABASE_URL;
 }
 
 /** @throws SettingsError */

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInHour } from 'date-fns/constants';
-import { EntityManager, LessThan } from 'typeorm';
+import { EntityManager, In, LessThan } from 'typeorm';
 import { ApiError } from '../http/api-error.ts';
 import { Clock } from '../runtime/clock.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
@@ -71,5 +71,12 @@ export class ThrottleService implements OnModuleInit {
 
   async forgive(db: EntityManager, rule: Rule, account: string): Promise<void> {
     await db.delete(ThrottleEntity, { key: keyOf(rule, account) });
+  }
+
+  /** Removes every count that is kept under any of an account's names. */
+  async forget(db: EntityManager, names: string[]): Promise<void> {
+    const rules = Object.keys(RULES) as Rule[];
+    const keys = rules.flatMap((rule) => names.map((name) => keyOf(rule, name)));
+    await db.delete(ThrottleEntity, { key: In(keys) });
   }
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { problem, type User, type UserPatch } from '@lorefinch/core';
-import { Injectable } from '@nestjs/common';
+import { problem, type Plan, type User, type UserPatch } from '@lorefinch/core';
+import { Injectable, Optional } from '@nestjs/common';
 import { EntityManager, IsNull, Not } from 'typeorm';
 import { BotEntity } from '../bots/bot.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
+import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
 import { Clock } from '../runtime/clock.ts';
 import { countedDay } from './counted-day.ts';
 import { toUser, UserEntity } from './user.entity.ts';
@@ -22,6 +23,7 @@ export class UsersService {
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
     private readonly clock: Clock,
+    @Optional() private readonly purchases?: PurchaseVerifier,
   ) {}
 
   findByEmail(email: string): Promise<UserEntity | null> {
@@ -46,12 +48,12 @@ export class UsersService {
     throw ApiError.ofFields({ email: problem('email_taken') }, 'conflict');
   }
 
-  async update(userId: string, { plan, ...patch }: UserPatch): Promise<User> {
-    if (plan) throw new ApiError('forbidden', "Only this server's operator can change a plan.");
+  async update(userId: string, patch: UserPatch): Promise<User> {
+    if (patch.plan) await this.requirePurchase(userId, patch.plan);
     return this.feed.write(userId, (write) => this.applyPatch(write, patch));
   }
 
-  async applyPatch({ db, user }: UserWrite, patch: Omit<UserPatch, 'plan'>): Promise<User> {
+  async applyPatch({ db, user }: UserWrite, patch: UserPatch): Promise<User> {
     const published = { ownerId: user.id, joinCode: Not(IsNull()) };
     if (patch.role === 'learner' && (await db.existsBy(BotEntity, published))) {
       throw new ApiError('conflict', 'Unpublish your lessons before you become a learner.');
@@ -62,5 +64,14 @@ export class UsersService {
     }
     await db.update(UserEntity, { id: user.id }, changes);
     return toUser(db.merge<UserEntity>(UserEntity, user, changes));
+  }
+
+  private async requirePurchase(userId: string, plan: Plan): Promise<void> {
+    if (!this.purchases) {
+      throw new ApiError('forbidden', "Only this server's operator can change a plan.");
+    }
+    if (!(await this.purchases.confirms(userId, plan))) {
+      throw new ApiError('forbidden', "That purchase couldn't be confirmed.");
+    }
   }
 }

@@ -3,25 +3,33 @@ import { Faults } from './faults.ts';
 import { MovableClock } from './movable-clock.ts';
 import { serveOnLoopback } from './serve.ts';
 import { settingsFor, startSurroundings } from './surroundings.ts';
+import { trustingVerifier } from './trusting-verifier.ts';
 
 export { settingsFor, startSurroundings };
 
 export interface StackOptions extends Partial<Pick<ServerOptions, 'logger' | 'webRoot'>> {
   /** Settings to add or replace, by their names in the environment. */
   env?: Record<string, string>;
+  /** Lets users set their own plan, as under `npm run dev`. */
+  purchases?: boolean;
 }
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 /** Starts the real server in this process, on a scratch database and the stand-ins. */
-export async function startStack({ env, ...parts }: StackOptions = {}) {
+export async function startStack({ env, purchases, ...parts }: StackOptions = {}) {
   const surroundings = await startSurroundings();
   const { database, mailbox, model } = surroundings;
   const clock = new MovableClock();
   const faults = new Faults();
   const server = await serveOnLoopback(
     { ...settingsFor(surroundings), ...env },
-    { ...parts, clock, middleware: faults.middleware },
+    {
+      ...parts,
+      clock,
+      middleware: faults.middleware,
+      purchaseVerifier: purchases ? trustingVerifier : undefined,
+    },
   ).catch(async (error: unknown) => {
     await surroundings.close();
     throw error;

@@ -9,7 +9,9 @@ import {
 } from '@lorefinch/server';
 import { LOOPBACK } from '../loopback.ts';
 
-type Parts = Partial<Pick<ServerOptions, 'clock' | 'logger' | 'middleware' | 'webRoot'>>;
+type Parts = Partial<
+  Pick<ServerOptions, 'clock' | 'logger' | 'middleware' | 'purchaseVerifier' | 'webRoot'>
+>;
 
 /** Starts the real server with its real clients. Only `env` leads them to the stand-ins. */
 export async function serve(env: NodeJS.ProcessEnv, { clock, logger, ...parts }: Parts) {
