@@ -21,6 +21,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-localization',
     'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6A4DFF' }],
     [
       'expo-splash-screen',
       {

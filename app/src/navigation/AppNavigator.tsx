@@ -8,6 +8,7 @@ import { ChatRoute, preloadChat } from './ChatRoute';
 import { lazyScreen } from './lazyScreen';
 import { appLinking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
+import { ReminderTaps } from './ReminderTaps';
 import { SidebarLayout } from './SidebarLayout';
 import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList } from './types';
@@ -20,6 +21,7 @@ const SummaryScreen = lazyScreen((screens) => screens.SummaryScreen);
 const StepsScreen = lazyScreen((screens) => screens.StepsScreen);
 const MindMapScreen = lazyScreen((screens) => screens.MindMapScreen);
 const PlansScreen = lazyScreen((screens) => screens.PlansScreen);
+const PrivacyScreen = lazyScreen((screens) => screens.PrivacyScreen);
 const QuizScreen = lazyScreen((screens) => screens.QuizScreen);
 const QuizEditorScreen = lazyScreen((screens) => screens.QuizEditorScreen);
 const QuizResultScreen = lazyScreen((screens) => screens.QuizResultScreen);
@@ -108,8 +110,14 @@ export function AppNavigator() {
         />
         <Stack.Screen name="Join" component={JoinScreen} options={{ title: t('join.title') }} />
         <Stack.Screen name="Plans" component={PlansScreen} options={{ title: t('plans.title') }} />
+        <Stack.Screen
+          name="Privacy"
+          component={PrivacyScreen}
+          options={{ title: t('privacy.title') }}
+        />
       </Stack.Navigator>
       <StreakCelebration />
+      <ReminderTaps />
     </NavigationRoot>
   );
 }

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FirstSignInScreen } from '@/screens/FirstSignIn/FirstSignInScreen';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';
+import { watchReminder } from '@/store/reminder/watchReminder';
 import { selectUser } from '@/store/session/sessionSlice';
 import { AppNavigator } from './AppNavigator';
 import { AuthNavigator } from './AuthNavigator';
@@ -12,6 +13,9 @@ export function RootNavigator() {
   const hasExpired = useAppSelector(selectExpiredEmail) !== null;
   const [wasSignedIn, setWasSignedIn] = useState(isSignedIn);
   if (isSignedIn && !wasSignedIn) setWasSignedIn(true);
+
+  const store = useAppStore();
+  useEffect(() => store.dispatch(watchReminder(store)), [store]);
 
   if (!isSignedIn) return <AuthNavigator afterSignOut={wasSignedIn && !hasExpired} />;
   return isOnboarded ? <AppNavigator /> : <FirstSignInScreen />;

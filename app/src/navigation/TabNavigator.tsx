@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
-import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { lazyScreen } from './lazyScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -16,6 +15,7 @@ import type { TabParamList } from './types';
 const Tabs = createBottomTabNavigator<TabParamList>();
 const NotesScreen = lazyScreen((screens) => screens.NotesScreen);
 const ProgressScreen = lazyScreen((screens) => screens.ProgressScreen);
+const SettingsScreen = lazyScreen((screens) => screens.SettingsScreen);
 
 // A browser's Back retraces each step. Android's returns to Home, and then leaves the app.
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';

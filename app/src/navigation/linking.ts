@@ -18,7 +18,11 @@ export const authLinking: LinkingOptions<AuthStackParamList> = {
   config: {
     path,
     initialRouteName: 'Welcome',
-    screens: { Welcome: { path: '', alias: ['*'] }, ResetPassword: 'reset-password' },
+    screens: {
+      Welcome: { path: '', alias: ['*'] },
+      ResetPassword: 'reset-password',
+      Privacy: 'privacy',
+    },
   },
   // Keeps the user's e-mail address out of the browser's history.
   getPathFromState: (state, options) => getPathFromState(state, options).replace(/\?.*/, ''),
@@ -53,6 +57,7 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
       Summary: 'summary/:artefactId',
       Steps: 'steps/:artefactId',
       Plans: 'plans',
+      Privacy: 'privacy',
       BotEditor: 'editor/:botId?',
     },
   },

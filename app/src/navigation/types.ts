@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthStackParamList = {
   Welcome: undefined;
+  Privacy: undefined;
   ResetPassword: { email?: string } | undefined;
 };
 
@@ -35,6 +36,7 @@ export type AppStackParamList = {
   Join: { code?: string } | undefined;
   Review: undefined;
   Plans: undefined;
+  Privacy: undefined;
   /** Edits the bot with `botId`, or else makes a new one, from a starting point if one is named. */
   BotEditor: { botId?: string; starter?: string } | undefined;
 };

@@ -13,5 +13,8 @@ export const accountOpened = createAction<{
 /** Empties every slice that holds a user's data. */
 export const accountClosed = createAction<{ expiredEmail: string | null }>('account/closed');
 
+/** Resets the device's preferences too. */
+export const accountDeleted = createAction('account/deleted');
+
 /** The cache has taken these changes. */
 export const changesApplied = createAction<Changes>('account/changesApplied');

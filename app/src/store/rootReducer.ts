@@ -5,7 +5,7 @@ import { bots } from './bots/botsSlice';
 import { repliesSlice } from './chat/repliesSlice';
 import { threadsSlice } from './chat/threadsSlice';
 import { turns } from './chat/turnsSlice';
-import { accountClosed } from './events';
+import { accountClosed, accountDeleted } from './events';
 import { notes, notesPhaseReducer } from './notes/notesSlice';
 import { heldEntriesSlice, outbox } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
@@ -44,6 +44,7 @@ export type RootState = ReturnType<typeof slices>;
 
 /** Only what belongs to the device outlives an account, so a new slice can't leak by oversight. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (accountDeleted.match(action)) return slices({ sync: state?.sync }, action);
   return slices(
     accountClosed.match(action) ? { preferences: state?.preferences, sync: state?.sync } : state,
     action,

@@ -31,6 +31,8 @@ const forgetfulStorage = {
 export class Device {
   disk = openSqlite();
   timeZone = 'UTC';
+  storage = forgetfulStorage;
+  foregroundListeners = new Set<() => void>();
   store;
 
   async switchOn() {
@@ -39,8 +41,12 @@ export class Device {
       openCache: () => DeviceCache.open(this.disk),
       newId: randomUUID,
       timeZone: () => this.timeZone,
+      onForeground: (listener) => {
+        this.foregroundListeners.add(listener);
+        return () => this.foregroundListeners.delete(listener);
+      },
     };
-    this.store = createStore(services, forgetfulStorage).store;
+    this.store = createStore(services, this.storage).store;
     running.add(this);
     await this.run(launch());
     return this;

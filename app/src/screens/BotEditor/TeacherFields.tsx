@@ -12,6 +12,8 @@ interface TeacherFieldsProps extends BotFormPart {
 export function TeacherFields({ form, isPublished, onOpenLesson }: TeacherFieldsProps) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'hintsFirst' });
+  // A class gets hints unless its teacher has turned them off.
+  const isOn = field.value ?? true;
   const lesson = isPublished ? 'published' : 'unpublished';
 
   return (
@@ -21,13 +23,13 @@ export function TeacherFields({ form, isPublished, onOpenLesson }: TeacherFields
         title={t('editor.hints.title')}
         subtitle={t('editor.hints.about')}
         role="checkbox"
-        aria-checked={field.value}
-        onPress={() => field.onChange(!field.value)}
+        aria-checked={isOn}
+        onPress={() => field.onChange(!isOn)}
         trailing={
           <Icon
-            name={field.value ? 'checkbox' : 'square-outline'}
+            name={isOn ? 'checkbox' : 'square-outline'}
             size={26}
-            tone={field.value ? 'brand' : 'muted'}
+            tone={isOn ? 'brand' : 'muted'}
           />
         }
       />

@@ -12,8 +12,14 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
 import { chooseTheme } from '@/store/preferences/preferencesThunks';
 import { selectUser } from '@/store/session/sessionSlice';
+import { DeletionForm } from './DeletionForm';
+import { ExportChoices } from './ExportChoices';
 import { GoalSetting } from './GoalSetting';
+import { LanguageSetting } from './LanguageSetting';
+import { PasswordForm } from './PasswordForm';
+import { ReminderSetting } from './reminder/ReminderSetting';
 import { RoleSetting } from './RoleSetting';
+import { SheetRow } from './SheetRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
@@ -45,7 +51,9 @@ export function SettingsScreen() {
       </Card>
       <ListCard>
         <GoalSetting goal={user.goal} />
+        <ReminderSetting />
         <RoleSetting role={user.role} />
+        <LanguageSetting />
         <ListRow
           icon="flash-outline"
           title={t('settings.plan')}
@@ -54,9 +62,31 @@ export function SettingsScreen() {
         />
       </ListCard>
       <ListCard>
-        <ListRow icon="mail-outline" title={user.email} />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <SheetRow icon="download-outline" title={t('settings.export.action')}>
+          {() => <ExportChoices />}
+        </SheetRow>
+        <SheetRow icon="key-outline" title={t('settings.password.action')}>
+          {(close) => <PasswordForm onDone={close} />}
+        </SheetRow>
         <SignOutRow />
+        <SheetRow
+          destructive
+          icon="trash-outline"
+          title={t('settings.deletion.action')}
+          sheetTitle={t('settings.deletion.title')}
+          trailing={null}
+        >
+          {() => <DeletionForm />}
+        </SheetRow>
       </ListCard>
+      <Text variant="caption" tone="muted" centered>
+        {t('settings.signedInAs', { email: user.email })}
+      </Text>
     </Screen>
   );
 }

@@ -11,5 +11,6 @@ export const useStyles = makeStyles(({ space }) => ({
     paddingVertical: space.lg,
   },
   name: { marginTop: space.md, fontSize: 30, lineHeight: 40 },
+  privacy: { alignSelf: 'center', marginVertical: -space.sm },
   forgot: { alignSelf: 'flex-end', margin: -space.sm },
 }));

@@ -86,7 +86,15 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         <Notice message={error} />
         <Button label={t(`account.${mode}`)} loading={isSubmitting} onPress={submit} />
       </FadeIn>
-      <PrivacyLine message={t('account.promise')} />
+      <View>
+        <PrivacyLine message={t('account.promise')} />
+        <Button
+          variant="link"
+          label={t('privacy.link')}
+          onPress={() => navigation.navigate('Privacy')}
+          style={styles.privacy}
+        />
+      </View>
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
 import type {
+  AccountDeletionInput,
+  PasswordChangeInput,
   ResetConfirmInput,
   ResetRequestInput,
   Session,
@@ -9,6 +11,8 @@ import type {
 } from '@lorefinch/core';
 import type { Http } from './http';
 
+const EXPORT_TIMEOUT_MS = 120_000;
+
 export const accountApi = ({ request }: Http) => ({
   signUp: (data: SignUpInput) => request<Session>({ method: 'post', url: '/auth/signup', data }),
   signIn: (data: SignInInput) => request<Session>({ method: 'post', url: '/auth/login', data }),
@@ -17,4 +21,8 @@ export const accountApi = ({ request }: Http) => ({
   confirmReset: (data: ResetConfirmInput) =>
     request({ method: 'post', url: '/auth/reset/confirm', data }),
   update: (data: UserPatch) => request<User>({ method: 'patch', url: '/me', data }),
+  changePassword: (data: PasswordChangeInput) =>
+    request({ method: 'post', url: '/me/password', data }),
+  exportRecords: () => request<unknown>({ url: '/me/export', timeout: EXPORT_TIMEOUT_MS }),
+  remove: (data: AccountDeletionInput) => request({ method: 'delete', url: '/me', data }),
 });

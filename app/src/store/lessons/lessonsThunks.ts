@@ -26,3 +26,8 @@ export const joinLesson =
   };
 
 export const leaveLesson = (botId: string) => dropBot(botId, (api) => api.lessons.leave(botId));
+
+export const countStudents =
+  (lessons: Bot[]): AsyncThunk<number[]> =>
+  (dispatch) =>
+    Promise.all(lessons.map(async ({ id }) => (await dispatch(readLessonStats(id))).students));

@@ -22,14 +22,16 @@ const newestFirst = (a: Note, b: Note) =>
   (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? 1 : -1;
 
 /** The server's notes with this device's waiting changes laid over them, newest first. */
-export const selectNotes = createSelector(notes.selectAll, selectWaiting, (synced, waiting) => {
+export function withWaitingChanges(synced: Note[], waiting: ReturnType<typeof selectWaiting>) {
   const byId = new Map(synced.map((note) => [note.id, note]));
   for (const { change } of waiting) {
     if (change.type === 'deleteNote') byId.delete(change.note.id);
     else if ('note' in change) byId.set(change.note.id, change.note);
   }
   return [...byId.values()].sort(newestFirst);
-});
+}
+
+export const selectNotes = createSelector(notes.selectAll, selectWaiting, withWaitingChanges);
 
 const selectSavedMessageIds = createSelector(
   selectNotes,

@@ -1,7 +1,15 @@
-import type { ResetConfirmInput, ResetRequestInput, SignInInput, UserPatch } from '@lorefinch/core';
+import type {
+  AccountDeletionInput,
+  PasswordChangeInput,
+  ResetConfirmInput,
+  ResetRequestInput,
+  SignInInput,
+  UserPatch,
+} from '@lorefinch/core';
 import { Failure, isUnknownTimeZone } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
+import { accountDeleted } from '../events';
 import { closeAccount, openSavedAccount } from './accountLifecycle';
 import { phaseChanged } from './sessionSlice';
 
@@ -64,4 +72,20 @@ export const updateUser =
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
     await dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
+  };
+
+export const changePassword =
+  (input: PasswordChangeInput): AsyncThunk =>
+  async (_dispatch, _getState, context) =>
+    signedInAccount(context).api.account.changePassword(input);
+
+/** The device forgets the user only once the server has. */
+export const deleteAccount =
+  (input: AccountDeletionInput): AsyncThunk =>
+  async (dispatch, _, context) => {
+    const account = signedInAccount(context);
+    await account.api.account.remove(input);
+    await account.cache.wipe();
+    dispatch(closeAccount(account, null));
+    dispatch(accountDeleted());
   };

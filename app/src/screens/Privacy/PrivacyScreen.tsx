@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Header } from '@/components/Header';
+import { FactsCard } from '@/components/Lessons/FactsCard';
+import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
+import { PrivacyLine } from '@/components/PrivacyLine';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+
+/** Opens from Settings, and from Welcome before there is an account. */
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen header={<Header title={t('privacy.title')} onBack={() => navigation.goBack()} />}>
+      <FactsCard
+        title={t('privacy.stored.title')}
+        facts={[
+          { icon: 'person-outline', text: t('privacy.stored.account') },
+          { icon: 'chatbubbles-outline', text: t('privacy.stored.study') },
+          { icon: 'document-text-outline', text: t('privacy.stored.material') },
+          { icon: 'server-outline', text: t('privacy.stored.where') },
+        ]}
+      />
+      <FactsCard
+        title={t('privacy.model.title')}
+        facts={[
+          { icon: 'sparkles-outline', text: t('privacy.model.chat') },
+          { icon: 'flag-outline', text: t('privacy.model.background') },
+          { icon: 'eye-off-outline', text: t('privacy.model.never') },
+        ]}
+      />
+      <FactsCard
+        title={t('privacy.control.title')}
+        facts={[
+          { icon: 'create-outline', text: t('privacy.control.memory') },
+          { icon: 'download-outline', text: t('privacy.control.export') },
+          { icon: 'trash-outline', text: t('privacy.control.deletion') },
+        ]}
+      />
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('privacy.lessons')}
+      </Text>
+      <WhatTeacherSees />
+      <PrivacyLine message={t('account.promise')} />
+    </Screen>
+  );
+}

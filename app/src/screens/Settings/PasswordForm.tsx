@@ -1,0 +1,56 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@lorefinch/core';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/credentialFields';
+import { FormField, onNext } from '@/components/FormField';
+import { Notice } from '@/components/Notice';
+import { PrivacyLine } from '@/components/PrivacyLine';
+import { useToast } from '@/components/Toast';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useAppDispatch } from '@/store/hooks';
+import { changePassword } from '@/store/session/sessionThunks';
+
+export function PasswordForm({ onDone }: { onDone: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const form = useForm({
+    resolver: yupResolver(passwordChangeSchema),
+    defaultValues: { password: '', newPassword: '' },
+  });
+  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+    await dispatch(changePassword(values));
+    onDone();
+    showToast({ message: t('settings.password.done') });
+  });
+
+  return (
+    <>
+      <Card>
+        <FormField
+          {...PASSWORD_FIELD}
+          {...onNext(() => form.setFocus('newPassword'))}
+          control={form.control}
+          name="password"
+          label={t('settings.password.current')}
+          autoFocus
+        />
+        <FormField
+          {...NEW_PASSWORD_FIELD}
+          control={form.control}
+          name="newPassword"
+          label={t('account.reset.newPassword')}
+          hint={t('account.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+          enterKeyHint="done"
+          onSubmitEditing={submit}
+        />
+      </Card>
+      <PrivacyLine message={t('settings.password.otherDevices')} />
+      <Notice message={error} />
+      <Button label={t('common.save')} loading={isSubmitting} onPress={submit} />
+    </>
+  );
+}

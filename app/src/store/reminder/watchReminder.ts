@@ -1,0 +1,42 @@
+import { i18n } from '@/i18n/config';
+import { reminders } from '@/services/reminders';
+import type { Thunk } from '../context';
+import type { AppStore } from '../createStore';
+import { selectReminderTime } from '../preferences/preferencesSlice';
+import { selectUser } from '../session/sessionSlice';
+import { reminderAt } from './reminderThunks';
+
+/**
+ * Keeps the phone's schedule in step with the saved time, the session and the language, and renews
+ * it on each return to the app, when the zone may have changed. Returns the function that ends it.
+ */
+export const watchReminder =
+  (store: Pick<AppStore, 'subscribe'>): Thunk<() => void> =>
+  (_dispatch, getState, { services }) => {
+    const wantedTime = () => (selectUser(getState()) ? selectReminderTime(getState()) : null);
+    let lastTime: string | null;
+    let lastChange = Promise.resolve();
+
+    const reconcile = () => {
+      const time = wantedTime();
+      lastTime = time;
+      // Changes take turns, so that a slow one can't undo a later one. A failed one is made up
+      // for by the next.
+      lastChange = lastChange
+        .then(() => (time ? reminders?.schedule(reminderAt(time)) : reminders?.cancel()))
+        .catch(() => undefined);
+    };
+
+    reconcile();
+    i18n.on('languageChanged', reconcile);
+    const leaveForeground = services.onForeground(reconcile);
+    const leaveStore = store.subscribe(() => {
+      if (wantedTime() !== lastTime) reconcile();
+    });
+
+    return () => {
+      i18n.off('languageChanged', reconcile);
+      leaveForeground();
+      leaveStore();
+    };
+  };
