@@ -10,7 +10,7 @@ test('a teacher reads about privacy, changes their password, exports and leaves'
   const teacher = await createAccount({ role: 'teacher' });
   const { id: botId } = await teacher.createBot({ name: 'Tides' });
   const { joinCode } = await teacher.call('POST', `/bots/${botId}/publish`);
-  await (await createAccount()).call('POST', '/bots/join', { code: joinCode });
+  await (await createAccount()).call('POST', '/join', { code: joinCode });
   await teacher.call('POST', '/notes', { botId, text: 'Neap tides are weak' });
   const download = async (name: string) => {
     const started = page.waitForEvent('download');
