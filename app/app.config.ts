@@ -19,7 +19,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'pt'] }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6A4DFF' }],

@@ -26,6 +26,7 @@ export * from './text/citation-marks.ts';
 export * from './text/length.ts';
 export * from './text/search.ts';
 export * from './text/sentences.ts';
+export * from './text/server-lines.ts';
 export { text as textField } from './validation/fields.ts';
 export * from './validation/parse.ts';
 export * from './validation/problems.ts';

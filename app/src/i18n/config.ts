@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { FALLBACK_LANGUAGE, languageOf } from './languages';
@@ -10,14 +10,12 @@ declare module 'i18next' {
   }
 }
 
-/** The user's own locale. Dates and numbers follow it even where the words fall back to English. */
-export const locale = getLocales()[0].languageTag;
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  lng: locale,
-  fallbackLng: 'en',
+  // Never with a region: to match one, the plural rules need Intl.Locale, which Hermes lacks.
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
   resources: { en: { translation: en } },
   initAsync: false,
   // React never reads text as markup.

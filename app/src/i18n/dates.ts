@@ -1,18 +1,25 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { i18n, locale } from './config';
+import { getLocales } from 'expo-localization';
+import { currentLanguage, i18n } from './config';
+import { regionalLocale } from './languages';
 
 const DAYS_NAMED_BY_WEEKDAY = 6;
 
-// A formatter is slow to make, so each is made once, when it is first needed.
+// A formatter is slow to make, so each is made once a language, when it is first needed.
 function formatter(options: Intl.DateTimeFormatOptions) {
-  let format: Intl.DateTimeFormat | undefined;
-  return (instant: Date | string) =>
-    (format ??= new Intl.DateTimeFormat(locale, options)).format(new Date(instant));
+  const formats: Record<string, Intl.DateTimeFormat> = {};
+  return (instant: Date | string) => {
+    const format = (formats[i18n.language] ??= new Intl.DateTimeFormat(regionalLocale(currentLanguage(), getLocales()), options));
+    // Each stands alone as a label, and Portuguese writes its days and months in lower case.
+    return format.format(new Date(instant)).replace(/^./, (first) => first.toUpperCase());
+  };
 }
 
 export const formatTime = formatter({ timeStyle: 'short' });
 export const formatWeekday = formatter({ weekday: 'long' });
 export const formatWeekdayInitial = formatter({ weekday: 'narrow' });
+export const formatDateName = formatter({ day: 'numeric', month: 'long' });
+export const formatMonth = formatter({ month: 'long', year: 'numeric' });
 const formatShortWeekday = formatter({ weekday: 'short' });
 const formatDayAndMonth = formatter({ day: 'numeric', month: 'short' });
 const formatFullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });

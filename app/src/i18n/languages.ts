@@ -6,17 +6,19 @@ export type LanguageChoice = Language | 'system';
 
 export const FALLBACK_LANGUAGE = 'en';
 
+type DeviceLocales = { languageTag: string }[];
+
 /** The catalogue that serves a locale such as `pt-BR`, if there is one. */
 export function languageOf(locale: string): Language | undefined {
   const [code] = locale.split('-');
   return (Object.keys(LANGUAGES) as Language[]).find((language) => language === code);
 }
 
-/**
- * The first of the device's locales that fits the choice, so that dates and numbers keep to the
- * user's region: 14:02 in Britain, 2:02 PM in the United States.
- */
-export function pickLocale(choice: LanguageChoice, deviceLocales: string[]): string {
-  if (choice === 'system') return deviceLocales.find(languageOf) ?? FALLBACK_LANGUAGE;
-  return deviceLocales.find((locale) => languageOf(locale) === choice) ?? choice;
+export function pickLanguage(choice: LanguageChoice, device: DeviceLocales): Language {
+  if (choice !== 'system') return choice;
+  return device.map(({ languageTag }) => languageOf(languageTag)).find(Boolean) ?? FALLBACK_LANGUAGE;
 }
+
+/** The language as the user's region writes it: 14:02 in Britain, 2:02 PM in the United States. */
+export const regionalLocale = (language: Language, device: DeviceLocales) =>
+  device.find(({ languageTag }) => languageOf(languageTag) === language)?.languageTag ?? language;

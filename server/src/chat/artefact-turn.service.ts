@@ -1,8 +1,8 @@
 import {
+  artefactLine,
   QUESTION_COUNT,
   type Artefact,
   type ArtefactRequest,
-  type ArtefactType,
   type Message,
   type Question,
 } from '@lorefinch/core';
@@ -23,14 +23,6 @@ import { refusalNotice, type ChatListener, type TurnOutcome } from './turn.ts';
 import { TurnsService, type OpenTurn } from './turns.service.ts';
 
 /** A reply names its artefact for the model's sake. The app shows a card in its place. */
-const TYPE_NAMES: Record<ArtefactType, string> = {
-  quiz: 'Quiz',
-  summary: 'Summary',
-  flashcards: 'Flashcards',
-  mindmap: 'Mind map',
-  steps: 'Step-by-step guide',
-};
-
 interface Delivery {
   artefact: Artefact;
   reply: Message;
@@ -119,7 +111,7 @@ export class ArtefactTurn {
   private async deliver(write: UserWrite, turn: OpenTurn, fields: NewArtefact): Promise<Delivery> {
     const artefact = await this.artefacts.add(write, fields);
     const reply = await this.transcript.addReply(write, turn.userMessage, {
-      text: `${TYPE_NAMES[artefact.type]}: ${artefact.title}`,
+      text: artefactLine(artefact.type, artefact.title),
       artefactId: artefact.id,
       stopped: false,
       citations: [],

@@ -1,4 +1,4 @@
-import type { Artefact, QuestionArrival } from '@lorefinch/core';
+import { WORDLESS_REFUSAL, type Artefact, type QuestionArrival } from '@lorefinch/core';
 import type { Exchange } from '../messages/transcript.service.ts';
 
 export interface ChatListener {
@@ -12,5 +12,4 @@ export interface ChatListener {
 
 export type TurnOutcome = Exchange & { refusal?: string | null; artefact?: Artefact };
 
-export const refusalNotice = (providerText = '') =>
-  providerText.trim() || "The AI model can't help with that request.";
+export const refusalNotice = (providerText = '') => providerText.trim() || WORDLESS_REFUSAL;

@@ -1,4 +1,5 @@
 import type { LessonPreview } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { botTagline } from '@/i18n';
 import { makeStyles } from '@/theme';
@@ -6,6 +7,8 @@ import { BotAvatar } from '../BotAvatar';
 import { Text } from '../Text';
 
 export function LessonHero({ lesson }: { lesson: LessonPreview }) {
+  // Subscribes to the language, which `botTagline` follows.
+  useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.hero}>

@@ -7,6 +7,7 @@ import { withoutCitations } from '@/components/RichText/parse/citations';
 import { RichText } from '@/components/RichText/RichText';
 import { Text } from '@/components/Text';
 import { useLongPress } from '@/components/useLongPress';
+import { refusalText } from '@/i18n';
 import type { Exchange } from '@/store/chat/exchanges';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -39,7 +40,7 @@ export function Answer({
       <View role="note" style={styles.refusal}>
         <Icon name="information-circle-outline" size={22} tone="muted" />
         <Text variant="small" tone="muted" style={styles.shrinks}>
-          {refusal}
+          {refusalText(refusal, t)}
         </Text>
       </View>
     );

@@ -9,7 +9,7 @@ import { replyWords } from '@/components/RichText/plainText';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { failureText, formatWhen } from '@/i18n';
+import { failureText, formatWhen, messageText } from '@/i18n';
 import { toFailure, type FailureCode } from '@/services/failure';
 import { searchChat } from '@/store/chat/threadThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -107,8 +107,12 @@ export function SearchSheet({ bot, onChoose, onClose }: SearchSheetProps) {
 }
 
 const Excerpt = memo(function Excerpt({ message, query }: { message: Message; query: string }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const text = message.role === 'bot' ? replyWords(message) : message.text;
+  const text =
+    message.role === 'bot'
+      ? replyWords({ ...message, text: messageText(message, t) })
+      : message.text;
   const { before, match, after } = excerptAround(text, query);
   return (
     <Text variant="small" tone="muted">

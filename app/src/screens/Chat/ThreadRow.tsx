@@ -1,6 +1,7 @@
 import type { BotStyle } from '@lorefinch/core';
 import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatDay } from '@/i18n';
@@ -37,6 +38,8 @@ export const ThreadRow = memo(function ThreadRow({
 });
 
 function DayHeading({ instant }: { instant: string }) {
+  // Subscribes to the language, which `formatDay` follows.
+  useTranslation();
   // From the store, so that "Today" turns into "Yesterday" at midnight.
   const today = useAppSelector((state) => state.usage.deviceDay);
   return (

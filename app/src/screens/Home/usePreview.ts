@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { plainText, replyWords } from '@/components/RichText/plainText';
 import { useCached } from '@/hooks/useCached';
-import { botTagline } from '@/i18n';
+import { botTagline, messageText } from '@/i18n';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
 import { selectLastAttempt } from '@/store/attempts/attemptsSlice';
 import {
@@ -38,7 +38,7 @@ export function usePreview(bot: Bot) {
 
   const lastWords = useMemo(() => {
     if (!latest) return '';
-    const text = clip(latest.text, PARSED_LENGTH);
+    const text = clip(messageText(latest, t), PARSED_LENGTH);
     const words =
       latest.role === 'bot'
         ? replyWords({ ...latest, text }, { prefersProse: true })

@@ -8,16 +8,12 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Pager } from '@/components/Progress/Pager';
 import { Text } from '@/components/Text';
-import { formatWeekdayInitial } from '@/i18n';
-import { locale } from '@/i18n/config';
+import { formatDateName, formatMonth, formatWeekdayInitial } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { selectStudiedDays } from '@/store/progress/studyDaysSlice';
 import { selectToday } from '@/store/usage/usageSlice';
 import { adjacentMonth, monthGrid, monthOf } from './monthGrid';
 import { useStyles } from './Progress.styles';
-
-const dateName = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'long' });
-const monthName = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric' });
 
 interface CalendarDayProps {
   day: Day;
@@ -29,7 +25,7 @@ function CalendarDay({ day, isStudied, isToday }: CalendarDayProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const date = parseISO(day);
-  const name = dateName.format(date);
+  const name = formatDateName(date);
   const studiedTone = isToday ? 'onFlame' : 'streak';
 
   return (
@@ -70,7 +66,7 @@ export function StudyCalendar() {
         onStep={(way) => setPagedTo(adjacentMonth(month, way))}
       >
         <Text role="heading" aria-level={2} variant="label">
-          {monthName.format(parseISO(month))}
+          {formatMonth(parseISO(month))}
         </Text>
         <Text variant="small" tone="muted">
           {t('progress.daysStudied', { count: studied.length })}

@@ -12,6 +12,7 @@ import { selectSessionPhase } from '@/store/session/sessionSlice';
 import { launch } from '@/store/session/sessionThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { useFontsSettled } from '@/theme';
+import { useLanguageSettled } from './useLanguageSettled';
 
 const SLOW_START_MS = 10_000;
 
@@ -29,7 +30,8 @@ export function StartUpGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const phase = useAppSelector(selectSessionPhase);
-  const isStarting = !useFontsSettled() || phase === 'starting';
+  const hasWords = useLanguageSettled();
+  const isStarting = !useFontsSettled() || !hasWords || phase === 'starting';
   const [isSlow, setIsSlow] = useState(false);
   const isLoading = isStarting && !isSlow;
 

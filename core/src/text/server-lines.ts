@@ -1,0 +1,15 @@
+import type { ArtefactType } from '../schemas/payloads.ts';
+
+/** Stands for a refusal in which the provider gave no words of its own. */
+export const WORDLESS_REFUSAL = "The AI model can't help with that request.";
+
+const TYPE_NAMES: Record<ArtefactType, string> = {
+  quiz: 'Quiz',
+  summary: 'Summary',
+  flashcards: 'Flashcards',
+  mindmap: 'Mind map',
+  steps: 'Step-by-step guide',
+};
+
+/** The text of a reply that delivers an artefact. */
+export const artefactLine = (type: ArtefactType, title: string) => `${TYPE_NAMES[type]}: ${title}`;
