@@ -9,7 +9,10 @@ const DAYS_NAMED_BY_WEEKDAY = 6;
 function formatter(options: Intl.DateTimeFormatOptions) {
   const formats: Record<string, Intl.DateTimeFormat> = {};
   return (instant: Date | string) => {
-    const format = (formats[i18n.language] ??= new Intl.DateTimeFormat(regionalLocale(currentLanguage(), getLocales()), options));
+    const format = (formats[i18n.language] ??= new Intl.DateTimeFormat(
+      regionalLocale(currentLanguage(), getLocales()),
+      options,
+    ));
     // Each stands alone as a label, and Portuguese writes its days and months in lower case.
     return format.format(new Date(instant)).replace(/^./, (first) => first.toUpperCase());
   };

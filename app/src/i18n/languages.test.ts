@@ -32,7 +32,7 @@ describe.each(Object.keys(CATALOGUES))('the %s catalogue', async (language) => {
     const forms = [...zero, ...rules.resolvedOptions().pluralCategories];
     const keys = Object.keys(english).flatMap((key) => [
       key,
-      ...forms.map((form) => key.replace(PLURAL_FORM, `_${form}`)),
+      ...forms.map((form) => key.replace(/_other$/, `_${form}`)),
     ]);
     expect(Object.keys(texts).sort()).toEqual([...new Set(keys)].sort());
   });

@@ -16,7 +16,9 @@ export function languageOf(locale: string): Language | undefined {
 
 export function pickLanguage(choice: LanguageChoice, device: DeviceLocales): Language {
   if (choice !== 'system') return choice;
-  return device.map(({ languageTag }) => languageOf(languageTag)).find(Boolean) ?? FALLBACK_LANGUAGE;
+  return (
+    device.map(({ languageTag }) => languageOf(languageTag)).find(Boolean) ?? FALLBACK_LANGUAGE
+  );
 }
 
 /** The language as the user's region writes it: 14:02 in Britain, 2:02 PM in the United States. */

@@ -35,7 +35,7 @@ export function useLanguageSettled() {
     return () => {
       isCurrent = false;
     };
-  }, [locale, isOffline, showToast]);
+  }, [language, isOffline, showToast]);
 
   return isSettled;
 }
