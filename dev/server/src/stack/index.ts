@@ -3,7 +3,7 @@ import { Faults } from './faults.ts';
 import { MovableClock } from './movable-clock.ts';
 import { serveOnLoopback } from './serve.ts';
 import { settingsFor, startSurroundings } from './surroundings.ts';
-import { trustingVerifier } from './trusting-verifier.ts';
+import { TrustingVerifier } from './trusting-verifier.ts';
 
 export { settingsFor, startSurroundings };
 
@@ -28,7 +28,7 @@ export async function startStack({ env, purchases, ...parts }: StackOptions = {}
       ...parts,
       clock,
       middleware: faults.middleware,
-      purchaseVerifier: purchases ? trustingVerifier : undefined,
+      purchaseVerifier: purchases ? new TrustingVerifier() : undefined,
     },
   ).catch(async (error: unknown) => {
     await surroundings.close();

@@ -1,4 +1,8 @@
-import type { PurchaseVerifier } from '@lorefinch/server';
+import { PurchaseVerifier } from '@lorefinch/server';
 
 /** Takes the app's word for every purchase. */
-export const trustingVerifier: PurchaseVerifier = { confirms: () => Promise.resolve(true) };
+export class TrustingVerifier extends PurchaseVerifier {
+  confirms(): Promise<boolean> {
+    return Promise.resolve(true);
+  }
+}
