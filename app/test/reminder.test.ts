@@ -1,3 +1,4 @@
+import { reviewItemId } from '@lorefinch/core/schedule';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { i18n } from '@/i18n/config';
 import { reminders } from '@/services/reminders';
@@ -7,11 +8,13 @@ import { dateOfTime, timeOfDate } from '@/store/reminder/reminderTime';
 import { watchReminder } from '@/store/reminder/watchReminder';
 import { deleteAccount, signOut } from '@/store/session/sessionThunks';
 import { sync } from '@/store/sync/syncThunks';
-import { learnerOnDevice } from './support/device.ts';
+import { learnerOnDevice, stack } from './support/device.ts';
 import { phone } from './support/notifications.ts';
 
 vi.mock('expo-notifications', () => import('./support/notifications.ts'));
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+
+const DAY_MS = 86_400_000;
 
 let account, bot, device, stopWatching;
 const watch = () => (stopWatching = device.run(watchReminder(device.store)));
@@ -92,7 +95,15 @@ it('leads to the review only when something is due', async () => {
     back: 'A capital',
   }));
   const deck = { botId: bot.id, type: 'flashcards', title: 'Cities', payload: { cards } };
-  await account.call('POST', '/artefacts', deck);
+  stack.clock.advance(-3 * DAY_MS);
+  const { id, payload } = await account.call('POST', '/artefacts', deck);
+  await account.call('POST', '/reviews', {
+    itemId: reviewItemId(id, payload.cards[0].id),
+    artefactId: id,
+    rating: 'again',
+    reviewedAt: stack.clock.now(),
+  });
+  stack.clock.reset();
   await device.run(sync());
   expect(await device.run(isReviewDue())).toBe(true);
 });

@@ -13,7 +13,7 @@ export const accountOpened = createAction<{
 /** Empties every slice that holds a user's data. */
 export const accountClosed = createAction<{ expiredEmail: string | null }>('account/closed');
 
-/** Resets the device's preferences too. */
+/** Follows `accountClosed`, and resets the device's preferences. */
 export const accountDeleted = createAction('account/deleted');
 
 /** The cache has taken these changes. */

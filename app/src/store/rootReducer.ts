@@ -44,7 +44,7 @@ export type RootState = ReturnType<typeof slices>;
 
 /** Only what belongs to the device outlives an account, so a new slice can't leak by oversight. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
-  if (accountDeleted.match(action)) return slices({ sync: state?.sync }, action);
+  if (accountDeleted.match(action)) return slices({ ...state, preferences: undefined }, action);
   return slices(
     accountClosed.match(action) ? { preferences: state?.preferences, sync: state?.sync } : state,
     action,
