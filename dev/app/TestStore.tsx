@@ -18,7 +18,7 @@ export function TestStore({ question, answer }: StoreVisit) {
           <Text role="heading" style={styles.title}>
             {TITLE}
           </Text>
-          <Text style={styles.question}>{question} No money moves.</Text>
+          <Text style={styles.question}>{question}</Text>
           {VERDICTS.map((verdict) => (
             <Pressable
               key={verdict}

@@ -1,4 +1,4 @@
 const { hostname, port } = window.location;
 
 /** An export names no port, as the API's own server serves it. */
-export const apiUrl = `http://${hostname}:${String(process.env.EXPO_PUBLIC_DEV_API_PORT ?? port)}`;
+export const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? port}`;
