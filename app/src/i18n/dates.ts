@@ -24,7 +24,7 @@ export const formatWeekdayInitial = formatter({ weekday: 'narrow' });
 export const formatDateName = formatter({ day: 'numeric', month: 'long' });
 export const formatMonth = formatter({ month: 'long', year: 'numeric' });
 const formatShortWeekday = formatter({ weekday: 'short' });
-const formatDayAndMonth = formatter({ day: 'numeric', month: 'short' });
+export const formatDayAndMonth = formatter({ day: 'numeric', month: 'short' });
 const formatFullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 function formatOtherDay(instant: Date | string, now: Date, weekday: typeof formatWeekday) {

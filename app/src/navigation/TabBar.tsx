@@ -42,7 +42,7 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
         aria-selected={isActive}
         feedback="wash"
         onPress={() => onSelect(tab)}
-        style={styles.slot}
+        style={[styles.slot, styles.tab]}
       >
         <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} size={22} tone={tone} />
         <Text
@@ -63,16 +63,20 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
       style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
       <View role="tablist" style={styles.bar}>
-        {renderTab('Home')}
-        {renderTab('Notes')}
+        <View style={styles.pair}>
+          {renderTab('Home')}
+          {renderTab('Notes')}
+        </View>
         <Touchable aria-label={t('bots.new')} onPress={onCreate} style={styles.slot}>
           <View style={styles.create}>
             <BrandGradient borderRadius={radius.button} />
             <Icon name="add" size={26} tone="onBrand" />
           </View>
         </Touchable>
-        {renderTab('Progress')}
-        {renderTab('Settings')}
+        <View style={styles.pair}>
+          {renderTab('Progress')}
+          {renderTab('Settings')}
+        </View>
       </View>
     </View>
   );
@@ -96,8 +100,10 @@ const useStyles = makeStyles(({ colors, size, floating }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.raised,
   },
+  // A long label borrows room from its neighbour, and the button between the pairs stays central.
+  pair: { flex: 1, flexDirection: 'row' },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 44 },
   slot: {
-    flex: 1,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDay } from '@/i18n';
+import { formatDay, formatDayAndMonth } from '@/i18n';
 import type { Scores } from '@/store/progress/progressThunks';
 import { makeStyles } from '@/theme';
 import { Card } from '../Card';
@@ -53,7 +53,7 @@ export function ScoreChart({ days }: Pick<Scores, 'days'>) {
           .filter((_, place) => NAMED_PLACES.includes(place))
           .map(({ date }) => (
             <Text key={date} variant="caption" tone="muted" style={styles.date}>
-              {nameOf(date)}
+              {date === days.at(-1)?.date ? nameOf(date) : formatDayAndMonth(parseISO(date))}
             </Text>
           ))}
       </View>

@@ -18,6 +18,8 @@ export function Greeting({ bot }: { bot: Bot }) {
   const [styles, chat] = [useStyles(), useChatStyles()];
   const dispatch = useAppDispatch();
   const canAsk = useAppSelector((state) => selectCanAsk(state, bot.id));
+  const { level, subject } = bot;
+  const course = level ? t('chat.course', { level, subject }) : subject;
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
@@ -26,9 +28,7 @@ export function Greeting({ bot }: { bot: Bot }) {
           <BotAvatar bot={bot} size={92} ringed />
         </View>
         <View style={[chat.bubble, chat.reply, styles.words]}>
-          <Text>
-            {t(`chat.greeting.${bot.style}`, { course: `${bot.level} ${bot.subject}`.trim() })}
-          </Text>
+          <Text>{t(`chat.greeting.${bot.style}`, { course })}</Text>
         </View>
         {Object.values(t(`chat.openers.${bot.style}`, { returnObjects: true })).map((text) => (
           <Touchable
