@@ -91,9 +91,11 @@ it('guides with hints once published, unless the teacher has chosen', async () =
   const { learner, bot, promptFor } = await studying();
   const givesHints = async () => (await promptFor('Solve it')).includes('# Guide with hints');
 
+  expect(bot.hintsFirst).toBe(true);
+  await learner.patch(`/bots/${bot.id}`, { name: 'Renamed' });
   await learner.patch('/me', { role: 'teacher' });
   expect(await givesHints()).toBe(false);
-  expect((await learner.makeBot({ hintsFirst: true })).hintsFirst).toBe(true);
+  expect((await learner.makeBot({ hintsFirst: false })).hintsFirst).toBe(false);
   await learner.post(`/bots/${bot.id}/publish`);
   expect(await givesHints()).toBe(true);
   await learner.patch(`/bots/${bot.id}`, { hintsFirst: false });

@@ -1,7 +1,7 @@
 import type { Bot } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, ManyToOne, PrimaryColumn } from 'typeorm';
 import { UserEntity } from '../users/user.entity.ts';
-import { BotEntity, givesHintsFirst } from './bot.entity.ts';
+import { BotEntity } from './bot.entity.ts';
 
 /** One user's own side of a bot. A thread that they haven't left is what gives them access. */
 @Entity('threads')
@@ -55,7 +55,8 @@ export function toBot({ bot, userId, memorySummary, lastUsedAt }: ThreadEntity):
     instructions: readOnly ? '' : bot.instructions,
     colour: bot.colour,
     icon: bot.icon,
-    hintsFirst: givesHintsFirst(bot),
+    // What a class gets, so that the editor shows it before the first publishing too.
+    hintsFirst: bot.hintsFirst ?? true,
     isLesson: bot.isLesson,
     joinCode: readOnly ? null : bot.joinCode,
     published: bot.joinCode !== null,
