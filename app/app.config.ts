@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.lorefinch';
+const VIOLET = '#6A4DFF';
 
 const config: ExpoConfig = {
   name: 'Lorefinch',
@@ -15,22 +16,18 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The device's database holds the session token and the user's chats.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#6A4DFF' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: VIOLET },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'pt'] }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#6A4DFF' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: VIOLET }],
     [
       'expo-splash-screen',
-      {
-        image: './assets/mark.png',
-        imageWidth: 88,
-        backgroundColor: '#F4F3F8',
-        dark: { backgroundColor: '#16151B' },
-      },
+      // The system draws this before the chosen theme can be read, so one colour serves both.
+      { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: VIOLET },
     ],
   ],
   // The server has its API at the root, and the web build under this path.

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Mark } from './Mark';
 
-/** Looks like the splash screen, for the moments before a screen's own shape is known. */
+/** The app's mark, for the moments before a screen's own shape is known. */
 export function LoadingScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
