@@ -26,9 +26,15 @@ export function Skeleton({ width = '100%', height, style }: SkeletonProps) {
     return () => pulse.stop();
   }, [opacity, isStill]);
 
-  return <Animated.View aria-hidden style={[styles.shape, { width, height, opacity }, style]} />;
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.shape, width === height && styles.disc, { width, height, opacity }, style]}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  shape: { borderRadius: radius.pill, backgroundColor: colors.line },
+  shape: { borderRadius: radius.card, backgroundColor: colors.line },
+  disc: { borderRadius: radius.pill },
 }));

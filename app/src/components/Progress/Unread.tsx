@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { failureText } from '@/i18n';
-import { radius } from '@/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Skeleton } from '../Skeleton';
 import type { Reading } from './useFigures';
 
-export const CardSkeleton = () => <Skeleton height={168} style={{ borderRadius: radius.card }} />;
+export const CardSkeleton = () => <Skeleton height={168} />;
 
 /** Stands in for figures that are being read, or that couldn't be. */
 export function Unread({ reading }: { reading: Reading<unknown> }) {

@@ -60,5 +60,4 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   extraFields: { gap: space.md, padding: space.md, paddingTop: 0 },
 
   skeleton: { alignItems: 'center', gap: space.lg },
-  skeletonCard: { borderRadius: radius.card },
 }));

@@ -7,8 +7,8 @@ export function EditorSkeleton() {
   return (
     <View style={styles.skeleton}>
       <Skeleton width={72} height={72} />
-      <Skeleton height={188} style={styles.skeletonCard} />
-      <Skeleton height={220} style={styles.skeletonCard} />
+      <Skeleton height={188} />
+      <Skeleton height={220} />
     </View>
   );
 }
