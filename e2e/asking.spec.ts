@@ -45,6 +45,7 @@ test('a quiz is set up from the chat, and opens on its first question', async ({
 
   await page.reload();
   await button(page, 'Quiz').click();
+  await expect(field(page, 'Topic')).toHaveValue('Doubling');
   await expect(page.getByRole('group', { name: 'Questions' })).toContainText('5');
   await expect(page.getByRole('radio', { name: 'Timed' })).toBeChecked();
 });

@@ -2,8 +2,9 @@ import type { ArtefactRequest, Bot } from '@lorefinch/core';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { selectThread } from '@/store/chat/threadsSlice';
 import { sendMessage } from '@/store/chat/turnThunks';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ArtefactChips } from './artefacts/ArtefactChips';
 import { readRequest, type Wish } from './artefacts/readRequest';
 import { RequestSheet } from './artefacts/RequestSheet';
@@ -23,13 +24,15 @@ export function ChatFooter({ bot, composer }: ChatFooterProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const chatTopic = useChatTopic(bot);
+  // The sheet waits for the messages, since its topic is read from them.
+  const isLoaded = useAppSelector((state) => selectThread(state, bot.id).isOpen);
   const [sheet, setSheet] = useState<{ wish: Wish; typed?: string }>();
   const close = () => setSheet(undefined);
   useOpenArrivingQuiz(bot.id);
 
   const open = (wish: Wish, typed?: string) => {
     Keyboard.dismiss();
-    setSheet({ wish: { ...wish, topic: wish.topic ?? chatTopic() }, typed });
+    setSheet({ wish, typed });
   };
 
   useLinkedQuiz((topic) => open({ artefactType: 'quiz', topic }));
@@ -51,7 +54,14 @@ export function ChatFooter({ bot, composer }: ChatFooterProps) {
       <LimitNotice />
       <ArtefactChips botId={bot.id} onChoose={(artefactType) => open({ artefactType })} />
       <Composer ref={composer} botId={bot.id} intercept={intercept} />
-      {sheet && <RequestSheet {...sheet} onSend={send} onClose={close} />}
+      {sheet && isLoaded && (
+        <RequestSheet
+          wish={{ ...sheet.wish, topic: sheet.wish.topic ?? chatTopic() }}
+          typed={sheet.typed}
+          onSend={send}
+          onClose={close}
+        />
+      )}
     </>
   );
 }
