@@ -52,7 +52,9 @@ it('deletes every row and preference on the device, but only for the right passw
   expect(device.select(selectSessionPhase)).toBe('signedIn');
   expect(await tablesWithRows(device)).not.toEqual([]);
 
+  device.fileCopies = ['export.json'];
   await device.run(deleteAccount({ password: account.password }));
+  expect(device.fileCopies).toEqual([]);
   expect(await tablesWithRows(device)).toEqual([]);
   const fresh = await new Device().switchOn();
   expect(device.store.getState().preferences).toEqual(fresh.store.getState().preferences);

@@ -100,8 +100,10 @@ it('syncs although the server does not know the time zone of the device', async 
 it('leaves nothing on the device after signing out', async () => {
   const { bot, device } = await learnerOnDevice();
   await device.run(sendMessage(bot.id, 'Explain osmosis'));
+  device.fileCopies = ['notes.md'];
   await device.run(signOut());
 
+  expect(device.fileCopies).toEqual([]);
   expect(
     await device.disk.getAllAsync('SELECT 1 FROM records UNION SELECT 1 FROM accounts'),
   ).toEqual([]);

@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { createApi } from './api';
 import { DeviceCache } from './cache/deviceCache';
 import { holdDatabaseLock } from './cache/databaseLock';
+import { deleteFileCopies } from './fileCopies';
 import type { Services } from './services';
 
 const DATABASE_NAME = 'lorefinch.db';
@@ -29,6 +30,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Servic
       await holdDatabaseLock(onWaiting);
       return DeviceCache.open(await openDatabaseAsync(DATABASE_NAME));
     },
+    deleteFileCopies,
     newId: randomUUID,
     timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
     onConnectionChange: (listener) =>

@@ -11,6 +11,8 @@ export interface Services {
   billing?: BillingService;
   /** `onWaiting` is called if another browser tab has the database, until that tab closes. */
   openCache: (onWaiting: () => void) => Promise<DeviceCache>;
+  /** Deletes the app's copies of the files that were picked, shared or exported. */
+  deleteFileCopies: () => void;
   newId: () => string;
   timeZone: () => string;
   onConnectionChange: (listener: (connected: boolean) => void) => Unsubscribe;

@@ -30,6 +30,7 @@ const forgetfulStorage = {
 /** The app's real store and services, without its screens, talking to the real server. */
 export class Device {
   disk = openSqlite();
+  fileCopies: string[] = [];
   timeZone = 'UTC';
   storage = forgetfulStorage;
   foregroundListeners = new Set<() => void>();
@@ -41,6 +42,9 @@ export class Device {
       openCache: () => DeviceCache.open(this.disk),
       newId: randomUUID,
       timeZone: () => this.timeZone,
+      deleteFileCopies: () => {
+        this.fileCopies = [];
+      },
       onForeground: (listener) => {
         this.foregroundListeners.add(listener);
         return () => this.foregroundListeners.delete(listener);

@@ -30,6 +30,15 @@ export const closeAccount =
     dispatch(accountClosed({ expiredEmail }));
   };
 
+/** Closes the account and leaves nothing of it on the device. */
+export const forgetAccount =
+  (account: Account): AsyncThunk =>
+  async (dispatch, _, { services }) => {
+    await account.cache.wipe();
+    services.deleteFileCopies();
+    dispatch(closeAccount(account, null));
+  };
+
 /** Shows what the device holds for its signed-in user, if it has one, and then syncs. */
 export const openSavedAccount =
   (device: DeviceCache): AsyncThunk =>

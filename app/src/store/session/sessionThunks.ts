@@ -10,7 +10,7 @@ import { Failure, isUnknownTimeZone } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
 import { accountDeleted } from '../events';
-import { closeAccount, openSavedAccount } from './accountLifecycle';
+import { forgetAccount, openSavedAccount } from './accountLifecycle';
 import { phaseChanged } from './sessionSlice';
 
 /** Opens the device's database and the account saved in it. */
@@ -48,8 +48,7 @@ export const signIn = enterBy('signIn');
 /** Wipes the user's data from the device, whether or not the server can be reached. */
 export const signOut = (): AsyncThunk => async (dispatch, _, context) => {
   const account = signedInAccount(context);
-  await account.cache.wipe();
-  dispatch(closeAccount(account, null));
+  await dispatch(forgetAccount(account));
   // Offline, the token's only copy is gone all the same, and it lapses on the server.
   await account.api.account.signOut().catch(() => undefined);
 };
@@ -85,7 +84,6 @@ export const deleteAccount =
   async (dispatch, _, context) => {
     const account = signedInAccount(context);
     await account.api.account.remove(input);
-    await account.cache.wipe();
-    dispatch(closeAccount(account, null));
+    await dispatch(forgetAccount(account));
     dispatch(accountDeleted());
   };
