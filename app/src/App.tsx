@@ -5,12 +5,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { KeyboardProvider } from '@/components/keyboard';
+import { ReleaseProvider } from '@/components/NewRelease';
 import { ToastProvider } from '@/components/Toast';
 import { i18n } from '@/i18n/config';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashBoundary } from '@/screens/StartUp/CrashBoundary';
 import { StartUpGate } from '@/screens/StartUp/StartUpGate';
 import { createDeviceServices, type DeviceOptions } from '@/services/deviceServices';
+import type { Releases } from '@/services/releases';
 import { createStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
@@ -31,7 +33,7 @@ function ThemedApp() {
   );
 }
 
-export function App({ apiUrl, billing }: DeviceOptions) {
+export function App({ apiUrl, billing, releases }: DeviceOptions & { releases?: Releases }) {
   const [{ store, persistor }] = useState(() =>
     createStore(createDeviceServices({ apiUrl, billing }), AsyncStorage),
   );
@@ -42,7 +44,9 @@ export function App({ apiUrl, billing }: DeviceOptions) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <PersistGate persistor={persistor}>
-              <ThemedApp />
+              <ReleaseProvider releases={releases}>
+                <ThemedApp />
+              </ReleaseProvider>
             </PersistGate>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 import { ListCard, ListRow } from './ListRow';
+import { NeedsServer } from './NeedsServer';
 
 export interface MenuAction {
   label: string;
@@ -18,10 +19,12 @@ interface ActionMenuProps {
   visible: boolean;
   title: string;
   actions: MenuAction[];
+  /** Every one of its actions does. */
+  needsServer?: boolean;
   onClose: () => void;
 }
 
-export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps) {
+export function ActionMenu({ visible, title, actions, needsServer, onClose }: ActionMenuProps) {
   const waitingAction = useRef<MenuAction>(undefined);
 
   const choose = (action: MenuAction) => {
@@ -38,6 +41,7 @@ export function ActionMenu({ visible, title, actions, onClose }: ActionMenuProps
 
   return (
     <Dialog visible={visible} title={title} onClose={onClose} onDismiss={runWaitingAction}>
+      {needsServer && <NeedsServer />}
       <ListCard role="menu" aria-label={title}>
         {actions.map((action) => (
           <ListRow

@@ -68,6 +68,7 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
     <>
       <ActionMenu visible={visible} title={bot.name} actions={actions} onClose={onClose} />
       <ConfirmDialog
+        needsServer
         visible={isConfirming}
         title={t(`${wording}.title`, { name: bot.name })}
         message={isMember ? t('join.leaving.message') : deletionWarning}

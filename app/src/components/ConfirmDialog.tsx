@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { NeedsServer } from './NeedsServer';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -17,6 +18,7 @@ interface ConfirmDialogProps {
   loading?: boolean;
   /** Why the confirmed action failed. */
   error?: string;
+  needsServer?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -30,6 +32,7 @@ export function ConfirmDialog({
   cancelLabel,
   loading,
   error,
+  needsServer,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
@@ -38,6 +41,7 @@ export function ConfirmDialog({
   return (
     <Dialog kind="alert" visible={visible} title={title} onClose={onCancel}>
       <Text tone="muted">{message}</Text>
+      {needsServer && <NeedsServer />}
       <Notice message={error} />
       <View style={styles.answers}>
         <Button

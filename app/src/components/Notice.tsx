@@ -7,6 +7,7 @@ import { Text } from './Text';
 const KINDS = {
   error: { role: 'alert', icon: 'alert-circle', tone: 'wrong' },
   info: { role: 'status', icon: 'information-circle', tone: 'brand' },
+  offline: { role: 'status', icon: 'cloud-offline-outline', tone: 'brand' },
 } as const;
 
 interface NoticeProps {
@@ -23,7 +24,7 @@ export function Notice({ message, kind = 'error' }: NoticeProps) {
 
   const { role, icon, tone } = KINDS[kind];
   return (
-    <FadeIn role={role} style={[styles.notice, styles[kind]]}>
+    <FadeIn role={role} style={[styles.notice, styles[tone]]}>
       <Icon name={icon} size={22} tone={tone} />
       <Text variant="small" tone={tone} style={styles.message}>
         {message}
@@ -34,7 +35,7 @@ export function Notice({ message, kind = 'error' }: NoticeProps) {
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.button },
-  error: { backgroundColor: colors.wrongTint },
-  info: { backgroundColor: colors.brandTint },
+  wrong: { backgroundColor: colors.wrongTint },
+  brand: { backgroundColor: colors.brandTint },
   message: { flex: 1 },
 }));

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
 import { selectSetAside, selectWaiting } from '@/store/outbox/outboxSlice';
 import { selectSyncFailure, selectIsOffline } from '@/store/sync/syncSlice';
-import { makeStyles } from '@/theme';
-import { Icon } from './Icon';
+import { QuietLine } from './QuietLine';
 import { SetAsideChanges } from './SetAsideChanges';
-import { Text } from './Text';
 
 /** Stands under a header, while the server is out of reach or a change can't get through to it. */
 export function OfflineLine() {
@@ -21,32 +18,18 @@ export function OfflineLine() {
 
 function ConnectionLine() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOffline = useAppSelector(selectIsOffline);
-  const hasFailed = useAppSelector(selectSyncFailure) !== null;
+  const failure = useAppSelector(selectSyncFailure);
   const count = useAppSelector((state) => selectWaiting(state).length);
-  if (!isOffline && !(hasFailed && count > 0)) return null;
+  if (failure === 'storage') {
+    return <QuietLine icon="file-tray-full-outline" message={t('common.diskFull')} />;
+  }
+  if (!isOffline && !(failure && count > 0)) return null;
 
   return (
-    <View role="status" style={styles.line}>
-      <Icon name="cloud-offline-outline" size={16} tone="muted" />
-      <Text variant="caption" tone="muted" style={styles.words}>
-        {t(isOffline ? 'common.offline' : 'common.waiting', { count })}
-      </Text>
-    </View>
+    <QuietLine
+      icon="cloud-offline-outline"
+      message={t(isOffline ? 'common.offline' : 'common.waiting', { count })}
+    />
   );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    marginBottom: space.xs,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.xs,
-    backgroundColor: colors.inset,
-  },
-  words: { flexShrink: 1 },
-}));

@@ -6,7 +6,7 @@ import { fetch } from 'expo/fetch';
 import { AppState } from 'react-native';
 import { createApi } from './api';
 import { DeviceCache } from './cache/deviceCache';
-import { holdDatabaseLock } from './cache/databaseLock';
+import { openAlone } from './cache/databaseLock';
 import { deleteFileCopies } from './fileCopies';
 import type { Services } from './services';
 
@@ -26,10 +26,8 @@ export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Servic
   return {
     api: (credentials) => createApi({ apiUrl, fetch, credentials }),
     billing,
-    openCache: async (onWaiting) => {
-      await holdDatabaseLock(onWaiting);
-      return DeviceCache.open(await openDatabaseAsync(DATABASE_NAME));
-    },
+    openCache: async (onWaiting) =>
+      DeviceCache.open(await openAlone(() => openDatabaseAsync(DATABASE_NAME), onWaiting)),
     deleteFileCopies,
     newId: randomUUID,
     timeZone: () => getCalendars()[0].timeZone ?? 'UTC',

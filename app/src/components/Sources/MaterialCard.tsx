@@ -95,6 +95,7 @@ export function MaterialCard({ material }: { material: Material }) {
         <UploadRow key={upload.source.id} upload={upload} material={material} />
       ))}
       <ActionMenu
+        needsServer
         visible={open === 'menu'}
         title={t('sources.addMaterial')}
         actions={ways}

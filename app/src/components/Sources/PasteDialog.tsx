@@ -11,6 +11,7 @@ import { Card } from '../Card';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
 import { FormField, onNext } from '../FormField';
+import { NeedsServer } from '../NeedsServer';
 
 interface PasteDialogProps {
   /** Text that hasn't been taken yet, to be changed. */
@@ -39,6 +40,7 @@ export function PasteDialog({ earlier, onAdd, onClose }: PasteDialogProps) {
       title={t('sources.paste.title')}
       onClose={formState.isDirty ? () => setClosing(true) : onClose}
     >
+      <NeedsServer to="addMaterial" />
       <Card>
         <FormField
           autoFocus

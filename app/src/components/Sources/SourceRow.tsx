@@ -64,6 +64,7 @@ export function SourceRow({ source, onRemove }: { source: Source; onRemove: () =
         </Excerpt>
       )}
       <ConfirmDialog
+        needsServer
         visible={open === 'removal'}
         title={t('sources.remove.title', { name })}
         message={t('sources.remove.message')}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Header } from '@/components/Header';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
-import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { MaterialCard } from '@/components/Sources/MaterialCard';
 import { useMaterial } from '@/components/Sources/useMaterial';
@@ -67,13 +67,11 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
   const awaitsMaterial = materialPhase === 'sending' && material.hasUnsent;
 
   const header = (
-    <>
-      <Header title={t(bot ? 'bots.edit' : 'bots.new')} backKind="close" onBack={close} />
-      <OfflineLine />
-    </>
+    <Header title={t(bot ? 'bots.edit' : 'bots.new')} backKind="close" onBack={close} />
   );
   const footer = (
     <>
+      <NeedsServer to="save" />
       <Notice message={done.error} />
       {hasLeftovers && <Notice message={t('editor.materialLeft')} />}
       <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceCard } from '@/components/ChoiceCard';
 import { Dialog } from '@/components/Dialog';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useToast } from '@/components/Toast';
@@ -40,6 +41,7 @@ export function StyleChooser({ bot, onClose }: { bot: Bot; onClose: () => void }
 
   return (
     <Dialog visible title={t('chat.changeStyle')} onClose={onClose}>
+      <NeedsServer />
       <Notice message={failure && failureText(failure)} />
       <View
         role="radiogroup"

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { FadeIn } from '@/components/FadeIn';
 import { FormField } from '@/components/FormField';
 import { Mark } from '@/components/Mark';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { RolePicker } from '@/components/RolePicker';
 import { Screen } from '@/components/Screen';
@@ -43,6 +44,7 @@ export function FirstSignInScreen() {
         <Text role="heading" variant="display">
           {t('profile.firstQuestion')}
         </Text>
+        <NeedsServer to="save" />
         <Controller
           control={form.control}
           name="role"

@@ -7,6 +7,7 @@ import { SittingProgress } from '@/components/Flashcard/SittingProgress';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { useToast } from '@/components/Toast';
 import { useShortcuts } from '@/hooks/useShortcuts';
@@ -42,23 +43,26 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
   };
 
   const header = (
-    <Header
-      title={deck.title}
-      backKind="close"
-      onBack={() => navigation.goBack()}
-      trailing={
-        <>
-          <IconButton
-            icon="arrow-undo-outline"
-            size={22}
-            label={t('flashcards.undo')}
-            disabled={!canUndo}
-            onPress={undo}
-          />
-          <DeckMenu deck={deck} onRestart={hasBegun ? restartWithUndo : undefined} />
-        </>
-      }
-    />
+    <>
+      <Header
+        title={deck.title}
+        backKind="close"
+        onBack={() => navigation.goBack()}
+        trailing={
+          <>
+            <IconButton
+              icon="arrow-undo-outline"
+              size={22}
+              label={t('flashcards.undo')}
+              disabled={!canUndo}
+              onPress={undo}
+            />
+            <DeckMenu deck={deck} onRestart={hasBegun ? restartWithUndo : undefined} />
+          </>
+        }
+      />
+      {!card && <OfflineLine />}
+    </>
   );
   const footer = !card && (
     <>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FirstSyncGate } from '@/components/FirstSyncGate';
 import { Header } from '@/components/Header';
@@ -11,8 +12,13 @@ import { NoBots } from './NoBots';
 import { ReviewBanner } from './ReviewBanner';
 import { StreakBadge } from './StreakBadge';
 
+interface HomePaneProps extends Omit<BotListProps, 'bots'> {
+  /** Stands under the title. */
+  news?: ReactNode;
+}
+
 /** All of Home. It fills a phone's screen, and is the sidebar of a wide window. */
-export function HomePane(props: Omit<BotListProps, 'bots'>) {
+export function HomePane({ news, ...props }: HomePaneProps) {
   const { t } = useTranslation();
   const bots = useAppSelector(selectBots);
   const isEmpty = bots.length === 0;
@@ -21,6 +27,7 @@ export function HomePane(props: Omit<BotListProps, 'bots'>) {
     <>
       <Header large title={t('home.title')} trailing={<StreakBadge />} />
       <OfflineLine />
+      {news}
       <ReviewBanner />
     </>
   );

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ReleaseOffer } from '@/components/NewRelease';
 import { Screen } from '@/components/Screen';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -17,9 +18,9 @@ export function HomeScreen() {
     [navigation],
   );
 
-  if (!hasSidebar) return <HomePane onOpen={openChat} />;
+  if (!hasSidebar) return <HomePane news={<ReleaseOffer />} onOpen={openChat} />;
   return (
-    <Screen>
+    <Screen header={<ReleaseOffer />}>
       <EmptyState
         icon={<Emblem />}
         title={t('home.choose.title')}

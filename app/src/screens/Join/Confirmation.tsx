@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { LessonHero } from '@/components/Lessons/LessonHero';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useToast } from '@/components/Toast';
@@ -37,6 +38,7 @@ export function Confirmation({ code, lesson, onBack, onCodeGone }: ConfirmationP
 
   const footer = (
     <>
+      <NeedsServer to="join" />
       <Notice message={joining.error} />
       <Button label={t('join.confirm')} loading={joining.isRunning} onPress={joining.run} />
     </>

@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { AppScreenProps } from '@/navigation/types';
@@ -23,6 +24,7 @@ function JoinSteps({ linkedCode, onClose }: { linkedCode?: string; onClose: () =
         title={t('join.prompt.title')}
         message={t('join.prompt.message')}
       />
+      <NeedsServer to="join" />
       <Card>
         <CodeField control={form.control} onSubmit={submit} />
       </Card>

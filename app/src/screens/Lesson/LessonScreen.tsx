@@ -5,6 +5,7 @@ import { FactsCard } from '@/components/Lessons/FactsCard';
 import { LessonHero } from '@/components/Lessons/LessonHero';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
 import { MissingBot } from '@/components/MissingBot';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { PrivacyLine } from '@/components/PrivacyLine';
 import { CardSkeleton } from '@/components/Progress/Unread';
@@ -60,6 +61,7 @@ export function LessonScreen({ route, navigation }: AppScreenProps<'Lesson'>) {
       header={header}
       footer={bot.published ? <UnpublishButton bot={bot} /> : <PublishActions bot={bot} />}
     >
+      <NeedsServer to="teach" />
       <Admission bot={bot} />
       {bot.isLesson && <ClassFigures bot={bot} />}
       <SourcesCard botId={bot.id} />

@@ -22,6 +22,7 @@ export function UnpublishButton({ bot }: { bot: Bot }) {
     <>
       <Button variant="tint" label={t('lesson.unpublish')} onPress={ask} />
       <ConfirmDialog
+        needsServer
         visible={isAsking}
         title={t('lesson.unpublishing.title', { name: bot.name })}
         message={t('lesson.unpublishing.message')}

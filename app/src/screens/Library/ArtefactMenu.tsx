@@ -72,11 +72,12 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
 
   return (
     <>
-      <ActionMenu {...menu} title={title} actions={actions} />
+      <ActionMenu needsServer {...menu} title={title} actions={actions} />
       <Dialog visible={dialog === 'rename'} title={t('library.rename')} onClose={closeDialog}>
         <RenameForm key={id} artefact={artefact} onDone={closeDialog} />
       </Dialog>
       <ConfirmDialog
+        needsServer
         visible={dialog === 'delete'}
         title={t('library.deletion.title', { title })}
         message={t(type === 'quiz' ? 'library.deletion.quizMessage' : 'library.deletion.message')}

@@ -33,6 +33,7 @@ export function ClearMemory({ botId }: { botId: string }) {
         style={[styles.link, styles.atStart]}
       />
       <ConfirmDialog
+        needsServer
         visible={isAsking}
         title={t('library.memory.confirmClear.title')}
         message={t('library.memory.confirmClear.message')}

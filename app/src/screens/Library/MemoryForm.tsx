@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormField } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -35,6 +36,7 @@ export function MemoryForm({ bot, onClose }: { bot: Bot; onClose: () => void }) 
 
   return (
     <>
+      <NeedsServer to="save" />
       <FormField
         autoFocus
         multiline

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { renameArtefact } from '@/store/artefacts/artefactsThunks';
@@ -23,6 +24,7 @@ export function RenameForm({ artefact, onDone }: { artefact: Artefact; onDone: (
 
   return (
     <>
+      <NeedsServer to="save" />
       <Card>
         <FormField
           autoFocus

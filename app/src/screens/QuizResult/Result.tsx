@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
+import { OfflineLine } from '@/components/OfflineLine';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
 import { TapGuard } from '@/components/Quiz/TapGuard';
 import { Screen } from '@/components/Screen';
@@ -39,7 +40,10 @@ export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps)
   return (
     <Screen
       header={
-        <Header title={attempt.title} subtitle={subtitle} backKind="close" onBack={onClose} />
+        <>
+          <Header title={attempt.title} subtitle={subtitle} backKind="close" onBack={onClose} />
+          <OfflineLine />
+        </>
       }
       footer={
         <TapGuard style={styles.buttons}>

@@ -12,6 +12,7 @@ import { Card } from '@/components/Card';
 import { NEW_PASSWORD_FIELD } from '@/components/credentialFields';
 import { EmptyState } from '@/components/EmptyState';
 import { FormField, onNext } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/components/Toast';
 import { useAction } from '@/hooks/useAction';
@@ -45,6 +46,7 @@ export function NewPasswordForm({ email }: { email: string }) {
         message={t('account.reset.sentMessage', { email, minutes: RESET_CODE_MINUTES })}
       />
 
+      <NeedsServer />
       <Card>
         <FormField
           {...onNext(() => form.setFocus('password'))}

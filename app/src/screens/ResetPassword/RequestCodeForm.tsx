@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { EMAIL_FIELD } from '@/components/credentialFields';
 import { EmptyState } from '@/components/EmptyState';
 import { FormField } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useAppDispatch } from '@/store/hooks';
@@ -37,6 +38,7 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
         message={t('account.reset.askMessage', { digits: RESET_CODE_DIGITS })}
       />
 
+      <NeedsServer />
       <Card>
         <FormField
           {...EMAIL_FIELD}

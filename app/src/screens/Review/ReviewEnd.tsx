@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SittingFigures } from '@/components/Flashcard/SittingFigures';
 import { Header } from '@/components/Header';
+import { OfflineLine } from '@/components/OfflineLine';
 import { TapGuard } from '@/components/Quiz/TapGuard';
 import { Screen } from '@/components/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -30,7 +31,12 @@ export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
 
   return (
     <Screen
-      header={<Header title={t('review.title')} backKind="close" onBack={leave} />}
+      header={
+        <>
+          <Header title={t('review.title')} backKind="close" onBack={leave} />
+          <OfflineLine />
+        </>
+      }
       footer={
         <TapGuard style={styles.buttons}>
           {count > 0 && (

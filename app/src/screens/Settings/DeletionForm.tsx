@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { PASSWORD_FIELD } from '@/components/credentialFields';
 import { FormField } from '@/components/FormField';
 import { FactsCard } from '@/components/Lessons/FactsCard';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/components/Toast';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -30,6 +31,7 @@ export function DeletionForm() {
 
   return (
     <>
+      <NeedsServer />
       <FactsCard
         title={t('settings.deletion.lost')}
         facts={[

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListCard, ListRow } from '@/components/ListRow';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { useAction } from '@/hooks/useAction';
 import { shareFile } from '@/services/sharing';
@@ -65,6 +66,7 @@ export function ExportChoices() {
   const count = useAppSelector(outbox.selectTotal);
   return (
     <>
+      <NeedsServer to="export" />
       <ListCard>
         <ExportRow kind="records" />
         <ExportRow kind="notes" />

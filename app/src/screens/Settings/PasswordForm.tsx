@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/credentialFields';
 import { FormField, onNext } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { PrivacyLine } from '@/components/PrivacyLine';
 import { useToast } from '@/components/Toast';
@@ -29,6 +30,7 @@ export function PasswordForm({ onDone }: { onDone: () => void }) {
 
   return (
     <>
+      <NeedsServer to="save" />
       <Card>
         <FormField
           {...PASSWORD_FIELD}

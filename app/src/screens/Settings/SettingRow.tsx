@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import type { useSettingForm } from './useSettingForm';
 
@@ -23,6 +24,7 @@ export function SettingRow({ setting, children, ...row }: SettingRowProps) {
     <>
       <ListRow {...row} onPress={setting.open} />
       <Dialog visible={setting.isOpen} title={row.title} onClose={setting.close}>
+        <NeedsServer to="save" />
         {children}
         <Notice message={setting.error} />
         <Button label={t('common.save')} loading={setting.isSubmitting} onPress={setting.submit} />

@@ -12,6 +12,7 @@ import { selectSessionPhase } from '@/store/session/sessionSlice';
 import { launch } from '@/store/session/sessionThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { useFontsSettled } from '@/theme';
+import { TakeOver } from './TakeOver';
 import { useLanguageSettled } from './useLanguageSettled';
 
 const SLOW_START_MS = 10_000;
@@ -63,6 +64,7 @@ export function StartUpGate({ children }: { children: ReactNode }) {
         title={t(`startUp.${obstacle}.title`)}
         message={t(`startUp.${obstacle}.message`)}
       >
+        {obstacle === 'waitingForOtherTab' && <TakeOver />}
         {/* A database worker that has failed once stays broken until the page is loaded anew. */}
         {(obstacle === 'storageFailed' || obstacle === 'starting') && (
           <Button small label={t('common.tryAgain')} onPress={() => void reloadAppAsync()} />

@@ -8,6 +8,7 @@ import { EMAIL_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/cr
 import { FadeIn } from '@/components/FadeIn';
 import { FormField, onNext } from '@/components/FormField';
 import { Mark } from '@/components/Mark';
+import { NeedsServer } from '@/components/NeedsServer';
 import { Notice } from '@/components/Notice';
 import { PrivacyLine } from '@/components/PrivacyLine';
 import { Screen } from '@/components/Screen';
@@ -47,6 +48,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           </Text>
         </View>
         {expiredEmail !== null && <Notice kind="info" message={t('account.sessionExpired')} />}
+        <NeedsServer to="signIn" />
         <SegmentedControl
           label={t('account.modes')}
           options={MODES}

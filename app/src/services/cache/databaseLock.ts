@@ -1,2 +1,7 @@
+export type OpenAlone = <Opened>(
+  open: () => Promise<Opened>,
+  onWaiting: () => void,
+) => Promise<Opened>;
+
 /** A phone runs one copy of the app, so its database is never contested. */
-export const holdDatabaseLock: (onWaiting: () => void) => Promise<void> = () => Promise.resolve();
+export const openAlone: OpenAlone = (open) => open();

@@ -10,13 +10,13 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FilterChips } from '@/components/FilterChips';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
-import { OfflineLine } from '@/components/OfflineLine';
 import { Screen, type ScreenScroller } from '@/components/Screen';
 import { useToast } from '@/components/Toast';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { makeStyles } from '@/theme';
+import { NeedsServer } from '../../NeedsServer';
 import type { ItemProps } from './ItemCard';
 import type { useDraftForm } from './useDraftForm';
 import { usePages } from './usePages';
@@ -110,7 +110,6 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
           />
         }
       />
-      <OfflineLine />
       {pages.length > 1 && (
         <FilterChips
           label={words('pages')}
@@ -133,6 +132,7 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
   });
   const footer = (
     <>
+      <NeedsServer to="save" />
       <Notice message={error} />
       {removedIndex !== undefined && (
         <Button

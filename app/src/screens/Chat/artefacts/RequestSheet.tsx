@@ -14,6 +14,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Dialog } from '@/components/Dialog';
 import { FormField } from '@/components/FormField';
+import { NeedsServer } from '@/components/NeedsServer';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Stepper } from '@/components/Stepper';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -67,6 +68,7 @@ export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps
 
   return (
     <Dialog visible title={t(`artefacts.ask.${artefactType}.title`)} onClose={onClose}>
+      <NeedsServer to="build" />
       <Card>
         <FormField
           control={control}

@@ -1,0 +1,40 @@
+// Adds the service worker to Expo's web export, then compressed copies for the server to send.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|ico)$/;
+// The two levels above this one take many times as long.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+const root = process.argv[2];
+
+const { warnings } = await generateSW({
+  globDirectory: root,
+  globPatterns: ['**/*'],
+  globIgnores: ['metadata.json'],
+  maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+  // A file named by its content can come from the browser's cache, without a second download.
+  dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
+  navigateFallback: 'index.html',
+  clientsClaim: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  mode: 'production',
+  swDest: join(root, 'service-worker.js'),
+});
+// A file that was left out would be missed only once someone is offline.
+if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+async function compress(path) {
+  const content = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI));
+  await writeFile(`${path}.gz`, await promisify(gzip)(content));
+}
+
+const names = await readdir(root, { recursive: true });
+await Promise.all(
+  names.filter((name) => COMPRESSIBLE.test(name)).map((name) => compress(join(root, name))),
+);
