@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: installedChromium(),
+    // Keeping a copy of the app takes time, so only the journeys about that allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

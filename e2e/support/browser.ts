@@ -1,4 +1,9 @@
-import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import {
+  expect,
+  type BrowserContextOptions,
+  type LaunchOptions,
+  type Page,
+} from '@playwright/test';
 import which from 'which';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -27,4 +32,9 @@ export async function signIn(page: Page, account: { email: string; password: str
   await password.fill(account.password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await password.waitFor({ state: 'hidden' });
+}
+
+/** Resolves once the service worker has the whole app, and serves the page. */
+export async function untilKept(page: Page) {
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
 }

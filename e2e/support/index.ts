@@ -7,9 +7,9 @@ import { watchForMisconduct } from './guard.ts';
 
 export { Hold, MISHAPS } from '@lorefinch/dev-server/model';
 export { expect } from '@playwright/test';
-export { signIn } from './browser.ts';
+export { signIn, untilKept } from './browser.ts';
 
-const WEB_ROOT = fileURLToPath(new URL('../../app/dist/web', import.meta.url));
+export const WEB_ROOT = fileURLToPath(new URL('../../app/dist/web', import.meta.url));
 
 interface Fixtures {
   /** A new learner with no bots, not yet signed in on the page. */
