@@ -102,7 +102,8 @@ test('an ended session says so, and signing in returns to the same screen', asyn
   stack,
 }) => {
   await page.goto('settings');
-  await signIn(page, account);
+  // A request that is under way as the clock jumps would renew the session.
+  await Promise.all([page.waitForResponse(/\/sync/), signIn(page, account)]);
   stack.clock.advance(91 * 24 * 60 * 60 * 1000);
   await page.reload();
 
