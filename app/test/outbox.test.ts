@@ -85,10 +85,24 @@ it('spares the text from elsewhere when its own edit is deleted', async () => {
   const { account, device, note } = await learnerWithNote();
   await whileApart(
     device,
-    () => editNewest(device, 'On the bus').then(() => device.run(deleteNote(note))),
+    async () => {
+ await editNewest(device, 'On the bus');
+ await device.run(deleteNote((await notesOn(device))[0]));
+},
     () => account.call('PATCH', `/notes/${note.id}`, { text: 'At the desk' }),
   );
   expect(await textsOn(device)).toEqual(['At the desk']);
+});
+
+it('keeps a note that was deleted here and edited elsewhere', async () => {
+  const { account, device, note } = await learnerWithNote();
+  await whileApart(
+    device,
+    () => device.run(deleteNote(note)),
+    () => account.call('PATCH', `/notes/${note.id}`, { text: 'At the desk' }),
+  );
+  expect(await textsOn(device)).toEqual(['At the desk']);
+  expect(device.select(selectSetAside)).toEqual([]);
 });
 
 it('brings back a note that was edited here and deleted elsewhere', async () => {

@@ -12,7 +12,7 @@ const EXPORTED = {
   bots: ['bots', 'ownerId'],
   threads: ['bots', 'botId', 'lastSeq', 'memorySeq', 'joinedAt', 'leftAt'],
   messages: ['messages'],
-  notes: ['notes', 'foldedText', 'revision', 'pastRevisions'],
+  notes: ['notes', 'foldedText', 'revision'],
   artefacts: ['artefacts', 'payloadBytes', 'building', 'questionCount'],
   attempts: ['attempts', 'correctBeforeReports', 'seq'],
   reports: ['reports'],
@@ -22,7 +22,7 @@ const EXPORTED = {
   passages: ['passages'],
 };
 const CREDENTIALS = ['sessions', 'reset_codes', 'throttles'];
-const BOOKKEEPING = ['changes', 'claims', 'memory_rewrites', 'postings', 'score_totals'];
+const BOOKKEEPING = ['changes', 'claims', 'memory_rewrites', 'postings', 'receipts', 'score_totals'];
 
 it('has every row and column in the schema, but for credentials and bookkeeping', async () => {
   const before = await dumpTables(site);

@@ -24,7 +24,7 @@ describe('a new note', () => {
     expect(first).toMatchObject({ id, revision: id, userId: learner.id, messageId: null });
     expect(second).toEqual(first);
     await learner.delete(`/notes/${id}`);
-    expect(await write('Spring tides', { id })).toMatchObject({ statusCode: 404 });
+    expect(await write('Spring tides', { id })).toMatchObject({ statusCode: 409 });
     expect(await texts()).toEqual([]);
   });
 

@@ -106,6 +106,7 @@ function triesOn({ bot, source, draft, quiz, own, attempt, message, note }) {
     ['POST /attempts', forClass(201), [], sitting],
     ['POST /attempts', HIDDEN, [], { ...sitting, id: attempt.id }],
     ['POST /attempts', HIDDEN, [], { ...sitting, artefactId: own.id }],
+    ['POST /progress/days', [201, 201, 201], [], { studiedAt: now }],
     ['POST /reviews', forClass(201), [], rating(quiz)],
     ['POST /reviews', HIDDEN, [], rating(own)],
     ['POST /artefacts', forClass(201), [], summary],

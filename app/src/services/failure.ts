@@ -26,9 +26,14 @@ export class Failure extends Error {
 export const toFailure = (error: unknown): Failure =>
   error instanceof Failure ? error : new Failure('internal', { cause: error });
 
-export function ignoreNotFound(error: unknown): undefined {
-  if (toFailure(error).code !== 'not_found') throw error;
-}
+/** For `catch`: these failures give undefined, and any other is thrown on. */
+export const ignoring =
+  (...codes: FailureCode[]) =>
+  (error: unknown): undefined => {
+    if (!codes.includes(toFailure(error).code)) throw error;
+  };
+
+export const ignoreNotFound = ignoring('not_found');
 
 /** The server refused the request itself, and neither waiting nor signing in will change that. */
 export function isPermanent(code: FailureCode): boolean {

@@ -3,6 +3,7 @@ import {
   type ArtefactRequest,
   type Attempt,
   type Day,
+  type Deletion,
   type Note,
   type RecordSet,
   type Report,
@@ -39,7 +40,7 @@ export interface Draft {
   text: string;
 }
 
-type NoteChange =
+export type NoteChange =
   | { type: 'createNote'; note: Note }
   | { type: 'editNote'; note: Note; baseRevision: string }
   | { type: 'deleteNote'; note: Note };
@@ -78,6 +79,12 @@ export interface OutboxEntry {
   refusal?: FailureCode;
 }
 
+/** A cached record that a fresh sync has yet to bring. If it never does, the server has lost it. */
+export interface Unconfirmed {
+  id: string;
+  record: Deletion;
+}
+
 /** The server's records, and the kinds that never leave the device. */
 export type DeviceRecords = RecordSet & {
   turns?: Turn[];
@@ -86,6 +93,7 @@ export type DeviceRecords = RecordSet & {
   quizRuns?: QuizRun[];
   deckRuns?: DeckRun[];
   reviewRuns?: ReviewRun[];
+  unconfirmed?: Unconfirmed[];
 };
 export type Kind = keyof DeviceRecords;
 export type Stored<K extends Kind> = NonNullable<DeviceRecords[K]>[number];
@@ -120,6 +128,7 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
     position: Date.parse(dueDay),
   }),
   reviewRuns: () => ({}),
+  unconfirmed: () => ({}),
   quizRuns: ({ botId, id }) => ({ botId, artefactId: id }),
   deckRuns: ({ botId, id }) => ({ botId, artefactId: id }),
 };

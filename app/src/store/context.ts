@@ -26,6 +26,8 @@ export interface Account {
     running?: Promise<void>;
     again: boolean;
     failures: number;
+    /** The server refused the cursor, and everything is being fetched again. */
+    isAfresh: boolean;
     timer?: ReturnType<typeof setTimeout>;
   };
 }

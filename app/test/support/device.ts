@@ -34,16 +34,23 @@ export class Device {
   timeZone = 'UTC';
   storage = forgetfulStorage;
   foregroundListeners = new Set<() => void>();
+  connectionListeners = new Set<(connected: boolean) => void>();
+  /** Stands between the store and the API. */
+  link = (api) => api;
   store;
 
   async switchOn() {
     const services = {
-      api: (credentials) => createApi({ apiUrl: stack.url, fetch, credentials }),
+      api: (credentials) => this.link(createApi({ apiUrl: stack.url, fetch, credentials })),
       openCache: () => DeviceCache.open(this.disk),
       newId: randomUUID,
       timeZone: () => this.timeZone,
       deleteFileCopies: () => {
         this.fileCopies = [];
+      },
+      onConnectionChange: (listener) => {
+        this.connectionListeners.add(listener);
+        return () => this.connectionListeners.delete(listener);
       },
       onForeground: (listener) => {
         this.foregroundListeners.add(listener);
@@ -74,6 +81,10 @@ export class Device {
   async chat(bot) {
     await this.run(loadMessages(bot.id));
     return this.select(selectExchanges, bot.id);
+  }
+
+  get account() {
+    return this.run((_dispatch, _getState, { account }) => account);
   }
 
   run = (thunk) => this.store.dispatch(thunk);

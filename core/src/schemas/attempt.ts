@@ -39,6 +39,11 @@ export const reportParamsSchema = record({
   index: patterned(/^\d+$/, 'a whole number from 0').defined(),
 });
 
+export const reportQuerySchema = record({
+  /** Names this change, so that sending it again changes nothing. */
+  changeId: uuid(),
+});
+
 export const attemptSchema = object({
   id: requiredUuid(),
   /** Null once the quiz is deleted. The attempt keeps its title, topic and score. */
@@ -80,4 +85,5 @@ export type Report = InferType<typeof reportSchema>;
 export type AttemptInput = InferType<typeof attemptInputSchema>;
 export type AttemptQuery = InferType<typeof attemptQuerySchema>;
 export type ReportParams = InferType<typeof reportParamsSchema>;
+export type ReportQuery = InferType<typeof reportQuerySchema>;
 export type Regraded = InferType<typeof regradedSchema>;

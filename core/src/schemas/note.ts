@@ -23,6 +23,11 @@ export const notePatchSchema = record({
   updatedAt: instant(),
 });
 
+export const noteDeletionSchema = record({
+  /** The revision that was deleted. If the note has moved on since, it is kept. */
+  baseRevision: uuid(),
+});
+
 export const noteQuerySchema = record({
   botId: uuid(),
   q: text(MAX_LENGTH.search),
@@ -45,5 +50,6 @@ export const noteSchema = object({
 
 export type NoteInput = InferType<typeof noteInputSchema>;
 export type NotePatch = InferType<typeof notePatchSchema>;
+export type NoteDeletion = InferType<typeof noteDeletionSchema>;
 export type NoteQuery = InferType<typeof noteQuerySchema>;
 export type Note = InferType<typeof noteSchema>;

@@ -1,5 +1,6 @@
 import { array, boolean, number, object, type InferType } from 'yup';
-import { count, day, instant, requiredUuid } from '../validation/fields.ts';
+import { count, day, instant, record, requiredUuid } from '../validation/fields.ts';
+import { problem } from '../validation/problems.ts';
 
 export const PROGRESS_DAYS = 30;
 
@@ -35,7 +36,10 @@ export const progressSchema = object({
 /** A day on which the user studied. Its id is the day. */
 export const studyDaySchema = object({ id: day().defined() });
 
+export const studyInputSchema = record({ studiedAt: instant().defined(problem('required')) });
+
 export type Usage = InferType<typeof usageSchema>;
 export type Streak = InferType<typeof streakSchema>;
 export type Progress = InferType<typeof progressSchema>;
 export type StudyDay = InferType<typeof studyDaySchema>;
+export type StudyInput = InferType<typeof studyInputSchema>;

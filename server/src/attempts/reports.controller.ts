@@ -1,5 +1,5 @@
-import { regradedSchema, reportParamsSchema, type ReportParams } from '@lorefinch/core';
-import { Controller, Delete, Param, Put } from '@nestjs/common';
+import { regradedSchema, reportParamsSchema, reportQuerySchema, type ReportParams, type ReportQuery } from '@lorefinch/core';
+import { Controller, Delete, Param, Put, Query } from '@nestjs/common';
 import { Caller } from '../auth/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
 import type { UserEntity } from '../users/user.entity.ts';
@@ -11,13 +11,13 @@ export class ReportsController {
 
   @Put()
   @Answers(regradedSchema)
-  report(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams) {
-    return this.reports.set(user.id, params, true);
+  report(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams, @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery) {
+    return this.reports.set(user.id, params, true, changeId);
   }
 
   @Delete()
   @Answers(regradedSchema)
-  undo(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams) {
-    return this.reports.set(user.id, params, false);
+  undo(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams, @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery) {
+    return this.reports.set(user.id, params, false, changeId);
   }
 }

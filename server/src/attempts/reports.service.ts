@@ -13,10 +13,10 @@ import { EntityManager, In } from 'typeorm';
 import { requireQuiz } from '../artefacts/access.ts';
 import { notLeftBy } from '../bots/membership.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { receiveOnce } from '../changes/receipts.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { recountDays } from '../progress/score-totals.ts';
-import { announceReported } from '../reviews/queue.ts';
 import { AttemptEntity, toAttempt } from './attempt.entity.ts';
 import { ReportEntity, toReport } from './report.entity.ts';
 
@@ -38,7 +38,7 @@ export class ReportsService {
     return reports.map(({ questionIndex }) => questionIndex);
   }
 
-  set(userId: string, params: ReportParams, isReported: boolean): Promise<Regraded> {
+  set(userId: string, params: ReportParams, isReported: boolean, changeId?: string): Promise<Regraded> {
     return this.feed.write(userId, async (write) => {
       const quiz = await requireQuiz(write.db, userId, params.id);
       const questionIndex = Number(params.index);
@@ -46,10 +46,12 @@ export class ReportsService {
 
       const key = { userId, id: reportId(quiz.id, questionIndex) };
       const report = { ...key, artefactId: quiz.id, botId: quiz.botId, questionIndex };
-      if (isReported) await insertIfNew(write.db, ReportEntity, report);
-      else await write.db.delete(ReportEntity, key);
+      if (!changeId || (await receiveOnce(write, changeId))) {
+        if (isReported) await insertIfNew(write.db, ReportEntity, report);
+        else await write.db.delete(ReportEntity, key);
+      }
+      // Also after a resend, whose sender has to learn how the report stands now.
       write.changed('reports', key.id, quiz.botId);
-      await announceReported(write, report);
       return { attempts: await this.regrade(write, quiz) };
     });
   }

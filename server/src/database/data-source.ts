@@ -8,6 +8,7 @@ import { SessionEntity } from '../auth/session.entity.ts';
 import { BotEntity } from '../bots/bot.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeEntity } from '../changes/change.entity.ts';
+import { ReceiptEntity } from '../changes/receipt.entity.ts';
 import { ClaimEntity } from '../chat/claim.entity.ts';
 import { RewriteEntity } from '../memory/rewrite.entity.ts';
 import { MessageEntity } from '../messages/message.entity.ts';
@@ -26,6 +27,7 @@ import { ArtefactsAndAttempts1799539200000 } from './migrations/1799539200000-ar
 import { ReviewItems1799625600000 } from './migrations/1799625600000-review-items.ts';
 import { SourceMaterial1799712000000 } from './migrations/1799712000000-source-material.ts';
 import { Lessons1799798400000 } from './migrations/1799798400000-lessons.ts';
+import { Receipts1799884800000 } from './migrations/1799884800000-receipts.ts';
 import { PostgresNaming } from './postgres-naming.ts';
 
 const ENTITIES = [
@@ -46,6 +48,7 @@ const ENTITIES = [
   ScoreTotalEntity,
   UsageDayEntity,
   ChangeEntity,
+  ReceiptEntity,
   ...SOURCE_ENTITIES,
 ];
 const MIGRATIONS = [
@@ -55,6 +58,7 @@ const MIGRATIONS = [
   ReviewItems1799625600000,
   SourceMaterial1799712000000,
   Lessons1799798400000,
+  Receipts1799884800000,
 ];
 
 const CONNECT_TIMEOUT_MS = 10_000;

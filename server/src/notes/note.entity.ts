@@ -34,10 +34,6 @@ export class NoteEntity {
   @Column('uuid')
   revision!: string;
 
-  /** The latest revisions before this one, by which an edit that is resent late is known. */
-  @Column('uuid', { array: true })
-  pastRevisions!: string[];
-
   @Column('timestamptz')
   createdAt!: Date;
 

@@ -1,11 +1,13 @@
 import {
   idParamsSchema,
+  noteDeletionSchema,
   noteInputSchema,
   notePatchSchema,
   noteQuerySchema,
   noteSchema,
   pageOf,
   type IdParams,
+  type NoteDeletion,
   type NoteInput,
   type NotePatch,
   type NoteQuery,
@@ -54,7 +56,7 @@ export class NotesController {
 
   @Delete(':id')
   @AnswersNothing()
-  remove(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams) {
-    return this.notes.remove(user.id, id);
+  remove(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams, @Query({ schema: noteDeletionSchema }) { baseRevision }: NoteDeletion) {
+    return this.notes.remove(user.id, id, baseRevision);
   }
 }

@@ -14,6 +14,7 @@ import { EntityManager, In } from 'typeorm';
 import { BotsService } from '../bots/bots.service.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { receiveOnce } from '../changes/receipts.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
@@ -21,11 +22,11 @@ import { MessageEntity } from '../messages/message.entity.ts';
 import { Clock } from '../runtime/clock.ts';
 import { NoteEntity, toNote } from './note.entity.ts';
 
-const REVISIONS_KEPT = 100;
-
 type Source = Pick<Note, 'botId' | 'messageId'>;
 
 const searchable = (text: string) => ({ text, foldedText: foldForSearch(text) });
+
+const hasMovedOn = ({ revision }: NoteEntity, baseRevision = revision) => baseRevision !== revision;
 
 @Injectable()
 export class NotesService {
@@ -62,32 +63,38 @@ export class NotesService {
   /** An edit of a text that has changed meanwhile becomes a second note, so that neither is lost. */
   update(userId: string, id: string, patch: NotePatch): Promise<Note> {
     return this.feed.write(userId, async (write) => {
-      const note = await this.require(write, id);
-      const { text, revision = randomUUID(), baseRevision = note.revision } = patch;
-      const revisions = [...note.pastRevisions, note.revision];
-      if (revisions.includes(revision)) return toNote(note);
+      const { text, revision = randomUUID(), baseRevision } = patch;
+      if (!(await receiveOnce(write, revision))) {
+        const madeSecondNote = await this.feed.mentions(write, 'notes', revision);
+        return this.answerResend(write, madeSecondNote ? revision : id);
+      }
 
+      const note = await this.require(write, id);
       const updatedAt = this.timeOf(patch.updatedAt, note.updatedAt);
-      const isSecondNote =
-        baseRevision !== note.revision &&
-        (text !== note.text || (await this.feed.mentions(write, 'notes', revision)));
-      if (isSecondNote)
+      if (hasMovedOn(note, baseRevision) && text !== note.text)
         return this.addOnce(write, note, { id: revision, text, createdAt: updatedAt });
 
-      const pastRevisions = revisions.slice(-REVISIONS_KEPT);
-      const edit = { ...searchable(text), revision, pastRevisions, updatedAt };
+      const edit = { ...searchable(text), revision, updatedAt };
       await write.db.update(NoteEntity, { id }, edit);
       write.changed('notes', id);
       return toNote(Object.assign(note, edit));
     });
   }
 
-  remove(userId: string, id: string): Promise<void> {
-    return this.feed.write(userId, async ({ db, changed }) => {
-      const { affected } = await db.delete(NoteEntity, { id, userId });
-      if (!affected) throw ApiError.notFound('note');
-      changed('notes', id);
+  /** Spares a text that whoever deletes the note has never seen. */
+  remove(userId: string, id: string, baseRevision?: string): Promise<void> {
+    return this.feed.write(userId, async (write) => {
+      if (hasMovedOn(await this.require(write, id), baseRevision))
+        throw new ApiError('conflict', 'This note has been edited since, so it was kept.');
+      await write.db.delete(NoteEntity, { id });
+      write.changed('notes', id);
     });
+  }
+
+  private async answerResend({ db, user }: UserWrite, id: string): Promise<Note> {
+    const note = await db.findOneBy(NoteEntity, { id, userId: user.id });
+    if (!note) throw new ApiError('conflict', 'This was saved before, and has since been deleted.');
+    return toNote(note);
   }
 
   /** The feed remembers a deleted note too, which a late resend must not bring back. */
@@ -96,7 +103,7 @@ export class NotesService {
     { botId, messageId }: Source,
     { id, text, createdAt }: Pick<NoteEntity, 'id' | 'text' | 'createdAt'>,
   ): Promise<Note> {
-    if (await this.feed.mentions(write, 'notes', id)) return toNote(await this.require(write, id));
+    if (await this.feed.mentions(write, 'notes', id)) return this.answerResend(write, id);
     const note = write.db.create(NoteEntity, {
       ...searchable(text),
       id,
@@ -104,7 +111,6 @@ export class NotesService {
       botId,
       messageId,
       revision: id,
-      pastRevisions: [],
       createdAt,
       updatedAt: createdAt,
     });

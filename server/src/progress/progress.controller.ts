@@ -1,5 +1,5 @@
-import { progressSchema } from '@lorefinch/core';
-import { Controller, Get } from '@nestjs/common';
+import { progressSchema, studyDaySchema, studyInputSchema, type StudyInput } from '@lorefinch/core';
+import { Body, Controller, Get, HttpStatus, Post } from '@nestjs/common';
 import { Caller } from '../auth/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
 import type { UserEntity } from '../users/user.entity.ts';
@@ -13,5 +13,11 @@ export class ProgressController {
   @Answers(progressSchema)
   get(@Caller() user: UserEntity) {
     return this.progress.of(user);
+  }
+
+  @Post('days')
+  @Answers(studyDaySchema, HttpStatus.CREATED)
+  creditDay(@Caller() user: UserEntity, @Body({ schema: studyInputSchema }) input: StudyInput) {
+    return this.progress.creditDay(user.id, input);
   }
 }

@@ -2,10 +2,9 @@ import {
   marksOf,
   type Artefact,
   type Attempt,
-  type Report,
   type ReviewItem,
 } from '@lorefinch/core';
-import { newReviewItem, reviewItemId, withReview } from '@lorefinch/core/schedule';
+import { newReviewItem, withReview } from '@lorefinch/core/schedule';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { notLeftBy } from '../bots/membership.ts';
 import type { HeldRecord, UserWrite } from '../changes/change-feed.service.ts';
@@ -51,17 +50,6 @@ export async function queueMisses(
     ),
   );
   await saveItems(write, items);
-}
-
-/** Tells the user's devices that a question has left the queue, or has come back to it. */
-export async function announceReported(
-  { db, user, changed }: UserWrite,
-  { artefactId, questionIndex, botId }: Report,
-): Promise<void> {
-  const id = reviewItemId(artefactId, questionIndex);
-  if (await db.existsBy(ReviewItemEntity, { userId: user.id, id })) {
-    changed('reviewItems', id, botId);
-  }
 }
 
 /** Deletes a bot's items that match, whoever's they are. */

@@ -13,6 +13,7 @@ import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
 import { findArtefact } from '../artefacts/access.ts';
 import { ArtefactsService } from '../artefacts/artefacts.service.ts';
+import { notLeftBy } from '../bots/membership.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
@@ -34,9 +35,10 @@ export class ReviewsService {
     private readonly clock: Clock,
   ) {}
 
+  /** Reported questions too, so that undoing a report offline brings its question back. */
   async load(userId: string, ids: string[]): Promise<ReviewItem[]> {
-    const items = queueOf(this.db, userId).andWhere({ id: In(ids) });
-    return (await items.getMany()).map(toReviewItem);
+    const where = { userId, id: In(ids), ...notLeftBy(userId) };
+    return (await this.db.findBy(ReviewItemEntity, where)).map(toReviewItem);
   }
 
   /** The longest overdue first. */

@@ -7,9 +7,10 @@ export const artefactsApi = ({ request }: Http) => ({
   remove: (id: string) => request({ method: 'delete', url: `/artefacts/${id}` }),
   setShared: (id: string, shared: boolean) =>
     request<Artefact>({ method: shared ? 'post' : 'delete', url: `/artefacts/${id}/share` }),
-  setReported: ({ artefactId, questionIndex }: Report, isReported: boolean) =>
+  setReported: ({ artefactId, questionIndex }: Report, isReported: boolean, changeId: string) =>
     request<Regraded>({
       method: isReported ? 'put' : 'delete',
       url: `/artefacts/${artefactId}/reports/${questionIndex}`,
+      params: { changeId },
     }),
 });

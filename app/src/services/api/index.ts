@@ -7,6 +7,7 @@ import { createHttp, type HttpOptions } from './http';
 import { lessonsApi } from './lessonsApi';
 import { messagesApi } from './messagesApi';
 import { notesApi } from './notesApi';
+import { progressApi } from './progressApi';
 import { reviewsApi } from './reviewsApi';
 import { sourcesApi } from './sourcesApi';
 import { syncApi } from './syncApi';
@@ -24,6 +25,7 @@ export function createApi(options: HttpOptions) {
     lessons: lessonsApi(http),
     messages: messagesApi(http),
     notes: notesApi(http),
+    progress: progressApi(http),
     reviews: reviewsApi(http),
     sources: sourcesApi(http),
     sync: syncApi(http),

@@ -1,6 +1,7 @@
 import type { ArtefactRequest, ChatAnswer } from '@lorefinch/core';
 import { toFailure, type FailureCode } from '@/services/failure';
 import type { Changes, Turn } from '@/services/records';
+import { bots } from '../bots/botsSlice';
 import { commit, commitOrShow } from '../commit';
 import { signedInAccount, type Account, type AsyncThunk, type Thunk } from '../context';
 import { sync } from '../sync/syncThunks';
@@ -77,7 +78,8 @@ const runTurn =
     dispatch(replyAwaited(turn));
 
     const outcome = await play(turn, stopper.signal);
-    await dispatch(commitOrShow(account, outcome));
+    // If the bot has been deleted meanwhile, no sync would clear away what is filed under it now.
+    if (bots.selectById(getState(), botId)) await dispatch(commitOrShow(account, outcome));
 
     account.replies.delete(botId);
     if (context.account !== account) return;

@@ -1,5 +1,6 @@
 import type { Note } from '@lorefinch/core';
 import { createAction, createReducer, createSelector } from '@reduxjs/toolkit';
+import type { NoteChange } from '@/services/records';
 import { mirrorRecords } from '../mirrorRecords';
 import { selectWaiting } from '../outbox/outboxSlice';
 import type { RootState } from '../rootReducer';
@@ -21,12 +22,24 @@ export const selectNotesPhase = (state: RootState) => state.notesPhase;
 const newestFirst = (a: Note, b: Note) =>
   (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? 1 : -1;
 
+/** The revision that was on screen when the change was made. */
+export const baseRevisionOf = (change: NoteChange) =>
+  change.type === 'editNote' ? change.baseRevision : change.note.revision;
+
 /** The server's notes with this device's waiting changes laid over them, newest first. */
 export function withWaitingChanges(synced: Note[], waiting: ReturnType<typeof selectWaiting>) {
   const byId = new Map(synced.map((note) => [note.id, note]));
+  const idByRevision = new Map<string, string>();
   for (const { change } of waiting) {
-    if (change.type === 'deleteNote') byId.delete(change.note.id);
-    else if ('note' in change) byId.set(change.note.id, change.note);
+    if (!('note' in change)) continue;
+    const { note } = change;
+    // An edit whose answer was lost may have come by sync already, as a note of its own.
+    const id = byId.has(note.revision)
+      ? note.revision
+      : (idByRevision.get(baseRevisionOf(change)) ?? note.id);
+    idByRevision.set(note.revision, id);
+    if (change.type === 'deleteNote') byId.delete(id);
+    else byId.set(id, id === note.id ? note : { ...note, id });
   }
   return [...byId.values()].sort(newestFirst);
 }

@@ -1,5 +1,5 @@
 import { isPermanent, toFailure } from '@/services/failure';
-import type { Changes, OutboxEntry, QueuedChange } from '@/services/records';
+import type { Changes, OutboxEntry } from '@/services/records';
 import { sendAttempt, sendReport } from '../attempts/sendAttempt';
 import { commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
@@ -10,7 +10,7 @@ import { selectSendable } from './outboxSlice';
 /** Each of these must be safe to repeat, since its answer can be lost. */
 function send(
   account: Account,
-  change: QueuedChange,
+  { id, change }: OutboxEntry,
   entriesBehind: () => OutboxEntry[],
 ): Promise<Changes> {
   const { api } = account;
@@ -18,16 +18,16 @@ function send(
     case 'createNote':
       return sendNewNote(api, change.note);
     case 'editNote':
-      return sendNoteEdit(api, change, entriesBehind);
+      return sendNoteEdit(account, change, entriesBehind);
     case 'deleteNote':
-      return sendNoteDeletion(api, change.note);
+      return sendNoteDeletion(account, change.note);
     case 'recordAttempt':
       return sendAttempt(account, change);
     case 'recordReview':
       return sendReview(api, change);
     case 'addReport':
     case 'removeReport':
-      return sendReport(api, change.report, change.type === 'addReport');
+      return sendReport(api, change.report, change.type === 'addReport', id);
   }
 }
 
@@ -49,7 +49,7 @@ export const flushOutbox =
     while (context.account === account) {
       const [entry] = selectSendable(getState());
       if (!entry) return;
-      const sending = send(account, entry.change, () => selectSendable(getState()).slice(1));
+      const sending = send(account, entry, () => selectSendable(getState()).slice(1));
       await dispatch(commitAnswer(account, await outcomeOf(entry, sending)));
     }
   };

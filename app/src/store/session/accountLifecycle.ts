@@ -58,6 +58,7 @@ export const openSavedAccount =
       cache.forgetToken().catch(() => undefined);
     };
     const records = await openingRecords(cache);
+    const unconfirmed = await cache.pageAfter('unconfirmed', '', 1);
     const account: Account = {
       api: context.services.api({ token, onRejected }),
       cache,
@@ -66,7 +67,7 @@ export const openSavedAccount =
       writes: 0,
       lastQueued: records.outbox?.reduce((last, { position }) => Math.max(last, position), 0) ?? 0,
       replies: new Map(),
-      sync: { again: false, failures: 0 },
+      sync: { again: false, failures: 0, isAfresh: unconfirmed.length > 0 },
     };
     context.account = account;
     dispatch(accountOpened({ user, usage, hasSynced: cursor !== null, records }));

@@ -5,6 +5,7 @@ import { turns, turnsSettledBy } from '../chat/turnsSlice';
 import { commit, commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { flushOutbox } from '../outbox/flushOutbox';
+import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
 import { syncFailed } from './syncSlice';
 
 const FIRST_RETRY_MS = 1_000;
@@ -17,7 +18,7 @@ const pullChanges =
     let hasMore = true;
     while (hasMore && context.account === account) {
       const { writes } = account;
-      const page = await account.api.sync.page(account.cursor);
+      const page = await nextPage(account);
       // The page may have been read before a write whose answer is already on the screen.
       if (writes !== account.writes) continue;
       const settled = turnsSettledBy(page.changed.messages ?? [], turns.selectAll(getState()));
@@ -25,10 +26,13 @@ const pullChanges =
         (artefact) => !selectIsStreaming(getState(), artefact),
       );
       const changed = { ...page.changed, artefacts };
-      await dispatch(commit(account, { ...page, changed, deleted: [...page.deleted, ...settled] }));
+      const marks = account.sync.isAfresh ? marksSettledBy(page) : [];
+      const deleted = [...page.deleted, ...settled, ...marks];
+      await dispatch(commit(account, { ...page, changed, deleted }));
       account.cursor = page.cursor;
       hasMore = page.hasMore;
     }
+    if (account.sync.isAfresh) await dispatch(finishFreshSync(account));
   };
 
 const exchangeChanges =
@@ -70,6 +74,8 @@ const runSync =
       state.failures = 0;
       if (selectAwaitsServer(getState())) nextInMs = UNSETTLED_POLL_MS;
     } catch (error) {
+      // A reconnect that came while this try was failing must not wait out a long back-off.
+      if (state.again) state.failures = 0;
       nextInMs = Math.min(FIRST_RETRY_MS * 2 ** state.failures, LONGEST_RETRY_MS);
       state.failures += 1;
       if (context.account === account) dispatch(syncFailed(toFailure(error).code));

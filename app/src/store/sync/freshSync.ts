@@ -1,0 +1,54 @@
+import { RECORD_KINDS, type Deletion, type SyncPage } from '@lorefinch/core';
+import { syncedKeys } from '@/services/cache/syncedKeys';
+import { toFailure } from '@/services/failure';
+import type { OutboxEntry } from '@/services/records';
+import { commit } from '../commit';
+import type { Account, AsyncThunk } from '../context';
+
+const markId = ({ kind, id }: Deletion) => `${kind}/${id}`;
+const markOf = (record: Deletion) => ({ kind: 'unconfirmed' as const, id: markId(record) });
+
+/**
+ * A refused cursor, as after the server was restored from a backup, starts a fresh sync. The cache
+ * stays in use meanwhile, with each of the server's records marked as unconfirmed.
+ */
+export async function nextPage(account: Account): Promise<SyncPage> {
+  const { api, cache } = account;
+  try {
+    return await api.sync.page(account.cursor);
+  } catch (error) {
+    if (!('cursor' in toFailure(error).problems)) throw error;
+  }
+  const unconfirmed = (await syncedKeys(cache)).map((record) => ({ id: markId(record), record }));
+  await cache.apply({ changed: { unconfirmed } });
+  account.sync.isAfresh = true;
+  return api.sync.page(null);
+}
+
+/** The marks to delete, now that the server has spoken of their records. */
+export const marksSettledBy = ({ changed, deleted }: SyncPage) =>
+  RECORD_KINDS.flatMap((kind) => changed[kind]?.map(({ id }) => ({ kind, id })) ?? [])
+    .concat(deleted)
+    .map(markOf);
+
+/** Drops what the server has lost. A note may exist nowhere else, so it is sent again. */
+export const finishFreshSync =
+  (account: Account): AsyncThunk =>
+  async (dispatch, _, { services }) => {
+    const lost = (await account.cache.all('unconfirmed')).map(({ record }) => record);
+    const lostIds = new Set(lost.map(({ id }) => id));
+    const notes = (await account.cache.all('notes')).filter(({ id }) => lostIds.has(id));
+    // Ahead of the queue, which may hold edits of these notes.
+    const outbox = notes.map(
+      (note, place): OutboxEntry => ({
+        id: services.newId(),
+        position: -place,
+        change: { type: 'createNote', note },
+      }),
+    );
+    await dispatch(
+      commit(account, { changed: { outbox }, deleted: [...lost, ...lost.map(markOf)] }),
+    );
+    account.sync.isAfresh = false;
+    account.sync.again = true;
+  };

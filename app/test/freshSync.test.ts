@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { createAccount } from '@lorefinch/dev-server/client';
+import { expect, it } from 'vitest';
+import { selectBots } from '@/store/bots/botsSlice';
+import { sendMessage } from '@/store/chat/turnThunks';
+import { commit } from '@/store/commit';
+import { saveNote } from '@/store/notes/notesThunks';
+import { stack } from './support/device.ts';
+import { steppedDeviceOf } from './support/steppedDevice.ts';
+
+it('syncs afresh from a refused cursor, across a restart, and loses no work', async () => {
+  const account = await createAccount(stack.url);
+  const bot = await account.createBot();
+  const note = await account.call('POST', '/notes', { botId: bot.id, text: 'In the backup' });
+  const device = await steppedDeviceOf(account);
+  const lostBot = { ...bot, id: randomUUID() };
+  const id = randomUUID();
+  const lostNote = { ...note, id, revision: id, botId: lostBot.id, text: 'After the backup' };
+  const changed = { bots: [lostBot], notes: [lostNote] };
+  await device.run(commit(device.account, { changed, cursor: 'unknown' }));
+  void device.run(sendMessage(bot.id, 'Unsent message'));
+  await device.run(saveNote({ botId: lostBot.id, text: 'Unsent note' }));
+
+  await device.restart();
+  await device.network.flow(() => device.account.sync.isAfresh);
+  await device.restart();
+  expect(device.select(selectBots)).toHaveLength(2);
+  await device.network.flow();
+
+  expect(device.select(selectBots)).toMatchObject([{ id: bot.id }]);
+  expect(await device.chat(bot)).toMatchObject([{ text: 'Unsent message', state: 'failed' }]);
+  const { cache } = device.account;
+  for (const notes of [await cache.all('notes'), (await account.call('GET', '/notes')).items]) {
+    const texts = notes.map(({ text }) => text).sort();
+    expect(texts).toEqual(['After the backup', 'In the backup', 'Unsent note']);
+  }
+  expect([...(await cache.all('outbox')), ...(await cache.all('unconfirmed'))]).toEqual([]);
+});
