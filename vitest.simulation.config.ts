@@ -20,7 +20,9 @@ export default defineConfig({
       test: {
         name: `share ${String(share + 1)}`,
         include: ['app/test/simulation/simulation.test.ts'],
-        provide: { seeds: seeds.filter((_, place) => Math.floor((place * shares) / seeds.length) === share) },
+        provide: {
+          seeds: seeds.filter((_, place) => Math.floor((place * shares) / seeds.length) === share),
+        },
       },
     })),
   },

@@ -3,7 +3,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { dueItems } from '@/services/cache/reviewQueries';
 import { recordAttempt, setReported } from '@/store/attempts/attemptsThunks';
 import { sendMessage, sendTurn } from '@/store/chat/turnThunks';
-import { rateCard } from '@/store/decks/deckThunks';
+import { rateCard, setDeckRatings } from '@/store/decks/deckThunks';
 import { selectNotes } from '@/store/notes/notesSlice';
 import { loadNotes, saveNote } from '@/store/notes/notesThunks';
 import { outbox } from '@/store/outbox/outboxSlice';
@@ -30,13 +30,16 @@ async function learnerWithFourWaiting() {
   const deck = await createDeck(account, bot);
   const device = await steppedDeviceOf(account);
   const finishedAt = new Date().toISOString();
-  for (const answers of [[0, 1], [0, 0]]) {
+  for (const answers of [
+    [0, 1],
+    [0, 0],
+  ]) {
     await device.run(recordAttempt({ artefactId: quiz.id, answers, durationSec: 9, finishedAt }));
   }
   const note = await device.run(saveNote({ botId: bot.id, text: 'On the bus' }));
   await device.run(rateCard(deck, 0, 'knew'));
   await device.run(releaseHeld());
-  return { account, bot, quiz, device, network: device.network, note, finishedAt };
+  return { account, bot, quiz, deck, device, network: device.network, note, finishedAt };
 }
 
 it('stores each item once when the app restarts before the flush is answered', async () => {
@@ -93,7 +96,10 @@ it('credits the day of results whose bot was deleted, and sets the scores aside'
   await account.call('DELETE', `/bots/${bot.id}`);
   stack.clock.advance(3 * DAY_MS);
   await network.flow();
-  expect(device.select(outbox.selectAll).map(({ refusal }) => refusal)).toEqual(['not_found', 'not_found']);
+  expect(device.select(outbox.selectAll).map(({ refusal }) => refusal)).toEqual([
+    'not_found',
+    'not_found',
+  ]);
   expect((await recordsOf(account)).studyDays).toContainEqual({ id: studied });
 });
 
@@ -108,6 +114,16 @@ it('brings a question back to the review when its synced report is undone offlin
     await one.run(setReported(quiz.id, 1, false));
     expect(await queue()).toHaveLength(2);
   }
+});
+
+it('schedules a card by all of its waiting reviews', async () => {
+  const { deck, device } = await learnerWithFourWaiting();
+  for (const rating of ['again', 'knew']) {
+    await device.run(setDeckRatings(deck, []));
+    await device.run(rateCard(deck, 0, rating));
+  }
+  const queue = await dueItems(device.account.cache, '2999-01-01', 9);
+  expect(queue.find(({ kind }) => kind === 'card').log).toHaveLength(3);
 });
 
 it('keeps a message sent offline as failed through a restart, and delivers it once', async () => {

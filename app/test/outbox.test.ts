@@ -86,9 +86,9 @@ it('spares the text from elsewhere when its own edit is deleted', async () => {
   await whileApart(
     device,
     async () => {
- await editNewest(device, 'On the bus');
- await device.run(deleteNote((await notesOn(device))[0]));
-},
+      await editNewest(device, 'On the bus');
+      await device.run(deleteNote((await notesOn(device))[0]));
+    },
     () => account.call('PATCH', `/notes/${note.id}`, { text: 'At the desk' }),
   );
   expect(await textsOn(device)).toEqual(['At the desk']);

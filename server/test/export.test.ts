@@ -22,7 +22,14 @@ const EXPORTED = {
   passages: ['passages'],
 };
 const CREDENTIALS = ['sessions', 'reset_codes', 'throttles'];
-const BOOKKEEPING = ['changes', 'claims', 'memory_rewrites', 'postings', 'receipts', 'score_totals'];
+const BOOKKEEPING = [
+  'changes',
+  'claims',
+  'memory_rewrites',
+  'postings',
+  'receipts',
+  'score_totals',
+];
 
 it('has every row and column in the schema, but for credentials and bookkeeping', async () => {
   const before = await dumpTables(site);

@@ -110,7 +110,7 @@ const FILING: { [K in Kind]: (record: Stored<K>) => Filing } = {
   bots: () => ({}),
   studyDays: () => ({}),
   messages: ({ botId, seq, text }) => ({ botId, position: seq, search: foldForSearch(text) }),
-  outbox: () => ({}),
+  outbox: ({ position }) => ({ position }),
   // Filed under no bot, so that they outlive theirs.
   notes: () => ({}),
   drafts: ({ botId }) => ({ botId }),

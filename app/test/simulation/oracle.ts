@@ -49,16 +49,23 @@ function expectAttempts({ ledger, devices }, server) {
     expect(has(server.artefacts, change.attempt.artefactId), 'set aside needlessly').toBe(false);
   }
   const owed = ledger.attempts.filter(
-    ({ id, botId }) => has(server.bots, botId) && !setAside.some(({ change }) => change.attempt.id === id),
+    ({ id, botId }) =>
+      has(server.bots, botId) && !setAside.some(({ change }) => change.attempt.id === id),
   );
   expect(sorted(server.attempts, 'id'), 'attempts').toEqual(sorted(owed, 'id'));
 
   for (const { id, artefactId, answers } of owed) {
     if (!has(server.artefacts, artefactId)) continue;
     const reported = server.reports.filter((report) => report.artefactId === artefactId);
-    const counted = answers.filter((_, index) => !sorted(reported, 'questionIndex').includes(index));
+    const counted = answers.filter(
+      (_, index) => !sorted(reported, 'questionIndex').includes(index),
+    );
     const correct = counted.filter((answer) => answer === 0).length;
-    expect(byId(server.attempts)[id], 'score').toMatchObject({ answers, correct, total: counted.length });
+    expect(byId(server.attempts)[id], 'score').toMatchObject({
+      answers,
+      correct,
+      total: counted.length,
+    });
   }
 }
 
@@ -106,7 +113,9 @@ function expectStudyDays({ ledger }, server) {
 export function expectNothingLostOrDoubled(world, server) {
   const { ledger } = world;
   for (const kind of ['bots', 'artefacts']) {
-    const spared = world[kind].filter(({ id, botId }) => !ledger.doomed.has(id) && !ledger.doomed.has(botId));
+    const spared = world[kind].filter(
+      ({ id, botId }) => !ledger.doomed.has(id) && !ledger.doomed.has(botId),
+    );
     expect(sorted(server[kind], 'id'), kind).toEqual(expect.arrayContaining(sorted(spared, 'id')));
   }
   expect(sorted(server.notes, 'text'), 'notes').toEqual([...ledger.notes].sort());

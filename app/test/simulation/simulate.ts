@@ -16,10 +16,24 @@ const STEPS = 70;
 const CHOICES_PER_STEP = 12;
 const START = '2031-03-03T12:00:00Z';
 
-const ALWAYS = { deliver: 12, failCall: 6, repeatLate: 3, startSync: 5, restart: 2, expireSession: 0.2 };
+const ALWAYS = {
+  deliver: 12,
+  failCall: 6,
+  repeatLate: 3,
+  startSync: 5,
+  restart: 2,
+  expireSession: 0.2,
+};
 const CLOCKS = { setClock: 2, passDay: 2 };
 const NOTES = { writeNote: 2, editNote: 8, deleteNote: 2, deleteBot: 0.3 };
-const STUDY = { sitQuiz: 4, toggleReport: 4, rateCard: 2, reviewQuestion: 4, deleteArtefact: 0.6, deleteBot: 0.3 };
+const STUDY = {
+  sitQuiz: 4,
+  toggleReport: 4,
+  rateCard: 2,
+  reviewQuestion: 4,
+  deleteArtefact: 0.6,
+  deleteBot: 0.3,
+};
 const CHAT = { sendMessage: 3, retryMessage: 3, deleteBot: 0.6 };
 
 /** How often each step comes. Most runs dwell on one kind of record, so that its changes collide. */
@@ -28,7 +42,9 @@ const MIXES = [NOTES, { ...STUDY, ...CLOCKS }, CHAT, { ...NOTES, ...STUDY, ...CH
 function planOf(seed) {
   const weights = Object.entries({ ...ALWAYS, ...MIXES[seed % MIXES.length] });
   const step = fc.record({
-    name: fc.oneof(...weights.map(([name, weight]) => ({ arbitrary: fc.constant(name), weight: weight * 10 }))),
+    name: fc.oneof(
+      ...weights.map(([name, weight]) => ({ arbitrary: fc.constant(name), weight: weight * 10 })),
+    ),
     place: fc.nat(1),
     choices: fc.array(fc.nat(), { minLength: CHOICES_PER_STEP, maxLength: CHOICES_PER_STEP }),
   });
@@ -38,7 +54,10 @@ function planOf(seed) {
 async function createWorld() {
   stack.clock.set(START);
   const account = await createAccount(stack.url, { timeZone: 'UTC' });
-  const bots = [await account.createBot({ name: 'Bot 0' }), await account.createBot({ name: 'Bot 1' })];
+  const bots = [
+    await account.createBot({ name: 'Bot 0' }),
+    await account.createBot({ name: 'Bot 1' }),
+  ];
   const artefacts = [
     await createQuiz(account, bots[0]),
     await createQuiz(account, bots[1]),

@@ -43,9 +43,13 @@ export const worldSteps = {
   },
 
   async expireSession({ device }) {
-    const session = await device.run((_dispatch, _getState, context) => context.device.savedSession());
+    const session = await device.run((_dispatch, _getState, context) =>
+      context.device.savedSession(),
+    );
     if (!session) return;
-    await Promise.allSettled([new ApiClient(stack.url, session.token).call('POST', '/auth/logout')]);
+    await Promise.allSettled([
+      new ApiClient(stack.url, session.token).call('POST', '/auth/logout'),
+    ]);
     return '';
   },
 

@@ -14,7 +14,12 @@ export class Network {
 
   link = (api) =>
     mapValues(api, (methods, group) =>
-      mapValues(methods, (method, name) => (...args) => this.#hold(`${group}.${name}`, method, args)),
+      mapValues(
+        methods,
+        (method, name) =>
+          (...args) =>
+            this.#hold(`${group}.${name}`, method, args),
+      ),
     );
 
   /** Takes a call to the server or, if it has been there, takes its answer back. */
@@ -38,7 +43,9 @@ export class Network {
     if (!/^(sync|account)\./.test(name)) {
       this.copies.push({ name, send: () => Promise.allSettled([method(...args.map(unheard))]) });
     }
-    return new Promise((resolve) => this.calls.push({ name, resolve, send: () => method(...args) }));
+    return new Promise((resolve) =>
+      this.calls.push({ name, resolve, send: () => method(...args) }),
+    );
   }
 
   // The disk is in memory, so one turn of the event loop takes the device to its next call.

@@ -6,7 +6,12 @@ const questions = [2, 3].map((n) => ({
 }));
 
 const create = (type, payload) => (account, bot) =>
-  account.call('POST', '/artefacts', { botId: bot.id, type, title: `${bot.name} ${type}`, payload });
+  account.call('POST', '/artefacts', {
+    botId: bot.id,
+    type,
+    title: `${bot.name} ${type}`,
+    payload,
+  });
 
 /** Two questions, whose first options are right. */
 export const createQuiz = create('quiz', { questions });

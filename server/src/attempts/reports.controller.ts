@@ -1,4 +1,10 @@
-import { regradedSchema, reportParamsSchema, reportQuerySchema, type ReportParams, type ReportQuery } from '@lorefinch/core';
+import {
+  regradedSchema,
+  reportParamsSchema,
+  reportQuerySchema,
+  type ReportParams,
+  type ReportQuery,
+} from '@lorefinch/core';
 import { Controller, Delete, Param, Put, Query } from '@nestjs/common';
 import { Caller } from '../auth/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
@@ -11,13 +17,21 @@ export class ReportsController {
 
   @Put()
   @Answers(regradedSchema)
-  report(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams, @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery) {
+  report(
+    @Caller() user: UserEntity,
+    @Param({ schema: reportParamsSchema }) params: ReportParams,
+    @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery,
+  ) {
     return this.reports.set(user.id, params, true, changeId);
   }
 
   @Delete()
   @Answers(regradedSchema)
-  undo(@Caller() user: UserEntity, @Param({ schema: reportParamsSchema }) params: ReportParams, @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery) {
+  undo(
+    @Caller() user: UserEntity,
+    @Param({ schema: reportParamsSchema }) params: ReportParams,
+    @Query({ schema: reportQuerySchema }) { changeId }: ReportQuery,
+  ) {
     return this.reports.set(user.id, params, false, changeId);
   }
 }

@@ -38,7 +38,12 @@ export class ReportsService {
     return reports.map(({ questionIndex }) => questionIndex);
   }
 
-  set(userId: string, params: ReportParams, isReported: boolean, changeId?: string): Promise<Regraded> {
+  set(
+    userId: string,
+    params: ReportParams,
+    isReported: boolean,
+    changeId?: string,
+  ): Promise<Regraded> {
     return this.feed.write(userId, async (write) => {
       const quiz = await requireQuiz(write.db, userId, params.id);
       const questionIndex = Number(params.index);

@@ -56,7 +56,11 @@ export class NotesController {
 
   @Delete(':id')
   @AnswersNothing()
-  remove(@Caller() user: UserEntity, @Param({ schema: idParamsSchema }) { id }: IdParams, @Query({ schema: noteDeletionSchema }) { baseRevision }: NoteDeletion) {
+  remove(
+    @Caller() user: UserEntity,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Query({ schema: noteDeletionSchema }) { baseRevision }: NoteDeletion,
+  ) {
     return this.notes.remove(user.id, id, baseRevision);
   }
 }

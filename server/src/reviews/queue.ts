@@ -1,9 +1,4 @@
-import {
-  marksOf,
-  type Artefact,
-  type Attempt,
-  type ReviewItem,
-} from '@lorefinch/core';
+import { marksOf, type Artefact, type Attempt, type ReviewItem } from '@lorefinch/core';
 import { newReviewItem, withReview } from '@lorefinch/core/schedule';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { notLeftBy } from '../bots/membership.ts';

@@ -33,8 +33,15 @@ export async function sendAttempt(
 }
 
 /** A report on a quiz that has since been deleted is dropped. */
-export async function sendReport(api: Api, report: Report, isReported: boolean, changeId: string): Promise<Changes> {
-  const regraded = await api.artefacts.setReported(report, isReported, changeId).catch(ignoreNotFound);
+export async function sendReport(
+  api: Api,
+  report: Report,
+  isReported: boolean,
+  changeId: string,
+): Promise<Changes> {
+  const regraded = await api.artefacts
+    .setReported(report, isReported, changeId)
+    .catch(ignoreNotFound);
   return regraded && isReported
     ? { changed: { ...regraded, reports: [report] } }
     : { changed: regraded, deleted: [{ kind: 'reports', id: report.id }] };

@@ -39,13 +39,11 @@ export const finishFreshSync =
     const lostIds = new Set(lost.map(({ id }) => id));
     const notes = (await account.cache.all('notes')).filter(({ id }) => lostIds.has(id));
     // Ahead of the queue, which may hold edits of these notes.
-    const outbox = notes.map(
-      (note, place): OutboxEntry => ({
-        id: services.newId(),
-        position: -place,
-        change: { type: 'createNote', note },
-      }),
-    );
+    const outbox = notes.map((note, place): OutboxEntry => ({
+      id: services.newId(),
+      position: -place,
+      change: { type: 'createNote', note },
+    }));
     await dispatch(
       commit(account, { changed: { outbox }, deleted: [...lost, ...lost.map(markOf)] }),
     );
