@@ -7,6 +7,7 @@ import {
   type SyncPage,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
 import { ArtefactsService } from '../artefacts/artefacts.service.ts';
 import { countFitting } from '../artefacts/page-budget.ts';
 import { AttemptsService } from '../attempts/attempts.service.ts';
@@ -20,6 +21,7 @@ import { NotesService } from '../notes/notes.service.ts';
 import { ReviewsService } from '../reviews/reviews.service.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { toUser, type UserEntity } from '../users/user.entity.ts';
+import { chatEndings } from './chat-endings.ts';
 import { positionOf, withNextKind, type SyncPosition } from './sync-position.ts';
 
 const PAGE_SIZE = 500;
@@ -27,7 +29,9 @@ const PAGE_SIZE = 500;
 /** Returns those of the records that the user still has. Any other counts as deleted. */
 type Loader<Kind extends RecordKind> = (userId: string, ids: string[]) => Promise<RecordOf<Kind>[]>;
 
-const idsOf = (kind: RecordKind, changes: ChangeEntity[]) =>
+type Mention = Pick<ChangeEntity, 'kind' | 'recordId'>;
+
+const idsOf = (kind: RecordKind, changes: Mention[]) =>
   changes.filter((change) => change.kind === kind).map(({ recordId }) => recordId);
 
 @Injectable()
@@ -35,6 +39,7 @@ export class SyncService {
   private readonly loaders: { [Kind in RecordKind]: Loader<Kind> };
 
   constructor(
+    private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
     private readonly usage: UsageService,
     private readonly artefacts: ArtefactsService,
@@ -60,8 +65,9 @@ export class SyncService {
   async page(user: UserEntity, cursor: string | undefined): Promise<SyncPage> {
     const position = positionOf(cursor, user.lastChangeSeq);
     const { changes, next, hasMore } = await this.readToFit(user.id, position);
+    const early = next.backfill ? await this.endingsFor(user.id, changes) : [];
     return {
-      ...(await this.load(user.id, changes)),
+      ...(await this.load(user.id, [...changes, ...early])),
       user: toUser(user),
       usage: await this.usage.today(user),
       cursor: encodeCursor(next),
@@ -95,7 +101,14 @@ export class SyncService {
     return { changes, next, hasMore: changes.length === size };
   }
 
-  private async load(userId: string, changes: ChangeEntity[]) {
+  /** Messages are backfilled last, so a bot brings the end of its chat, lest it seem empty. */
+  private async endingsFor(userId: string, changes: Mention[]): Promise<Mention[]> {
+    const onPage = new Set(idsOf('messages', changes));
+    const ids = await chatEndings(this.db, userId, idsOf('bots', changes));
+    return ids.filter((id) => !onPage.has(id)).map((recordId) => ({ kind: 'messages', recordId }));
+  }
+
+  private async load(userId: string, changes: Mention[]) {
     const changed: RecordSet = {};
     const deleted: Deletion[] = [];
     for (const kind of RECORD_KINDS) {
