@@ -1,4 +1,9 @@
-import { createEntityAdapter, createReducer, type Comparer } from '@reduxjs/toolkit';
+import {
+  createEntityAdapter,
+  createReducer,
+  type Comparer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {
   deletedIds,
   filingOf,
@@ -9,24 +14,47 @@ import {
 } from '@/services/records';
 import { accountOpened, changesApplied } from './events';
 
-/** Mirrors in the store all that the cache holds of one kind. */
-export function mirrorRecords<K extends Kind>(kind: K, sortComparer?: Comparer<Stored<K>>) {
+/** For a kind that a long sync leaves on the disk, until a screen asks for a part of it. */
+export interface OnDemand<Item> {
+  partAskedBy: (action: UnknownAction) => string | undefined;
+  partsWith: (record: Item) => string[];
+}
+
+/** Mirrors in the store what the cache holds of one kind. */
+export function mirrorRecords<K extends Kind>(
+  kind: K,
+  {
+    sortComparer,
+    onDemand,
+  }: { sortComparer?: Comparer<Stored<K>>; onDemand?: OnDemand<Stored<K>> } = {},
+) {
   const adapter = createEntityAdapter<Stored<K>, string>({
     selectId: ({ id }) => id,
     sortComparer,
   });
-  type State = ReturnType<typeof adapter.getInitialState<object>>;
+  const initialState = adapter.getInitialState<{ asked: Partial<Record<string, true>> }>({
+    asked: {},
+  });
+  type State = typeof initialState;
   const ofKind = (records: DeviceRecords = {}): Stored<K>[] => records[kind] ?? [];
   const { selectAll } = adapter.getSelectors();
 
-  const reducer = createReducer(adapter.getInitialState(), (builder) =>
+  const isWanted = ({ entities, asked }: State, record: Stored<K>) =>
+    !onDemand || record.id in entities || onDemand.partsWith(record).some((part) => asked[part]);
+
+  const reducer = createReducer(initialState, (builder) =>
     builder
       .addCase(accountOpened, (state, { payload }) =>
         adapter.setAll(state as State, ofKind(payload.records)),
       )
       .addCase(changesApplied, (draft, { payload }) => {
         const state = draft as State;
-        adapter.setMany(state, ofKind(payload.changed));
+        const arrived = ofKind(payload.changed);
+        const isLongSync = 'hasMore' in payload && payload.hasMore === true;
+        const wanted = isLongSync ? arrived.filter((record) => isWanted(state, record)) : arrived;
+        // Figures that are read from the disk take a new `entities` as the sign to read again.
+        if (wanted.length < arrived.length) state.entities = { ...state.entities };
+        adapter.setMany(state, wanted);
         adapter.removeMany(state, deletedIds(payload, kind));
         const owners = new Set<unknown>([
           ...deletedIds(payload, 'bots'),
@@ -41,6 +69,10 @@ export function mirrorRecords<K extends Kind>(kind: K, sortComparer?: Comparer<S
           state,
           orphans.map(({ id }) => id),
         );
+      })
+      .addDefaultCase((draft, action) => {
+        const part = onDemand?.partAskedBy(action);
+        if (part) (draft as State).asked[part] = true;
       }),
   );
 

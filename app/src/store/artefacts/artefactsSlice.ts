@@ -1,10 +1,13 @@
 import type { Artefact, ArtefactType } from '@lorefinch/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { mirrorRecords } from '../mirrorRecords';
+import { onceRead } from '../readings/onceRead';
 import type { RootState } from '../rootReducer';
 
 // These hold what `useCached` has asked for, and what has changed since the launch.
-export const artefacts = mirrorRecords('artefacts');
+export const artefacts = mirrorRecords('artefacts', {
+  onDemand: onceRead(({ id, botId }) => ({ artefact: id, library: botId })),
+});
 export const quizRuns = mirrorRecords('quizRuns');
 export const deckRuns = mirrorRecords('deckRuns');
 

@@ -3,9 +3,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import { artefacts } from '../artefacts/artefactsSlice';
 import { mirrorRecords } from '../mirrorRecords';
 import { selectWaiting } from '../outbox/outboxSlice';
+import { onceRead } from '../readings/onceRead';
 import type { RootState } from '../rootReducer';
 
-export const attempts = mirrorRecords('attempts');
+export const attempts = mirrorRecords('attempts', {
+  onDemand: onceRead(({ id, artefactId, botId }) => ({
+    attempt: id,
+    artefact: artefactId,
+    library: botId,
+  })),
+});
 export const reports = mirrorRecords('reports');
 
 export const selectReports = createSelector(reports.selectAll, selectWaiting, (synced, waiting) => {

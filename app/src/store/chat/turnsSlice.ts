@@ -2,10 +2,9 @@ import type { Message } from '@lorefinch/core';
 import type { Turn } from '@/services/records';
 import { mirrorRecords } from '../mirrorRecords';
 
-export const turns = mirrorRecords(
-  'turns',
-  (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
-);
+export const turns = mirrorRecords('turns', {
+  sortComparer: (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt),
+});
 
 function settles(message: Message, turn: Turn): boolean {
   if (turn.state === 'stopped') {

@@ -5,12 +5,17 @@ import { mirrorRecords } from '../mirrorRecords';
 import { selectWaiting } from '../outbox/outboxSlice';
 import type { RootState } from '../rootReducer';
 
-/** The notes as the server last told them. */
-export const notes = mirrorRecords('notes');
-
 type NotesPhase = 'unread' | 'reading' | 'read' | 'failed';
 
 export const notesPhaseChanged = createAction<NotesPhase>('notes/phaseChanged');
+
+/** The notes as the server last told them. */
+export const notes = mirrorRecords('notes', {
+  onDemand: {
+    partAskedBy: (action) => (notesPhaseChanged.match(action) ? 'all' : undefined),
+    partsWith: () => ['all'],
+  },
+});
 
 /** How far the notes have been read from the cache. */
 export const notesPhaseReducer = createReducer<NotesPhase>('unread', (builder) =>

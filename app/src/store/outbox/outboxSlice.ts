@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { mirrorRecords } from '../mirrorRecords';
 
-export const outbox = mirrorRecords('outbox', (a, b) => a.position - b.position);
+export const outbox = mirrorRecords('outbox', { sortComparer: (a, b) => a.position - b.position });
 
 /** In the order in which they were made. */
 export const selectWaiting = createSelector(outbox.selectAll, (entries) =>

@@ -1,0 +1,71 @@
+import { createAccount } from '@lorefinch/dev-server/client';
+import { expect, it } from 'vitest';
+import { artefacts } from '@/store/artefacts/artefactsSlice';
+import { attempts } from '@/store/attempts/attemptsSlice';
+import { changesApplied } from '@/store/events';
+import { notes } from '@/store/notes/notesSlice';
+import { loadNotes } from '@/store/notes/notesThunks';
+import { selectScoreSources } from '@/store/progress/progressThunks';
+import { readFromCache } from '@/store/readings/readFromCache';
+import { sync } from '@/store/sync/syncThunks';
+import { deviceOf, stack } from './support/device.ts';
+
+async function failQuiz(account, botId) {
+  const questions = Array.from({ length: 20 }, (_, index) => ({
+    prompt: `${index} × 0?`,
+    options: ['0', '1', '2', '3'],
+    correctIndex: 0,
+    explanation: 'None.',
+  }));
+  const quiz = await account.call('POST', '/artefacts', {
+    botId,
+    type: 'quiz',
+    title: 'Sums',
+    payload: { questions },
+  });
+  await account.call('POST', '/attempts', {
+    artefactId: quiz.id,
+    answers: questions.map(() => 1),
+    durationSec: 5,
+    finishedAt: quiz.createdAt,
+  });
+  await account.call('POST', '/notes', { botId, text: 'Carry the one' });
+}
+
+const QUIZZES = 25;
+
+/** Each miss is a review item, so this overfills a page. */
+async function studyElsewhere(account, botId) {
+  for (let sat = 0; sat < QUIZZES; sat += 1) await failQuiz(account, botId);
+}
+
+it('keeps a long sync out of memory until a screen asks, and then follows them', async () => {
+  const account = await createAccount(stack.url);
+  const bot = await account.createBot();
+  await studyElsewhere(account, bot.id);
+  const device = await deviceOf(account);
+  const held = () => [artefacts, attempts, notes].map((kind) => device.select(kind.selectTotal));
+  expect(held()).toEqual([0, 0, 0]);
+
+  const scoreSources = device.select(selectScoreSources);
+  device.run(changesApplied(await account.call('GET', '/sync')));
+  expect(device.select(selectScoreSources)).not.toBe(scoreSources);
+
+  await device.run(readFromCache('library', bot.id));
+  await device.run(loadNotes());
+  await studyElsewhere(account, bot.id);
+  await device.run(sync());
+  expect(held()).toEqual(Array(3).fill(2 * QUIZZES));
+});
+
+it('brings the end of a chat with its bot, ahead of a long backfill', async () => {
+  const account = await createAccount(stack.url);
+  const { id: botId } = await account.createBot();
+  for (const text of ['One', 'Two', 'Three'])
+    await account.call('POST', '/messages', { botId, text });
+  await studyElsewhere(account, botId);
+
+  const { hasMore, changed } = await account.call('GET', '/sync');
+  expect(hasMore).toBe(true);
+  expect(changed.messages.map(({ text }) => text)).toEqual(['Three', 'Two']);
+});
