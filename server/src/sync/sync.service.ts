@@ -65,7 +65,8 @@ export class SyncService {
   async page(user: UserEntity, cursor: string | undefined): Promise<SyncPage> {
     const position = positionOf(cursor, user.lastChangeSeq);
     const { changes, next, hasMore } = await this.readToFit(user.id, position);
-    const early = next.backfill ? await this.endingsFor(user.id, changes) : [];
+    const backfilled = changes.filter(({ seq }) => seq <= position.seen);
+    const early = next.backfill ? await this.endingsFor(user.id, backfilled) : [];
     return {
       ...(await this.load(user.id, [...changes, ...early])),
       user: toUser(user),
