@@ -101,13 +101,16 @@ it('pages through a long absence', async () => {
   expect((await device.catchUp()).size).toBe(1_001);
 });
 
-it('starts again from a cursor that is ahead of the feed', async () => {
+it('refuses a cursor that is ahead of the feed', async () => {
   const busy = await signUp();
   await times(3, () => busy.makeBot());
   const { cursor } = await busy.read('/sync');
-  const { learner, bot } = await learnerWithBot();
+  const { learner } = await learnerWithBot();
 
-  expect((await learner.read(`/sync?cursor=${cursor}`)).changed).toEqual({ bots: [bot] });
+  expect(await learner.read(`/sync?cursor=${cursor}`)).toMatchObject({
+    statusCode: 400,
+    fields: { cursor: expect.any(String) },
+  });
 });
 
 it('misses nothing that two servers write while it is being read', async () => {

@@ -1,5 +1,6 @@
-import { RECORD_KINDS } from '@lorefinch/core';
+import { BAD_CURSOR, RECORD_KINDS } from '@lorefinch/core';
 import { object, string, type InferType } from 'yup';
+import { ApiError } from '../http/api-error.ts';
 import { decodeCursor, seqSchema } from '../http/paging.ts';
 
 /** What a first sync has yet to deliver: `kind` from `upTo` down, then each later kind from `head`. */
@@ -19,10 +20,11 @@ export type Backfill = InferType<typeof backfillSchema>;
 export type SyncPosition = InferType<typeof positionSchema>;
 
 export function positionOf(cursor: string | undefined, head: number): SyncPosition {
-  const position = cursor ? decodeCursor(positionSchema, cursor) : undefined;
-  // A cursor past the head, as after a restore from a backup, would skip changes: start again.
-  if (position && position.seen <= head) return position;
-  return { seen: head, backfill: { head, kind: RECORD_KINDS[0], upTo: head } };
+  if (!cursor) return { seen: head, backfill: { head, kind: RECORD_KINDS[0], upTo: head } };
+  const position = decodeCursor(positionSchema, cursor);
+  // After a restore from a backup, the device holds records that are gone, and must start afresh.
+  if (position.seen > head) throw ApiError.ofFields({ cursor: BAD_CURSOR });
+  return position;
 }
 
 export function withNextKind({ head, kind }: Backfill): Backfill | null {
