@@ -7,8 +7,9 @@ import { notes } from '@/store/notes/notesSlice';
 import { loadNotes } from '@/store/notes/notesThunks';
 import { selectScoreSources } from '@/store/progress/progressThunks';
 import { readFromCache } from '@/store/readings/readFromCache';
+import { selectHasSynced } from '@/store/sync/syncSlice';
 import { sync } from '@/store/sync/syncThunks';
-import { deviceOf, stack } from './support/device.ts';
+import { Device, deviceOf, stack } from './support/device.ts';
 
 async function failQuiz(account, botId) {
   const questions = Array.from({ length: 20 }, (_, index) => ({
@@ -56,6 +57,32 @@ it('keeps a long sync out of memory until a screen asks, and then follows them',
   await studyElsewhere(account, bot.id);
   await device.run(sync());
   expect(held()).toEqual(Array(3).fill(2 * QUIZZES));
+});
+
+it('counts a first sync as done only at its last page, across restarts', async () => {
+  const account = await createAccount(stack.url);
+  await studyElsewhere(account, (await account.createBot()).id);
+  const device = new Device();
+  let isCut = true;
+  device.link = (api) => {
+    const page = (cursor) =>
+      cursor && isCut ? Promise.reject(new Error('Cut')) : api.sync.page(cursor);
+    return { ...api, sync: { page } };
+  };
+  await device.switchOn();
+  await device.signIn(account);
+  expect(device.account.cursor).not.toBeNull();
+  expect(device.select(selectHasSynced)).toBe(false);
+  await device.restart();
+  expect(device.select(selectHasSynced)).toBe(false);
+  await device.run(sync());
+
+  isCut = false;
+  await device.run(sync());
+  expect(device.select(selectHasSynced)).toBe(true);
+  isCut = true;
+  await device.restart();
+  expect(device.select(selectHasSynced)).toBe(true);
 });
 
 it('brings the end of a chat with its bot, ahead of a long backfill', async () => {

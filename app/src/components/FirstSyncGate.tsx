@@ -15,7 +15,7 @@ interface FirstSyncGateProps {
   children: ReactNode;
 }
 
-/** Holds back content until the first sync, before which an empty cache doesn't mean "none". */
+/** Holds back content until the first sync ends, before which an empty cache doesn't mean "none". */
 export function FirstSyncGate({ skeleton, failureTitle, children }: FirstSyncGateProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Release, Releases } from '@/services/releases';
+import { selectBots } from '@/store/bots/botsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasSynced } from '@/store/sync/syncSlice';
 import { Button } from './Button';
@@ -15,16 +16,18 @@ interface ReleaseProviderProps {
 
 export function ReleaseProvider({ releases, children }: ReleaseProviderProps) {
   const [ready, setReady] = useState<Release>();
-  const hasSynced = useAppSelector(selectHasSynced);
+  const isHomeReady = useAppSelector(
+    (state) => selectHasSynced(state) || selectBots(state).length > 0,
+  );
   const isWatching = useRef(false);
 
   useEffect(() => {
     // The first download of the whole app waits until Home has its content.
-    if (!releases || isWatching.current || !(releases.isKept || hasSynced)) return;
+    if (!releases || isWatching.current || !(releases.isKept || isHomeReady)) return;
     isWatching.current = true;
     // A browser that refuses to keep the app still runs it online.
     releases.watch(setReady).catch(() => undefined);
-  }, [releases, hasSynced]);
+  }, [releases, isHomeReady]);
 
   return <ReadyRelease value={ready}>{children}</ReadyRelease>;
 }

@@ -148,6 +148,8 @@ export interface Changes {
   user?: User;
   usage?: Usage;
   cursor?: string;
+  /** Set on a page of a sync, and false on its last. */
+  hasMore?: boolean;
 }
 
 export const deletedIds = ({ deleted = [] }: Changes, kind: Kind): string[] =>

@@ -50,7 +50,7 @@ export function mirrorRecords<K extends Kind>(
       .addCase(changesApplied, (draft, { payload }) => {
         const state = draft as State;
         const arrived = ofKind(payload.changed);
-        const isLongSync = 'hasMore' in payload && payload.hasMore === true;
+        const isLongSync = payload.hasMore === true;
         const wanted = isLongSync ? arrived.filter((record) => isWanted(state, record)) : arrived;
         // Figures that are read from the disk take a new `entities` as the sign to read again.
         if (wanted.length < arrived.length) state.entities = { ...state.entities };

@@ -23,13 +23,15 @@ export function useMessageJump(botId: string, messageId: string | undefined) {
   });
 
   useEffect(() => {
-    if (!messageId || !hasSynced) return;
+    if (!messageId) return;
     let isWanted = true;
     void dispatch(loadBackTo(botId, messageId))
       .then((message) => {
         if (!isWanted) return;
         if (!message) {
-          showToast({ message: t('chat.missingMessage') });
+          if (hasSynced) showToast({ message: t('chat.missingMessage') });
+          // It may be on its way, and is looked for again when the first sync ends.
+          else isWanted = false;
           return;
         }
         setJump(({ count }) => ({

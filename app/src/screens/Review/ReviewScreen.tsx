@@ -13,20 +13,26 @@ export function ReviewScreen() {
   const hasSynced = useAppSelector(selectHasSynced);
   const sitting = useAppSelector(selectReviewSitting);
   const [phase, setPhase] = useState<ReadingPhase>('reading');
+  const [hasReadAll, setHasReadAll] = useState(false);
+  const hasBegun = phase === 'read' && Boolean(sitting?.task ?? sitting?.turn);
 
   const open = useCallback(() => {
     dispatch(openReview()).then(
-      () => setPhase('read'),
+      () => {
+        setPhase('read');
+        setHasReadAll(hasSynced);
+      },
       () => setPhase('failed'),
     );
-  }, [dispatch]);
+  }, [dispatch, hasSynced]);
   useEffect(() => {
-    if (hasSynced) open();
-  }, [hasSynced, open]);
+    if (!hasBegun) open();
+  }, [hasBegun, open]);
 
-  // Before a first sync there is nothing to read, and `AbsentRecord` says how that sync is going.
-  if (!sitting || phase !== 'read') {
-    return <AbsentRecord phase={hasSynced ? phase : 'read'} retry={open} />;
+  if (!sitting || phase !== 'read') return <AbsentRecord phase={phase} retry={open} />;
+  // What is due may still be on its way, and `AbsentRecord` says how the first sync is going.
+  if (!hasBegun && !hasReadAll) {
+    return <AbsentRecord phase={hasSynced ? 'reading' : 'read'} retry={open} />;
   }
   const { task, turn, firstRatings } = sitting;
   return task ? (

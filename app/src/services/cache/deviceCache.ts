@@ -6,6 +6,7 @@ import { UserCache } from './userCache';
 export interface SavedSession extends Session {
   usage: Usage | null;
   cursor: string | null;
+  hasSynced: boolean;
 }
 
 /** The device's database: who is signed in, and a cache for each user who has data here. */
@@ -36,12 +37,14 @@ export class DeviceCache {
       user: string;
       usage: string | null;
       cursor: string | null;
-    }>('SELECT token, user, usage, cursor FROM accounts WHERE token IS NOT NULL');
+      hasSynced: number;
+    }>('SELECT token, user, usage, cursor, hasSynced FROM accounts WHERE token IS NOT NULL');
     return (
       row && {
         ...row,
         user: JSON.parse(row.user) as User,
         usage: JSON.parse(row.usage ?? 'null') as Usage | null,
+        hasSynced: row.hasSynced === 1,
       }
     );
   }

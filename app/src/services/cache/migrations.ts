@@ -28,6 +28,8 @@ const STEPS = [
    CREATE INDEX records_in_order ON records (userId, kind, position, id)
      WHERE position IS NOT NULL;
    ${SCORE_TOTALS_SCHEMA}`,
+  `ALTER TABLE accounts ADD COLUMN hasSynced INTEGER NOT NULL DEFAULT 0;
+   UPDATE accounts SET hasSynced = cursor IS NOT NULL;`,
 ];
 
 export async function migrate(database: Database): Promise<void> {

@@ -37,10 +37,10 @@ export class UserCache {
 
   // Rows travel as one JSON value, since each statement is a trip to another thread.
   apply(changes: Changes): Promise<void> {
-    const { deleted = [], user, usage, cursor } = changes;
+    const { deleted = [], user, usage, cursor, hasMore } = changes;
     const rows = allRows(changes.changed);
     return this.database.write(async (sql) => {
-      const run = (statement: string, ...values: (string | null)[]) =>
+      const run = (statement: string, ...values: (string | number | null)[]) =>
         sql.runAsync(statement, [this.userId, ...values]);
       if (rows.length > 0) {
         await run(
@@ -73,11 +73,13 @@ export class UserCache {
       if (user ?? usage ?? cursor) {
         await run(
           `UPDATE accounts
-           SET user = coalesce(?2, user), usage = coalesce(?3, usage), cursor = coalesce(?4, cursor)
+           SET user = coalesce(?2, user), usage = coalesce(?3, usage), cursor = coalesce(?4, cursor),
+               hasSynced = hasSynced OR ?5
            WHERE userId = ?1`,
           jsonOrNull(user),
           jsonOrNull(usage),
           cursor ?? null,
+          Number(hasMore === false),
         );
       }
     });

@@ -49,7 +49,7 @@ export const openSavedAccount =
       return;
     }
 
-    const { token, user, usage, cursor } = saved;
+    const { token, user, usage, cursor, hasSynced } = saved;
     const cache = device.forUser(user.id);
     const onRejected = () => {
       if (context.account !== account) return;
@@ -70,6 +70,6 @@ export const openSavedAccount =
       sync: { again: false, failures: 0, isAfresh: unconfirmed.length > 0 },
     };
     context.account = account;
-    dispatch(accountOpened({ user, usage, hasSynced: cursor !== null, records }));
+    dispatch(accountOpened({ user, usage, hasSynced, records }));
     void dispatch(sync());
   };

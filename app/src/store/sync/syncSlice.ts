@@ -4,7 +4,7 @@ import { accountClosed, accountOpened, changesApplied } from '../events';
 
 interface SyncState {
   connected: boolean;
-  /** False until a first page has come, before which an empty cache says nothing. */
+  /** False until the first sync's last page has come, before which an empty cache says nothing. */
   hasSynced: boolean;
   /** Why the latest sync failed. */
   failure: FailureCode | null;
@@ -31,7 +31,7 @@ export const syncSlice = createSlice({
       .addCase(accountClosed, ({ connected }) => ({ ...initialState, connected }))
       .addCase(changesApplied, (state, { payload }) => {
         if (payload.cursor === undefined) return;
-        state.hasSynced = true;
+        if (payload.hasMore === false) state.hasSynced = true;
         state.failure = null;
       }),
   selectors: {
