@@ -12,6 +12,7 @@ import { noStore, securityHeaders } from './http/headers.ts';
 import { jsonBody } from './http/json-body.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { requestLog } from './http/request-log.ts';
+import { dropStalledClients } from './http/stalled-clients.ts';
 import { webApp } from './http/web-app.ts';
 import { PendingWork } from './runtime/pending-work.ts';
 import { RuntimeModule, type ServerParts } from './runtime/runtime.module.ts';
@@ -79,6 +80,7 @@ function configureHttp(app: NestExpressApplication, options: ServerOptions, work
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
   app.disable('etag');
   app.use(trackRequest, requestLog(options.logger), securityHeaders);
+  app.use(dropStalledClients(options.settings.clientTimeoutMs));
   // Any origin may call: a bearer token, unlike a cookie, is never sent on a page's behalf.
   app.enableCors({ maxAge: secondsInDay });
   if (options.middleware) app.use(options.middleware);

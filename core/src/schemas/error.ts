@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   artefact_failed: 422,
   unreadable_file: 422,
   daily_limit: 429,
+  server_limit: 429,
   throttled: 429,
   internal: 500,
   model_unavailable: 502,
@@ -28,7 +29,7 @@ export interface ApiErrorBody {
   fields?: Record<string, string>;
   /** The same as codes, for a client to word in its own language. */
   problems?: Problems;
-  /** With `daily_limit` and `throttled`: when to try again. */
+  /** With `daily_limit`, `server_limit` and `throttled`: when to try again. */
   resetsAt?: string;
   /** Why source material was refused. */
   reason?: RefusalReason;

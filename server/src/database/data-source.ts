@@ -1,5 +1,5 @@
-import type { ClientBase } from 'pg';
-import { DataSource, MigrationExecutor } from 'typeorm';
+import type { ClientBase, Pool } from 'pg';
+import { DataSource, MigrationExecutor, type Driver } from 'typeorm';
 import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
 import { AttemptEntity } from '../attempts/attempt.entity.ts';
 import { ReportEntity } from '../attempts/report.entity.ts';
@@ -7,6 +7,7 @@ import { ResetCodeEntity } from '../auth/reset-code.entity.ts';
 import { SessionEntity } from '../auth/session.entity.ts';
 import { BotEntity } from '../bots/bot.entity.ts';
 import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ModelDayEntity } from '../ceiling/model-day.entity.ts';
 import { ChangeEntity } from '../changes/change.entity.ts';
 import { ReceiptEntity } from '../changes/receipt.entity.ts';
 import { ClaimEntity } from '../chat/claim.entity.ts';
@@ -28,7 +29,9 @@ import { ReviewItems1799625600000 } from './migrations/1799625600000-review-item
 import { SourceMaterial1799712000000 } from './migrations/1799712000000-source-material.ts';
 import { Lessons1799798400000 } from './migrations/1799798400000-lessons.ts';
 import { Receipts1799884800000 } from './migrations/1799884800000-receipts.ts';
+import { ModelDays1799971200000 } from './migrations/1799971200000-model-days.ts';
 import { PostgresNaming } from './postgres-naming.ts';
+import { allowSilence, limitSilence } from './silence.ts';
 
 const ENTITIES = [
   UserEntity,
@@ -47,6 +50,7 @@ const ENTITIES = [
   ReviewItemEntity,
   ScoreTotalEntity,
   UsageDayEntity,
+  ModelDayEntity,
   ChangeEntity,
   ReceiptEntity,
   ...SOURCE_ENTITIES,
@@ -59,6 +63,7 @@ const MIGRATIONS = [
   SourceMaterial1799712000000,
   Lessons1799798400000,
   Receipts1799884800000,
+  ModelDays1799971200000,
 ];
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -73,7 +78,7 @@ const SESSION_SETUP = `
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(
-  { url, poolSize }: Settings['database'],
+  { url, poolSize, timeoutMs }: Settings['database'],
   logger: Logger,
 ): Promise<DataSource> {
   const database = new DataSource({
@@ -91,17 +96,31 @@ export async function openDatabase(
       // Idle connections stay open, so that a message after a quiet spell doesn't wait for one.
       min: poolSize,
       keepAlive: true,
-      onConnect: (client: ClientBase) => client.query(SESSION_SETUP),
+      onConnect: setUpSession,
     },
   });
   try {
     await database.initialize();
     await migrate(database);
+    // Only from here on, since a migration may take as long as it needs.
+    watchBorrowedConnections(database, timeoutMs);
     return database;
   } catch (error) {
     if (database.isInitialized) await database.destroy();
     throw SettingsError.unusable('DATABASE_URL', error);
   }
+}
+
+async function setUpSession(client: ClientBase): Promise<void> {
+  limitSilence(client, CONNECT_TIMEOUT_MS);
+  await client.query(SESSION_SETUP);
+  allowSilence(client);
+}
+
+function watchBorrowedConnections({ driver }: DataSource, timeoutMs: number): void {
+  const { master: pool } = driver as Driver & { master: Pool };
+  pool.on('acquire', (client) => limitSilence(client, timeoutMs));
+  pool.on('release', (_error, client) => allowSilence(client));
 }
 
 /** The lock makes servers that start together take turns. */

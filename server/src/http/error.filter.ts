@@ -9,6 +9,7 @@ import {
 } from '@nestjs/common';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Response } from 'express';
+import { CeilingReachedError } from '../ceiling/call-ceiling.ts';
 import { isDatabaseOutage } from '../database/outage.ts';
 import { ModelUnavailableError } from '../model/language-model.ts';
 import { Clock } from '../runtime/clock.ts';
@@ -48,6 +49,11 @@ export class ErrorFilter implements ExceptionFilter {
     }
 
     this.logger.error({ error }, 'request failed');
+    if (error instanceof CeilingReachedError) {
+      return new ApiError('server_limit', 'Lorefinch has reached its AI limit for today.', {
+        resetsAt: error.resetsAt.toISOString(),
+      });
+    }
     if (error instanceof ModelUnavailableError) {
       return new ApiError('model_unavailable', "The AI model didn't answer. Try again shortly.");
     }

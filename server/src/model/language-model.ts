@@ -20,6 +20,8 @@ export interface ModelRequest {
   format?: ResponseFormat;
   /** False for a caller that counts its calls, and so retries by itself. */
   mayRetry?: boolean;
+  /** Awaited before each request to the provider, retries included. It forbids one by throwing. */
+  beforeCall?: () => Promise<void>;
 }
 
 export interface ModelResult {

@@ -82,6 +82,7 @@ export class OpenAiCompatibleModel extends LanguageModel {
   }
 
   private async ask(call: Call, { tokenLimitField, takesFormat }: Dialect): Promise<ModelResult> {
+    if (!call.signal.aborted) await call.beforeCall?.();
     call.signal.throwIfAborted();
     const { name, maxOutputTokens } = this.settings;
     const format = takesFormat ? call.format : undefined;

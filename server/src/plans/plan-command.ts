@@ -1,7 +1,7 @@
 import { PLANS } from '@lorefinch/core';
 import { openDatabase } from '../database/data-source.ts';
 import { createLogger } from '../runtime/logger.ts';
-import { readDatabaseUrl, SettingsError } from '../runtime/settings.ts';
+import { readDatabaseSettings, SettingsError } from '../runtime/settings.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 const USAGE = `Usage: npm run plan -- <email> ${PLANS.join('|')}`;
@@ -17,8 +17,7 @@ export async function runPlanCommand(
 
   let database;
   try {
-    const url = readDatabaseUrl(environment);
-    database = await openDatabase({ url, poolSize: 1 }, createLogger('warn'));
+    database = await openDatabase(readDatabaseSettings(environment), createLogger('warn'));
     const { affected } = await database.manager.update(UserEntity, { email }, { plan });
     return affected
       ? { done: true, message: `${email} is on the ${plan} plan.` }

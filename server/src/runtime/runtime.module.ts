@@ -1,5 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { EntityManager, type DataSource } from 'typeorm';
+import { CallCeiling } from '../ceiling/call-ceiling.ts';
+import { cappedModel } from '../ceiling/capped-model.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { LanguageModel } from '../model/language-model.ts';
 import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
@@ -24,11 +26,12 @@ export interface ServerParts {
 @Module({})
 export class RuntimeModule {
   static of(parts: ServerParts, database: DataSource, work: PendingWork): DynamicModule {
+    const ceiling = new CallCeiling(database.manager, parts.clock, parts.settings.modelCallsPerDay);
     const providers = [
       { provide: SETTINGS, useValue: parts.settings },
       { provide: Clock, useValue: parts.clock },
       { provide: Mailer, useValue: parts.mailer },
-      { provide: LanguageModel, useValue: parts.model },
+      { provide: LanguageModel, useValue: cappedModel(parts.model, ceiling) },
       { provide: PurchaseVerifier, useValue: parts.purchaseVerifier },
       { provide: LOGGER, useValue: parts.logger },
       { provide: EntityManager, useValue: database.manager },

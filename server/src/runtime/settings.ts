@@ -10,8 +10,10 @@ export interface Settings {
   /** Every interface, when not given. */
   host?: string;
   logLevel: LevelWithSilent;
-  database: { url: string; poolSize: number };
+  database: { url: string; poolSize: number; timeoutMs: number };
+  clientTimeoutMs: number;
   model: ModelSettings;
+  modelCallsPerDay: number;
   mail: MailSettings;
   promptBudgetChars: number;
 }
@@ -56,7 +58,11 @@ const url = (protocol: RegExp, example: string) =>
       test: (value) => protocol.test(value) && URL.canParse(value),
     });
 
-const databaseUrl = url(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/lorefinch');
+const databaseFields = {
+  DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@localhost:5432/lorefinch'),
+  DATABASE_POOL_SIZE: wholeNumber(10, 1, 1_000),
+  DATABASE_TIMEOUT_MS: wholeNumber(30_000),
+};
 
 const modelFields = {
   MODEL_BASE_URL: url(/^https?:\/\//, 'http://localhost:11434/v1'),
@@ -68,14 +74,15 @@ const modelFields = {
 };
 
 const environmentSchema = object({
-  DATABASE_URL: databaseUrl,
-  DATABASE_POOL_SIZE: wholeNumber(10, 1, 1_000),
+  ...databaseFields,
   PORT: wholeNumber(3000, 0, 65_535),
   HOST: string(),
+  CLIENT_TIMEOUT_MS: wholeNumber(30_000),
   LOG_LEVEL: string()
     .oneOf(LOG_LEVELS, mustBe(`one of ${LOG_LEVELS.join(', ')}`))
     .default('info'),
   ...modelFields,
+  MODEL_CALLS_PER_DAY: wholeNumber(100_000, 1, 1_000_000_000),
   PROMPT_BUDGET_CHARS: wholeNumber(48_000),
   SMTP_URL: url(/^smtps?:\/\/./, 'smtp://localhost:2525'),
   MAIL_FROM: string()
@@ -96,8 +103,13 @@ function checked<Values>(schema: Schema<Values> & { fields: object }, environmen
 }
 
 /** @throws SettingsError */
-export function readDatabaseUrl(environment: Environment): string {
-  return checked(object({ DATABASE_URL: databaseUrl }), environment).DATABASE_URL;
+export function readDatabaseSettings(environment: Environment): Settings['database'] {
+  const env = checked(object(databaseFields), environment);
+  return {
+    url: env.DATABASE_URL,
+    poolSize: env.DATABASE_POOL_SIZE,
+    timeoutMs: env.DATABASE_TIMEOUT_MS,
+  };
 }
 
 /** @throws SettingsError */
@@ -123,8 +135,10 @@ export function readSettings(environment: Environment): Settings {
     port: env.PORT,
     host: env.HOST,
     logLevel: env.LOG_LEVEL,
-    database: { url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE },
+    database: readDatabaseSettings(environment),
+    clientTimeoutMs: env.CLIENT_TIMEOUT_MS,
     model: readModelSettings(environment),
+    modelCallsPerDay: env.MODEL_CALLS_PER_DAY,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     promptBudgetChars: env.PROMPT_BUDGET_CHARS,
   };

@@ -1,11 +1,11 @@
 import { reviewItemId } from '@lorefinch/core/schedule';
 import { sit, storeArtefact } from './artefacts.ts';
 
-/** Every row as JSON, by table. The tables come from the schema, so that none is left out. */
+/** Every user's rows as JSON, by table. The tables come from the schema, so that none is left out. */
 export async function dumpTables({ sql }) {
   const tables = await sql(`
     SELECT tablename FROM pg_tables
-    WHERE schemaname = current_schema() AND tablename <> 'migrations'`);
+    WHERE schemaname = current_schema() AND tablename NOT IN ('migrations', 'model_days')`);
   const dump = {};
   for (const { tablename } of tables) {
     const rows = await sql(`SELECT to_jsonb(t) AS row FROM "${tablename}" t ORDER BY 1`);
