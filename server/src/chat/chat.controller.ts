@@ -16,6 +16,7 @@ import { jsonSchemaOf } from '../http/openapi.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import type { UserEntity } from '../users/user.entity.ts';
 import { ChatService } from './chat.service.ts';
+import { TextBatcher } from './text-batcher.ts';
 import type { ChatListener } from './turn.ts';
 
 @Controller('bots/:id/chat')
@@ -52,12 +53,15 @@ export class ChatController {
       response.json(await answer({ signal }));
       return;
     }
+    const deltas = new TextBatcher((text) =>
+      response.write(formatEvent({ event: 'delta', data: { text } })),
+    );
     const data = await answer({
       signal,
       onAccepted: () => startEventStream(response),
-      onText: (text) => response.write(formatEvent({ event: 'delta', data: { text } })),
+      onText: (text) => deltas.add(text),
       onQuestion: (arrival) => response.write(formatEvent({ event: 'question', data: arrival })),
-    });
+    }).finally(() => deltas.flush());
     response.end(data && formatEvent({ event: 'done', data }));
   }
 }

@@ -19,6 +19,7 @@ import type { TutorBrief } from '../prompts/tutor-prompt.ts';
 import type { WeakSpots } from '../prompts/weak-spots.ts';
 import { Leases } from '../runtime/leases.ts';
 import { MaterialSearch, type Material } from '../sources/search/material-search.service.ts';
+import type { UserEntity } from '../users/user.entity.ts';
 import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
 
@@ -42,14 +43,21 @@ export interface TurnRequest {
 export interface OpenTurn {
   claim: ClaimEntity;
   thread: ThreadEntity;
-  brief: TutorBrief;
-  /** Read while the turn opens, so that the first word doesn't wait for them. */
-  background: Promise<[WeakSpots, Material]>;
+  /** Gathered while the turn opens, so that the first word waits for less of it. */
+  brief: Promise<TutorBrief>;
   userMessage: Message;
   /** The reply that is being regenerated, which stays until a new one takes its place. */
   oldReply?: Message;
   /** Ends with the user's message. */
   context: Utterance[];
+}
+
+type Background = Promise<[WeakSpots, Material]>;
+
+/** A failure counts in `produce`, which a refused or replayed request never reaches. */
+function awaitedLater<Value>(promise: Promise<Value>): Promise<Value> {
+  promise.catch(() => undefined);
+  return promise;
 }
 
 // A stopped quiz stands as it is, since the learner may have answered its questions.
@@ -89,12 +97,12 @@ export class TurnsService {
   /** A message that was answered before opens no turn: its exchange comes back at no cost. */
   async open(request: TurnRequest): Promise<OpenTurn | Exchange> {
     const { userId, botId, message, signal } = request;
-    const background = Promise.all([
-      this.weakSpots.find(userId, botId, message.request?.topic),
-      this.search.materialOf(botId),
-    ]);
-    // A failure counts in `produce`, which a refused or replayed request never reaches.
-    background.catch(() => undefined);
+    const background = awaitedLater(
+      Promise.all([
+        this.weakSpots.find(userId, botId, message.request?.topic),
+        this.search.materialOf(botId),
+      ]),
+    );
     let waited = 0;
     for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
       const isStopped = signal.aborted;
@@ -111,17 +119,14 @@ export class TurnsService {
 
   /** Runs the slow part. If it throws, the call is refunded and the message marked failed. */
   async produce<Product>(
-    { claim, brief, background, userMessage, context }: OpenTurn,
+    { claim, brief }: OpenTurn,
     stop: AbortSignal,
     make: (brief: TutorBrief, signal: AbortSignal) => Promise<Product>,
   ): Promise<Product> {
     try {
-      return await this.leases.hold(ClaimEntity, claim.id, async (lost) => {
-        const [weakSpots, material] = await background;
-        const asked = userMessage.request?.topic ?? userMessage.text;
-        const passages = await this.search.find(material, asked, context.slice(0, -1));
-        return make({ ...brief, weakSpots, passages }, AbortSignal.any([stop, lost]));
-      });
+      return await this.leases.hold(ClaimEntity, claim.id, async (lost) =>
+        make(await brief, AbortSignal.any([stop, lost])),
+      );
     } catch (error) {
       await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
       throw error;
@@ -160,7 +165,7 @@ export class TurnsService {
   private async tryOpen(
     write: UserWrite,
     { userId, botId, message, regenerate }: TurnRequest,
-    background: OpenTurn['background'],
+    background: Background,
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
     const thread = await this.bots.requireThread(write.db, userId, botId);
@@ -183,12 +188,26 @@ export class TurnsService {
       : await this.transcript.append(write, thread, { ...message, status: 'sending' });
     const claim = await this.claims.take(write, userMessage);
     const context = await this.transcript.context(write, userMessage);
-    const brief = {
+    const brief = awaitedLater(
+      this.briefFor(write.user, { thread, userMessage, context }, background),
+    );
+    return { claim, thread, brief, userMessage, oldReply, context };
+  }
+
+  private async briefFor(
+    { goal }: UserEntity,
+    { thread, userMessage, context }: Pick<OpenTurn, 'thread' | 'userMessage' | 'context'>,
+    background: Background,
+  ): Promise<TutorBrief> {
+    const [weakSpots, material] = await background;
+    const asked = userMessage.request?.topic ?? userMessage.text;
+    return {
       bot: thread.bot,
       memorySummary: thread.memorySummary,
-      learnerGoal: write.user.goal,
+      learnerGoal: goal,
       hintsFirst: givesHintsFirst(thread.bot),
+      weakSpots,
+      passages: await this.search.find(material, asked, context.slice(0, -1)),
     };
-    return { claim, thread, brief, background, userMessage, oldReply, context };
   }
 }
