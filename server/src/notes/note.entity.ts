@@ -7,6 +7,7 @@ import { UserEntity } from '../users/user.entity.ts';
 @Entity('notes')
 @Index(['userId', 'createdAt', 'id'])
 @Index(['botId', 'userId', 'createdAt', 'id'])
+@Index('notes_search_idx', { synchronize: false })
 export class NoteEntity {
   @PrimaryColumn('uuid')
   id!: string;

@@ -26,6 +26,9 @@ type Source = Pick<Note, 'botId' | 'messageId'>;
 
 const searchable = (text: string) => ({ text, foldedText: foldForSearch(text) });
 
+/** A pattern for LIKE, which the trigram index serves. */
+const containing = (term: string) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+
 const hasMovedOn = ({ revision }: NoteEntity, baseRevision = revision) => baseRevision !== revision;
 
 @Injectable()
@@ -43,7 +46,7 @@ export class NotesService {
       .createQueryBuilder(NoteEntity, 'note')
       .where(botId ? { userId, botId } : { userId });
     for (const [index, term] of searchTerms(q).entries()) {
-      notes.andWhere(`strpos(note.foldedText, :term${index}) > 0`, { [`term${index}`]: term });
+      notes.andWhere(`note.foldedText LIKE :term${index}`, { [`term${index}`]: containing(term) });
     }
     const found = (await newestFirst(notes, 'createdAt', query)).map(toNote);
     return toPage(found, Number(query.limit), ({ createdAt, id }) => timePosition(createdAt, id));

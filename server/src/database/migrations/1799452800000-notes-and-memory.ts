@@ -19,6 +19,12 @@ export class NotesAndMemory1799452800000 implements MigrationInterface {
       CREATE INDEX ON notes ("botId", "userId", "createdAt", "id");
       CREATE INDEX ON notes ("messageId");
 
+      CREATE EXTENSION IF NOT EXISTS btree_gin;
+      CREATE EXTENSION IF NOT EXISTS pg_trgm;
+      -- With fastupdate, each search would also read a list of everybody's recent notes.
+      CREATE INDEX notes_search_idx ON notes USING gin ("userId", "foldedText" gin_trgm_ops)
+        WITH (fastupdate = off);
+
       ALTER TABLE threads ADD "memorySeq" integer NOT NULL DEFAULT 0;
 
       CREATE TABLE memory_rewrites (
