@@ -1,7 +1,13 @@
-import type { Bot } from '@lorefinch/core';
+import type { Bot, Day, ScoreTotal } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, ManyToOne, PrimaryColumn } from 'typeorm';
 import { UserEntity } from '../users/user.entity.ts';
 import { BotEntity } from './bot.entity.ts';
+
+export interface ThreadScores extends ScoreTotal {
+  lastDay: Day;
+  /** Those that an improvement compares, newest first. */
+  latest: number[];
+}
 
 /** One user's own side of a bot. A thread that they haven't left is what gives them access. */
 @Entity('threads')
@@ -31,6 +37,10 @@ export class ThreadEntity {
 
   @Column('timestamptz')
   lastUsedAt!: Date;
+
+  /** The full attempts, added up so that progress reads one row for each bot. */
+  @Column('jsonb', { nullable: true, select: false })
+  scores!: ThreadScores | null;
 
   /** When a member last joined the lesson. Null for the owner. */
   @Column('timestamptz', { nullable: true })

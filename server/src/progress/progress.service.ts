@@ -10,17 +10,13 @@ import {
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { clamp } from 'date-fns/clamp';
-import { EntityManager, In } from 'typeorm';
-import { notLeftBy } from '../bots/membership.ts';
+import { EntityManager } from 'typeorm';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { countedDay, creditedDay } from '../users/counted-day.ts';
 import type { UserEntity } from '../users/user.entity.ts';
-import { ScoreTotalEntity } from './score-total.entity.ts';
-import { latestScores, totalsByBot } from './score-totals.ts';
-
-const scoresOf = (attempts: { score: number }[]) => attempts.map(({ score }) => score);
+import { latestScores, scoresByBot, totalsByDay } from './score-totals.ts';
 
 @Injectable()
 export class ProgressService {
@@ -45,19 +41,16 @@ export class ProgressService {
   async of(user: UserEntity): Promise<Progress> {
     const today = countedDay(user, this.clock.now());
     const dates = daysEnding(today, PROGRESS_DAYS);
-    const [studiedDays, botTotals, dayTotals, latest] = await Promise.all([
+    const [studiedDays, bots, dayTotals, latest] = await Promise.all([
       this.usage.studiedDays(user.id),
-      totalsByBot(this.db, user.id),
-      this.db.findBy(ScoreTotalEntity, { userId: user.id, day: In(dates), ...notLeftBy(user.id) }),
+      scoresByBot(this.db, user.id),
+      totalsByDay(this.db, user.id, dates),
       latestScores(this.db, user.id),
     ]);
     return {
       streak: streakOf(studiedDays, today),
-      ...quizFiguresOf(botTotals, scoresOf(latest)),
-      bots: botTotals.map(({ botId, ...total }) => ({
-        botId,
-        ...quizFiguresOf([total], scoresOf(latest.filter((attempt) => attempt.botId === botId))),
-      })),
+      ...quizFiguresOf(bots, latest),
+      bots: bots.map((bot) => ({ botId: bot.botId, ...quizFiguresOf([bot], bot.latest) })),
       days: dates.map((date) => ({
         date,
         averageScore: averageScoreOf(dayTotals.filter(({ day }) => day === date)),

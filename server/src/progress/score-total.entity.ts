@@ -1,9 +1,10 @@
 import type { Day, ScoreTotal } from '@lorefinch/core';
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { ThreadEntity } from '../bots/thread.entity.ts';
 
 /** A day's full attempts with one bot, added up so that progress need not read them all. */
 @Entity('score_totals')
+@Index(['userId', 'day'])
 @ForeignKey(() => ThreadEntity, ['userId', 'botId'], ['userId', 'botId'], { onDelete: 'CASCADE' })
 export class ScoreTotalEntity implements ScoreTotal {
   @PrimaryColumn('uuid')

@@ -70,12 +70,16 @@ export class ArtefactsAndAttempts1799539200000 implements MigrationInterface {
         PRIMARY KEY ("userId", "botId", "day"),
         FOREIGN KEY ("userId", "botId") REFERENCES threads ON DELETE CASCADE
       );
+      CREATE INDEX ON score_totals ("userId", "day");
+
+      ALTER TABLE threads ADD "scores" jsonb;
     `);
   }
 
   async down(runner: QueryRunner): Promise<void> {
     await runner.query(`
       ALTER TABLE messages DROP "request", DROP "artefactId";
+      ALTER TABLE threads DROP "scores";
       DROP TABLE score_totals, reports, attempts, artefacts;
     `);
   }
