@@ -4,6 +4,12 @@ import { expect, signIn, test } from './support/index.ts';
 
 const elsewhere = (page) => heading(page, 'Lorefinch is open in another tab');
 
+async function quotaSetter(page, stack) {
+  const devTools = await page.context().newCDPSession(page);
+  return (quotaSize?) =>
+    devTools.send('Storage.overrideQuotaForOrigin', { origin: stack.url, quotaSize });
+}
+
 test('a second tab takes over when asked to, or when the first closes', async ({
   page,
   context,
@@ -53,7 +59,6 @@ test('the app opens by itself once an earlier worker lets go of its files', asyn
 
 test('a full disk refuses a note clearly, and damages nothing', async ({
   page,
-  context,
   account,
   stack,
 }) => {
@@ -65,9 +70,7 @@ test('a full disk refuses a note clearly, and damages nothing', async ({
   const notes = page.getByRole('list', { name: 'Notes' }).getByRole('listitem');
   await expect(notes).toHaveCount(1);
 
-  const devTools = await context.newCDPSession(page);
-  const setQuota = (quotaSize?) =>
-    devTools.send('Storage.overrideQuotaForOrigin', { origin: stack.url, quotaSize });
+  const setQuota = await quotaSetter(page, stack);
   await setQuota(1);
   const text = 'Granite cools slowly. '.repeat(200).trim();
   await field(page, 'Write a note').fill(text);
@@ -83,4 +86,33 @@ test('a full disk refuses a note clearly, and damages nothing', async ({
   await button(page, 'Notes').click();
   await expect(notes).toHaveText([/Granite/, /Basalt/]);
   await expect.poll(async () => (await account.call('GET', '/notes')).items).toHaveLength(2);
+});
+
+test('a quiz stops saying that it could not save once it can', async ({ page, account, stack }) => {
+  const { id: botId } = await account.createBot();
+  const question = {
+    prompt: 'Which rock floats?',
+    options: ['Pumice', 'Basalt', 'Slate', 'Flint'],
+    correctIndex: 0,
+    explanation: 'It is full of air.',
+  };
+  const input = { botId, type: 'quiz', title: 'Rocks', payload: { questions: [question] } };
+  const quiz = await account.call('POST', '/artefacts', input);
+  await page.goto(`quiz/${quiz.id}`);
+  await signIn(page, account);
+  const option = page.getByRole('button', { name: /Pumice/ });
+  await option.click({ trial: true });
+
+  const setQuota = await quotaSetter(page, stack);
+  const warning = page.getByRole('status').getByText('Free up some space');
+  await setQuota(1);
+  await option.click();
+  await expect(warning).toBeVisible();
+
+  await setQuota();
+  await option.click();
+  await button(page, 'See result').click();
+  await page.waitForURL(/results/);
+  // Not retried, since a toast goes by itself in the end.
+  expect(await warning.count()).toBe(0);
 });

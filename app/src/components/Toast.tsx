@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useId,
   useState,
@@ -27,7 +28,7 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<Dispatch<SetStateAction<Toast | undefined>> | null>(null);
 
 interface Layers {
   toast: Toast | undefined;
@@ -38,11 +39,22 @@ interface Layers {
 
 const LayersContext = createContext<Layers | null>(null);
 
+function useSetToast() {
+  const setToast = use(ToastContext);
+  if (!setToast) throw new Error('A toast needs a ToastProvider above it');
+  return setToast;
+}
+
 /** Gives the function that shows a toast. A new toast replaces the one on screen. */
-export function useToast() {
-  const showToast = use(ToastContext);
-  if (!showToast) throw new Error('useToast needs a ToastProvider above it');
-  return showToast;
+export const useToast: () => (toast: Toast) => void = useSetToast;
+
+/** Gives the function that takes a message away once it is no longer true. */
+export function useWithdrawToast() {
+  const setToast = useSetToast();
+  return useCallback(
+    (message: string) => setToast((shown) => (shown?.message === message ? undefined : shown)),
+    [setToast],
+  );
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {

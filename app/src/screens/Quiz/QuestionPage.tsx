@@ -6,7 +6,7 @@ import { QuestionActions } from '@/components/Quiz/QuestionActions';
 import { QuestionScreen } from '@/components/Quiz/QuestionScreen';
 import { QuestionView } from '@/components/Quiz/QuestionView';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
-import { useFailureToast } from '@/hooks/useFailureToast';
+import { useSaveToast } from '@/hooks/useSaveToast';
 import type { QuizRun } from '@/services/quizRun';
 import { useAppDispatch } from '@/store/hooks';
 import { placeOf, type RunEvent } from '@/store/quiz/runMachine';
@@ -32,13 +32,13 @@ export function QuestionPage({
 }: QuestionPageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showFailure = useFailureToast();
+  const { onSaved, onFailed } = useSaveToast();
   const place = placeOf(run);
   const answer = run.answers[place];
 
   const send = useCallback(
-    (event: RunEvent) => void dispatch(advanceRun(quiz.id, event)).catch(showFailure),
-    [dispatch, quiz.id, showFailure],
+    (event: RunEvent) => void dispatch(advanceRun(quiz.id, event)).then(onSaved, onFailed),
+    [dispatch, quiz.id, onSaved, onFailed],
   );
   useRunClock(run, send);
 

@@ -1,6 +1,7 @@
 import { marksOf, type Artefact } from '@lorefinch/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useAction } from '@/hooks/useAction';
+import { useSaveToast } from '@/hooks/useSaveToast';
 import { selectQuizRun } from '@/store/artefacts/artefactsSlice';
 import { selectAttempt, selectReported } from '@/store/attempts/attemptsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -19,6 +20,7 @@ export interface RunOptions {
 /** Starts or resumes a quiz's run, and turns it into an attempt after its last question. */
 export function useRun({ quiz, timerSec, retryOf, onFinished }: RunOptions) {
   const dispatch = useAppDispatch();
+  const { onSaved } = useSaveToast();
   const { id, botId, building, questionCount, payload } = quiz;
   const run = useAppSelector((state) => selectQuizRun(state, id));
   const retried = useAppSelector((state) => (retryOf ? selectAttempt(state, retryOf) : undefined));
@@ -37,6 +39,7 @@ export function useRun({ quiz, timerSec, retryOf, onFinished }: RunOptions) {
   const finish = useAction(async () => {
     if (!run) return;
     await dispatch(finishRun(run));
+    onSaved();
     onFinished(run.attemptId);
   });
 

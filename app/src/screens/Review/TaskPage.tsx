@@ -13,7 +13,7 @@ import { QuestionView } from '@/components/Quiz/QuestionView';
 import { TapGuard } from '@/components/Quiz/TapGuard';
 import { Screen } from '@/components/Screen';
 import { useBot } from '@/hooks/useBot';
-import { useFailureToast } from '@/hooks/useFailureToast';
+import { useSaveToast } from '@/hooks/useSaveToast';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import type { ReviewSitting, Task } from '@/store/reviews/reviewSitting';
@@ -25,13 +25,13 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
   const styles = useStyles();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const showFailure = useFailureToast();
+  const { onSaved, onFailed } = useSaveToast();
   const bot = useBot(task.source.botId);
   const { turn, answered, queue } = sitting;
 
   const finish = useCallback(
-    (rating?: ReviewRating) => void dispatch(finishTask(turn, rating)).catch(showFailure),
-    [dispatch, turn, showFailure],
+    (rating?: ReviewRating) => void dispatch(finishTask(turn, rating)).then(onSaved, onFailed),
+    [dispatch, turn, onSaved, onFailed],
   );
 
   const header = (
@@ -86,7 +86,7 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
         question={question}
         answer={answered?.answer}
         onAnswer={(option) =>
-          void dispatch(answerTask(turn, option, ratingOf(option))).catch(showFailure)
+          void dispatch(answerTask(turn, option, ratingOf(option))).then(onSaved, onFailed)
         }
       />
     </QuestionScreen>
