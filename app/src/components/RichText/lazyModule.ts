@@ -1,9 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 const FIRST_RETRY_MS = 1_000;
 const SLOWEST_RETRY_MS = 15_000;
 
 const subscribeToNothing = () => () => undefined;
+
+/** True while a list lays its rows out unseen, which starting a large library would hold up. */
+export const IsLayingOutContext = createContext(false);
 
 /**
  * Makes a hook that gives a module once it has loaded. The first use starts the load, and one that
@@ -33,6 +36,7 @@ export function lazyModule<Module>(load: () => Promise<Module>) {
   }
 
   return function useModule(isNeeded = true) {
-    return useSyncExternalStore(isNeeded ? subscribe : subscribeToNothing, () => loaded);
+    const mayLoad = !use(IsLayingOutContext) && isNeeded;
+    return useSyncExternalStore(mayLoad ? subscribe : subscribeToNothing, () => loaded);
   };
 }

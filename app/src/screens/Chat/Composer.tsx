@@ -2,17 +2,15 @@ import { isBlank, isLongerThan, MAX_LENGTH } from '@lorefinch/core';
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { BrandGradient } from '@/components/BrandGradient';
-import { Icon } from '@/components/Icon';
 import { LengthCounter } from '@/components/LengthCounter';
-import { Touchable } from '@/components/Touchable';
 import { useDraft } from '@/hooks/useDraft';
 import { selectIsAtLimit, selectIsReplying } from '@/store/chat/chatSelectors';
-import { sendMessage, stopReply } from '@/store/chat/turnThunks';
+import { sendMessage } from '@/store/chat/turnThunks';
 import { messageDraftId } from '@/store/drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { makeStyles, radius, useTheme } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { composerInputProps } from './composerInput';
+import { SendButton } from './SendButton';
 
 // Stop takes the place of Send, so it waits out the second half of a double tap.
 const DOUBLE_TAP_MS = 500;
@@ -65,6 +63,9 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
     setDraft('');
     setJustSent(true);
   };
+  // Handed over in a ref, so that a keystroke doesn't render the button.
+  const latestSend = useRef(send);
+  useImperativeHandle(latestSend, () => send);
   const { style, ...platformProps } = composerInputProps(send);
 
   return (
@@ -86,19 +87,12 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
           onBlur={() => setFocused(false)}
           style={[styles.input, style]}
         />
-        <Touchable
-          aria-label={t(isReplying ? 'chat.stop' : 'chat.send')}
+        <SendButton
+          botId={botId}
+          isReplying={isReplying}
           disabled={isReplying ? hasJustSent : !canSend}
-          onPress={isReplying ? () => dispatch(stopReply(botId)) : send}
-          style={[styles.action, !isReplying && !canSend && styles.idle]}
-        >
-          <BrandGradient borderRadius={radius.pill} />
-          <Icon
-            name={isReplying ? 'stop' : 'arrow-up'}
-            size={isReplying ? 18 : 22}
-            tone="onBrand"
-          />
-        </Touchable>
+          send={latestSend}
+        />
       </View>
     </View>
   );
@@ -125,13 +119,6 @@ const useStyles = makeStyles(({ colors, space, size, typography }) => ({
     maxHeight: 160,
     paddingVertical: space.md,
     color: colors.text,
-  },
-  action: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
   },
   idle: { opacity: 0.55 },
 }));

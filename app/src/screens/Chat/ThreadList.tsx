@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FadeIn } from '@/components/FadeIn';
 import { IconButton } from '@/components/IconButton';
+import { IsLayingOutContext } from '@/components/RichText/lazyModule';
 import { makeStyles } from '@/theme';
 import { keyOfRow, type Row } from './threadRows';
 
@@ -54,7 +55,7 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
   }, [isLive]);
 
   return (
-    <>
+    <IsLayingOutContext value={!isLoaded}>
       <View
         role="log"
         aria-label={t('chat.thread')}
@@ -93,7 +94,7 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
           />
         </FadeIn>
       )}
-    </>
+    </IsLayingOutContext>
   );
 }
 
