@@ -59,6 +59,20 @@ it('keeps a long sync out of memory until a screen asks, and then follows them',
   expect(held()).toEqual(Array(3).fill(2 * QUIZZES));
 });
 
+it("reads one bot's notes alone, and all of them across pages that split one instant", async () => {
+  const account = await createAccount(stack.url);
+  const [bot, other] = [await account.createBot(), await account.createBot()];
+  const createdAt = new Date().toISOString();
+  const write = ({ id }) => account.call('POST', '/notes', { botId: id, text: 'Mica', createdAt });
+  for (const owner of [bot, ...Array(60).fill(other)]) await write(owner);
+  const device = await (await deviceOf(account)).restart();
+
+  await device.run(readFromCache('notes', bot.id));
+  expect(device.select(notes.selectAll)).toMatchObject([{ botId: bot.id }]);
+  await device.run(loadNotes());
+  expect(device.select(notes.selectTotal)).toBe(61);
+});
+
 it('counts a first sync as done only at its last page, across restarts', async () => {
   const account = await createAccount(stack.url);
   await studyElsewhere(account, (await account.createBot()).id);

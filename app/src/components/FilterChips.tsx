@@ -1,10 +1,11 @@
-import { ScrollView } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useIsWide } from '@/hooks/useIsWide';
 import { makeStyles } from '@/theme';
 import { Chip } from './Chip';
 
 // More than these would crowd out the list, so they stay in one row.
 const MOST_WRAPPED_CHIPS = 15;
+const SCREENS_OF_CHIPS_KEPT = 7;
 
 interface FilterChipsProps<Key extends string> {
   label: string;
@@ -22,24 +23,31 @@ export function FilterChips<Key extends string>({
 }: FilterChipsProps<Key>) {
   const styles = useStyles();
   const wraps = useIsWide() && filters.length <= MOST_WRAPPED_CHIPS;
-  return (
-    <ScrollView
+  const chipOf = (filter: (typeof filters)[number]) => (
+    <Chip
+      key={filter.key}
+      label={filter.label}
+      selected={filter.key === chosen}
+      onPress={() => onChoose(filter.key)}
+    />
+  );
+
+  return wraps ? (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, styles.wrapped]}>
+      {filters.map(chipOf)}
+    </View>
+  ) : (
+    <FlatList
       horizontal
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.chips, wraps && styles.wrapped]}
-    >
-      {filters.map((filter) => (
-        <Chip
-          key={filter.key}
-          label={filter.label}
-          selected={filter.key === chosen}
-          onPress={() => onChoose(filter.key)}
-        />
-      ))}
-    </ScrollView>
+      contentContainerStyle={styles.chips}
+      data={filters}
+      renderItem={({ item }) => chipOf(item)}
+      windowSize={SCREENS_OF_CHIPS_KEPT}
+    />
   );
 }
 
@@ -51,5 +59,5 @@ const useStyles = makeStyles(({ space }) => ({
     paddingVertical: space.sm,
   },
   // A mouse can't swipe a row sideways.
-  wrapped: { flex: 1, flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap' },
 }));

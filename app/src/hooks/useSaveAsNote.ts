@@ -1,10 +1,11 @@
 import { isLongerThan, MAX_LENGTH } from '@lorefinch/core';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/Toast';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsMessageSaved, selectNotes } from '@/store/notes/notesSlice';
-import { loadNotes, saveNote } from '@/store/notes/notesThunks';
+import { saveNote } from '@/store/notes/notesThunks';
+import { useCached } from './useCached';
 import { useFailureToast } from './useFailureToast';
 
 /** A bookmark button's props. It saves the text once, however often it is pressed. */
@@ -21,7 +22,7 @@ export function useSaveAsNote(note: { botId: string; text: string; messageId?: s
   );
 
   // Only the notes know what is saved.
-  useEffect(() => void dispatch(loadNotes()), [dispatch]);
+  useCached('notes', note.botId);
 
   const save = () => {
     if (isSaving.current) return;

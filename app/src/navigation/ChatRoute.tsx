@@ -1,7 +1,5 @@
 import { useEffect } from 'react';
 import { useBot } from '@/hooks/useBot';
-import { useAppDispatch } from '@/store/hooks';
-import { loadNotes } from '@/store/notes/notesThunks';
 import { lazyScreen } from './lazyScreen';
 import type { AppScreenProps } from './types';
 
@@ -12,11 +10,8 @@ export const preloadChat = ChatScreen.preload;
 export function ChatRoute({ route, navigation }: AppScreenProps<'Chat'>) {
   const { botId } = route.params;
   const title = useBot(botId)?.name;
-  const dispatch = useAppDispatch();
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-  // The chat marks the replies that are saved as notes.
-  useEffect(() => void dispatch(loadNotes()), [dispatch]);
 
   // A link can change the bot of an open chat, and nothing of the old one may carry over.
   return <ChatScreen key={botId} route={route} navigation={navigation} />;

@@ -1,11 +1,9 @@
 import type { Note } from '@lorefinch/core';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectNotesPhase } from '@/store/notes/notesSlice';
-import { loadNotes } from '@/store/notes/notesThunks';
+import type { NotesPhase } from '@/store/notes/notesSlice';
 import { makeStyles, space, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -18,24 +16,27 @@ const NOTES_ON_A_SCREEN = 8;
 
 interface NoteListProps extends Pick<NoteMenuProps, 'onShowSource'> {
   notes: Note[];
+  reading: { phase: NotesPhase; retry: () => void };
   /** Says on each note which bot it belongs to. */
   namesBots?: boolean;
   header?: ReactElement;
   empty: ReactElement;
 }
 
-export function NoteList({ notes, namesBots = false, header, empty, onShowSource }: NoteListProps) {
+export function NoteList({
+  notes,
+  reading: { phase, retry },
+  namesBots = false,
+  header,
+  empty,
+  onShowSource,
+}: NoteListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const dispatch = useAppDispatch();
-  const phase = useAppSelector(selectNotesPhase);
   const paddingBottom = useBottomInset() + space.xs;
   const [menu, setMenu] = useState<{ note: Note; visible: boolean }>();
   const showMenu = useCallback((note: Note) => setMenu({ note, visible: true }), []);
-  const load = useCallback(() => void dispatch(loadNotes()), [dispatch]);
-
-  useEffect(load, [load]);
 
   const spinner = (
     <ActivityIndicator
@@ -47,6 +48,7 @@ export function NoteList({ notes, namesBots = false, header, empty, onShowSource
   const inPlaceOfNotes = {
     unread: spinner,
     reading: spinner,
+    readingOlder: spinner,
     read: (
       <FirstSyncGate skeleton={spinner} failureTitle={t('notes.loadFailed.title')}>
         {empty}
@@ -58,7 +60,7 @@ export function NoteList({ notes, namesBots = false, header, empty, onShowSource
         title={t('notes.loadFailed.title')}
         message={t('notes.loadFailed.message')}
       >
-        <Button small label={t('common.tryAgain')} onPress={load} />
+        <Button small label={t('common.tryAgain')} onPress={retry} />
       </EmptyState>
     ),
   };
@@ -68,7 +70,7 @@ export function NoteList({ notes, namesBots = false, header, empty, onShowSource
       <FlatList
         role="list"
         aria-label={t('common.tabs.Notes')}
-        data={phase === 'read' ? notes : []}
+        data={phase === 'read' || phase === 'readingOlder' ? notes : []}
         renderItem={({ item }) => <NoteCard note={item} namesBot={namesBots} onMenu={showMenu} />}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}

@@ -1,6 +1,7 @@
 import type { Bot } from '@lorefinch/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCached } from '@/hooks/useCached';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -29,12 +30,14 @@ function NewNote({ botId }: { botId: string }) {
 function NotesOfBot({ botId, onLeave }: { botId: string; onLeave: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const reading = useCached('notes', botId);
   const all = useAppSelector(selectNotes);
   const notes = useMemo(() => all.filter((note) => note.botId === botId), [all, botId]);
 
   return (
     <NoteList
       notes={notes}
+      reading={reading}
       header={<NewNote botId={botId} />}
       empty={
         <EmptyState

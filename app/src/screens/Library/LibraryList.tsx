@@ -1,5 +1,5 @@
 import type { Artefact, ArtefactType, Bot } from '@lorefinch/core';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { FilterChips } from '@/components/FilterChips';
@@ -31,7 +31,7 @@ export function LibraryList({ bot }: { bot: Bot }) {
   const paddingBottom = useBottomInset() + space.lg;
   const reading = useCached('library', bot.id);
   const artefacts = useAppSelector((state) => selectArtefactsOfBot(state, bot.id));
-  const due = useReviewQuery(readDueByArtefact);
+  const due = useReviewQuery(useMemo(() => readDueByArtefact(bot.id), [bot.id]));
   const [wanted, setWanted] = useState<Filter>('all');
   const [menu, setMenu] = useState<{ artefact: Artefact; visible: boolean }>();
   const showMenu = useCallback((artefact: Artefact) => setMenu({ artefact, visible: true }), []);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,8 +9,9 @@ import { OfflineLine } from '@/components/OfflineLine';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { useAppSelector } from '@/store/hooks';
-import { selectNotes } from '@/store/notes/notesSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectNotes, selectNotesPhase } from '@/store/notes/notesSlice';
+import { loadNotes } from '@/store/notes/notesThunks';
 import { useStyles } from './Notes.styles';
 import { searchNotes } from './searchNotes';
 import { useBotFilter } from './useBotFilter';
@@ -19,6 +20,8 @@ export function NotesScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector(selectNotesPhase);
   const notes = useAppSelector(selectNotes);
   const { filters, chosen, choose } = useBotFilter(notes);
   const [typed, setTyped] = useState('');
@@ -26,6 +29,9 @@ export function NotesScreen() {
   const matches = useMemo(() => searchNotes(chosen.notes, query), [chosen.notes, query]);
   const hasNotes = notes.length > 0;
   const absence = hasNotes ? 'noMatch' : 'empty';
+  const load = useCallback(() => void dispatch(loadNotes()), [dispatch]);
+
+  useEffect(load, [load]);
 
   const header = (
     <>
@@ -52,6 +58,7 @@ export function NotesScreen() {
       <NoteList
         namesBots
         notes={matches}
+        reading={{ phase, retry: load }}
         empty={
           <EmptyState
             icon={hasNotes ? 'search' : 'document-text-outline'}

@@ -30,6 +30,9 @@ const STEPS = [
    ${SCORE_TOTALS_SCHEMA}`,
   `ALTER TABLE accounts ADD COLUMN hasSynced INTEGER NOT NULL DEFAULT 0;
    UPDATE accounts SET hasSynced = cursor IS NOT NULL;`,
+  `CREATE INDEX notes_of_bot ON records (userId, kind, body ->> 'botId') WHERE kind = 'notes';
+   CREATE INDEX notes_in_order ON records (userId, kind, body ->> 'createdAt', id)
+     WHERE kind = 'notes';`,
 ];
 
 export async function migrate(database: Database): Promise<void> {

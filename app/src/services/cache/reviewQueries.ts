@@ -50,10 +50,12 @@ export const queuedItems = (cache: UserCache, ids: string[]) =>
     JSON.stringify(ids),
   );
 
-export const dueByArtefact = (cache: UserCache, today: Day) =>
+export const dueByArtefact = (cache: UserCache, today: Day, botId: string) =>
   cache.rows<{ artefactId: string; count: number }>(
-    `${WITH_QUEUE} SELECT artefactId, count(*) AS count FROM queue WHERE position <= ?2 GROUP BY 1`,
+    `${WITH_QUEUE} SELECT artefactId, count(*) AS count FROM queue
+     WHERE botId = ?3 AND position <= ?2 GROUP BY 1`,
     Date.parse(today),
+    botId,
   );
 
 const DAYS_FORECAST = 4;

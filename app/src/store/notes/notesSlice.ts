@@ -3,17 +3,22 @@ import { createAction, createReducer, createSelector } from '@reduxjs/toolkit';
 import type { NoteChange } from '@/services/records';
 import { mirrorRecords } from '../mirrorRecords';
 import { selectWaiting } from '../outbox/outboxSlice';
+import { onceRead } from '../readings/onceRead';
+import type { ReadingPhase } from '../readings/readingsSlice';
 import type { RootState } from '../rootReducer';
 
-type NotesPhase = 'unread' | 'reading' | 'read' | 'failed';
+/** While `readingOlder`, the newest notes are in the store and can be shown. */
+export type NotesPhase = 'unread' | 'readingOlder' | ReadingPhase;
 
 export const notesPhaseChanged = createAction<NotesPhase>('notes/phaseChanged');
+
+const byBot = onceRead<Note>(({ botId }) => ({ notes: botId }));
 
 /** The notes as the server last told them. */
 export const notes = mirrorRecords('notes', {
   onDemand: {
-    partAskedBy: (action) => (notesPhaseChanged.match(action) ? 'all' : undefined),
-    partsWith: () => ['all'],
+    partAskedBy: (action) => (notesPhaseChanged.match(action) ? 'all' : byBot.partAskedBy(action)),
+    partsWith: (note) => ['all', ...byBot.partsWith(note)],
   },
 });
 

@@ -1,26 +1,30 @@
 import type { Note } from '@lorefinch/core';
+import { pageOfNotes } from '@/services/cache/noteQueries';
 import type { AsyncThunk } from '../context';
 import { changesApplied } from '../events';
 import { enqueue } from '../outbox/outboxThunks';
 import { signedInUser } from '../session/signedInUser';
 import { notesPhaseChanged, selectNotesPhase } from './notesSlice';
 
+const FIRST_PAGE_SIZE = 50;
 const PAGE_SIZE = 500;
 
-/** Reads the notes when they are first needed, in pages, so that other reads get their turn. */
+/** Reads every note, in pages, so that the newest show at once and other reads get their turn. */
 export const loadNotes = (): AsyncThunk => async (dispatch, getState, context) => {
   const { account } = context;
   const phase = selectNotesPhase(getState());
-  if (!account || phase === 'reading' || phase === 'read') return;
+  if (!account || (phase !== 'unread' && phase !== 'failed')) return;
   dispatch(notesPhaseChanged('reading'));
   try {
-    let page: Note[] = [];
+    let last: Note | undefined;
     do {
-      page = await account.cache.pageAfter('notes', page.at(-1)?.id ?? '', PAGE_SIZE);
+      const size: number = last ? PAGE_SIZE : FIRST_PAGE_SIZE;
+      const page = await pageOfNotes(account.cache, size, last);
       if (context.account !== account) return;
       dispatch(changesApplied({ changed: { notes: page } }));
-    } while (page.length === PAGE_SIZE);
-    dispatch(notesPhaseChanged('read'));
+      last = page[size - 1];
+      dispatch(notesPhaseChanged(last ? 'readingOlder' : 'read'));
+    } while (last);
   } catch {
     if (context.account === account) dispatch(notesPhaseChanged('failed'));
   }

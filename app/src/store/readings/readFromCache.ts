@@ -1,3 +1,4 @@
+import { notesOfBot } from '@/services/cache/noteQueries';
 import type { UserCache } from '@/services/cache/userCache';
 import type { DeviceRecords, Kind } from '@/services/records';
 import type { AsyncThunk } from '../context';
@@ -28,6 +29,7 @@ const READERS: Record<Scope, (cache: UserCache, id: string, show: Show) => Promi
   async library(cache, botId, show) {
     for (const kind of LIBRARY_KINDS) await readOfBot(cache, kind, botId, show);
   },
+  notes: async (cache, botId, show) => show({ notes: await notesOfBot(cache, botId) }),
 };
 
 /** Reads once. Every later change reaches the store as it is committed. */

@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /**
  * A part of the cache that the store gets only when a screen needs it: an `artefact` with its
- * attempts, reports and run, one `attempt`, or a bot's whole `library`.
+ * attempts, reports and run, one `attempt`, a bot's whole `library`, or a bot's `notes`.
  */
-export type Scope = 'artefact' | 'attempt' | 'library';
+export type Scope = 'artefact' | 'attempt' | 'library' | 'notes';
 export type ReadingPhase = 'reading' | 'read' | 'failed';
 
 const initialState: Partial<Record<`${Scope}:${string}`, ReadingPhase>> = {};

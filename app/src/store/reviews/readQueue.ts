@@ -11,5 +11,6 @@ const reader =
     query(signedInAccount(context).cache, today);
 
 export const readNextSitting = reader(nextSitting);
-export const readDueByArtefact = reader(dueByArtefact);
+export const readDueByArtefact = (botId: string) =>
+  reader((cache, today) => dueByArtefact(cache, today, botId));
 export const readComingDays = reader(comingDays);
