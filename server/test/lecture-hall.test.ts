@@ -1,14 +1,9 @@
+import './support/cheap-hashing.ts';
 import pLimit from 'p-limit';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { tally, times } from './support/client.ts';
 import { startLesson } from './support/lessons.ts';
 import { startSite } from './support/site.ts';
-
-// Hashing 500 passwords at full cost would take seconds, and shows nothing about throttles.
-vi.mock('@node-rs/argon2', async (original) => {
-  const argon2 = await original();
-  return { ...argon2, hash: (secret) => argon2.hash(secret, { memoryCost: 8, timeCost: 1 }) };
-});
 
 const site = await startSite();
 

@@ -13,9 +13,14 @@ export const AnswersNothing = () =>
 
 export function jsonSchemaOf(schema: AnySchema): object {
   // yup gives every object a default made of its fields' defaults, which is no valid value.
-  const withoutObjectDefaults = (key: string, value: unknown) =>
-    key === 'default' && typeof value === 'object' ? undefined : value;
-  return JSON.parse(JSON.stringify(convertSchema(schema), withoutObjectDefaults)) as object;
+  const isObjectDefault = (key: string, value: unknown) =>
+    key === 'default' && typeof value === 'object';
+  // A field whose type depends on another comes out with an empty list, which would allow nothing.
+  const isNoType = (key: string, value: unknown) =>
+    key === 'type' && Array.isArray(value) && value.length === 0;
+  const mended = (key: string, value: unknown) =>
+    isObjectDefault(key, value) || isNoType(key, value) ? undefined : value;
+  return JSON.parse(JSON.stringify(convertSchema(schema), mended)) as object;
 }
 
 const textByField = { type: 'object', additionalProperties: { type: 'string' } } as const;

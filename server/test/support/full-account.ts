@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { reviewItemId } from '@lorefinch/core/schedule';
 import { sit, storeArtefact } from './artefacts.ts';
 
@@ -22,7 +23,7 @@ export async function study({ model, clock }, user, bot, text) {
   await user.request('PUT', `/bots/${bot.id}/memory`, { memorySummary: text });
   const quiz = await storeArtefact(user, bot, 'quiz', { title: text });
   await sit(user, quiz, [1, 1, 0, 0, 0]);
-  await user.request('PUT', `/artefacts/${quiz.id}/reports/1`);
+  await user.request('PUT', `/artefacts/${quiz.id}/reports/1?changeId=${randomUUID()}`);
   const itemId = reviewItemId(quiz.id, 0);
   await user.post('/reviews', { itemId, rating: 'knew', reviewedAt: clock.now() });
 }
