@@ -13,6 +13,7 @@ const client = (settings = {}) =>
     name: 'tutor',
     firstTokenTimeoutMs: 60_000,
     idleTimeoutMs: 60_000,
+    totalTimeoutMs: 60_000,
     maxOutputTokens: 50,
     ...settings,
   });
@@ -193,6 +194,12 @@ describe('a failure', () => {
     const impatient = client({ baseUrl: pinging.url, firstTokenTimeoutMs: 50 });
     await expect(ask(impatient)).rejects.toThrow(/no first token/);
     await pinging.close();
+  });
+
+  test('ends an answer that trickles on', async () => {
+    provider.queue({ text: 'and ', chunkMs: 5, ending: 'repeat' });
+    const impatient = client({ totalTimeoutMs: 50, maxOutputTokens: 100_000 });
+    await expect(ask(impatient)).rejects.toThrow(/no last token/);
   });
 
   test('is described without the words of the conversation', async () => {

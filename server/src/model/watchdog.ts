@@ -4,12 +4,15 @@ export interface Timeouts {
   firstTokenTimeoutMs: number;
   /** The longest wait between two tokens. Reasoning counts; a keep-alive doesn't. */
   idleTimeoutMs: number;
+  /** For a model that trickles on, too slowly to reach the token limit. */
+  totalTimeoutMs: number;
 }
 
-/** Aborts its signal when the caller gives up, or the model keeps silent for too long. */
+/** Aborts its signal when the caller gives up, or the model takes too long. */
 export class Watchdog {
   private readonly controller = new AbortController();
   readonly signal: AbortSignal = this.controller.signal;
+  private readonly deadline: NodeJS.Timeout;
   private timer: NodeJS.Timeout;
   private hasBegun = false;
 
@@ -17,6 +20,7 @@ export class Watchdog {
     private readonly timeouts: Timeouts,
     private readonly caller: AbortSignal,
   ) {
+    this.deadline = this.allow(timeouts.totalTimeoutMs, 'last');
     this.timer = this.allow(timeouts.firstTokenTimeoutMs, 'first');
     caller.addEventListener('abort', this.abort);
   }
@@ -32,6 +36,7 @@ export class Watchdog {
   }
 
   dispose(): void {
+    clearTimeout(this.deadline);
     clearTimeout(this.timer);
     this.caller.removeEventListener('abort', this.abort);
   }

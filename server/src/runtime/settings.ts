@@ -70,6 +70,7 @@ const modelFields = {
   MODEL_API_KEY: string().matches(/^[ -~]+$/, mustBe('printable ASCII on one line')),
   MODEL_FIRST_TOKEN_TIMEOUT_MS: wholeNumber(60_000),
   MODEL_IDLE_TIMEOUT_MS: wholeNumber(30_000),
+  MODEL_TOTAL_TIMEOUT_MS: wholeNumber(900_000),
   MODEL_MAX_OUTPUT_TOKENS: wholeNumber(4_096),
 };
 
@@ -121,6 +122,7 @@ export function readModelSettings(environment: Environment): ModelSettings {
     apiKey: env.MODEL_API_KEY,
     firstTokenTimeoutMs: env.MODEL_FIRST_TOKEN_TIMEOUT_MS,
     idleTimeoutMs: env.MODEL_IDLE_TIMEOUT_MS,
+    totalTimeoutMs: env.MODEL_TOTAL_TIMEOUT_MS,
     maxOutputTokens: env.MODEL_MAX_OUTPUT_TOKENS,
   };
 }

@@ -15,6 +15,7 @@ beforeEach(() => {
     name: 'tutor',
     firstTokenTimeoutMs: 60_000,
     idleTimeoutMs: 60_000,
+    totalTimeoutMs: 60_000,
     maxOutputTokens: 4_096,
   });
 });
