@@ -10,7 +10,7 @@ const site = await startSite();
 const EXPORTED = {
   users: ['user', 'passwordHash', 'dayAtZoneChange', 'lastChangeSeq'],
   bots: ['bots', 'ownerId'],
-  threads: ['bots', 'botId', 'lastSeq', 'memorySeq', 'joinedAt', 'leftAt'],
+  threads: ['bots', 'botId', 'lastSeq', 'memorySeq', 'joinedAt', 'leftAt', 'scores'],
   messages: ['messages'],
   notes: ['notes', 'foldedText', 'revision'],
   artefacts: ['artefacts', 'payloadBytes', 'building', 'questionCount'],

@@ -1,7 +1,11 @@
-import type { Socket } from 'node:net';
-import type { Client, ClientBase } from 'pg';
+import assert from 'node:assert';
+import { Socket } from 'node:net';
+import pg, { type ClientBase } from 'pg';
 
-const socketOf = (client: ClientBase) => (client as Client).connection.stream as Socket;
+function socketOf(client: ClientBase): Socket {
+  assert(client instanceof pg.Client && client.connection.stream instanceof Socket);
+  return client.connection.stream;
+}
 
 function hangUp(this: Socket) {
   this.destroy();

@@ -1,7 +1,7 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { EntityManager, type DataSource } from 'typeorm';
 import { CallCeiling } from '../ceiling/call-ceiling.ts';
-import { cappedModel } from '../ceiling/capped-model.ts';
+import { CappedModel } from '../ceiling/capped-model.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { LanguageModel } from '../model/language-model.ts';
 import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
@@ -31,7 +31,7 @@ export class RuntimeModule {
       { provide: SETTINGS, useValue: parts.settings },
       { provide: Clock, useValue: parts.clock },
       { provide: Mailer, useValue: parts.mailer },
-      { provide: LanguageModel, useValue: cappedModel(parts.model, ceiling) },
+      { provide: LanguageModel, useValue: new CappedModel(parts.model, ceiling) },
       { provide: PurchaseVerifier, useValue: parts.purchaseVerifier },
       { provide: LOGGER, useValue: parts.logger },
       { provide: EntityManager, useValue: database.manager },
