@@ -117,8 +117,9 @@ export class BotsService {
 
   /** Notes that the thread now reaches to `lastSeq`, which puts its bot first in the list. */
   async markUsed(write: UserWrite, botId: string, lastSeq: number): Promise<void> {
-    const key = { userId: write.user.id, botId };
-    await write.db.update(ThreadEntity, key, { lastSeq, lastUsedAt: this.clock.now() });
+    await write.db.sql`
+      UPDATE threads SET "lastSeq" = ${lastSeq}, "lastUsedAt" = ${this.clock.now()}
+      WHERE "userId" = ${write.user.id} AND "botId" = ${botId}`;
     write.changed('bots', botId);
   }
 }

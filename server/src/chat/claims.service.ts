@@ -37,7 +37,8 @@ export class ClaimsService implements OnModuleInit {
     const expiresAt = this.leases.end();
     const fields = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
     const claim = write.db.create(ClaimEntity, fields);
-    await write.db.insert(ClaimEntity, claim);
+    await write.db.sql`
+      INSERT INTO claims SELECT * FROM json_populate_record(NULL::claims, ${JSON.stringify(claim)})`;
     return claim;
   }
 
@@ -47,7 +48,8 @@ export class ClaimsService implements OnModuleInit {
 
   /** False if the claim was gone already: it had lapsed, or its bot was deleted. */
   async release({ db }: UserWrite, { id }: ClaimEntity): Promise<boolean> {
-    return (await db.delete(ClaimEntity, { id })).affected === 1;
+    const [, deleted] = await db.sql<[unknown, number]>`DELETE FROM claims WHERE id = ${id}`;
+    return deleted === 1;
   }
 
   /** Settles a broken turn's call, message and quiz, once however many servers try. */
@@ -61,8 +63,11 @@ export class ClaimsService implements OnModuleInit {
 
   /** Fails the user's claims that have lapsed, and returns those that are live. */
   async prune(write: UserWrite): Promise<ClaimEntity[]> {
+    const claims = await write.db.sql<ClaimEntity[]>`
+      SELECT id, "messageId", "userId", "botId", to_json("chargedDay") AS "chargedDay", "expiresAt"
+      FROM claims WHERE "userId" = ${write.user.id}`;
     const live = [];
-    for (const claim of await write.db.findBy(ClaimEntity, { userId: write.user.id })) {
+    for (const claim of claims) {
       if (claim.expiresAt > this.clock.now()) live.push(claim);
       else await this.fail(write, claim);
     }

@@ -35,7 +35,9 @@ export class Transcript {
 
   /** What the thread holds under an id that a client may have sent before. */
   async find({ db }: UserWrite, thread: ThreadEntity, id: string): Promise<Exchange | undefined> {
-    const found = (await db.findBy(MessageEntity, [{ id }, { replyToId: id }])).map(toMessage);
+    const rows = await db.sql<MessageEntity[]>`
+      SELECT * FROM messages WHERE id = ${id} OR "replyToId" = ${id}`;
+    const found = rows.map(toMessage);
     const userMessage = found.find((message) => message.id === id);
     if (!userMessage) return undefined;
     if (userMessage.userId !== thread.userId) throw ApiError.notFound('message');

@@ -24,7 +24,8 @@ export class UsageService {
 
   async today(user: UserEntity): Promise<Usage> {
     const allowance = this.allowanceOf(user);
-    const day = await this.db.findOneBy(UsageDayEntity, { userId: user.id, date: allowance.date });
+    const [day] = await this.db.sql<Pick<Usage, 'aiCalls'>[]>`
+      SELECT "aiCalls" FROM usage_days WHERE "userId" = ${user.id} AND date = ${allowance.date}`;
     return { ...allowance, aiCalls: day?.aiCalls ?? 0 };
   }
 
