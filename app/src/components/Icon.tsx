@@ -1,8 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
 import { toneColor, useTheme, type Tone } from '@/theme';
+import glyphs from '../../assets/icons/glyphs.json';
+import font from '../../assets/icons/ionicons.ttf';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** The font holds only the Ionicons in use. After naming another, run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'ionicons', font);
 
 interface IconProps {
   name: IconName;
