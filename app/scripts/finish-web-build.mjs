@@ -1,13 +1,12 @@
 // Adds the service worker to Expo's web export, then compressed copies for the server to send.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|ico)$/;
-// The two levels above this one take many times as long.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const FIRST_LOAD = /^(index|worker)-|\.(wasm|ttf)$/;
 
 const root = process.argv[2];
 
@@ -30,7 +29,9 @@ if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
 async function compress(path) {
   const content = await readFile(path);
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI));
+  // The two levels above 9 take many times as long, which only the first load repays.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: FIRST_LOAD.test(basename(path)) ? 11 : 9 };
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, { params }));
   await writeFile(`${path}.gz`, await promisify(gzip)(content));
 }
 

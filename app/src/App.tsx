@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -16,6 +16,7 @@ import type { Releases } from '@/services/releases';
 import { createStore } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
+import { launch } from '@/store/session/sessionThunks';
 import { ThemeProvider } from '@/theme';
 
 function ThemedApp() {
@@ -37,6 +38,9 @@ export function App({ apiUrl, billing, releases }: DeviceOptions & { releases?: 
   const [{ store, persistor }] = useState(() =>
     createStore(createDeviceServices({ apiUrl, billing }), AsyncStorage),
   );
+
+  // The database opens on its own thread while the preferences are read and the first frame drawn.
+  useEffect(() => void store.dispatch(launch()), [store]);
 
   return (
     <StoreProvider store={store}>

@@ -1,10 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StreakCelebration } from '@/components/Progress/StreakCelebration';
-import { preloadSheet } from '@/components/Sheet/Sheet';
-import { BotEditorScreen } from '@/screens/BotEditor/BotEditorScreen';
-import { ChatRoute, preloadChat } from './ChatRoute';
+import { ChatRoute } from './ChatRoute';
 import { lazyScreen } from './lazyScreen';
 import { appLinking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
@@ -12,8 +9,10 @@ import { ReminderTaps } from './ReminderTaps';
 import { SidebarLayout } from './SidebarLayout';
 import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList } from './types';
+import { usePreloading } from './usePreloading';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
+const BotEditorScreen = lazyScreen((screens) => screens.BotEditorScreen);
 const LibraryScreen = lazyScreen((screens) => screens.LibraryScreen);
 const FlashcardsScreen = lazyScreen((screens) => screens.FlashcardsScreen);
 const DeckEditorScreen = lazyScreen((screens) => screens.DeckEditorScreen);
@@ -32,8 +31,7 @@ const JoinScreen = lazyScreen((screens) => screens.JoinScreen);
 
 export function AppNavigator() {
   const { t } = useTranslation();
-
-  useEffect(() => void preloadChat().then(preloadSheet), []);
+  usePreloading();
 
   return (
     <NavigationRoot linking={appLinking}>

@@ -1,4 +1,5 @@
 // One chunk on the web. Metro moves what two chunks share, such as rich text, into the first load.
+export { BotEditorScreen } from '@/screens/BotEditor/BotEditorScreen';
 export { BotProgressScreen } from '@/screens/BotProgress/BotProgressScreen';
 export { ChatScreen } from '@/screens/Chat/ChatScreen';
 export { DeckEditorScreen } from '@/screens/DeckEditor/DeckEditorScreen';

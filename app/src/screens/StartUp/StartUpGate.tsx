@@ -9,7 +9,6 @@ import { LoadingScreen } from '@/components/LoadingScreen';
 import { Screen } from '@/components/Screen';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSessionPhase } from '@/store/session/sessionSlice';
-import { launch } from '@/store/session/sessionThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { useFontsSettled } from '@/theme';
 import { TakeOver } from './TakeOver';
@@ -26,7 +25,7 @@ const ICONS = {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Opens the device's database, and holds the app back until it is known who is signed in. */
+/** Holds the app back until it is known who is signed in. */
 export function StartUpGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -36,10 +35,7 @@ export function StartUpGate({ children }: { children: ReactNode }) {
   const [isSlow, setIsSlow] = useState(false);
   const isLoading = isStarting && !isSlow;
 
-  useEffect(() => {
-    void dispatch(launch());
-    return dispatch(watchDevice());
-  }, [dispatch]);
+  useEffect(() => dispatch(watchDevice()), [dispatch]);
 
   // In a browser, the database never answers if its worker couldn't be fetched.
   useEffect(() => {
