@@ -4,7 +4,7 @@ import { eventually, textsOf } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
 const site = await startSite();
-const { database, mailbox, clock, signUp, sql } = site;
+const { database, mailbox, signUp, sql } = site;
 
 /** Starts a server that reaches the service of one setting through a relay. */
 async function relayed(setting, { url }, env = {}) {
@@ -58,19 +58,20 @@ describe('a database that is out of reach', () => {
     await eventually(() => learner.read('/me')).toMatchObject({ goal: '' });
   });
 
-  it('when a reply ends is an error that keeps the message and costs nothing', async () => {
+  it('when a reply ends is waited for, so the reply is kept', async () => {
     const { relay, server } = await relayed('DATABASE_URL', database);
     const { learner, bot } = await site.learnerWithBot();
     const turn = await site.halfAnswered(learner.at(server), bot);
 
     relay.cut();
-    expect(await turn.finish()).toMatchObject({ event: 'error', data: { code: 'unavailable' } });
+    const ending = turn.finish();
+    for (const path of ['/health', '/me', '/usage']) {
+      expect((await learner.at(server).get(path)).status).toBe(503);
+    }
     relay.mend();
-    clock.advance({ seconds: 16 });
-    site.model.queue('The Moon.');
-    await learner.at(server).chat(bot, 'Why tides?', turn.id);
 
-    expect(textsOf(await learner.thread(bot))).toEqual(['Why tides?', 'The Moon.']);
+    expect((await ending).event).toBe('done');
+    expect(textsOf(await learner.thread(bot))).toEqual(['Why tides?', 'The Moon pulls.']);
     expect(await learner.callsUsed()).toBe(1);
   });
 });

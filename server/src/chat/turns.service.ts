@@ -5,6 +5,7 @@ import { givesHintsFirst } from '../bots/bot.entity.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { outlastOutage } from '../database/outlast-outage.ts';
 import { ApiError } from '../http/api-error.ts';
 import { WeakSpotsService } from '../learner/weak-spots.service.ts';
 import { MemoryRewriter } from '../memory/rewriter.service.ts';
@@ -148,8 +149,10 @@ export class TurnsService {
     { claim, thread, userMessage }: OpenTurn,
     store: (write: UserWrite) => Promise<Stored>,
   ): Promise<Stored> {
-    const stored = await this.feed.write(claim.userId, async (write) =>
-      (await this.claims.release(write, claim)) ? store(write) : this.reportLost(write, claim),
+    const stored = await outlastOutage(() =>
+      this.feed.write(claim.userId, async (write) =>
+        (await this.claims.release(write, claim)) ? store(write) : this.reportLost(write, claim),
+      ),
     );
     this.memory.rewriteIfDue(thread, replySeq(userMessage.seq));
     return stored;
