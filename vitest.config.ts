@@ -3,6 +3,9 @@ import { defineConfig } from 'vitest/config';
 
 const source = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
+const project = (name: string, folder: string, isolate: boolean) =>
+  ({ extends: true, test: { name, isolate, include: [`${folder}/**/*.test.ts`] } }) as const;
+
 export default defineConfig({
   resolve: {
     // Tests run the source, so they need no build.
@@ -18,14 +21,10 @@ export default defineConfig({
     testTimeout: 30_000,
     hookTimeout: 60_000,
     projects: [
-      {
-        extends: true,
-        test: { name: 'unit', include: ['{core,server,app,dev/server,bench}/src/**/*.test.ts'] },
-      },
-      {
-        extends: true,
-        test: { name: 'api', include: ['{server,app,dev/server}/test/**/*.test.ts'] },
-      },
+      project('unit', '{core,server,app,dev/server,bench}/src', false),
+      project('server', 'server/test', false),
+      // These files' support modules start a server as they load, so each needs its own copy.
+      project('clients', '{app,dev/server}/test', true),
     ],
   },
 });
