@@ -31,8 +31,10 @@ export function Answer({
   const [openedCitation, openCitation] = useState<number>();
   const citations = useCitations(botId, replyId);
   const longPress = useLongPress(replyId ? () => setMenuOpen(true) : undefined);
-  const text = useAppSelector((store) =>
-    state === 'live' ? selectLiveTurn(store, botId)?.replyText : replyText,
+  const text = useAppSelector(
+    (store) => (state === 'live' ? selectLiveTurn(store, botId)?.replyText : replyText),
+    // The turn ends a render before the list says so. Losing its text would rebuild the whole reply.
+    (shown, next) => shown === next || (state === 'live' && next === undefined),
   );
 
   if (typeof refusal === 'string') {
