@@ -3,8 +3,16 @@ import { defineConfig } from 'vitest/config';
 
 const source = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-const project = (name: string, folder: string, isolate: boolean) =>
-  ({ extends: true, test: { name, isolate, include: [`${folder}/**/*.test.ts`] } }) as const;
+// Loading the server takes seconds, so test files share their modules. These can't: they replace a
+// module or the timers, or their support module starts a server as it loads.
+const ISOLATED = ['server/test/{claims,plans}.test.ts', '{app,dev/server}/test/**/*.test.ts'];
+
+const sharing = (name: string, folder: string) => ({
+  name,
+  isolate: false,
+  include: [`${folder}/**/*.test.ts`],
+  exclude: ISOLATED,
+});
 
 export default defineConfig({
   resolve: {
@@ -21,10 +29,9 @@ export default defineConfig({
     testTimeout: 30_000,
     hookTimeout: 60_000,
     projects: [
-      project('unit', '{core,server,app,dev/server,bench}/src', false),
-      project('server', 'server/test', false),
-      // These files' support modules start a server as they load, so each needs its own copy.
-      project('clients', '{app,dev/server}/test', true),
+      { extends: true, test: sharing('unit', '{core,server,app,dev/server,bench}/src') },
+      { extends: true, test: sharing('api', 'server/test') },
+      { extends: true, test: { name: 'isolated', include: ISOLATED } },
     ],
   },
 });
