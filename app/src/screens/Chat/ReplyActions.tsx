@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
@@ -64,18 +65,23 @@ interface ReplyActionsProps extends Reply {
 export function ReplyActions({ isMenuOpen, onCloseMenu, ...reply }: ReplyActionsProps) {
   const { t } = useTranslation();
   const actions = useReplyActions(reply);
+  // Few replies ever need their menu. Once shown it stays mounted, as `ActionMenu` asks.
+  const [hasMenu, setHasMenu] = useState(false);
+  if (isMenuOpen && !hasMenu) setHasMenu(true);
 
   return (
     <>
       {actions.map(({ key, ...action }) => (
         <IconButton key={key} {...action} size={18} tone="muted" />
       ))}
-      <ActionMenu
-        visible={isMenuOpen}
-        title={t('chat.reply.title')}
-        actions={actions.filter(({ disabled }) => !disabled)}
-        onClose={onCloseMenu}
-      />
+      {hasMenu && (
+        <ActionMenu
+          visible={isMenuOpen}
+          title={t('chat.reply.title')}
+          actions={actions.filter(({ disabled }) => !disabled)}
+          onClose={onCloseMenu}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { FadeIn } from '@/components/FadeIn';
 import { IconButton } from '@/components/IconButton';
 import { IsLayingOutContext } from '@/components/RichText/lazyModule';
 import { makeStyles } from '@/theme';
 import { keyOfRow, type Row } from './threadRows';
 
-const TYPICAL_ROW_HEIGHT = 160;
+const TYPICAL_ROW_HEIGHT = 200;
 const kindOfRow = (row: Row) => row.kind;
 
 interface ThreadListProps {
@@ -73,6 +73,9 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
           renderItem={({ item }) => renderRow(item)}
           recycleItems={false}
           estimatedItemSize={TYPICAL_ROW_HEIGHT}
+          estimatedListSize={Dimensions.get('window')}
+          // Rows out of sight wait until those in sight are showing.
+          drawDistance={isLoaded ? undefined : 0}
           initialScrollAtEnd={startIndex < 0}
           initialScrollIndex={startIndex < 0 ? undefined : startIndex}
           maintainScrollAtEnd={followsEnd}
