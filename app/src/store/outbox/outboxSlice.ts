@@ -16,12 +16,13 @@ export const heldEntriesSlice = createSlice({
     entryHeld: (ids, { payload }: PayloadAction<string>) => [...ids, payload],
     entriesReleased: () => [],
   },
+  selectors: { selectHeld: (ids) => ids },
 });
 
 export const { entryHeld, entriesReleased } = heldEntriesSlice.actions;
 
 export const selectSendable = createSelector(
-  [selectWaiting, heldEntriesSlice.selectSlice],
+  [selectWaiting, heldEntriesSlice.selectors.selectHeld],
   (waiting, held) => waiting.filter(({ id }) => !held.includes(id)),
 );
 
