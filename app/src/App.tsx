@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,6 +19,9 @@ import { useAppSelector } from '@/store/hooks';
 import { selectThemeChoice } from '@/store/preferences/preferencesSlice';
 import { launch } from '@/store/session/sessionThunks';
 import { ThemeProvider } from '@/theme';
+
+// StartUpGate hides it. That module runs too late to ask, after the first views are drawn.
+void SplashScreen.preventAutoHideAsync();
 
 function ThemedApp() {
   const choice = useAppSelector(selectThemeChoice);

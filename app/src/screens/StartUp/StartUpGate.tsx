@@ -23,8 +23,6 @@ const ICONS = {
   waitingForOtherTab: 'browsers-outline',
 } as const;
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Holds the app back until it is known who is signed in. */
 export function StartUpGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
