@@ -19,9 +19,11 @@ export class DeviceCache {
 
   static async open(connection: SqlConnection): Promise<DeviceCache> {
     // A sync's time goes on the number of writes, which larger pages and a 16 MB cache cut.
-    await connection.execAsync('PRAGMA page_size = 16384; PRAGMA cache_size = -16000;');
     // secure_delete overwrites what signing out removes.
-    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    await connection.execAsync(
+      `PRAGMA page_size = 16384; PRAGMA cache_size = -16000;
+       PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;`,
+    );
     const database = new Database(connection);
     await migrate(database);
     return new DeviceCache(database);

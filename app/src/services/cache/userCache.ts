@@ -109,14 +109,12 @@ export class UserCache {
   }
 
   /** An artefact with its attempts, reports and run. */
-  async ofArtefact(artefactId: string): Promise<DeviceRecords> {
-    const [records = {}] = await this.bodies<DeviceRecords>(
-      `SELECT json_group_object(kind, json(bodies)) AS body FROM (
-         SELECT kind, json_group_array(json(body)) AS bodies FROM records
-         WHERE userId = ?1 AND artefactId = ?2 AND kind <> 'reviewItems' GROUP BY kind)`,
+  ofArtefact(artefactId: string): Promise<DeviceRecords> {
+    return this.byKind(
+      `SELECT kind, body FROM records
+       WHERE userId = ?1 AND artefactId = ?2 AND kind <> 'reviewItems'`,
       artefactId,
     );
-    return records;
   }
 
   /** A bot's records whose ids come next after `id`. */
@@ -161,15 +159,6 @@ export class UserCache {
     );
   }
 
-  latestMessageOfEachBot(): Promise<Message[]> {
-    return this.bodies(
-      `SELECT latest.body FROM records bot JOIN records latest ON latest.rowid = (
-         SELECT rowid FROM records WHERE userId = ?1 AND botId = bot.id AND kind = 'messages'
-         ORDER BY position DESC LIMIT 1)
-       WHERE bot.userId = ?1 AND bot.kind = 'bots'`,
-    );
-  }
-
   /** Ends the session and keeps the records, unsent work among them, for the next sign-in. */
   forgetToken(): Promise<void> {
     return this.database.write((sql) =>
@@ -192,5 +181,15 @@ export class UserCache {
   async bodies<Body>(query: string, ...values: SqlValue[]): Promise<Body[]> {
     const rows = await this.rows<{ body: string }>(query, ...values);
     return rows.map(({ body }) => JSON.parse(body) as Body);
+  }
+
+  /** Like `bodies`, grouped by the query's `kind` column. A kind without rows is left out. */
+  async byKind(query: string, ...values: SqlValue[]): Promise<DeviceRecords> {
+    const [records = {}] = await this.bodies<DeviceRecords>(
+      `SELECT json_group_object(kind, json(bodies)) AS body FROM (
+         SELECT kind, json_group_array(json(body)) AS bodies FROM (${query}) GROUP BY kind)`,
+      ...values,
+    );
+    return records;
   }
 }

@@ -1,7 +1,7 @@
 import type { DeviceCache } from '@/services/cache/deviceCache';
 import { Drafts } from '@/services/cache/drafts';
-import type { UserCache } from '@/services/cache/userCache';
-import type { DeviceRecords, Turn } from '@/services/records';
+import { openingRecords } from '@/services/cache/openingRecords';
+import type { Turn } from '@/services/records';
 import type { Account, AsyncThunk, Thunk } from '../context';
 import { accountClosed, accountOpened } from '../events';
 import { sync } from '../sync/syncThunks';
@@ -9,16 +9,6 @@ import { phaseChanged } from './sessionSlice';
 
 const afterRestart = (turn: Turn): Turn =>
   turn.state === 'sending' ? { ...turn, state: 'failed' } : turn;
-
-async function openingRecords(cache: UserCache): Promise<DeviceRecords> {
-  return {
-    bots: await cache.all('bots'),
-    studyDays: await cache.all('studyDays'),
-    messages: await cache.latestMessageOfEachBot(),
-    outbox: await cache.all('outbox'),
-    turns: (await cache.all('turns')).map(afterRestart),
-  };
-}
 
 export const closeAccount =
   (account: Account, expiredEmail: string | null): Thunk =>
@@ -57,12 +47,12 @@ export const openSavedAccount =
       // A token left on the disk is only rejected again at the next launch.
       cache.forgetToken().catch(() => undefined);
     };
-    const records = await openingRecords(cache);
-    const unconfirmed = await cache.pageAfter('unconfirmed', '', 1);
+    const { drafts = [], unconfirmed = [], turns = [], ...others } = await openingRecords(cache);
+    const records = { ...others, turns: turns.map(afterRestart) };
     const account: Account = {
       api: context.services.api({ token, onRejected }),
       cache,
-      drafts: new Drafts(cache, await cache.all('drafts')),
+      drafts: new Drafts(cache, drafts),
       cursor,
       writes: 0,
       lastQueued: records.outbox?.reduce((last, { position }) => Math.max(last, position), 0) ?? 0,
