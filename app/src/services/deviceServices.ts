@@ -1,16 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
 import { AppState } from 'react-native';
 import { createApi } from './api';
-import { DeviceCache } from './cache/deviceCache';
-import { openAlone } from './cache/databaseLock';
+import { openDeviceCache } from './cache/openDeviceCache';
 import { deleteFileCopies } from './fileCopies';
 import type { Services } from './services';
-
-const DATABASE_NAME = 'lorefinch.db';
 
 export interface DeviceOptions extends Pick<Services, 'billing'> {
   apiUrl: string;
@@ -26,8 +22,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Servic
   return {
     api: (credentials) => createApi({ apiUrl, fetch, credentials }),
     billing,
-    openCache: async (onWaiting) =>
-      DeviceCache.open(await openAlone(() => openDatabaseAsync(DATABASE_NAME), onWaiting)),
+    openCache: openDeviceCache,
     deleteFileCopies,
     newId: randomUUID,
     timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
