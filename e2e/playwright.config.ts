@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { loadEnv } from '@lorefinch/dev-server/env';
 import { defineConfig } from '@playwright/test';
 import { installedChromium, PHONE } from './support/browser.ts';
@@ -7,6 +8,8 @@ loadEnv();
 export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  // A journey mostly waits, so even two cores are better used by two at a time.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
   timeout: 60_000,
