@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { BotAvatar } from '@/components/BotAvatar';
 import { Icon } from '@/components/Icon';
-import { ListCard } from '@/components/ListRow';
 import { ScoreBar } from '@/components/Progress/ScoreBar';
+import { ShortList } from '@/components/Progress/ShortList';
 import { scoreText } from '@/components/Progress/scoreText';
 import { Touchable } from '@/components/Touchable';
 import { useBot } from '@/hooks/useBot';
@@ -35,10 +35,10 @@ function AverageRow({ botId, averageScore, quizzesTaken: count }: BotAverage) {
 export function BotAverages({ averages }: { averages: BotAverage[] }) {
   const { t } = useTranslation();
   return (
-    <ListCard role="group" aria-label={t('progress.byBot')}>
+    <ShortList role="group" aria-label={t('progress.byBot')} moreLabel={t('progress.moreBots')}>
       {averages.map((average) => (
         <AverageRow key={average.botId} {...average} />
       ))}
-    </ListCard>
+    </ShortList>
   );
 }

@@ -8,6 +8,8 @@ import { notesPhaseChanged, selectNotesPhase } from './notesSlice';
 
 const FIRST_PAGE_SIZE = 50;
 const PAGE_SIZE = 500;
+// Older pages wait this long, or taking them in would hold up the drawing of the first.
+const FIRST_DRAW_MS = 200;
 
 /** Reads every note, in pages, so that the newest show at once and other reads get their turn. */
 export const loadNotes = (): AsyncThunk => async (dispatch, getState, context) => {
@@ -24,6 +26,8 @@ export const loadNotes = (): AsyncThunk => async (dispatch, getState, context) =
       dispatch(changesApplied({ changed: { notes: page } }));
       last = page[size - 1];
       dispatch(notesPhaseChanged(last ? 'readingOlder' : 'read'));
+      if (last && size === FIRST_PAGE_SIZE)
+        await new Promise((resume) => setTimeout(resume, FIRST_DRAW_MS));
     } while (last);
   } catch {
     if (context.account === account) dispatch(notesPhaseChanged('failed'));
