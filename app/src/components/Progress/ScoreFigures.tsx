@@ -5,7 +5,7 @@ import type { Scores } from '@/store/progress/progressThunks';
 import { makeStyles, type Tone } from '@/theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
-import { NO_FIGURE, scoreText } from './scoreText';
+import { NO_FIGURE, scoreText, signed } from './scoreText';
 
 export function Figure({ name, value, tone }: { name: string; value: string; tone?: Tone }) {
   const styles = useStyles();
@@ -20,8 +20,6 @@ export function Figure({ name, value, tone }: { name: string; value: string; ton
     </View>
   );
 }
-
-const signed = (points: number) => (points > 0 ? `+${points}` : String(points).replace('-', '−'));
 
 function comparison(t: TFunction, { improvement, scoresNeeded }: Scores) {
   if (improvement === null) return t('progress.trend.unknown', { count: scoresNeeded });

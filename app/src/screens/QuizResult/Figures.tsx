@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { signed } from '@/components/Progress/scoreText';
 import { useFigures } from '@/components/Progress/useFigures';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/store/hooks';
@@ -13,8 +14,6 @@ import { useStyles } from './QuizResult.styles';
 
 const minutesAndSeconds = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
-const signed = (points: number) => (points > 0 ? `+${points}` : String(points).replace('-', '−'));
 
 function Figure({ value, label, tone }: { value: string; label: string; tone?: Tone }) {
   const styles = useStyles();
