@@ -156,15 +156,17 @@ it('backs off from a failing server, but tries at once on reconnect, foreground 
     await network.fail(network.calls[0]);
   };
 
-  for (const seconds of [1, 2, 4, 8, 16, 32, 60, 60]) {
+  // The changes that were queued during the first try asked for one more.
+  await failFlush();
+  for (const seconds of [2, 4, 8, 16, 32, 60, 60]) {
     await failFlush();
     await vi.advanceTimersByTimeAsync(seconds * 1000 - 1);
     expect(callsOf(device)).toEqual([]);
     await vi.advanceTimersByTimeAsync(1);
   }
+  // A reconnect during a try that then fails is not lost.
   reconnect();
   await failFlush();
-  await vi.advanceTimersByTimeAsync(1000);
 
   const foreground = () => device.foregroundListeners.forEach((tell) => tell());
   for (const trigger of [reconnect, foreground, () => device.restart()]) {

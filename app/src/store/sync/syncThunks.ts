@@ -65,20 +65,19 @@ const runSync =
   async (dispatch, getState, context) => {
     const state = account.sync;
     let nextInMs: number | undefined;
-    try {
-      while (state.again) {
-        state.again = false;
+    // A sync asked for during a try gets a try of its own, even when that one fails.
+    while (state.again) {
+      state.again = false;
+      try {
         await dispatch(reportDeviceSettings(account));
         await dispatch(exchangeChanges(account));
+        state.failures = 0;
+        nextInMs = selectAwaitsServer(getState()) ? UNSETTLED_POLL_MS : undefined;
+      } catch (error) {
+        nextInMs = Math.min(FIRST_RETRY_MS * 2 ** state.failures, LONGEST_RETRY_MS);
+        state.failures += 1;
+        if (context.account === account) dispatch(syncFailed(toFailure(error).code));
       }
-      state.failures = 0;
-      if (selectAwaitsServer(getState())) nextInMs = UNSETTLED_POLL_MS;
-    } catch (error) {
-      // A reconnect that came while this try was failing must not wait out a long back-off.
-      if (state.again) state.failures = 0;
-      nextInMs = Math.min(FIRST_RETRY_MS * 2 ** state.failures, LONGEST_RETRY_MS);
-      state.failures += 1;
-      if (context.account === account) dispatch(syncFailed(toFailure(error).code));
     }
     state.running = undefined;
     if (nextInMs !== undefined && context.account === account) {
