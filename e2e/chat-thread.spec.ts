@@ -131,6 +131,8 @@ test('an unsent message is removed, brought back and taken into the composer', a
   await button(page, 'Edit').click();
   await expect(composer(page)).toHaveValue('Half typed\n\nAnd in salt water?');
   await expect(button(page, 'Retry')).toBeHidden();
+  await page.keyboard.type(' Why?');
+  await expect(composer(page)).toHaveValue('Half typed\n\nAnd in salt water? Why?');
 });
 
 test('the daily limit disables the input and links to Plans until midnight', async ({

@@ -18,6 +18,23 @@ test('a first question gets a reply and starts the streak', async ({ page }) => 
   await expect(page.getByText('1 day', { exact: true })).toBeVisible();
 });
 
+test('a half-typed message outlives a reload and a visit to Home, until it is sent', async ({
+  page,
+}) => {
+  await composer(page).pressSequentially('Why does');
+  await page.reload();
+  await expect(composer(page)).toHaveValue('Why does');
+
+  await composer(page).fill('Why does water cross?');
+  await button(page, 'Back').click();
+  await page.getByRole('list').getByRole('button').first().click();
+  await button(page, 'Send').click();
+  await expect(thread(page)).toContainText('Why does water cross?');
+  await expect(composer(page)).toHaveValue('');
+  await page.reload();
+  await expect(composer(page)).toHaveValue('');
+});
+
 test('a reply streams in, and Stop keeps what came, through a reload', async ({ page, stack }) => {
   const thinking = new Hold();
   stack.model.queue({ chunks: [thinking, 'Water **moves** ', new Hold(), 'unseen'] });

@@ -17,6 +17,15 @@ it('keeps the latest draft through an expired session and a restart', async () =
   expect(device.run(accountDrafts()).get('cleared')).toBe('');
 });
 
+it('writes the drafts as the app leaves the foreground', async () => {
+  const { device } = await learnerOnDevice();
+  const { drafts, cache } = device.account;
+  for (const text of ['H', 'Ha', 'Half']) drafts.set({ id: 'kept', text });
+  device.backgroundListeners.forEach((tell) => tell());
+
+  expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half' }]);
+});
+
 it('searches a chat for every word, blind to case and accents, newest first', async () => {
   const { account, bot, device } = await learnerOnDevice();
   for (const text of ['Élan vital', '50% élan', 'VITAL, said Elan']) {

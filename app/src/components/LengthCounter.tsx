@@ -4,13 +4,15 @@ import { Text } from './Text';
 
 const SHOWN_FROM = 0.8;
 
+export const isNearLimit = (text: string, limit: number) =>
+  isLongerThan(text.trim(), Math.floor(limit * SHOWN_FROM));
+
 /** Shows nothing until the text nears its limit. */
 export function LengthCounter({ text, limit }: { text: string; limit: number }) {
   const { t } = useTranslation();
-  const counted = text.trim();
-  if (!isLongerThan(counted, Math.floor(limit * SHOWN_FROM))) return null;
+  if (!isNearLimit(text, limit)) return null;
 
-  const length = lengthOf(counted);
+  const length = lengthOf(text.trim());
   const isOver = length > limit;
   return (
     <Text variant={isOver ? 'captionStrong' : 'caption'} tone={isOver ? 'wrong' : 'muted'}>

@@ -1,23 +1,19 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { accountDrafts } from '@/store/drafts';
 import { useAppDispatch } from '@/store/hooks';
+
+export function useDrafts() {
+  const dispatch = useAppDispatch();
+  return useState(() => dispatch(accountDrafts()))[0];
+}
 
 /**
  * A field's text, which outlives the screen, a restart and an expired session. Setting it to ''
  * removes the draft, and so does deleting the bot with `botId`.
  */
 export function useDraft(key: string, botId?: string): [string, (text: string) => void] {
-  const dispatch = useAppDispatch();
-  const [drafts] = useState(() => dispatch(accountDrafts()));
+  const drafts = useDrafts();
   const [typed, setTyped] = useState<{ key: string; text: string }>();
-
-  useEffect(
-    () =>
-      drafts?.onAppend(({ id, text }) => {
-        if (id === key) setTyped({ key, text });
-      }),
-    [drafts, key],
-  );
 
   const setText = useCallback(
     (text: string) => {

@@ -12,6 +12,13 @@ export interface DeviceOptions extends Pick<Services, 'billing'> {
   apiUrl: string;
 }
 
+function onAppState(isActive: boolean, listener: () => void) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if ((state === 'active') === isActive) listener();
+  });
+  return () => subscription.remove();
+}
+
 export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Services {
   // Left alone, netinfo would check reachability against a third party's address.
   NetInfo.configure({
@@ -28,11 +35,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Servic
     timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
     onConnectionChange: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    onForeground: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    onForeground: (listener) => onAppState(true, listener),
+    onBackground: (listener) => onAppState(false, listener),
   };
 }

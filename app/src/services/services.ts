@@ -17,4 +17,6 @@ export interface Services {
   timeZone: () => string;
   onConnectionChange: (listener: (connected: boolean) => void) => Unsubscribe;
   onForeground: (listener: () => void) => Unsubscribe;
+  /** In a browser, this is also the last call before the page closes or reloads. */
+  onBackground: (listener: () => void) => Unsubscribe;
 }

@@ -7,26 +7,27 @@ import { dayChanged, deviceDay } from './usage/usageSlice';
 const DAY_CHECK_MS = 5_000;
 
 /** Follows the connection, the foreground and the date. Returns the function that ends it. */
-export const watchDevice =
-  (): Thunk<() => void> =>
-  (dispatch, getState, { services }) => {
-    const refresh = () => {
-      dispatch(dayChanged(deviceDay()));
-      void dispatch(sync());
-    };
-    const dayCheck = setInterval(() => {
-      if (deviceDay() !== getState().usage.deviceDay) refresh();
-    }, DAY_CHECK_MS);
-    const leaveForeground = services.onForeground(refresh);
-    const leaveConnection = services.onConnectionChange((connected) => {
-      if (connected === getState().sync.connected) return;
-      dispatch(connectionChanged(connected));
-      if (connected) refresh();
-    });
-
-    return () => {
-      clearInterval(dayCheck);
-      leaveForeground();
-      leaveConnection();
-    };
+export const watchDevice = (): Thunk<() => void> => (dispatch, getState, context) => {
+  const { services } = context;
+  const refresh = () => {
+    dispatch(dayChanged(deviceDay()));
+    void dispatch(sync());
   };
+  const dayCheck = setInterval(() => {
+    if (deviceDay() !== getState().usage.deviceDay) refresh();
+  }, DAY_CHECK_MS);
+  const leaveForeground = services.onForeground(refresh);
+  const leaveBackground = services.onBackground(() => context.account?.drafts.flush());
+  const leaveConnection = services.onConnectionChange((connected) => {
+    if (connected === getState().sync.connected) return;
+    dispatch(connectionChanged(connected));
+    if (connected) refresh();
+  });
+
+  return () => {
+    clearInterval(dayCheck);
+    leaveForeground();
+    leaveBackground();
+    leaveConnection();
+  };
+};

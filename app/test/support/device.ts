@@ -34,6 +34,7 @@ export class Device {
   timeZone = 'UTC';
   storage = forgetfulStorage;
   foregroundListeners = new Set<() => void>();
+  backgroundListeners = new Set<() => void>();
   connectionListeners = new Set<(connected: boolean) => void>();
   /** Stands between the store and the API. */
   link = (api) => api;
@@ -55,6 +56,10 @@ export class Device {
       onForeground: (listener) => {
         this.foregroundListeners.add(listener);
         return () => this.foregroundListeners.delete(listener);
+      },
+      onBackground: (listener) => {
+        this.backgroundListeners.add(listener);
+        return () => this.backgroundListeners.delete(listener);
       },
     };
     this.store = createStore(services, this.storage).store;

@@ -1,19 +1,15 @@
-import { isBlank, isLongerThan, MAX_LENGTH } from '@lorefinch/core';
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { isLongerThan, MAX_LENGTH } from '@lorefinch/core';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { LengthCounter } from '@/components/LengthCounter';
-import { useDraft } from '@/hooks/useDraft';
 import { selectIsAtLimit, selectIsReplying } from '@/store/chat/chatSelectors';
 import { sendMessage } from '@/store/chat/turnThunks';
-import { messageDraftId } from '@/store/drafts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { makeStyles, useTheme } from '@/theme';
 import { composerInputProps } from './composerInput';
 import { SendButton } from './SendButton';
-
-// Stop takes the place of Send, so it waits out the second half of a double tap.
-const DOUBLE_TAP_MS = 500;
+import { useMessageField } from './useMessageField';
 
 export interface ComposerHandle {
   /** Adds text after whatever is already typed. */
@@ -36,44 +32,32 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
   const isReplying = useAppSelector((state) => selectIsReplying(state, botId));
   const isAtLimit = useAppSelector(selectIsAtLimit);
   const input = useRef<TextInput>(null);
-  const [draft, setDraft] = useDraft(messageDraftId(botId), botId);
-  const [hasJustSent, setJustSent] = useState(false);
+  const field = useMessageField(botId, input);
   const [isFocused, setFocused] = useState(false);
-  const text = draft.trim();
   const canSend =
-    !isBlank(text) && !isReplying && !isAtLimit && !isLongerThan(text, MAX_LENGTH.message);
+    !field.isBlank &&
+    !isReplying &&
+    !isAtLimit &&
+    !isLongerThan(field.countedText.trim(), MAX_LENGTH.message);
 
-  useImperativeHandle(ref, () => ({
-    append: (added) => {
-      setDraft(text ? `${text}\n\n${added}` : added);
-      input.current?.focus();
-    },
-    clear: () => setDraft(''),
-  }));
-
-  useEffect(() => {
-    if (!hasJustSent) return;
-    const timer = setTimeout(() => setJustSent(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [hasJustSent]);
+  useImperativeHandle(ref, () => field);
 
   const send = () => {
-    if (!canSend || intercept(text)) return;
+    const text = field.read().trim();
+    if (!canSend || !text || intercept(text)) return;
     void dispatch(sendMessage(botId, text));
-    setDraft('');
-    setJustSent(true);
+    field.clear();
   };
-  // Handed over in a ref, so that a keystroke doesn't render the button.
-  const latestSend = useRef(send);
-  useImperativeHandle(latestSend, () => send);
   const { style, ...platformProps } = composerInputProps(send);
 
   return (
     <View testID="composer" style={styles.composer}>
-      <LengthCounter text={draft} limit={MAX_LENGTH.message} />
+      <LengthCounter text={field.countedText} limit={MAX_LENGTH.message} />
       <View style={[styles.pill, isAtLimit ? styles.idle : isFocused && styles.focused]}>
         <TextInput
+          key={field.key}
           {...platformProps}
+          {...field.props}
           ref={input}
           multiline
           readOnly={isAtLimit}
@@ -81,18 +65,11 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
           aria-label={t('chat.message')}
           placeholder={t('chat.placeholder')}
           placeholderTextColor={colors.muted}
-          value={draft}
-          onChangeText={setDraft}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, style]}
         />
-        <SendButton
-          botId={botId}
-          isReplying={isReplying}
-          disabled={isReplying ? hasJustSent : !canSend}
-          send={latestSend}
-        />
+        <SendButton botId={botId} isReplying={isReplying} canSend={canSend} onSend={send} />
       </View>
     </View>
   );

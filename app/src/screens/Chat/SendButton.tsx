@@ -1,4 +1,4 @@
-import { memo, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandGradient } from '@/components/BrandGradient';
 import { Icon } from '@/components/Icon';
@@ -7,35 +7,43 @@ import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { makeStyles, radius } from '@/theme';
 
+// Stop takes the place of Send, so it waits out the second half of a double tap.
+const DOUBLE_TAP_MS = 500;
+
 interface SendButtonProps {
   botId: string;
   /** Turns the button into Stop. */
   isReplying: boolean;
-  disabled: boolean;
-  send: RefObject<() => void>;
+  canSend: boolean;
+  onSend: () => void;
 }
 
-export const SendButton = memo(function SendButton({
-  botId,
-  isReplying,
-  disabled,
-  send,
-}: SendButtonProps) {
+export function SendButton({ botId, isReplying, canSend, onSend }: SendButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const [canStop, setCanStop] = useState(isReplying);
+  if (canStop && !isReplying) setCanStop(false);
+  const disabled = !(isReplying ? canStop : canSend);
+
+  useEffect(() => {
+    if (!isReplying) return;
+    const timer = setTimeout(() => setCanStop(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isReplying]);
+
   return (
     <Touchable
       aria-label={t(isReplying ? 'chat.stop' : 'chat.send')}
       disabled={disabled}
-      onPress={() => (isReplying ? dispatch(stopReply(botId)) : send.current())}
+      onPress={() => (isReplying ? dispatch(stopReply(botId)) : onSend())}
       style={[styles.action, !isReplying && disabled && styles.idle]}
     >
       <BrandGradient borderRadius={radius.pill} />
       <Icon name={isReplying ? 'stop' : 'arrow-up'} size={isReplying ? 18 : 22} tone="onBrand" />
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(({ size }) => ({
   action: {

@@ -1,4 +1,4 @@
-import type { TextInputProps, TextStyle } from 'react-native';
+import type { TextInput, TextInputProps, TextStyle } from 'react-native';
 
 // Safari ends a composition before it reports the Enter that confirmed it, under this code.
 const COMPOSITION_KEY_CODE = 229;
@@ -17,3 +17,9 @@ export const composerInputProps = (send: () => void): TextInputProps => ({
     send();
   },
 });
+
+export function focusAtEnd(input: TextInput) {
+  const area = input as unknown as HTMLTextAreaElement;
+  area.setSelectionRange(area.value.length, area.value.length);
+  area.focus();
+}

@@ -1,5 +1,8 @@
 import type { Draft } from '../records';
+import { rescueDrafts, rescuedDrafts } from './draftRescue';
 import type { UserCache } from './userCache';
+
+const WRITE_DELAY_MS = 2_000;
 
 /** What the user has typed and not yet sent or saved. It is read from memory and kept on disk. */
 export class Drafts {
@@ -7,21 +10,25 @@ export class Drafts {
   private readonly texts: Map<string, string>;
   private readonly unwritten = new Map<string, Draft>();
   private readonly listeners = new Set<(draft: Draft) => void>();
-  private isWriting = false;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(cache: UserCache, saved: Draft[]) {
     this.cache = cache;
     this.texts = new Map(saved.map(({ id, text }) => [id, text]));
+    for (const draft of rescuedDrafts(cache.userId)) this.set(draft);
   }
 
   get(id: string): string {
     return this.texts.get(id) ?? '';
   }
 
+  /** Keystrokes share a write. A removal waits for none, so that no crash brings a sent text back. */
   set(draft: Draft): void {
     this.texts.set(draft.id, draft.text);
     this.unwritten.set(draft.id, draft);
-    if (!this.isWriting) void this.write();
+    if (draft.text && this.timer) return;
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.write(), draft.text ? WRITE_DELAY_MS : 0);
   }
 
   /** Adds text after whatever is typed, from outside the draft's field. */
@@ -36,18 +43,31 @@ export class Drafts {
     return () => this.listeners.delete(listener);
   }
 
-  // No timer stands between a keystroke and the disk. Those that come during a write share the next.
+  /** Writes without the delay, for when the app or the account may be about to close. */
+  flush(): void {
+    if (this.unwritten.size === 0) return;
+    void this.write();
+    this.rescue();
+  }
+
   private async write() {
-    this.isWriting = true;
-    for (const [id, draft] of this.unwritten) {
-      this.unwritten.delete(id);
-      await this.cache
-        .apply(
-          draft.text ? { changed: { drafts: [draft] } } : { deleted: [{ kind: 'drafts', id }] },
-        )
-        // The text is still in its field, and sending or saving it reports the disk's failure.
-        .catch(() => undefined);
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    const drafts = [...this.unwritten.values()];
+    await this.cache
+      .apply({
+        changed: { drafts: drafts.filter(({ text }) => text) },
+        deleted: drafts.flatMap(({ id, text }) => (text ? [] : [{ kind: 'drafts', id }])),
+      })
+      // The text is still in its field, and sending or saving it reports the disk's failure.
+      .catch(() => undefined);
+    for (const draft of drafts) {
+      if (this.unwritten.get(draft.id) === draft) this.unwritten.delete(draft.id);
     }
-    this.isWriting = false;
+    this.rescue();
+  }
+
+  private rescue() {
+    rescueDrafts(this.cache.userId, [...this.unwritten.values()]);
   }
 }

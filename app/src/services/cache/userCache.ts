@@ -28,7 +28,7 @@ const jsonOrNull = (value: object | undefined) => (value ? JSON.stringify(value)
 /** One user's records on this device. Every statement here is bound to that user as `?1`. */
 export class UserCache {
   private readonly database: Database;
-  private readonly userId: string;
+  readonly userId: string;
 
   constructor(database: Database, userId: string) {
     this.database = database;

@@ -18,6 +18,7 @@ export const closeAccount =
     clearTimeout(account.sync.timer);
     account.replies.forEach((reply) => reply.abort());
     dispatch(accountClosed({ expiredEmail }));
+    account.drafts.flush();
   };
 
 /** Closes the account and leaves nothing of it on the device. */

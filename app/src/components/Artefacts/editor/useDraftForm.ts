@@ -1,17 +1,15 @@
 import type { Artefact } from '@lorefinch/core';
 import { useEffect, useState } from 'react';
 import { useForm, type FieldValues, type UseFormProps } from 'react-hook-form';
-import { accountDrafts } from '@/store/drafts';
-import { useAppDispatch } from '@/store/hooks';
+import { useDrafts } from '@/hooks/useDraft';
 
 /** An artefact's form. Its changes are kept as a draft, which outlives a restart or an expired session. */
 export function useDraftForm<Values extends FieldValues, Output>(
   { id, botId, type }: Artefact,
   options: UseFormProps<Values, unknown, Output>,
 ) {
-  const dispatch = useAppDispatch();
   const draftId = `${type}:${id}`;
-  const [drafts] = useState(() => dispatch(accountDrafts()));
+  const drafts = useDrafts();
   const [earlierDraft] = useState(() => drafts?.get(draftId));
   const form = useForm(options);
   const { reset, subscribe } = form;
