@@ -1,11 +1,19 @@
 import { useEffect } from 'react';
 import { preloadSheet } from '@/components/Sheet/Sheet';
+import { readChatsAhead } from '@/store/chat/threadThunks';
+import { useAppDispatch } from '@/store/hooks';
 import { preloadChat } from './ChatRoute';
 
-/** Loads the other screens' code, from the frame that draws Home, so that Home never waits for it. */
+/** Loads what other screens need, from the frame that draws Home, so that Home never waits for it. */
 export function usePreloading() {
+  const dispatch = useAppDispatch();
   useEffect(() => {
-    const frame = requestAnimationFrame(() => void preloadChat().then(preloadSheet));
+    const preload = () => {
+      void preloadChat().then(preloadSheet);
+      // A chat that couldn't be read now is read when it is opened.
+      dispatch(readChatsAhead()).catch(() => undefined);
+    };
+    const frame = requestAnimationFrame(preload);
     return () => cancelAnimationFrame(frame);
-  }, []);
+  }, [dispatch]);
 }

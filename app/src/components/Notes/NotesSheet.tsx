@@ -56,14 +56,13 @@ function NotesOfBot({ botId, onLeave }: { botId: string; onLeave: () => void }) 
 
 interface NotesSheetProps {
   bot: Bot;
-  visible: boolean;
   onClose: () => void;
 }
 
-export function NotesSheet({ bot, visible, onClose }: NotesSheetProps) {
+export function NotesSheet({ bot, onClose }: NotesSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet visible={visible} title={t('notes.sheetTitle', { name: bot.name })} onClose={onClose}>
+    <Sheet title={t('notes.sheetTitle', { name: bot.name })} onClose={onClose}>
       <NotesOfBot botId={bot.id} onLeave={onClose} />
     </Sheet>
   );

@@ -30,25 +30,19 @@ const Panel = lazyComponent<SheetPanelProps>(
 export const preloadSheet = Panel.preload;
 
 interface SheetProps {
-  visible: boolean;
   title: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A tall panel over the foot of the open screen. */
-export function Sheet({ visible, title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const hasSidebar = useHasSidebar();
   const height = Math.max(LEAST_HEIGHT, Math.round(useWindowDimensions().height * SHARE_OF_WINDOW));
 
   return (
-    <Overlay
-      visible={visible}
-      label={title}
-      onClose={onClose}
-      style={hasSidebar && styles.besideSidebar}
-    >
+    <Overlay visible label={title} onClose={onClose} style={hasSidebar && styles.besideSidebar}>
       <View style={styles.column}>
         <Panel
           height={height}

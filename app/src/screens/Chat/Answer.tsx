@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { OpenCitationContext } from '@/components/RichText/CitationMark';
 import { withoutCitations } from '@/components/RichText/parse/citations';
+import { IsLayingOutContext } from '@/components/RichText/lazyModule';
 import { RichText } from '@/components/RichText/RichText';
 import { Text } from '@/components/Text';
 import { useLongPress } from '@/components/useLongPress';
@@ -29,6 +30,8 @@ export function Answer({
   const styles = useStyles();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [openedCitation, openCitation] = useState<number>();
+  // The buttons' row keeps its height without them, so they needn't hold up the words.
+  const hasButtons = !use(IsLayingOutContext);
   const citations = useCitations(botId, replyId);
   const longPress = useLongPress(replyId ? () => setMenuOpen(true) : undefined);
   const text = useAppSelector(
@@ -72,8 +75,8 @@ export function Answer({
       )}
       <Citations citations={citations} opened={openedCitation} onOpen={openCitation} />
       {state === 'done' && (
-        <View style={styles.actions}>
-          {replyId && text ? (
+        <View style={[styles.actions, Boolean(replyId && text) && styles.buttonRow]}>
+          {hasButtons && replyId && text ? (
             <ReplyActions
               botId={botId}
               id={replyId}

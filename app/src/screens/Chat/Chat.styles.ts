@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   thread: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   fill: { flex: 1 },
   row: { paddingHorizontal: space.gutter, paddingVertical: 6, borderRadius: radius.field },
@@ -11,6 +11,7 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     alignItems: 'center',
     marginBottom: -space.sm,
   },
+  buttonRow: { minHeight: size.target },
   followUps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
   holdable: { cursor: 'auto' },
   bubble: { paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: radius.card },

@@ -8,6 +8,7 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { NotesSheet } from '@/components/Notes/NotesSheet';
 import { OfflineLine } from '@/components/OfflineLine';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
 import { useAppNavigation, useGoHome } from '@/navigation/useAppNavigation';
@@ -26,6 +27,7 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
   const isWide = useIsWide();
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'search' | 'style'>();
   const close = () => setSheet(undefined);
+  const hasMenu = useHasBeen(sheet === 'menu');
   const tagline = botTagline(bot);
   const changeStyle: MenuAction = {
     label: t('chat.changeStyle'),
@@ -61,22 +63,24 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
         }
       />
       <OfflineLine />
-      <BotMenu
-        bot={bot}
-        visible={sheet === 'menu'}
-        leadingActions={[
-          {
-            label: t('chat.search.title'),
-            icon: 'search-outline',
-            takesFocus: true,
-            onPress: () => setSheet('search'),
-          },
-          ...(bot.readOnly ? [] : [changeStyle]),
-        ]}
-        onClose={close}
-        onDeleted={goHome}
-      />
-      <NotesSheet bot={bot} visible={sheet === 'notes'} onClose={close} />
+      {hasMenu && (
+        <BotMenu
+          bot={bot}
+          visible={sheet === 'menu'}
+          leadingActions={[
+            {
+              label: t('chat.search.title'),
+              icon: 'search-outline',
+              takesFocus: true,
+              onPress: () => setSheet('search'),
+            },
+            ...(bot.readOnly ? [] : [changeStyle]),
+          ]}
+          onClose={close}
+          onDeleted={goHome}
+        />
+      )}
+      {sheet === 'notes' && <NotesSheet bot={bot} onClose={close} />}
       {sheet === 'search' && <SearchSheet bot={bot} onChoose={onShowMessage} onClose={close} />}
       {sheet === 'style' && <StyleChooser bot={bot} onClose={close} />}
     </>

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/Toast';
 import { useCopy } from '@/hooks/useCopy';
 import { useFailureToast } from '@/hooks/useFailureToast';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { useSaveAsNote } from '@/hooks/useSaveAsNote';
 import { failureText } from '@/i18n';
 import type { FailureCode } from '@/services/failure';
@@ -66,8 +66,7 @@ export function ReplyActions({ isMenuOpen, onCloseMenu, ...reply }: ReplyActions
   const { t } = useTranslation();
   const actions = useReplyActions(reply);
   // Few replies ever need their menu. Once shown it stays mounted, as `ActionMenu` asks.
-  const [hasMenu, setHasMenu] = useState(false);
-  if (isMenuOpen && !hasMenu) setHasMenu(true);
+  const hasMenu = useHasBeen(isMenuOpen);
 
   return (
     <>

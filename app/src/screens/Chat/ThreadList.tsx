@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import { FadeIn } from '@/components/FadeIn';
 import { IconButton } from '@/components/IconButton';
 import { IsLayingOutContext } from '@/components/RichText/lazyModule';
@@ -9,6 +9,10 @@ import { makeStyles } from '@/theme';
 import { keyOfRow, type Row } from './threadRows';
 
 const TYPICAL_ROW_HEIGHT = 200;
+// On the web the list is a plain element, which is handed any prop that the list doesn't know.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled' as const },
+});
 const kindOfRow = (row: Row) => row.kind;
 
 interface ThreadListProps {
@@ -80,10 +84,10 @@ export function ThreadList({ rows, startKey, renderRow, onStartReached }: Thread
           initialScrollIndex={startIndex < 0 ? undefined : startIndex}
           maintainScrollAtEnd={followsEnd}
           maintainVisibleContentPosition
-          onLoad={() => setLoaded(true)}
+          onLoad={() => startTransition(() => setLoaded(true))}
           onStartReached={onStartReached}
           onStartReachedThreshold={1}
-          keyboardShouldPersistTaps="handled"
+          {...KEYBOARD_PROPS}
           style={styles.fill}
         />
       </View>

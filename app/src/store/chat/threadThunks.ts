@@ -1,8 +1,11 @@
 import type { Message } from '@lorefinch/core';
+import { selectBots } from '../bots/botsSlice';
 import { signedInAccount, type AsyncThunk } from '../context';
+import { readFromCache } from '../readings/readFromCache';
 import { pageLoaded, selectThread } from './threadsSlice';
 
 const PAGE_SIZE = 40;
+const CHATS_READ_AHEAD = 5;
 const BEYOND_NEWEST = 2 ** 31 - 1;
 
 /** Reads a chat's newest page from the cache or, once that is in, the next older one. */
@@ -17,6 +20,14 @@ export const loadMessages =
     if (context.account !== account) return;
     dispatch(pageLoaded({ botId, messages, hasOlder: messages.length === size }));
   };
+
+/** Reads the chats that were used last, so that opening one of them doesn't wait for the disk. */
+export const readChatsAhead = (): AsyncThunk => async (dispatch, getState) => {
+  for (const { id } of selectBots(getState()).slice(0, CHATS_READ_AHEAD)) {
+    await dispatch(readFromCache('notes', id));
+    if (!selectThread(getState(), id).isOpen) await dispatch(loadMessages(id));
+  }
+};
 
 /** Loads a chat back to a page before this message. Gives nothing if the chat doesn't have it. */
 export const loadBackTo =
