@@ -8,6 +8,7 @@ import { IsLayingOutContext } from '@/components/RichText/lazyModule';
 import { RichText } from '@/components/RichText/RichText';
 import { Text } from '@/components/Text';
 import { useLongPress } from '@/components/useLongPress';
+import { useCached } from '@/hooks/useCached';
 import { refusalText } from '@/i18n';
 import type { Exchange } from '@/store/chat/exchanges';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
@@ -30,8 +31,9 @@ export function Answer({
   const styles = useStyles();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [openedCitation, openCitation] = useState<number>();
-  // The buttons' row keeps its height without them, so they needn't hold up the words.
-  const hasButtons = !use(IsLayingOutContext);
+  // The buttons don't hold up the words. They wait for the notes, which tell if this reply is saved.
+  const notes = useCached('notes', botId);
+  const hasButtons = !use(IsLayingOutContext) && notes.phase !== 'reading';
   const citations = useCitations(botId, replyId);
   const longPress = useLongPress(replyId ? () => setMenuOpen(true) : undefined);
   const text = useAppSelector(

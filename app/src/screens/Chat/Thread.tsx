@@ -1,6 +1,5 @@
 import type { Bot } from '@lorefinch/core';
 import { useEffect, useMemo, type RefObject } from 'react';
-import { useCached } from '@/hooks/useCached';
 import { selectExchanges } from '@/store/chat/exchanges';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { loadMessages } from '@/store/chat/threadThunks';
@@ -28,8 +27,6 @@ export function Thread({ bot, messageId, composer }: ThreadProps) {
   const jump = useMessageJump(bot.id, messageId);
   const highlightedKey = jump.isFresh ? jump.rowKey : undefined;
 
-  // Read ahead of the messages, so that a saved reply is marked from the start.
-  useCached('notes', bot.id);
   useEffect(() => {
     if (!isOpen) void dispatch(loadMessages(bot.id));
   }, [dispatch, bot.id, isOpen]);

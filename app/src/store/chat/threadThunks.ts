@@ -5,7 +5,8 @@ import { readFromCache } from '../readings/readFromCache';
 import { pageLoaded, selectThread } from './threadsSlice';
 
 const PAGE_SIZE = 40;
-const CHATS_READ_AHEAD = 5;
+// As many as Home shows on a phone without scrolling.
+const CHATS_READ_AHEAD = 8;
 const BEYOND_NEWEST = 2 ** 31 - 1;
 
 /** Reads a chat's newest page from the cache or, once that is in, the next older one. */

@@ -67,7 +67,8 @@ export const threadsSlice = createSlice({
     ) {
       const held = original(state)[payload.botId]?.messages ?? [];
       state[payload.botId] = {
-        messages: merged(held, payload.messages),
+        // A message that is held stays the same object, so that what shows it isn't drawn again.
+        messages: merged(payload.messages, held),
         isOpen: true,
         hasOlder: payload.hasOlder,
       };
