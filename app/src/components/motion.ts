@@ -23,6 +23,8 @@ export const useReducedMotion = () => useSyncExternalStore(subscribe, () => isMo
 /** React Native has a hook of this name, but react-native-web lacks it. */
 export const useAnimatedValue = (initial: number) => useState(() => new Animated.Value(initial))[0];
 
+export const FADED_OPACITY = 0.4;
+
 export const easeTo = (value: Animated.Value, toValue: number, duration: number) =>
   Animated.timing(value, {
     toValue,
