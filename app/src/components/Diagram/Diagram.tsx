@@ -1,9 +1,10 @@
 import { diagramLines, parseDiagram } from '@lorefinch/core';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, use, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Icon } from '../Icon';
+import { IsLayingOutContext } from '../RichText/lazyModule';
 import { Text } from '../Text';
 import { Figure } from './Figure';
 import { outlineOf } from './outline';
@@ -15,13 +16,14 @@ let loaded: Awaited<ReturnType<typeof importDagre>> | undefined;
 /** The web fetches the layout library on first use, and again for the next diagram if that fails. */
 function useDagre() {
   const [outcome, setOutcome] = useState<typeof loaded | 'failed'>(loaded);
+  const isLayingOut = use(IsLayingOutContext);
   useEffect(() => {
-    if (outcome) return;
+    if (outcome ?? isLayingOut) return;
     importDagre().then(
       (module) => setOutcome((loaded = module)),
       () => setOutcome('failed'),
     );
-  }, [outcome]);
+  }, [outcome, isLayingOut]);
   return outcome;
 }
 

@@ -75,7 +75,9 @@ export function Answer({
           </OpenCitationContext>
         </Pressable>
       )}
-      <Citations citations={citations} opened={openedCitation} onOpen={openCitation} />
+      {citations.length > 0 && (
+        <Citations citations={citations} opened={openedCitation} onOpen={openCitation} />
+      )}
       {state === 'done' && (
         <View style={[styles.actions, Boolean(replyId && text) && styles.buttonRow]}>
           {hasButtons && replyId && text ? (

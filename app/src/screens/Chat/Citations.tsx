@@ -22,7 +22,6 @@ export function Citations({ citations, opened, onOpen }: CitationsProps) {
     page === null ? [] : [t(`sources.citation.${format === 'pptx' ? 'slide' : 'page'}`, { page })];
   const placeOf = (citation: Citation) =>
     [t('sources.citation.mark', { number: citation.number }), ...pageOf(citation)].join(' · ');
-  if (citations.length === 0) return null;
 
   return (
     <View role="group" aria-label={t('sources.citation.list')} style={styles.list}>
