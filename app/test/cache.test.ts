@@ -1,6 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { selectThread } from '@/store/chat/threadsSlice';
+import { readChatsAhead } from '@/store/chat/threadThunks';
 import { accountDrafts } from '@/store/drafts';
 import { sync } from '@/store/sync/syncThunks';
+import { watchDevice } from '@/store/watchDevice';
 import { learnerOnDevice, stack } from './support/device.ts';
 
 it('keeps the latest draft through an expired session and a restart', async () => {
@@ -19,11 +22,27 @@ it('keeps the latest draft through an expired session and a restart', async () =
 
 it('writes the drafts as the app leaves the foreground', async () => {
   const { device } = await learnerOnDevice();
+  onTestFinished(device.run(watchDevice()));
   const { drafts, cache } = device.account;
   for (const text of ['H', 'Ha', 'Half']) drafts.set({ id: 'kept', text });
   device.backgroundListeners.forEach((tell) => tell());
 
   expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half' }]);
+});
+
+it('reads a recent chat ahead, and keeps it in step with later messages', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  const receive = async (text) => {
+    await account.call('POST', '/messages', { botId: bot.id, text });
+    await device.run(sync());
+  };
+  await receive('One');
+  await receive('Two');
+  await device.run(readChatsAhead());
+  await receive('Three');
+
+  const { messages } = device.select(selectThread, bot.id);
+  expect(messages.map(({ text }) => text)).toEqual(['Three', 'Two', 'One']);
 });
 
 it('searches a chat for every word, blind to case and accents, newest first', async () => {
