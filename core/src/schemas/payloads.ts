@@ -12,8 +12,9 @@ const phrase = requiredText(MAX_LENGTH.artefactPhrase);
 export const questionSchema = record({
   prompt: passage,
   options: listOf(phrase, QUIZ_OPTIONS, QUIZ_OPTIONS),
-  correctIndex: wholeNumber(0, QUIZ_OPTIONS - 1).defined(problem('required')),
+  // A model writes the fields in this order, and so reasons before it names the key.
   explanation: passage,
+  correctIndex: wholeNumber(0, QUIZ_OPTIONS - 1).defined(problem('required')),
 });
 
 /** The server gives an `id` to a card that comes without one. It stays through edits. */

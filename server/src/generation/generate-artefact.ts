@@ -10,7 +10,6 @@ import { withoutCitations } from '../sources/citations.ts';
 import type { Builder, Generation, GenerationRequest } from './generation.ts';
 import { JsonScanner } from './json/scanner.ts';
 import { QuizBuilder } from './quiz/quiz-builder.ts';
-import { responseFormat } from './response-format.ts';
 import { WholeBuilder } from './whole-builder.ts';
 
 type Outcome = ModelResult | { ending: 'unavailable'; error: ModelUnavailableError };
@@ -53,17 +52,11 @@ async function callModel(
 
 async function build(
   model: LanguageModel,
-  { type, brief, signal }: GenerationRequest,
+  { brief, signal }: GenerationRequest,
   builder: Builder,
 ): Promise<Generation> {
-  const format = responseFormat(type);
   const ask = (lastWasUnusable: boolean) =>
-    callModel(
-      model,
-      { ...builder.nextPrompt(lastWasUnusable), format, signal },
-      builder,
-      brief.passages,
-    );
+    callModel(model, { ...builder.nextPrompt(lastWasUnusable), signal }, builder, brief.passages);
 
   let outcome = await ask(false);
   if (!builder.isComplete) {

@@ -1,4 +1,5 @@
 import type { Question, TypedPayload } from '@lorefinch/core';
+import type { ResponseFormat } from '../model/language-model.ts';
 import type { ArtefactBrief } from '../prompts/artefact-prompt.ts';
 import type { Prompt } from '../prompts/chat-prompt.ts';
 import type { JsonDocument } from './json/document.ts';
@@ -23,7 +24,7 @@ export type Generation =
 export interface Builder {
   readonly built: BuiltArtefact | undefined;
   readonly isComplete: boolean;
-  nextPrompt(lastWasUnusable: boolean): Prompt;
+  nextPrompt(lastWasUnusable: boolean): Prompt & { format: ResponseFormat };
   /** Given the JSON of a reply so far, each time it may have grown. */
   readPart?(documents: JsonDocument[]): void;
   readWhole(documents: JsonDocument[]): void;

@@ -10,10 +10,10 @@ const MAX_NESTED_LISTS = 2;
 const isSchema = (value: unknown): value is JsonSchema => typeof value === 'object';
 
 /** Keeps to the few keywords that every provider's strict mode knows. */
-function strict(schema: JsonSchema, listsAbove: number): JsonSchema {
+function strict(schema: JsonSchema, listsAbove: number, fewestItems = 1): JsonSchema {
   const { type, properties, items, minItems, maxItems, minimum, maximum } = schema;
   if (isSchema(items)) {
-    const size = minItems === maxItems ? { minItems, maxItems } : { minItems: 1 };
+    const size = minItems === maxItems ? { minItems, maxItems } : { minItems: fewestItems };
     return { type, items: strict(items, listsAbove + 1), ...size };
   }
   if (!properties) return { type, minimum, maximum };
@@ -22,16 +22,15 @@ function strict(schema: JsonSchema, listsAbove: number): JsonSchema {
   for (const [name, property] of Object.entries(properties)) {
     if (name === 'id' || !isSchema(property)) continue;
     if (!property.items || listsAbove < MAX_NESTED_LISTS)
-      asked[name] = strict(property, listsAbove);
+      asked[name] = strict(property, listsAbove, fewestItems);
   }
   return { type, properties: asked, required: Object.keys(asked), additionalProperties: false };
 }
 
-export function responseFormat(type: ArtefactType): ResponseFormat {
-  const { properties } = convertSchema(PAYLOAD_SCHEMAS[type]);
-  return {
-    name: type,
-    // The title comes first, because a quiz is stored from its first question on.
-    schema: strict({ type: 'object', properties: { title: { type: 'string' }, ...properties } }, 0),
-  };
+/** Without `fewestItems`, a small model may close the list after one, as the prompt's form does. */
+export function responseFormat(type: ArtefactType, fewestItems?: number): ResponseFormat {
+  const payload = convertSchema(PAYLOAD_SCHEMAS[type]);
+  // The title comes first, because a quiz is stored from its first question on.
+  const properties = { title: { type: 'string' }, ...payload.properties } as const;
+  return { name: type, schema: strict({ type: 'object', properties }, 0, fewestItems) };
 }

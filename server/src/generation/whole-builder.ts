@@ -2,6 +2,7 @@ import { artefactPrompt } from '../prompts/artefact-prompt.ts';
 import type { Builder, BuiltArtefact, GenerationRequest } from './generation.ts';
 import { likeliestAnswer, type JsonDocument } from './json/document.ts';
 import { PAYLOAD_READERS } from './payload-readers.ts';
+import { responseFormat } from './response-format.ts';
 import { titleOr } from './values.ts';
 
 /** Builds any type but a quiz: these are of use only once their reply has ended. */
@@ -17,7 +18,8 @@ export class WholeBuilder implements Builder {
   }
 
   nextPrompt(lastWasUnusable: boolean) {
-    return artefactPrompt(this.request, { lastWasUnusable });
+    const format = responseFormat(this.request.type);
+    return { ...artefactPrompt(this.request, { lastWasUnusable }), format };
   }
 
   readWhole(documents: JsonDocument[]): void {

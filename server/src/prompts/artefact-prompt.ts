@@ -41,7 +41,7 @@ const CRAFT: Record<ArtefactType, string> = {
 const MANNER = `# How to write
 - Keep to the topic, pitched at the learner's level. Where the conversation or your notes touch on it, use their terms and notation, and give most weight to what the learner found hard.
 - Write every text in the language that the learner writes in or, if their own words don't show it, the language of the topic. The JSON keys stay in English.
-- Reply with one JSON object and nothing else. "title" comes first, and names the content in a few plain words.`;
+- Reply with one JSON object and nothing else, minified: on one line, with no space outside its strings. "title" comes first, and names the content in a few plain words.`;
 
 const RICH_TEXT = String.raw`# Notation
 - Texts may use Markdown, with code in backticks. Use no HTML or images.
@@ -79,6 +79,8 @@ function quizSections({ brief, recentPrompts = [], budgetChars }: ArtefactBrief,
       'Start with these, whose right option gives itself away by its length. Keep each prompt word for word, shorten the right option, and write wrong ones just as long and as plausible',
       quiz.toRewrite.map((question) => JSON.stringify(question)).join('\n'),
     ),
+    // A small model heeds best what it read last.
+    `# Now\nWrite a list of ${quiz.count} questions, each on a different idea, with options of a few words.`,
   );
 }
 

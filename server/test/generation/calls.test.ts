@@ -50,8 +50,30 @@ test('has held questions rewritten, and fills up with the rest', async () => {
     ending: 'complete',
     built: { title: 'Sums', payload: { questions: delivered } },
   });
-  expect(provider.requests[1].system).toContain('Questions: 2\n');
   expect(provider.requests[1].system).toContain(JSON.stringify(telling(3)));
+});
+
+test('asks each time for what is missing and three spares, in the prompt and the schema', async () => {
+  provider.queue(quizOf(sum(1)), quizOf(sum(1), sum(2), sum(3), sum(4)));
+  expect(promptsOf(await generate('quiz', { questionCount: 3 }))).toEqual(prompts(1, 2, 3));
+  const counts = provider.requests.map(({ system, body }) => [
+    Number(/^Questions: (\d+)$/m.exec(system)[1]),
+    body.response_format.json_schema.schema.properties.questions.minItems,
+  ]);
+  expect(counts).toEqual([
+    [6, 6],
+    [5, 5],
+  ]);
+});
+
+test('asks for the explanation before the key, in the prompt and the schema', async () => {
+  provider.queue(quizOf(sum(1)));
+  await generate('quiz');
+  const [{ system, body }] = provider.requests;
+  const order = ['prompt', 'options', 'explanation', 'correctIndex'];
+  expect(Object.keys(JSON.parse(/^\{.*/m.exec(system)[0]).questions[0])).toEqual(order);
+  const { items } = body.response_format.json_schema.schema.properties.questions;
+  expect(Object.keys(items.properties)).toEqual(order);
 });
 
 test.each([

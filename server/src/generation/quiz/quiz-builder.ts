@@ -2,12 +2,14 @@ import { QUESTION_COUNT, type Question } from '@lorefinch/core';
 import { artefactPrompt } from '../../prompts/artefact-prompt.ts';
 import type { Builder, BuiltArtefact, GenerationRequest } from '../generation.ts';
 import { likeliestAnswer, type JsonDocument } from '../json/document.ts';
+import { responseFormat } from '../response-format.ts';
 import { titleOr } from '../values.ts';
 import { hasLengthCue, keyLengthRatio } from './length-cue.ts';
 import { readQuestion } from './read-question.ts';
 import { hasSamePrompt, isRepeat } from './repeats.ts';
 import { shuffleOptions } from './shuffle.ts';
 
+/** They cost nothing unless one is needed, since a call ends once there are enough. */
 const SPARE_QUESTIONS = 3;
 
 /** JSON after an unclear lead-in may be a sketch in the model's reasoning, until it grows past this. */
@@ -48,9 +50,10 @@ export class QuizBuilder implements Builder {
 
   nextPrompt(lastWasUnusable: boolean) {
     const { accepted, missing } = this;
-    const count = accepted.length === 0 ? missing + SPARE_QUESTIONS : missing;
+    const count = missing + SPARE_QUESTIONS;
     const quiz = { count, accepted, toRewrite: this.held.slice(0, missing) };
-    return artefactPrompt(this.request, { quiz, lastWasUnusable });
+    const format = responseFormat('quiz', count);
+    return { ...artefactPrompt(this.request, { quiz, lastWasUnusable }), format };
   }
 
   readPart(documents: JsonDocument[]): void {

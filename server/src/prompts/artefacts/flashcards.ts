@@ -6,4 +6,4 @@ export const FLASHCARDS = `Write a deck of 8 to 15 flashcards, or as many as the
 - Cover what matters most first: terms, causes, formulas and when to use them, and pairs that are easily confused. No two cards ask the same thing.
 
 The form:
-{"title": "…", "cards": [{"front": "…", "back": "…"}]}`;
+{"title":"…","cards":[{"front":"…","back":"…"}]}`;

@@ -6,4 +6,4 @@ export const MIND_MAP = `Make a mind map that shows at a glance how the topic is
 - A label is one to six words of plain text. Use Unicode symbols (x², H₂O, →), and no LaTeX or Markdown.
 
 The form:
-{"title": "…", "root": {"label": "…", "children": [{"label": "…", "children": [{"label": "…"}]}]}}`;
+{"title":"…","root":{"label":"…","children":[{"label":"…","children":[{"label":"…"}]}]}}`;

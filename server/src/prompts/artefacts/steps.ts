@@ -6,4 +6,4 @@ export const STEPS = `Write a guide of 3 to 8 steps. The learner uncovers them o
 - The last step states the result, and how to check it.
 
 The form:
-{"title": "…", "steps": [{"title": "…", "text": "…"}]}`;
+{"title":"…","steps":[{"title":"…","text":"…"}]}`;

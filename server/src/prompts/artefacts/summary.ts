@@ -7,4 +7,4 @@ export const SUMMARY = `Write a summary of 150 to 350 words that the learner can
 - Summarise the subject, not who said what.
 
 "text" is the whole summary in Markdown. The form:
-{"title": "…", "text": "…"}`;
+{"title":"…","text":"…"}`;
