@@ -27,18 +27,20 @@ export function playHttp(response: ServerResponse, { status, headers, body }: Ht
 }
 
 export async function playStream(response: ServerResponse, reply: StreamedReply): Promise<void> {
-  const { text = '', ending = 'stop', firstTokenMs, chunkMs } = reply;
+  const { text = '', ending = 'stop', firstTokenMs = 0, chunkMs = 0 } = reply;
   const chunks: Chunk[] = [...(text.match(/\S+\s*|\s+/g) ?? []), ...(reply.chunks ?? [])];
   response.writeHead(200, { 'content-type': 'text/event-stream' });
   await send(response, event({ role: 'assistant', content: null }));
 
-  let waitMs = firstTokenMs;
+  // Each chunk has its time, since a chain of timers would fall behind the pace.
+  let due = performance.now() + firstTokenMs;
   do {
     for (const chunk of chunks) {
-      if (waitMs) await sleep(waitMs, undefined, { ref: false });
+      const waitMs = Math.ceil(due - performance.now());
+      if (waitMs > 0) await sleep(waitMs, undefined, { ref: false });
       if (response.destroyed) return;
       await (chunk instanceof Hold ? chunk.pass() : send(response, encode(chunk)));
-      waitMs = chunkMs;
+      due = (chunk instanceof Hold ? performance.now() : due) + chunkMs;
     }
   } while (ending === 'repeat' && chunks.length > 0);
 
