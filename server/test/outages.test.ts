@@ -1,10 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { Hold } from '@lorefinch/dev-server/model';
 import { startRelay } from '@lorefinch/dev-server/relay';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { PAYLOADS } from './support/artefacts.ts';
 import { eventually, textsOf } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
 const site = await startSite();
-const { database, mailbox, signUp, sql } = site;
+const { database, mailbox, model, signUp, sql } = site;
+
+const QUIZ_REQUEST = { artefactType: 'quiz', questionCount: 5 };
+const QUIZ = JSON.stringify({ title: 'Tens', ...PAYLOADS.quiz });
+const WHOLE_QUIZ = [...Array(5).fill('question'), 'done'];
+const namesOf = (events) => events.map(({ event, data }) => data.code ?? event);
 
 /** Starts a server that reaches the service of one setting through a relay. */
 async function relayed(setting, { url }, env = {}) {
@@ -58,21 +67,63 @@ describe('a database that is out of reach', () => {
     await eventually(() => learner.read('/me')).toMatchObject({ goal: '' });
   });
 
-  it('when a reply ends is waited for, so the reply is kept', async () => {
+  it.each([
+    { when: 'a reply ends', text: 'Ebb', events: ['delta', 'done'], replies: ['Ebb'] },
+    {
+      when: 'a quiz grows',
+      request: QUIZ_REQUEST,
+      text: QUIZ,
+      events: WHOLE_QUIZ,
+      replies: ['Quiz: Tens'],
+    },
+    {
+      when: 'the model fails',
+      text: 'Ebb',
+      ending: 'unfinished',
+      events: ['delta', 'model_unavailable'],
+      replies: [],
+    },
+  ])('is waited for when $when', async ({ request, text, ending, events, replies }) => {
     const { relay, server } = await relayed('DATABASE_URL', database);
     const { learner, bot } = await site.learnerWithBot();
-    const turn = await site.halfAnswered(learner.at(server), bot);
+    const hold = new Hold();
+    model.queue({ chunks: [hold, text], ending });
+    const turn = await learner.at(server).stream(bot, 'Tides', randomUUID(), request);
+    await hold.reached;
 
     relay.cut();
-    const ending = turn.finish();
+    hold.release();
+    await model.requests[0].closed;
     for (const path of ['/health', '/me', '/usage']) {
       expect((await learner.at(server).get(path)).status).toBe(503);
     }
     relay.mend();
 
-    expect((await ending).event).toBe('done');
-    expect(textsOf(await learner.thread(bot))).toEqual(['Why tides?', 'The Moon pulls.']);
-    expect(await learner.callsUsed()).toBe(1);
+    expect(namesOf(await turn.rest())).toEqual(events);
+    expect(textsOf(await learner.thread(bot))).toEqual(['Tides', ...replies]);
+    expect(await learner.callsUsed()).toBe(replies.length);
+  });
+
+  it('just after it has committed the start of a quiz leaves one whole quiz', async () => {
+    const { learner, bot } = await site.learnerWithBot();
+    const hold = new Hold();
+    model.queue({ chunks: [hold, QUIZ] });
+    const turn = await learner.stream(bot, 'Tides', randomUUID(), QUIZ_REQUEST);
+
+    const { query } = pg.Client.prototype;
+    const spy = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => spy.mockRestore());
+    spy.mockImplementation(async function (text, values) {
+      const result = await query.call(this, text, values);
+      if (text !== 'COMMIT') return result;
+      spy.mockRestore();
+      throw new Error('Connection terminated unexpectedly');
+    });
+    hold.release();
+
+    expect(namesOf(await turn.rest())).toEqual(WHOLE_QUIZ);
+    const { items } = await learner.read(`/artefacts?botId=${bot.id}`);
+    expect(items.map(({ payload }) => payload.questions.length)).toEqual([5]);
   });
 });
 

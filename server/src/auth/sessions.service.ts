@@ -1,9 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { EntityManager, LessThan, MoreThan, Not } from 'typeorm';
+import { EntityManager, LessThan, Not } from 'typeorm';
 import { Clock } from '../runtime/clock.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
+import { userColumns, type UserEntity } from '../users/user.entity.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const TOKEN_BYTES = 32;
@@ -40,15 +41,15 @@ export class SessionsService implements OnModuleInit {
   /** The live session with its user: one query, and a second once a day to note the use. */
   async resume(token: string): Promise<SessionEntity | null> {
     const tokenHash = hashToken(token);
-    const session = await this.db
-      .createQueryBuilder(SessionEntity, 'session')
-      .innerJoinAndSelect('session.user', 'user')
-      .where({ tokenHash, lastUsedAt: MoreThan(this.daysAgo(MAX_IDLE_DAYS)) })
-      .getOne();
-    if (session && session.lastUsedAt <= this.daysAgo(1)) {
+    const [found] = await this.db.sql<(UserEntity & Pick<SessionEntity, 'lastUsedAt'>)[]>`
+      SELECT ${userColumns}, "lastUsedAt" FROM sessions JOIN users ON id = "userId"
+      WHERE "tokenHash" = ${tokenHash} AND "lastUsedAt" > ${this.daysAgo(MAX_IDLE_DAYS)}`;
+    if (!found) return null;
+    const { lastUsedAt, ...user } = found;
+    if (lastUsedAt <= this.daysAgo(1)) {
       await this.db.update(SessionEntity, { tokenHash }, { lastUsedAt: this.clock.now() });
     }
-    return session;
+    return { tokenHash, userId: user.id, user, lastUsedAt };
   }
 
   async end({ tokenHash }: SessionEntity): Promise<void> {

@@ -2,7 +2,7 @@ import type { RecordKind } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual, MoreThan } from 'typeorm';
 import { ApiError } from '../http/api-error.ts';
-import type { UserEntity } from '../users/user.entity.ts';
+import { userColumns, type UserEntity } from '../users/user.entity.ts';
 import { ChangeEntity } from './change.entity.ts';
 
 /** A record, and a user whose devices keep it. */
@@ -113,10 +113,8 @@ export class ChangeFeed {
   }
 
   private async run<Result>(db: EntityManager, userId: string, work: Work<Result>) {
-    // The driver would make a Date of the day, at the server's own midnight.
     const [user] = await db.sql<UserEntity[]>`
-      SELECT *, to_json("dayAtZoneChange") AS "dayAtZoneChange"
-      FROM users WHERE id = ${userId} FOR NO KEY UPDATE`;
+      SELECT ${userColumns} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`;
     if (!user) throw ApiError.unauthorized();
 
     const changes = new Map<string, Change>();

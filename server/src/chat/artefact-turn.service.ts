@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   artefactLine,
   QUESTION_COUNT,
@@ -51,18 +52,28 @@ export class ArtefactTurn {
     const deleted = new AbortController();
     const stop = AbortSignal.any([listener.signal, deleted.signal]);
     const questions: Question[] = [];
-    let started: Delivery | undefined;
+    const id = randomUUID();
+    let quizReply: Message | undefined;
 
     const onQuestion = async (question: Question, index: number, title: string) => {
       questions.push(question);
-      started = await this.turns.advance(turn, async (write) => {
-        const quiz = { botId, title, topic, questionCount, building: true, payload: { questions } };
-        if (!started) return this.deliver(write, turn, { ...quiz, type: 'quiz' });
-        if (!(await storeQuestions(write, started.artefact, questions))) deleted.abort();
-        return started;
+      const quiz = {
+        id,
+        botId,
+        title,
+        topic,
+        questionCount,
+        building: true,
+        payload: { questions },
+      };
+      quizReply = await this.turns.advance(turn, async (write) => {
+        const reply =
+          quizReply ?? (await this.transcript.find(write, botId, turn.userMessage.id))?.reply;
+        if (!reply) return (await this.deliver(write, turn, { ...quiz, type: 'quiz' })).reply;
+        if (!(await storeQuestions(write, quiz, questions))) deleted.abort();
+        return reply;
       });
-      if (!stop.aborted)
-        listener.onQuestion?.({ artefactId: started.artefact.id, index, question });
+      if (!stop.aborted) listener.onQuestion?.({ artefactId: id, index, question });
     };
 
     const result = await this.turns.produce(turn, stop, async (brief, signal) => {
@@ -85,11 +96,8 @@ export class ArtefactTurn {
       const refusal = result.ending === 'refused' ? refusalNotice(result.text) : null;
       const settled = { status: 'sent', refusal } as const;
       await this.transcript.mark(write, turn.userMessage, settled);
-      const delivery = started
-        ? await this.endQuiz(write, turn, {
-            ...started.reply,
-            stopped: result.ending === 'stopped',
-          })
+      const delivery = quizReply
+        ? await this.endQuiz(write, turn, { ...quizReply, stopped: result.ending === 'stopped' })
         : result.built && (await this.deliver(write, turn, { ...result.built, botId, topic }));
       return { userMessage: { ...turn.userMessage, ...settled }, ...delivery };
     });

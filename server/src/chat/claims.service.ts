@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Message } from '@lorefinch/core';
+import type { Day, Message } from '@lorefinch/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { finishQuiz } from '../artefacts/growing-quiz.ts';
@@ -31,9 +31,12 @@ export class ClaimsService implements OnModuleInit {
     this.work.every(SWEEP_EVERY_MS, 'sweeping lapsed claims', () => this.sweep());
   }
 
-  /** Claims a message at the cost of one of the user's daily calls. */
-  async take(write: UserWrite, { id: messageId, userId, botId }: Message): Promise<ClaimEntity> {
-    const chargedDay = await this.usage.recordStudy(write, 1);
+  /** Claims a message, for which one of that day's calls has been counted. */
+  async take(
+    write: UserWrite,
+    { id: messageId, userId, botId }: Message,
+    chargedDay: Day,
+  ): Promise<ClaimEntity> {
     const expiresAt = this.leases.end();
     const fields = { id: randomUUID(), messageId, userId, botId, chargedDay, expiresAt };
     const claim = write.db.create(ClaimEntity, fields);
@@ -61,24 +64,24 @@ export class ClaimsService implements OnModuleInit {
     await this.transcript.markUnanswered(write, { id, botId });
   }
 
-  /** Fails the user's claims that have lapsed, and returns those that are live. */
-  async prune(write: UserWrite): Promise<ClaimEntity[]> {
-    const claims = await write.db.sql<ClaimEntity[]>`
+  allOf({ db, user }: UserWrite): Promise<ClaimEntity[]> {
+    return db.sql<ClaimEntity[]>`
       SELECT id, "messageId", "userId", "botId", to_json("chargedDay") AS "chargedDay", "expiresAt"
-      FROM claims WHERE "userId" = ${write.user.id}`;
-    const live = [];
-    for (const claim of claims) {
-      if (claim.expiresAt > this.clock.now()) live.push(claim);
-      else await this.fail(write, claim);
-    }
-    return live;
+      FROM claims WHERE "userId" = ${user.id}`;
+  }
+
+  /** Fails those that have lapsed, and says whether there were any. */
+  async prune(write: UserWrite, claims: ClaimEntity[]): Promise<boolean> {
+    const lapsed = claims.filter(({ expiresAt }) => expiresAt <= this.clock.now());
+    for (const claim of lapsed) await this.fail(write, claim);
+    return lapsed.length > 0;
   }
 
   private async sweep(): Promise<void> {
     const expiresAt = LessThanOrEqual(this.clock.now());
     const lapsed = await this.db.findBy(ClaimEntity, { expiresAt });
     for (const userId of new Set(lapsed.map((claim) => claim.userId))) {
-      await this.feed.write(userId, (write) => this.prune(write));
+      await this.feed.write(userId, async (write) => this.prune(write, await this.allOf(write)));
     }
   }
 }

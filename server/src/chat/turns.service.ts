@@ -6,6 +6,7 @@ import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { outlastOutage } from '../database/outlast-outage.ts';
+import { together } from '../database/together.ts';
 import { ApiError } from '../http/api-error.ts';
 import { WeakSpotsService } from '../learner/weak-spots.service.ts';
 import { MemoryRewriter } from '../memory/rewriter.service.ts';
@@ -20,6 +21,7 @@ import type { TutorBrief } from '../prompts/tutor-prompt.ts';
 import type { WeakSpots } from '../prompts/weak-spots.ts';
 import { Leases } from '../runtime/leases.ts';
 import { MaterialSearch, type Material } from '../sources/search/material-search.service.ts';
+import { UsageService } from '../usage/usage.service.ts';
 import type { UserEntity } from '../users/user.entity.ts';
 import { ClaimEntity } from './claim.entity.ts';
 import { ClaimsService } from './claims.service.ts';
@@ -89,6 +91,7 @@ export class TurnsService {
     private readonly bots: BotsService,
     private readonly transcript: Transcript,
     private readonly claims: ClaimsService,
+    private readonly usage: UsageService,
     private readonly leases: Leases,
     private readonly memory: MemoryRewriter,
     private readonly weakSpots: WeakSpotsService,
@@ -129,17 +132,20 @@ export class TurnsService {
         make(await brief, AbortSignal.any([stop, lost])),
       );
     } catch (error) {
-      await this.feed.write(claim.userId, (write) => this.claims.fail(write, claim));
+      await this.writeFor(claim, (write) => this.claims.fail(write, claim));
       throw error;
     }
   }
 
-  /** Stores a part of what is being produced, provided that the turn is still this server's. */
+  /**
+   * Stores a part of what is being produced, provided that the turn is still this server's. `store`
+   * runs again if the answer to its commit is lost.
+   */
   advance<Stored>(
     { claim }: OpenTurn,
     store: (write: UserWrite) => Promise<Stored>,
   ): Promise<Stored> {
-    return this.feed.write(claim.userId, async (write) =>
+    return this.writeFor(claim, async (write) =>
       (await this.claims.isHeld(write, claim)) ? store(write) : this.reportLost(write, claim),
     );
   }
@@ -149,13 +155,16 @@ export class TurnsService {
     { claim, thread, userMessage }: OpenTurn,
     store: (write: UserWrite) => Promise<Stored>,
   ): Promise<Stored> {
-    const stored = await outlastOutage(() =>
-      this.feed.write(claim.userId, async (write) =>
-        (await this.claims.release(write, claim)) ? store(write) : this.reportLost(write, claim),
-      ),
+    const stored = await this.writeFor(claim, async (write) =>
+      (await this.claims.release(write, claim)) ? store(write) : this.reportLost(write, claim),
     );
     this.memory.rewriteIfDue(thread, replySeq(userMessage.seq));
     return stored;
+  }
+
+  /** Once the model has been asked, a restart of the database is worth waiting for. */
+  private writeFor<Result>({ userId }: ClaimEntity, work: (write: UserWrite) => Promise<Result>) {
+    return outlastOutage(() => this.feed.write(userId, work));
   }
 
   /** The claim went with its bot, which is a 404, or else it lapsed. */
@@ -171,10 +180,15 @@ export class TurnsService {
     background: Background,
     waitsForThread: boolean,
   ): Promise<OpenTurn | Exchange | undefined> {
-    const thread = await this.bots.requireThread(write.db, userId, botId);
-    const running = await this.claims.prune(write);
+    const [thread, running, stored, earlier] = await together(
+      this.bots.requireThread(write.db, userId, botId),
+      this.claims.allOf(write),
+      this.transcript.find(write, botId, message.id),
+      this.transcript.earlier(write, botId, message.id),
+    );
+    // Failing a lapsed turn changes messages, so they must be read again.
+    if (await this.claims.prune(write, running)) return undefined;
     const isRunning = running.some((claim) => claim.messageId === message.id);
-    const stored = await this.transcript.find(write, thread, message.id);
     if (regenerate) requireRegenerable(stored, thread, message);
     else if (stored && isAnswered(stored)) {
       // A quiz has its reply from its first question on, while its turn is still running.
@@ -183,34 +197,38 @@ export class TurnsService {
     const isThreadBusy = running.some((claim) => claim.botId === botId);
     if (isRunning || (waitsForThread && isThreadBusy)) return undefined;
 
+    const { text } = stored?.userMessage ?? message;
+    const request = stored?.userMessage.request ?? message.request;
+    const brief = awaitedLater(
+      this.briefFor(write.user, thread, { asked: request?.topic ?? text, earlier }, background),
+    );
+
     const oldReply = regenerate ? stored?.reply : undefined;
     if (stored?.reply && !regenerate) await this.transcript.removeReply(write, stored.reply);
-    const request = stored?.userMessage.request ?? message.request;
-    const userMessage = stored
-      ? await this.transcript.reopen(write, thread, { ...stored.userMessage, request })
-      : await this.transcript.append(write, thread, { ...message, status: 'sending' });
-    const claim = await this.claims.take(write, userMessage);
-    const context = await this.transcript.context(write, userMessage);
-    const brief = awaitedLater(
-      this.briefFor(write.user, { thread, userMessage, context }, background),
+    const [userMessage, chargedDay] = await together(
+      stored
+        ? this.transcript.reopen(write, thread, { ...stored.userMessage, request })
+        : this.transcript.append(write, thread, { ...message, status: 'sending' }),
+      this.usage.recordStudy(write, 1),
     );
-    return { claim, thread, brief, userMessage, oldReply, context };
+    const claim = await this.claims.take(write, userMessage, chargedDay);
+    return { claim, thread, brief, userMessage, oldReply, context: [...earlier, userMessage] };
   }
 
   private async briefFor(
     { goal }: UserEntity,
-    { thread, userMessage, context }: Pick<OpenTurn, 'thread' | 'userMessage' | 'context'>,
+    thread: ThreadEntity,
+    { asked, earlier }: { asked: string; earlier: Utterance[] },
     background: Background,
   ): Promise<TutorBrief> {
     const [weakSpots, material] = await background;
-    const asked = userMessage.request?.topic ?? userMessage.text;
     return {
       bot: thread.bot,
       memorySummary: thread.memorySummary,
       learnerGoal: goal,
       hintsFirst: givesHintsFirst(thread.bot),
       weakSpots,
-      passages: await this.search.find(material, asked, context.slice(0, -1)),
+      passages: await this.search.find(material, asked, earlier),
     };
   }
 }

@@ -96,6 +96,8 @@ export async function openDatabase(
       // Idle connections stay open, so that a message after a quiet spell doesn't wait for one.
       min: poolSize,
       keepAlive: true,
+      // A statement is sent without waiting for the one before it. See `together`.
+      pipeline: true,
       onConnect: setUpSession,
     },
   });

@@ -41,7 +41,7 @@ export class MessagesService {
   create(userId: string, { id = randomUUID(), botId, text }: MessageInput): Promise<Message> {
     return this.feed.write(userId, async (write) => {
       const thread = await this.bots.requireThread(write.db, userId, botId);
-      const stored = await this.transcript.find(write, thread, id);
+      const stored = await this.transcript.find(write, botId, id);
       if (stored) return stored.userMessage;
       await this.usage.recordStudy(write);
       return this.transcript.append(write, thread, { id, text, status: 'sent', request: null });

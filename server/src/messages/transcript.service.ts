@@ -5,6 +5,7 @@ import { BotsService } from '../bots/bots.service.ts';
 import type { ThreadEntity } from '../bots/thread.entity.ts';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { together } from '../database/together.ts';
 import { ApiError } from '../http/api-error.ts';
 import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
@@ -34,14 +35,14 @@ export class Transcript {
   ) {}
 
   /** What the thread holds under an id that a client may have sent before. */
-  async find({ db }: UserWrite, thread: ThreadEntity, id: string): Promise<Exchange | undefined> {
+  async find({ db, user }: UserWrite, botId: string, id: string): Promise<Exchange | undefined> {
     const rows = await db.sql<MessageEntity[]>`
       SELECT * FROM messages WHERE id = ${id} OR "replyToId" = ${id}`;
     const found = rows.map(toMessage);
     const userMessage = found.find((message) => message.id === id);
     if (!userMessage) return undefined;
-    if (userMessage.userId !== thread.userId) throw ApiError.notFound('message');
-    if (userMessage.botId !== thread.botId || userMessage.role !== 'user') {
+    if (userMessage.userId !== user.id) throw ApiError.notFound('message');
+    if (userMessage.botId !== botId || userMessage.role !== 'user') {
       throw ApiError.ofFields({ id: problem('wrong_type', 'unique to this message') }, 'conflict');
     }
     return { userMessage, reply: found.find((message) => message.replyToId === id) };
@@ -52,18 +53,21 @@ export class Transcript {
     { userId, botId, lastSeq }: ThreadEntity,
     fields: Pick<Message, 'id' | 'text' | 'status' | 'request'>,
   ): Promise<Message> {
-    const message = await this.insert(write, {
-      ...fields,
-      userId,
-      botId,
-      seq: lastSeq + 1,
-      role: 'user',
-      replyToId: null,
-      stopped: false,
-      artefactId: null,
-      citations: [],
-    });
-    await this.bots.markUsed(write, botId, replySeq(message.seq));
+    const seq = lastSeq + 1;
+    const [message] = await together(
+      this.insert(write, {
+        ...fields,
+        userId,
+        botId,
+        seq,
+        role: 'user',
+        replyToId: null,
+        stopped: false,
+        artefactId: null,
+        citations: [],
+      }),
+      this.bots.markUsed(write, botId, replySeq(seq)),
+    );
     return message;
   }
 
@@ -121,12 +125,16 @@ export class Transcript {
     write.changed('messages', id, botId);
   }
 
-  /** The messages up to this one, oldest first, less any that would draw a refusal again. */
-  async context({ db }: UserWrite, { userId, botId, seq }: Message): Promise<Utterance[]> {
+  /**
+   * What comes before a message once it is put at the end of its thread, oldest first, less any
+   * message that would draw a refusal again.
+   */
+  async earlier({ db, user }: UserWrite, botId: string, id: string): Promise<Utterance[]> {
     const latest = await db.sql<Utterance[]>`
       SELECT role, text FROM messages
-      WHERE "userId" = ${userId} AND "botId" = ${botId} AND seq <= ${seq} AND refusal IS NULL
-      ORDER BY seq DESC LIMIT ${CONTEXT_MESSAGES}`;
+      WHERE "userId" = ${user.id} AND "botId" = ${botId} AND refusal IS NULL
+        AND coalesce("replyToId", id) <> ${id}
+      ORDER BY seq DESC LIMIT ${CONTEXT_MESSAGES - 1}`;
     return latest.reverse();
   }
 

@@ -10,33 +10,47 @@ export interface Match extends PassageKey {
   place: number;
   /** Its score against that of a passage which alone has every term of the query. */
   closeness: number;
+  /** Its score, weighted by its query. */
+  merit: number;
+}
+
+interface Scope {
+  botId: string;
+  passageCount: number;
 }
 
 const MATCHES_PER_QUERY = 24;
 
+/** Each query's best passages by BM25, all in one list, best first. */
+export async function rank(db: EntityManager, scope: Scope, queries: Query[]): Promise<Match[]> {
+  const numbered = queries.map((fields, query) => ({ ...fields, query }));
+  // The reply's first word waits for this. Two connections share the work about evenly.
+  const halves = [numbered.slice(0, 2), numbered.slice(2)].filter(({ length }) => length > 0);
+  const matches = await Promise.all(halves.map((half) => matchesOf(db, scope, half)));
+  return matches.flat().sort((a, b) => b.merit - a.merit || a.place - b.place);
+}
+
 /**
- * Each query's best passages by BM25, all in one list, best first. Terms are read from the rarest
- * on until the query's effort is spent: the common ones cost the most and tell the least.
+ * Terms are read from the rarest on until the query's effort is spent: the common ones cost the
+ * most and tell the least.
  */
-export function rank(
+function matchesOf(
   db: EntityManager,
-  { botId, passageCount }: { botId: string; passageCount: number },
-  queries: Query[],
-): Promise<Match[]> {
+  { botId, passageCount }: Scope,
+  queries: (Query & Pick<Match, 'query'>)[],
+) {
   return db.sql<Match[]>`
     WITH queries AS MATERIALIZED (
       SELECT *, ln(1 + ${passageCount}::float8) * (
         SELECT sum(weight) FROM jsonb_to_recordset(terms) AS asked(weight float8)
       ) AS ideal
-      FROM ROWS FROM (
-        jsonb_to_recordset(${JSON.stringify(queries)})
-          AS (terms jsonb, weight float8, effort integer)
-      ) WITH ORDINALITY
+      FROM jsonb_to_recordset(${JSON.stringify(queries)})
+        AS (query integer, terms jsonb, weight float8, effort integer)
       -- Untold, the planner expects a hundred, and may find the plan worth the wait of compiling.
       LIMIT ${queries.length}
     )
-    SELECT (ordinality - 1)::integer AS query, "sourceId", position, place::integer,
-      score / ideal AS closeness
+    SELECT query, "sourceId", position, place::integer,
+      score / ideal AS closeness, score * queries.weight AS merit
     FROM queries,
     LATERAL (
       WITH found AS (
@@ -58,6 +72,5 @@ export function rank(
         GROUP BY 1, 2 ORDER BY score DESC, 2, 1 LIMIT ${MATCHES_PER_QUERY}
       )
       SELECT *, row_number() OVER (ORDER BY score DESC) AS place FROM scored
-    ) best
-    ORDER BY score * queries.weight DESC, place`;
+    ) best`;
 }
