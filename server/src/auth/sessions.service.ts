@@ -49,7 +49,7 @@ export class SessionsService implements OnModuleInit {
     if (lastUsedAt <= this.daysAgo(1)) {
       await this.db.update(SessionEntity, { tokenHash }, { lastUsedAt: this.clock.now() });
     }
-    return { tokenHash, userId: user.id, user, lastUsedAt };
+    return this.db.create(SessionEntity, { tokenHash, userId: user.id, user, lastUsedAt });
   }
 
   async end({ tokenHash }: SessionEntity): Promise<void> {
