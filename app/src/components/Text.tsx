@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { makeStyles, toneColor, useTheme, type TextVariant, type Tone } from '@/theme';
+import { makeStyles, useToneStyles, type TextVariant, type Tone } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,13 +9,13 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'default', centered, style, ...props }: TextProps) {
   const styles = useStyles();
-  const color = toneColor(useTheme().colors, tone);
+  const tones = useToneStyles();
   return (
     <NativeText
       {...props}
       style={[
         styles[variant],
-        { color },
+        tones[tone],
         props.numberOfLines === 1 && styles.oneLine,
         centered && styles.centered,
         style,

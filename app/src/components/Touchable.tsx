@@ -1,19 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { keysForRole } from './keysForRole';
-import { easeTo, useAnimatedValue, useReducedMotion } from './motion';
+import { useReducedMotion } from './motion';
+import { ScalingPressable } from './ScalingPressable';
 import { useLongPress } from './useLongPress';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.98;
-const PRESS_MS = 120;
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -42,31 +35,25 @@ export function Touchable({
 }: TouchableProps) {
   const styles = useStyles();
   const isStill = useReducedMotion();
-  const scale = useAnimatedValue(1);
   const [isHovered, setHovered] = useState(false);
   const [isPressed, setPressed] = useState(false);
   const longPress = useLongPress(onLongPress);
 
-  const showPress = (pressed: boolean) => {
-    setPressed(pressed);
-    if (!isStill) easeTo(scale, pressed ? PRESSED_SCALE : 1, PRESS_MS).start();
-  };
-
   return (
-    <AnimatedPressable
+    <ScalingPressable
       {...keysForRole(role)}
       {...props}
       role={role}
-      onPressIn={() => showPress(true)}
-      onPressOut={() => showPress(false)}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       {...longPress}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      scale={isPressed && !isStill ? PRESSED_SCALE : 1}
       style={[
         feedback === 'dim' ? styles.ringOutside : styles.ringInside,
         style,
         (isHovered || isPressed) && !props.disabled && styles[feedback],
-        { transform: [{ scale }] },
       ]}
     />
   );

@@ -1,6 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
+export const PRESS_MS = 120;
+
 // Every control asks for the setting, so one subscription serves them all.
 let isMotionReduced = false;
 const listeners = new Set<() => void>();

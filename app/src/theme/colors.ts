@@ -74,4 +74,6 @@ const TONE_COLORS = {
 /** The colours that text and icons come in. */
 export type Tone = keyof typeof TONE_COLORS;
 
+export const TONES = Object.keys(TONE_COLORS) as Tone[];
+
 export const toneColor = (colors: Colors, tone: Tone) => colors[TONE_COLORS[tone]];

@@ -7,6 +7,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 import type { FontWeight } from './fontWeight';
+import { Ionicons } from './icons';
 
 const FACES = {
   Inter400: Inter_400Regular,
@@ -24,8 +25,8 @@ export function font(weight: FontWeight, italic = false): TextStyle {
   return { fontFamily };
 }
 
-/** True once text can be drawn. If Inter fails to load, the system's font takes its place. */
+/** True once text and icons can be drawn. If Inter fails to load, the system's font takes its place. */
 export function useFontsSettled(): boolean {
-  const [loaded, error] = useFonts(FACES);
+  const [loaded, error] = useFonts({ ...FACES, ...Ionicons.font });
   return loaded || error !== null;
 }

@@ -11,6 +11,7 @@ import vietnamese from '@fontsource-variable/inter/files/inter-vietnamese-wght-n
 import ranges from '@fontsource-variable/inter/unicode.json';
 import type { TextStyle } from 'react-native';
 import type { FontWeight } from './fontWeight';
+import { Ionicons } from './icons';
 
 const FAMILY = 'InterVariable';
 
@@ -31,6 +32,9 @@ for (const { unicodeRange, ...files } of SCRIPTS) {
     document.fonts.add(new FontFace(FAMILY, `url("${url}")`, descriptors));
   }
 }
+
+// With their font declared, icons keep their place from the first render, and appear as it arrives.
+Ionicons.loadFont().catch(() => undefined);
 
 export function font(weight: FontWeight, italic = false): TextStyle {
   return {
