@@ -1,5 +1,6 @@
 // Adds the service worker to Expo's web export, then compressed copies for the server to send.
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -9,6 +10,17 @@ const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|ico)$/;
 const FIRST_LOAD = /^(index|worker)-|\.(wasm|ttf)$/;
 
 const root = process.argv[2];
+
+/** The page waits for this script. Named by its content, it is cached without asking the server. */
+async function nameByContent(script) {
+  const hash = createHash('md5').update(await readFile(join(root, script)));
+  const name = script.replace(/\.js$/, `.${hash.digest('hex')}.js`);
+  const page = join(root, 'index.html');
+  await rename(join(root, script), join(root, name));
+  await writeFile(page, (await readFile(page, 'utf8')).replace(script, name));
+}
+
+await nameByContent('saved-theme.js');
 
 const { warnings } = await generateSW({
   globDirectory: root,

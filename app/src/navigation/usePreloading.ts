@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 import { preloadSheet } from '@/components/Sheet/Sheet';
+import { afterDrawing } from '@/services/afterDrawing';
 import { readChatsAhead } from '@/store/chat/threadThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { preloadChat } from './ChatRoute';
 
-/** Loads what other screens need, from the frame that draws Home, so that Home never waits for it. */
+/** Loads what other screens need once Home is drawn, so that Home never waits for it. */
 export function usePreloading() {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    const preload = () => {
+    afterDrawing(() => {
       void preloadChat().then(preloadSheet);
       // A chat that couldn't be read now is read when it is opened.
       dispatch(readChatsAhead()).catch(() => undefined);
-    };
-    const frame = requestAnimationFrame(preload);
-    return () => cancelAnimationFrame(frame);
+    });
   }, [dispatch]);
 }

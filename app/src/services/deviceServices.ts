@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { fetch } from 'expo/fetch';
 import { AppState } from 'react-native';
+import { afterDrawing } from './afterDrawing';
 import { createApi } from './api';
 import { openDeviceCache } from './cache/openDeviceCache';
 import { deleteFileCopies } from './fileCopies';
@@ -20,11 +21,8 @@ function onAppState(isActive: boolean, listener: () => void) {
 }
 
 export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Services {
-  // Left alone, netinfo would check reachability against a third party's address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-  });
+  // Left alone, netinfo would poll a third party's address. A sync tells if the server is in reach.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     api: (credentials) => createApi({ apiUrl, fetch, credentials }),
@@ -33,6 +31,7 @@ export function createDeviceServices({ apiUrl, billing }: DeviceOptions): Servic
     deleteFileCopies,
     newId: randomUUID,
     timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    afterDrawing,
     onConnectionChange: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onForeground: (listener) => onAppState(true, listener),

@@ -15,6 +15,7 @@ export interface Services {
   deleteFileCopies: () => void;
   newId: () => string;
   timeZone: () => string;
+  afterDrawing: (work: () => void) => void;
   onConnectionChange: (listener: (connected: boolean) => void) => Unsubscribe;
   onForeground: (listener: () => void) => Unsubscribe;
   /** In a browser, this is also the last call before the page closes or reloads. */

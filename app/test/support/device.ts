@@ -49,6 +49,7 @@ export class Device {
       deleteFileCopies: () => {
         this.fileCopies = [];
       },
+      afterDrawing: (work) => work(),
       onConnectionChange: (listener) => {
         this.connectionListeners.add(listener);
         return () => this.connectionListeners.delete(listener);

@@ -33,6 +33,7 @@ export function searchTerms(query: string): string[] {
 }
 
 export function matchesSearch(text: string, query: string): boolean {
+  if (query === '') return true;
   const folded = foldForSearch(text);
   return searchTerms(query).every((term) => folded.includes(term));
 }

@@ -13,3 +13,11 @@ const TYPE_NAMES: Record<ArtefactType, string> = {
 
 /** The text of a reply that delivers an artefact. */
 export const artefactLine = (type: ArtefactType, title: string) => `${TYPE_NAMES[type]}: ${title}`;
+
+/** What `artefactLine` was given, if the text is such a line. */
+export function readArtefactLine(text: string) {
+  const types = Object.keys(TYPE_NAMES) as ArtefactType[];
+  const type = types.find((each) => text.startsWith(artefactLine(each, '')));
+  if (!type || text.includes('\n')) return undefined;
+  return { type, title: text.slice(artefactLine(type, '').length) };
+}

@@ -34,7 +34,7 @@ export const BotRow = memo(function BotRow({
 }: BotRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const preview = usePreview(bot);
+  const preview = usePreview(bot, t);
   // From the store, so that a time turns into a weekday at midnight.
   const today = useAppSelector((state) => state.usage.deviceDay);
 

@@ -1,6 +1,6 @@
 import { clip, type Bot } from '@lorefinch/core';
+import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { plainText, replyWords } from '@/components/RichText/plainText';
 import { useCached } from '@/hooks/useCached';
 import { botTagline, messageText } from '@/i18n';
@@ -17,8 +17,7 @@ import { useAppSelector } from '@/store/hooks';
 const PARSED_LENGTH = 2000;
 const PREVIEW_LENGTH = 120;
 
-function useArtefactPreview(id: string | null | undefined) {
-  const { t } = useTranslation();
+function useArtefactPreview(id: string | null | undefined, t: TFunction) {
   useCached('artefact', id);
   const artefact = useAppSelector((state) => (id ? selectArtefact(state, id) : undefined));
   const score = useAppSelector((state) => (id ? selectLastAttempt(state, id)?.score : undefined));
@@ -29,12 +28,11 @@ function useArtefactPreview(id: string | null | undefined) {
     : t('home.artefact', named);
 }
 
-export function usePreview(bot: Bot) {
-  const { t } = useTranslation();
+export function usePreview(bot: Bot, t: TFunction) {
   const latest = useAppSelector((state) => selectLatestMessage(state, bot.id));
   const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
   const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
-  const artefact = useArtefactPreview(latest?.artefactId);
+  const artefact = useArtefactPreview(latest?.artefactId, t);
 
   const lastWords = useMemo(() => {
     if (!latest) return '';

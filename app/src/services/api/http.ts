@@ -1,5 +1,5 @@
 import { ERROR_STATUS, type ApiErrorBody } from '@lorefinch/core';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { Failure } from '../failure';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -35,10 +35,13 @@ async function readText(stream: ByteStream, onText: (text: string) => void) {
 }
 
 export function createHttp({ apiUrl, fetch, credentials }: HttpOptions) {
-  const client = axios.create({
-    baseURL: apiUrl,
-    headers: credentials ? { Authorization: `Bearer ${credentials.token}` } : {},
-  });
+  // Made for the first request, so that a launch doesn't wait for axios to load.
+  let instance: AxiosInstance | undefined;
+  const client = () =>
+    (instance ??= create({
+      baseURL: apiUrl,
+      headers: credentials ? { Authorization: `Bearer ${credentials.token}` } : {},
+    }));
 
   function refusal(body: unknown): Failure {
     // Any other answer comes from something in between, such as a proxy or a hotel's Wi-Fi page.
@@ -49,7 +52,7 @@ export function createHttp({ apiUrl, fetch, credentials }: HttpOptions) {
 
   async function request<Answer = undefined>(config: AxiosRequestConfig): Promise<Answer> {
     try {
-      const response = await client.request<Answer>({
+      const response = await client().request<Answer>({
         timeout: REQUEST_TIMEOUT_MS,
         responseType: 'json',
         transitional: { silentJSONParsing: false },
@@ -85,7 +88,7 @@ export function createHttp({ apiUrl, fetch, credentials }: HttpOptions) {
     } as unknown as AxiosRequestConfig['env'];
 
     try {
-      const response = await client.post<ByteStream>(url, data, {
+      const response = await client().post<ByteStream>(url, data, {
         adapter: 'fetch',
         env,
         responseType: 'stream',

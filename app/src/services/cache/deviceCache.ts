@@ -1,12 +1,15 @@
 import type { Session, Usage, User } from '@lorefinch/core';
+import type { DeviceRecords } from '../records';
 import { Database, type SqlConnection } from './database';
 import { migrate } from './migrations';
+import { OPENING_RECORDS } from './openingRecords';
 import { UserCache } from './userCache';
 
 export interface SavedSession extends Session {
   usage: Usage | null;
   cursor: string | null;
   hasSynced: boolean;
+  records: DeviceRecords;
 }
 
 /** The device's database: who is signed in, and a cache for each user who has data here. */
@@ -33,6 +36,7 @@ export class DeviceCache {
     return new UserCache(this.database, userId);
   }
 
+  /** In one query, since each is five trips to another thread and a launch waits for them all. */
   async savedSession(): Promise<SavedSession | undefined> {
     const [row] = await this.database.read<{
       token: string;
@@ -40,13 +44,16 @@ export class DeviceCache {
       usage: string | null;
       cursor: string | null;
       hasSynced: number;
-    }>('SELECT token, user, usage, cursor, hasSynced FROM accounts WHERE token IS NOT NULL');
+      records: string;
+    }>(`SELECT token, user, usage, cursor, hasSynced, (${OPENING_RECORDS}) AS records
+       FROM accounts WHERE token IS NOT NULL`);
     return (
       row && {
         ...row,
         user: JSON.parse(row.user) as User,
         usage: JSON.parse(row.usage ?? 'null') as Usage | null,
         hasSynced: row.hasSynced === 1,
+        records: JSON.parse(row.records) as DeviceRecords,
       }
     );
   }

@@ -10,6 +10,7 @@ import {
   type Stored,
 } from '../records';
 import type { Database, SqlValue } from './database';
+import { groupedByKind } from './groupedByKind';
 
 function rowsOf<K extends Kind>(kind: K, records: Stored<K>[] = []) {
   return records.map((record) => ({
@@ -185,11 +186,7 @@ export class UserCache {
 
   /** Like `bodies`, grouped by the query's `kind` column. A kind without rows is left out. */
   async byKind(query: string, ...values: SqlValue[]): Promise<DeviceRecords> {
-    const [records = {}] = await this.bodies<DeviceRecords>(
-      `SELECT json_group_object(kind, json(bodies)) AS body FROM (
-         SELECT kind, json_group_array(json(body)) AS bodies FROM (${query}) GROUP BY kind)`,
-      ...values,
-    );
+    const [records = {}] = await this.bodies<DeviceRecords>(groupedByKind(query), ...values);
     return records;
   }
 }

@@ -1,6 +1,5 @@
 import type { DeviceCache } from '@/services/cache/deviceCache';
 import { Drafts } from '@/services/cache/drafts';
-import { openingRecords } from '@/services/cache/openingRecords';
 import type { Turn } from '@/services/records';
 import type { Account, AsyncThunk, Thunk } from '../context';
 import { accountClosed, accountOpened } from '../events';
@@ -48,7 +47,7 @@ export const openSavedAccount =
       // A token left on the disk is only rejected again at the next launch.
       cache.forgetToken().catch(() => undefined);
     };
-    const { drafts = [], unconfirmed = [], turns = [], ...others } = await openingRecords(cache);
+    const { drafts = [], unconfirmed = [], turns = [], ...others } = saved.records;
     const records = { ...others, turns: turns.map(afterRestart) };
     const account: Account = {
       api: context.services.api({ token, onRejected }),
@@ -62,5 +61,5 @@ export const openSavedAccount =
     };
     context.account = account;
     dispatch(accountOpened({ user, usage, hasSynced, records }));
-    void dispatch(sync());
+    context.services.afterDrawing(() => void dispatch(sync()));
   };

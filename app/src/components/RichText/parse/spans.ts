@@ -8,7 +8,8 @@ import type { Marks, Span } from './types';
 
 const WEB_ADDRESS = /^https?:\/\/\S+$/i;
 
-const decoded = (text: string) => unshield(decodeHTMLStrict(text));
+// Most text has no entity, and so never needs their table unpacked.
+const decoded = (text: string) => unshield(text.includes('&') ? decodeHTMLStrict(text) : text);
 
 const proseSpans = (text: string, marks: Marks): Span[] =>
   text.split(TAGGED_CITATION).flatMap((piece, index) => {
