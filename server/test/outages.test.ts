@@ -4,7 +4,7 @@ import { startRelay } from '@lorefinch/dev-server/relay';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { PAYLOADS } from './support/artefacts.ts';
-import { eventually, textsOf } from './support/client.ts';
+import { eventually, tally, textsOf, times } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
 const site = await startSite();
@@ -127,21 +127,36 @@ describe('a database that is out of reach', () => {
   });
 });
 
-it.each(['cut', 'freeze'])(
-  'answers any address alike, without waiting, after a %s of mail',
-  async (fault) => {
+describe('a mail server', () => {
+  async function statusesOfResets(server, { email }) {
+    const ask = (address) => site.visitor.at(server).post('/auth/reset', { email: address });
+    return tally(await Promise.all([email, `not.${email}`].map(ask)));
+  }
+
+  it('that is down is a 503 for any address, and uses up no try', async () => {
+    const { relay, server } = await relayed('SMTP_URL', mailbox);
+    const account = await signUp();
+
+    relay.cut();
+    expect(await times(5, () => statusesOfResets(server, account))).toEqual(
+      Array(5).fill({ 503: 2 }),
+    );
+    relay.mend();
+
+    expect(await statusesOfResets(server, account)).toEqual({ 204: 2 });
+    expect((await mailbox.nextMail(account.email)).text).toMatch(/\d{6}/);
+  });
+
+  it('that is silent is not waited for until it fails', async () => {
     const { relay, server } = await relayed('SMTP_URL', mailbox);
     const failures = () => site.logs.filter(({ msg }) => msg === 'mailing a reset code failed');
     site.logs.length = 0;
-    relay[fault]();
 
-    for (const email of [(await signUp()).email, 'nobody@example.org']) {
-      const answer = await site.visitor.at(server).post('/auth/reset', { email });
-      expect(answer).toMatchObject({ status: 204, body: '' });
-    }
+    relay.freeze();
+    expect(await statusesOfResets(server, await signUp())).toEqual({ 204: 2 });
 
-    if (fault === 'freeze') expect(failures()).toEqual([]);
+    expect(failures()).toEqual([]);
     relay.cut();
     await eventually(failures).toHaveLength(1);
-  },
-);
+  });
+});

@@ -92,7 +92,10 @@ it('throttles guesses at a code', async () => {
 
 it('logs a mail that could not be sent, and answers as ever', async () => {
   const server = await addServer({
-    mailer: { send: () => Promise.reject(new Error('Mailbox full')) },
+    mailer: {
+      check: () => Promise.resolve(),
+      send: () => Promise.reject(new Error('Mailbox full')),
+    },
   });
   const { status } = await visitor
     .at(server)

@@ -6,13 +6,14 @@ import {
   type ResetConfirmInput,
   type ResetRequestInput,
 } from '@lorefinch/core';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { EntityManager } from 'typeorm';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Mailer } from '../mail/mailer.ts';
 import { Clock } from '../runtime/clock.ts';
+import { LOGGER, type Logger } from '../runtime/logger.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { ThrottleService } from '../throttle/throttle.service.ts';
 import { UserEntity } from '../users/user.entity.ts';
@@ -37,10 +38,15 @@ export class PasswordResetService {
     private readonly mailer: Mailer,
     private readonly clock: Clock,
     private readonly work: PendingWork,
+    @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
   /** Returns before the address is looked up, so neither the answer nor its time can differ. */
   async request(input: ResetRequestInput): Promise<void> {
+    await this.mailer.check().catch((error: unknown) => {
+      this.logger.error({ error }, 'the mail server is out of reach');
+      throw new ApiError('unavailable', "Mail can't be sent right now. Try again shortly.");
+    });
     await this.throttle.spend('resetMail', input.email);
     this.work.inBackground('mailing a reset code', this.mailCode(input));
   }

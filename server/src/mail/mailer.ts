@@ -6,4 +6,6 @@ export interface Mail {
 
 export abstract class Mailer {
   abstract send(mail: Mail): Promise<void>;
+  /** Rejects if it soon shows that no mail can be sent. It sends nothing. */
+  abstract check(): Promise<void>;
 }
