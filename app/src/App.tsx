@@ -12,6 +12,7 @@ import { i18n } from '@/i18n/config';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashBoundary } from '@/screens/StartUp/CrashBoundary';
 import { StartUpGate } from '@/screens/StartUp/StartUpGate';
+import { warmUp } from '@/screens/StartUp/warmUp';
 import { createDeviceServices, type DeviceOptions } from '@/services/deviceServices';
 import type { Releases } from '@/services/releases';
 import { createStore } from '@/store/createStore';
@@ -51,7 +52,7 @@ export function App({ apiUrl, billing, releases }: DeviceOptions & { releases?: 
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <PersistGate persistor={persistor}>
+            <PersistGate persistor={persistor} onBeforeLift={warmUp}>
               <ReleaseProvider releases={releases}>
                 <ThemedApp />
               </ReleaseProvider>
