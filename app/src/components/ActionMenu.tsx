@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { Platform } from 'react-native';
+import { useAfterDismissal } from '@/hooks/useAfterDismissal';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 import { ListCard, ListRow } from './ListRow';
@@ -25,22 +24,15 @@ interface ActionMenuProps {
 }
 
 export function ActionMenu({ visible, title, actions, needsServer, onClose }: ActionMenuProps) {
-  const waitingAction = useRef<MenuAction>(undefined);
+  const { run, onDismiss } = useAfterDismissal();
 
   const choose = (action: MenuAction) => {
     onClose();
-    // iOS refuses to present a dialog while another is still leaving.
-    if (Platform.select({ ios: true, web: action.takesFocus })) waitingAction.current = action;
-    else action.onPress();
-  };
-
-  const runWaitingAction = () => {
-    waitingAction.current?.onPress();
-    waitingAction.current = undefined;
+    run(action.onPress, action.takesFocus);
   };
 
   return (
-    <Dialog visible={visible} title={title} onClose={onClose} onDismiss={runWaitingAction}>
+    <Dialog visible={visible} title={title} onClose={onClose} onDismiss={onDismiss}>
       {needsServer && <NeedsServer />}
       <ListCard role="menu" aria-label={title}>
         {actions.map((action) => (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAfterDismissal } from '@/hooks/useAfterDismissal';
 import { makeStyles } from '@/theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -19,6 +20,8 @@ interface ConfirmDialogProps {
   /** Why the confirmed action failed. */
   error?: string;
   needsServer?: boolean;
+  /** It then closes, by `onCancel`, before an action that may close the dialog beneath. */
+  isOverDialog?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -33,13 +36,21 @@ export function ConfirmDialog({
   loading,
   error,
   needsServer,
+  isOverDialog,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { run, onDismiss } = useAfterDismissal();
+
+  const closeAndConfirm = () => {
+    onCancel();
+    run(onConfirm);
+  };
+
   return (
-    <Dialog kind="alert" visible={visible} title={title} onClose={onCancel}>
+    <Dialog kind="alert" visible={visible} title={title} onClose={onCancel} onDismiss={onDismiss}>
       <Text tone="muted">{message}</Text>
       {needsServer && <NeedsServer />}
       <Notice message={error} />
@@ -54,7 +65,7 @@ export function ConfirmDialog({
           variant="danger"
           label={confirmLabel}
           loading={loading}
-          onPress={onConfirm}
+          onPress={isOverDialog ? closeAndConfirm : onConfirm}
           style={styles.answer}
         />
       </View>

@@ -40,7 +40,7 @@ function SetAsideCard({ entry }: { entry: OutboxEntry }) {
       <Text variant="small" selectable numberOfLines={6}>
         {textOf(change)}
       </Text>
-      <Notice message={retry.error ?? (refusal && failureText(refusal))} />
+      <Notice message={retry.error ?? discard.error ?? (refusal && failureText(refusal))} />
       <View style={styles.actions}>
         <Button variant="link" label={t('notes.copy')} onPress={() => copy(textOf(change))} />
         <Button
@@ -51,12 +51,11 @@ function SetAsideCard({ entry }: { entry: OutboxEntry }) {
         <Button small label={t('common.tryAgain')} loading={retry.isRunning} onPress={retry.run} />
       </View>
       <ConfirmDialog
+        isOverDialog
         visible={isAsking}
         title={t('common.setAside.discardTitle')}
         message={t('common.setAside.discardMessage')}
         confirmLabel={t('common.setAside.discard')}
-        loading={discard.isRunning}
-        error={discard.error}
         onConfirm={discard.run}
         onCancel={() => setAsking(false)}
       />

@@ -62,6 +62,7 @@ export function PasteDialog({ earlier, onAdd, onClose }: PasteDialogProps) {
       </Card>
       <Button label={t('sources.paste.add')} onPress={() => void submit()} />
       <ConfirmDialog
+        isOverDialog
         visible={isClosing || guard.isAsking}
         title={t('sources.paste.discard')}
         message={t('editor.discard.message')}
