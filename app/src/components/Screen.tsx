@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { makeStyles, space } from '@/theme';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 
 export type ScreenScroller = ComponentRef<typeof KeyboardAwareScrollView>;
 
@@ -40,6 +40,8 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      // The scroller makes its own room for the keyboard, so shrinking it would make that twice.
+      enabled={!scroll}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={column}>{header}</View>
@@ -55,7 +57,11 @@ export function Screen({
       ) : (
         <View style={[column, styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer ? <View style={[column, styles.footer, foot]}>{footer}</View> : null}
+      {footer ? (
+        <KeyboardStickyView enabled={scroll} style={[column, styles.footer, foot]}>
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -73,5 +79,10 @@ const useStyles = makeStyles(({ colors, column, size }) => ({
     paddingTop: space.xs,
     paddingBottom: space.sm,
   },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.sm,
+    backgroundColor: colors.background,
+  },
 }));

@@ -11,7 +11,7 @@ import { keyOfRow, type Row } from './threadRows';
 const TYPICAL_ROW_HEIGHT = 200;
 // On the web the list is a plain element, which is handed any prop that the list doesn't know.
 const KEYBOARD_PROPS = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled' as const },
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 const kindOfRow = (row: Row) => row.kind;
 
