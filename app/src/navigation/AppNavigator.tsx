@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StreakCelebration } from '@/components/Progress/StreakCelebration';
 import { ChatRoute } from './ChatRoute';
@@ -32,12 +34,15 @@ const JoinScreen = lazyScreen((screens) => screens.JoinScreen);
 export function AppNavigator() {
   const { t } = useTranslation();
   usePreloading();
+  // A phone keeps the last link, which would open again for whoever signs in next.
+  useEffect(() => clearInitialURL, []);
 
   return (
     <NavigationRoot linking={appLinking}>
       <Stack.Navigator
         layout={(props) => <SidebarLayout {...props} />}
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a drag to the right anywhere goes back, and cards and maps need that drag.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Chat" component={ChatRoute} />

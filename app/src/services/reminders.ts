@@ -45,7 +45,7 @@ export const reminders: Reminders | null = {
     await setChannel(channelName);
     await Notifications.scheduleNotificationAsync({
       identifier: IDENTIFIER,
-      content: { title, body },
+      content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
         channelId: CHANNEL_ID,

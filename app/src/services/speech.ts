@@ -43,6 +43,8 @@ export function speak(text: string, onEnd: (outcome: 'done' | 'failed') => void)
   sentences.forEach((sentence, index) =>
     Speech.speak(sentence, {
       language,
+      // In the app's own session, an iPhone's silent switch would mute it.
+      useApplicationAudioSession: false,
       onDone: () => {
         if (index === sentences.length - 1) end('done');
       },

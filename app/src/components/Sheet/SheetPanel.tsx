@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Scrim } from '../Scrim';
 
 export interface SheetPanelProps {
   height: number;
@@ -18,7 +19,9 @@ const Handle = () => use(HeadContext);
 export function SheetPanel({ height, head, onClose, children }: SheetPanelProps) {
   const snapPoints = useMemo(() => [height], [height]);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView>
+      {/* On Android this root lets no tap through to the shade behind it. */}
+      <Scrim onPress={onClose} style={StyleSheet.absoluteFill} />
       <HeadContext value={head}>
         <BottomSheet
           accessible={false}
@@ -41,5 +44,3 @@ export function SheetPanel({ height, head, onClose, children }: SheetPanelProps)
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1, pointerEvents: 'box-none' } });
