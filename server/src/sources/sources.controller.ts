@@ -54,6 +54,7 @@ export class SourcesController {
             required: ['file'],
             properties: {
               id: { type: 'string', format: 'uuid' },
+              name: { type: 'string', description: "Takes the place of the file's own name." },
               file: { type: 'string', format: 'binary' },
             },
           },

@@ -16,6 +16,7 @@ import {
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import type { Request } from 'express';
+import { string } from 'yup';
 import { ApiError } from '../http/api-error.ts';
 import { requireValid } from '../http/validation.pipe.ts';
 import { toStorable } from '../model/storable-text.ts';
@@ -26,7 +27,7 @@ export type NewSource = PastedSourceInput | { id?: string; name: string; bytes: 
 /** Room for a form's boundaries, headers and other fields. */
 const ENVELOPE_BYTES = 16 * 1024;
 
-const uploadFieldsSchema = pastedSourceInputSchema.pick(['id']);
+const uploadFieldsSchema = pastedSourceInputSchema.pick(['id']).shape({ name: string() });
 
 const tooLarge = () =>
   refusal('file_too_large', `This file is too large: the limit is ${MAX_FILE_BYTES / 2 ** 20} MB.`);
@@ -59,8 +60,8 @@ export const SentSource = createParamDecorator((_data: unknown, context): NewSou
   const { file, body } = request;
   if (!request.is('multipart')) return requireValid(pastedSourceInputSchema, body);
   if (!file) throw ApiError.ofFields({ file: problem('required') });
-  const { id } = requireValid(uploadFieldsSchema, { ...body });
-  return { id, name: shortName(toStorable(file.originalname)), bytes: file.buffer };
+  const { id, name } = requireValid(uploadFieldsSchema, { ...body });
+  return { id, name: shortName(toStorable(name || file.originalname)), bytes: file.buffer };
 });
 
 /** Keeps the extension, since a text file is known by it. */

@@ -19,6 +19,8 @@ export interface Transfer {
 function formOf(id: string, { file, uri, name, mimeType }: PickedFile) {
   const form = new FormData();
   form.append('id', id);
+  // React Native percent-encodes the name that goes with the file.
+  form.append('name', name);
   // A browser gives the file itself. React Native's FormData reads it from its address.
   const onDevice = { uri, name, type: mimeType ?? 'application/octet-stream' };
   form.append('file', file ?? (onDevice as unknown as Blob));
