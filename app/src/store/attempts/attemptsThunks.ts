@@ -14,6 +14,7 @@ import { enqueue } from '../outbox/outboxThunks';
 import { foreseeItems } from '../reviews/foresee';
 import type { RootState } from '../rootReducer';
 import { signedInUser } from '../session/signedInUser';
+import { zoneOf } from '../usage/usageSlice';
 import { selectReported } from './attemptsSlice';
 
 function heldQuiz(state: RootState, id: string) {
@@ -41,7 +42,7 @@ export const recordAttempt =
       title,
       topic,
       timerSec: input.timerSec ?? null,
-      day: localDay(new Date(input.finishedAt), user.timeZone),
+      day: localDay(new Date(input.finishedAt), zoneOf(user)),
     };
     const missed = marks.filter(({ isRight }) => !isRight).map((mark) => mark.questionIndex);
     const miss = { id: attempt.id, day: attempt.day, at: attempt.finishedAt };

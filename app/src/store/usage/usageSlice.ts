@@ -1,4 +1,11 @@
-import { DAILY_AI_CALLS, endOfLocalDay, type Day, type Usage } from '@lorefinch/core';
+import {
+  DAILY_AI_CALLS,
+  endOfLocalDay,
+  isTimeZone,
+  type Day,
+  type Usage,
+  type User,
+} from '@lorefinch/core';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { formatISO } from 'date-fns/formatISO';
 import { accountOpened, changesApplied } from '../events';
@@ -6,6 +13,9 @@ import { selectUser } from '../session/sessionSlice';
 
 export const deviceDay = (instant: Date | string = new Date()): Day =>
   formatISO(instant, { representation: 'date' });
+
+/** A phone may not know the zone that another device gave the account. Its next sync replaces it. */
+export const zoneOf = ({ timeZone }: User) => (isTimeZone(timeZone) ? timeZone : 'UTC');
 
 interface UsageState {
   deviceDay: Day;
@@ -47,7 +57,7 @@ export const selectAllowance = createSelector(
     if (!user) return null;
     const used = latest?.date === today ? latest.aiCalls : 0;
     const limit: number = DAILY_AI_CALLS[user.plan];
-    const resetsAt = endOfLocalDay(today, user.timeZone).toISOString();
+    const resetsAt = endOfLocalDay(today, zoneOf(user)).toISOString();
     return { used, limit, left: Math.max(limit - used, 0), resetsAt };
   },
 );
