@@ -10,14 +10,13 @@ import { selectAttempts, selectLastAttempt, selectReported } from '@/store/attem
 import { recordAttempt, setReported } from '@/store/attempts/attemptsThunks';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
 import { sendMessage, sendTurn, stopReply } from '@/store/chat/turnThunks';
-import { commit } from '@/store/commit';
 import { selectWaiting } from '@/store/outbox/outboxSlice';
 import { selectStreak } from '@/store/progress/studyDaysSlice';
+import { openRun } from '@/store/quiz/runThunks';
 import { readFromCache } from '@/store/readings/readFromCache';
 import { sync } from '@/store/sync/syncThunks';
 import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
 
-const PATIENCE = { timeout: 20_000 };
 const REQUEST = { artefactType: 'quiz', topic: 'Squares', questionCount: 5 };
 const questions = [4, 5, 6, 7, 8].map((n) => ({
   prompt: `What is ${n} squared?`,
@@ -36,9 +35,7 @@ async function learnerInQuiz() {
   });
   await device.run(sync());
   const [{ id }] = device.select(selectArtefactsOfBot, bot.id);
-  await device.run((dispatch, _, context) =>
-    dispatch(commit(context.account, { changed: { quizRuns: [{ id, botId: bot.id }] } })),
-  );
+  await device.run(openRun({ id, botId: bot.id, timerSec: null, questionIndexes: null }));
   return { account, bot, device, id };
 }
 
@@ -57,11 +54,9 @@ async function learnerInBuild() {
   const json = JSON.stringify({ title: 'Squares', questions });
   const cut = json.indexOf('What is 6');
   stack.model.queue({ chunks: [json.slice(0, cut), hold, json.slice(cut)] });
-  const sent = device.run(sendMessage(bot.id, 'Quiz me', REQUEST));
+  const sent = device.start(sendMessage(bot.id, 'Quiz me', REQUEST));
   const liveId = () => device.select(selectLiveTurn, bot.id)?.artefactId;
-  await expect
-    .poll(() => device.select(selectArtefact, liveId())?.payload.questions, PATIENCE)
-    .toHaveLength(2);
+  await device.until((state) => selectArtefact(state, liveId())?.payload.questions.length === 2);
   return { bot, device, hold, sent, id: liveId() };
 }
 
@@ -86,7 +81,6 @@ it('grades an attempt and a report offline as the server then does, once', async
   expect(device.select(selectQuizRun, id)).toBeUndefined();
   expect(device.select(selectStreak).current).toBe(1);
 
-  await device.run(sync());
   stack.faults.clear();
   await device.run(sync());
   expect(device.select(selectWaiting)).toEqual([]);
@@ -110,11 +104,11 @@ it('deletes a quiz with its run and reports', async () => {
   expect(left()).toEqual([undefined, undefined, []]);
 });
 
-it('keeps the score of a deleted quiz', async () => {
+it('keeps the score of a deleted quiz, even one that had yet to be sent', async () => {
   const { device, id } = await learnerInQuiz();
+  stack.faults.add({ drop: 'request', times: 1 });
   await device.run(fourOfFive(id));
   await device.run(deleteArtefact(id));
-  await device.run(sync());
   expect(device.select(selectAttempts)).toMatchObject([{ artefactId: null, score: 80 }]);
 });
 
@@ -138,7 +132,8 @@ it.each([
   await interrupt(device, bot);
   await sent;
   await device.run(readFromCache('artefact', id));
-  await expect.poll(() => device.select(selectArtefact, id).building, PATIENCE).toBe(false);
+  await device.untilSettled();
+  expect(device.select(selectArtefact, id).building).toBe(false);
   expect(device.select(selectArtefact, id).payload.questions).toHaveLength(2);
   expect(await device.chat(bot)).toMatchObject([{ state: 'done', artefactId: id }]);
 });

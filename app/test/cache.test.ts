@@ -1,14 +1,13 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { readChatsAhead } from '@/store/chat/threadThunks';
-import { accountDrafts } from '@/store/drafts';
 import { sync } from '@/store/sync/syncThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { learnerOnDevice, stack } from './support/device.ts';
 
 it('keeps the latest draft through an expired session and a restart', async () => {
   const { account, device } = await learnerOnDevice();
-  const drafts = device.run(accountDrafts());
+  const { drafts } = device.account;
   for (const text of ['H', 'Ha', 'Half']) drafts.set({ id: 'kept', text });
   for (const text of ['Sent', '']) drafts.set({ id: 'cleared', text });
   stack.faults.add({ error: 'unauthorized', times: 1 });
@@ -16,16 +15,30 @@ it('keeps the latest draft through an expired session and a restart', async () =
   await device.restart();
   await device.signIn(account);
 
-  expect(device.run(accountDrafts()).get('kept')).toBe('Half');
-  expect(device.run(accountDrafts()).get('cleared')).toBe('');
+  expect(device.account.drafts.get('kept')).toBe('Half');
+  expect(device.account.drafts.get('cleared')).toBe('');
+});
+
+it('writes a draft two seconds after its first keystroke, and its removal at once', async () => {
+  const { device } = await learnerOnDevice();
+  const { drafts, cache } = device.account;
+  const writtenAfter = async (text, ms) => {
+    drafts.set({ id: 'typed', text });
+    await device.passTime(ms);
+    return (await cache.find('drafts', 'typed'))?.text;
+  };
+
+  expect(await writtenAfter('H', 1_999)).toBeUndefined();
+  expect(await writtenAfter('Ha', 1)).toBe('Ha');
+  expect(await writtenAfter('', 0)).toBeUndefined();
 });
 
 it('writes the drafts as the app leaves the foreground', async () => {
   const { device } = await learnerOnDevice();
-  onTestFinished(device.run(watchDevice()));
+  onTestFinished(device.start(watchDevice()));
   const { drafts, cache } = device.account;
   for (const text of ['H', 'Ha', 'Half']) drafts.set({ id: 'kept', text });
-  device.backgroundListeners.forEach((tell) => tell());
+  device.system.emit('background');
 
   expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half' }]);
 });
@@ -51,7 +64,7 @@ it('searches a chat for every word, blind to case and accents, newest first', as
     await account.call('POST', '/messages', { botId: bot.id, text });
   }
   await device.run(sync());
-  const cache = device.run((_dispatch, _getState, context) => context.account.cache);
+  const { cache } = device.account;
   const found = async (query) =>
     (await cache.searchMessages(bot.id, query, 9)).map(({ text }) => text);
 

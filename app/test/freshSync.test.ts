@@ -18,7 +18,7 @@ it('syncs afresh from a refused cursor, across a restart, and loses no work', as
   const lostNote = { ...note, id, revision: id, botId: lostBot.id, text: 'After the backup' };
   const changed = { bots: [lostBot], notes: [lostNote] };
   await device.run(commit(device.account, { changed, cursor: 'unknown' }));
-  void device.run(sendMessage(bot.id, 'Unsent message'));
+  void device.start(sendMessage(bot.id, 'Unsent message'));
   await device.run(saveNote({ botId: lostBot.id, text: 'Unsent note' }));
 
   await device.restart();

@@ -19,8 +19,7 @@ const questions = [2, 3, 4, 5, 6].map((n) => ({
 }));
 
 const HISTORY = ['bots', 'messages', 'artefacts', 'attempts', 'reviewItems'];
-const cached = (device, kind) =>
-  device.run((_dispatch, _getState, { account }) => account.cache.all(kind));
+const cached = (device, kind) => device.account.cache.all(kind);
 
 async function syncedCounts(device) {
   await device.run(sync());
@@ -44,7 +43,6 @@ async function studentInLesson() {
   const student = await createAccount(stack.url);
   const device = await deviceOf(student);
   await device.run(joinLesson(joinCode));
-  await device.run(sync());
 
   const study = async () => {
     await device.run(saveNote({ botId, text: 'Six cubed is 216' }));
@@ -60,7 +58,6 @@ async function studentInLesson() {
 async function studyUnsent({ device, study }, meanwhile?) {
   stack.faults.add({ route: /POST .(notes|attempts)/, drop: 'request' });
   await study();
-  await device.run(sync());
   await meanwhile?.();
   stack.faults.clear();
 }
@@ -105,7 +102,6 @@ it('shows a teacher’s edit, and keeps the lesson once it is unpublished', asyn
 it('lists only the new version of a corrected quiz, and keeps the score on the old', async () => {
   const { teacher, device, botId, quiz, study } = await studentInLesson();
   await study();
-  await device.run(sync());
   const desk = await deviceOf(teacher);
   const corrected = await desk.run(
     saveQuiz(quiz.id, questions.with(0, { ...questions[0], prompt: 'What is 2 × 2 × 2?' })),
@@ -122,7 +118,6 @@ it('keeps the scores of an unshared quiz, sent or not', async () => {
   const lesson = await studentInLesson();
   const { teacher, device, quiz, study } = lesson;
   await study();
-  await device.run(sync());
   await studyUnsent(lesson, () => teacher.call('DELETE', `/artefacts/${quiz.id}/share`));
   expect(await syncedCounts(device)).toEqual({ bots: 1, attempts: 2 });
   expect(await cached(device, 'outbox')).toEqual([]);
@@ -135,7 +130,6 @@ it('keeps a student’s notes, sent or not, and their streak when the lesson is 
   const lesson = await studentInLesson();
   const { teacher, device, botId, study } = lesson;
   await study();
-  await device.run(sync());
   await studyUnsent(lesson, () => teacher.call('DELETE', `/bots/${botId}`));
   expect(await syncedCounts(device)).toEqual({});
   expect(await cached(device, 'notes')).toMatchObject([{ botId: null }, { botId: null }]);

@@ -1,5 +1,5 @@
 import { createAccount } from '@lorefinch/dev-server/client';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { dueItems } from '@/services/cache/reviewQueries';
 import { recordAttempt, setReported } from '@/store/attempts/attemptsThunks';
 import { sendMessage, sendTurn } from '@/store/chat/turnThunks';
@@ -129,14 +129,14 @@ it('schedules a card by all of its waiting reviews', async () => {
 it('keeps a message sent offline as failed through a restart, and delivers it once', async () => {
   const { account, bot, device, network } = await learnerWithFourWaiting();
   await network.flow();
-  void device.run(sendMessage(bot.id, 'What is a cell?'));
+  void device.start(sendMessage(bot.id, 'What is a cell?'));
   await network.fail(network.calls[0]);
   await device.restart();
   await network.flow();
   const [{ id, text, state }] = await device.chat(bot);
   expect([text, state]).toEqual(['What is a cell?', 'failed']);
 
-  void device.run(sendTurn({ id, text, botId: bot.id }));
+  void device.start(sendTurn({ id, text, botId: bot.id }));
   await network.flow();
   await network.copies.at(-1).send();
   expect(await device.chat(bot)).toMatchObject([{ state: 'done' }]);
@@ -146,11 +146,9 @@ it('keeps a message sent offline as failed through a restart, and delivers it on
 
 it('backs off from a failing server, but tries at once on reconnect, foreground and launch', async () => {
   const { device, network } = await learnerWithFourWaiting();
-  onTestFinished(device.run(watchDevice()));
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  onTestFinished(() => void vi.useRealTimers());
+  onTestFinished(device.start(watchDevice()));
   const reconnect = () =>
-    [false, true].forEach((isUp) => device.connectionListeners.forEach((tell) => tell(isUp)));
+    [false, true].forEach((isUp) => device.system.emit('connection', isUp));
   const failFlush = async () => {
     expect(callsOf(device)).toEqual(['attempts.create']);
     await network.fail(network.calls[0]);
@@ -160,19 +158,19 @@ it('backs off from a failing server, but tries at once on reconnect, foreground 
   await failFlush();
   for (const seconds of [2, 4, 8, 16, 32, 60, 60]) {
     await failFlush();
-    await vi.advanceTimersByTimeAsync(seconds * 1000 - 1);
+    await device.passTime(seconds * 1000 - 1);
     expect(callsOf(device)).toEqual([]);
-    await vi.advanceTimersByTimeAsync(1);
+    await device.passTime(1);
   }
   // A reconnect during a try that then fails is not lost.
   reconnect();
   await failFlush();
 
-  const foreground = () => device.foregroundListeners.forEach((tell) => tell());
+  const foreground = () => device.system.emit('foreground');
   for (const trigger of [reconnect, foreground, () => device.restart()]) {
     await failFlush();
     await trigger();
-    await vi.advanceTimersByTimeAsync(0);
+    await device.untilIdle();
   }
   await failFlush();
 });

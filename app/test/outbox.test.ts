@@ -30,8 +30,7 @@ async function learnerWithNote() {
 async function whileApart(device, offline, elsewhere) {
   stack.faults.add({ drop: 'request' });
   await offline();
-  await device.run(sync());
-  device.switchOff();
+  await device.switchOff();
   stack.faults.clear();
   await elsewhere();
   await device.switchOn();
@@ -46,7 +45,6 @@ it.each([{ drop: 'request' }, { drop: 'answer' }, { error: 'internal' }, { error
       editNote(await device.run(saveNote({ botId: bot.id, text: 'Rough' })), 'Neat'),
     );
     await device.run(deleteNote(note));
-    await device.run(sync());
     await device.restart();
     expect(await textsOn(device)).toEqual(['Neat']);
     expect(device.select(selectWaiting)).toHaveLength(3);
@@ -146,7 +144,6 @@ it('sets refused changes aside, to retry or discard, and sends what is behind th
   expect(setAside.map(({ change }) => change.note.text)).toEqual(['A', 'B']);
   await device.run(retryEntry(setAside[0]));
   await device.run(discardEntry(setAside[1]));
-  await device.run(sync());
   expect(device.select(selectSetAside)).toEqual([]);
   expect(await textsOnServer(account)).toEqual(['A', 'C']);
 });
@@ -155,7 +152,6 @@ it('holds a change through an expired session', async () => {
   const { account, bot, device } = await learnerOnDevice();
   stack.faults.add({ route: /POST .notes/, times: 1, error: 'unauthorized' });
   await device.run(saveNote({ botId: bot.id, text: 'Held' }));
-  await device.run(sync());
   expect(device.select(selectSessionPhase)).toBe('signedOut');
   await device.signIn(account);
   expect(await textsOnServer(account)).toEqual(['Held']);
@@ -171,7 +167,7 @@ it('shows nothing as saved that the disk refused', async () => {
 it('reads no note at launch, and every one when they are asked for', async () => {
   const { device, note } = await learnerWithNote();
   const notes = Array.from({ length: 600 }, () => ({ ...note, id: randomUUID() }));
-  await device.run((dispatch, _, { account }) => dispatch(commit(account, { changed: { notes } })));
+  await device.run(commit(device.account, { changed: { notes } }));
   expect((await device.restart()).select(selectNotes)).toEqual([]);
   expect(await notesOn(device)).toHaveLength(601);
 });

@@ -41,10 +41,9 @@ it('exports notes under their bots, with those of deleted bots last', async () =
 
 it('deletes every row and preference on the device, but only for the right password', async () => {
   const { account, bot, device } = await learnerOnDevice();
-  device.run(chooseTheme('dark'));
-  device.run(chooseLanguage('en'));
+  await device.run(chooseTheme('dark'));
+  await device.run(chooseLanguage('en'));
   await device.run(saveNote({ botId: bot.id, text: 'Mine' }));
-  await device.run(sync());
 
   await expect(device.run(deleteAccount({ password: 'a wrong guess' }))).rejects.toMatchObject({
     problems: { password: 'wrong_password' },

@@ -61,7 +61,7 @@ it('shows, with unsent work, the figures that the server gives once it has that 
 
   stack.reset();
   await device.run(sync());
-  await expect.poll(() => device.select(selectWaiting), { timeout: 20_000 }).toEqual([]);
+  expect(device.select(selectWaiting)).toEqual([]);
   const { scoresNeeded, ...figures } = shown;
   const served = await account.call('GET', '/progress');
   expect([figures.quizzesTaken, scoresNeeded]).toEqual([24, 0]);

@@ -17,7 +17,7 @@ vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' 
 const DAY_MS = 86_400_000;
 
 let account, bot, device, stopWatching;
-const watch = () => (stopWatching = device.run(watchReminder(device.store)));
+const watch = () => (stopWatching = device.start(watchReminder(device.store)));
 const scheduled = () => [...phone.scheduled.values()];
 
 beforeEach(async () => {
@@ -32,14 +32,13 @@ it('has one daily reminder after three saves and a restart, and asks only on sav
   for (const time of ['07:15', '21:00', '00:05']) await device.run(setReminder(time));
   const before = scheduled()[0];
 
-  const preferences = JSON.stringify(device.store.getState().preferences);
-  device.storage = { ...device.storage, getItem: async () => JSON.stringify({ preferences }) };
   stopWatching();
   await device.restart();
-  await expect.poll(() => device.select(selectReminderTime)).toBe('00:05');
+  expect(device.select(selectReminderTime)).toBe('00:05');
   watch();
+  await device.untilIdle();
 
-  await expect.poll(() => scheduled()[0]).not.toBe(before);
+  expect(scheduled()[0]).not.toBe(before);
   expect(scheduled()).toMatchObject([{ trigger: { type: 'daily', hour: 0, minute: 5 } }]);
   expect([...phone.channels]).toEqual([before.trigger.channelId]);
   expect(phone.timesAsked).toBe(3);
@@ -60,20 +59,21 @@ it.each([
   await device.run(setReminder('18:00'));
   expect(scheduled()).toHaveLength(1);
   await device.run(action());
-  await expect.poll(scheduled).toEqual([]);
+  expect(scheduled()).toEqual([]);
 });
 
 it('is renewed on a return to the app, and in a new language', async ({ onTestFinished }) => {
   await device.run(setReminder('18:00'));
-  await device.run(sync());
   phone.scheduled.clear();
-  device.foregroundListeners.forEach((listener) => listener());
-  await expect.poll(scheduled).toHaveLength(1);
+  device.system.emit('foreground');
+  await device.untilIdle();
+  expect(scheduled()).toHaveLength(1);
 
   onTestFinished(() => void i18n.changeLanguage('en'));
   i18n.addResource('eo', 'translation', 'reminder.notification.title', 'Saluton');
   await i18n.changeLanguage('eo');
-  await expect.poll(scheduled).toMatchObject([{ content: { title: 'Saluton' } }]);
+  await device.untilIdle();
+  expect(scheduled()).toMatchObject([{ content: { title: 'Saluton' } }]);
 });
 
 it('answers each tap once, also the one that launched the app', async () => {

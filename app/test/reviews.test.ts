@@ -15,9 +15,8 @@ import { learnerOnDevice, stack } from './support/device.ts';
 
 const DAY_MS = 86_400_000;
 
-const read = (device, query) => device.run((_, __, { account }) => query(account.cache));
 const logsOn = async (device) =>
-  (await read(device, (cache) => cache.all('reviewItems'))).map(({ log }) =>
+  (await device.account.cache.all('reviewItems')).map(({ log }) =>
     log.map(({ rating }) => rating),
   );
 
@@ -58,7 +57,6 @@ test('a backlog comes 30 at a time, the most overdue first, even across a restar
   for (let turn = 1; turn < 30; turn += 1) await device.run(finishTask(turn, 'knew'));
   expect(device.select(selectReviewSitting).task).toBeUndefined();
   expect(await open()).toMatchObject({ knownCount: 0, queue: [{}, {}] });
-  await device.run(sync());
 });
 
 test('a double tap rates once, a restart sends the rating, and Undo then leaves it', async () => {
@@ -68,7 +66,6 @@ test('a double tap rates once, a restart sends the rating, and Undo then leaves 
   expect(await logsOn(device)).toEqual([]);
 
   await device.restart();
-  await device.run(sync());
   await device.run(readFromCache('artefact', deck.id));
   await device.run(undoRating(deck));
   expect(device.select(selectDeckRun, deck.id).ratings).toHaveLength(1);
@@ -77,14 +74,13 @@ test('a double tap rates once, a restart sends the rating, and Undo then leaves 
 
 test('a waiting review of a deleted card leaves the queue, and is dropped quietly', async () => {
   const { device, deck } = await learnerWithDeck(2);
-  const queued = () => read(device, (cache) => comingDays(cache, '2000-01-01'));
+  const queued = () => comingDays(device.account.cache, '2000-01-01');
   await device.run(rateCard(deck, 0, 'again'));
   expect(await queued()).toMatchObject([{ count: 1 }]);
 
   await device.run(saveDeck(deck.id, deck.payload.cards.slice(1)));
   expect(await queued()).toEqual([]);
   await device.run(releaseHeld());
-  await device.run(sync());
   expect(device.select(outbox.selectAll)).toEqual([]);
   expect(await logsOn(device)).toEqual([]);
 });
@@ -112,7 +108,7 @@ test.each([
   stack.faults.clear();
   stack.faults.add({ route: /POST \/attempts/, error: 'internal' });
   await device.run(sync());
-  await expect.poll(() => device.run(sync()).then(() => logsOn(device))).toEqual(logs);
+  expect(await logsOn(device)).toEqual(logs);
 
   stack.faults.clear();
   await device.run(sync());

@@ -78,9 +78,8 @@ it('makes one bot, with the latest fields, when the first answer was lost', asyn
 it('tells the server of a new time zone, and of a theme chosen offline', async () => {
   const { account, device } = await learnerOnDevice();
   stack.faults.add({ drop: 'request' });
-  device.run(chooseTheme('dark'));
   device.timeZone = 'Asia/Tokyo';
-  await device.run(sync());
+  await device.run(chooseTheme('dark'));
   stack.faults.clear();
   await device.run(sync());
 

@@ -49,7 +49,7 @@ it('keeps a long sync out of memory until a screen asks, and then follows them',
   expect(held()).toEqual([0, 0, 0]);
 
   const scoreSources = device.select(selectScoreSources);
-  device.run(changesApplied(await account.call('GET', '/sync')));
+  await device.run(changesApplied(await account.call('GET', '/sync')));
   expect(device.select(selectScoreSources)).not.toBe(scoreSources);
 
   await device.run(readFromCache('library', bot.id));
@@ -89,7 +89,6 @@ it('counts a first sync as done only at its last page, across restarts', async (
   expect(device.select(selectHasSynced)).toBe(false);
   await device.restart();
   expect(device.select(selectHasSynced)).toBe(false);
-  await device.run(sync());
 
   isCut = false;
   await device.run(sync());

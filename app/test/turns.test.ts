@@ -7,21 +7,23 @@ import { selectSyncFailure } from '@/store/sync/syncSlice';
 import { sync } from '@/store/sync/syncThunks';
 import { deviceOf, learnerOnDevice, stack } from './support/device.ts';
 
+const untilReplyIs = (device, bot, words) =>
+  device.until((state) => selectLiveTurn(state, bot.id)?.replyText === words);
+
 /** Sends a message and resolves once `words` of its reply have reached the device. */
 async function sendUntil(device, bot, words) {
   stack.model.queue({ chunks: [words, new Hold()] });
-  const sent = device.run(sendMessage(bot.id, 'Explain osmosis'));
-  await expect
-    .poll(() => device.select(selectLiveTurn, bot.id)?.replyText, { timeout: 20_000 })
-    .toBe(words);
+  const sent = device.start(sendMessage(bot.id, 'Explain osmosis'));
+  await untilReplyIs(device, bot, words);
   return { sent };
 }
 
 it('keeps a stopped reply in order, here and on another device, and the model sees it', async () => {
   const { account, bot, device } = await learnerOnDevice();
   const { sent } = await sendUntil(device, bot, 'Water moves');
-  device.run(stopReply(bot.id));
+  device.start(stopReply(bot.id));
   await sent;
+  await device.untilSettled();
   stack.model.queue('Toward more solute.');
   await device.run(sendMessage(bot.id, 'Which way?'));
 
@@ -36,8 +38,8 @@ it('keeps a stopped reply in order, here and on another device, and the model se
 
 it('stores a message that was stopped before it had left', async () => {
   const { account, bot, device } = await learnerOnDevice();
-  const sent = device.run(sendMessage(bot.id, 'Explain osmosis'));
-  device.run(stopReply(bot.id));
+  const sent = device.start(sendMessage(bot.id, 'Explain osmosis'));
+  device.start(stopReply(bot.id));
   await sent;
 
   expect(device.select(selectUnsentCount)).toBe(0);
@@ -48,8 +50,9 @@ it('stores a message that was stopped before it had left', async () => {
 
 it('fails a message that was sending at a restart, and a retry answers it once', async () => {
   const { bot, device } = await learnerOnDevice();
-  await sendUntil(device, bot, 'Water');
+  const { sent } = await sendUntil(device, bot, 'Water');
   await device.restart();
+  await sent;
   const [failed] = await device.chat(bot);
   expect(failed).toMatchObject({ text: 'Explain osmosis', state: 'failed' });
 
@@ -108,17 +111,14 @@ it('keeps what came of a regenerated reply that was stopped', async () => {
   const { bot, device } = await learnerOnDevice();
   stack.model.queue('First try.', { chunks: ['Second', new Hold()] });
   await device.run(sendMessage(bot.id, 'Explain osmosis'));
-  const regenerated = device.run(regenerateReply(bot.id, vi.fn()));
-  await expect
-    .poll(() => device.select(selectLiveTurn, bot.id)?.replyText, { timeout: 20_000 })
-    .toBe('Second');
-  device.run(stopReply(bot.id));
+  const regenerated = device.start(regenerateReply(bot.id, vi.fn()));
+  await untilReplyIs(device, bot, 'Second');
+  device.start(stopReply(bot.id));
   await regenerated;
 
   expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second', stopped: true }]);
-  await expect
-    .poll(async () => (await device.chat(bot))[0].replyId, { timeout: 20_000 })
-    .toBeDefined();
+  await device.untilSettled();
+  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second', replyId: expect.any(String) }]);
 });
 
 it('shows a reply whose question lies beyond the loaded page', async () => {

@@ -5,6 +5,7 @@ import type { Drafts } from '@/services/cache/drafts';
 import type { UserCache } from '@/services/cache/userCache';
 import { Failure } from '@/services/failure';
 import type { Services } from '@/services/services';
+import type { CancelTimer, StartTimer } from '@/services/timer';
 import type { RootState } from './rootReducer';
 
 /**
@@ -28,12 +29,14 @@ export interface Account {
     failures: number;
     /** The server refused the cursor, and everything is being fetched again. */
     isAfresh: boolean;
-    timer?: ReturnType<typeof setTimeout>;
+    cancelNext?: CancelTimer;
   };
 }
 
 export interface StoreContext {
   services: Services;
+  /** Times the work that nobody waits for: the next sync, and the writing of drafts. */
+  startTimer: StartTimer;
   device?: DeviceCache;
   account?: Account;
 }

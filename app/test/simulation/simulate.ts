@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { createAccount } from '@lorefinch/dev-server/client';
 import fc from 'fast-check';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { sendTurn } from '@/store/chat/turnThunks';
 import { releaseHeld } from '@/store/outbox/outboxThunks';
 import { dayChanged, deviceDay } from '@/store/usage/usageSlice';
+import { setDate } from '../support/calendar.ts';
 import { stack } from '../support/device.ts';
 import { steppedDeviceOf } from '../support/steppedDevice.ts';
 import { createDeck, createQuiz } from '../support/studyAids.ts';
@@ -52,7 +52,7 @@ function planOf(seed) {
 }
 
 async function createWorld() {
-  stack.clock.set(START);
+  setDate(START);
   const account = await createAccount(stack.url, { timeZone: 'UTC' });
   const bots = [
     await account.createBot({ name: 'Bot 0' }),
@@ -70,15 +70,20 @@ async function createWorld() {
   return { account, bots, artefacts, devices, ledger };
 }
 
-/** The server shares this process, but no call reaches it while the date is the device's. */
+/** Moves the process's date to the device's, while the server's clock stays true. */
 async function byClockOf(device, act) {
   const trueTime = stack.clock.now().getTime();
-  vi.setSystemTime(trueTime + (device.clockErrorMs ?? 0));
+  const moveDateBy = (errorMs) => {
+    const now = stack.clock.now().getTime();
+    setDate(now + errorMs);
+    stack.clock.set(new Date(now));
+  };
+  moveDateBy(device.clockErrorMs ?? 0);
   try {
-    device.run(dayChanged(deviceDay()));
+    device.start(dayChanged(deviceDay()));
     return await act(trueTime);
   } finally {
-    vi.useRealTimers();
+    moveDateBy(0);
   }
 }
 
@@ -97,10 +102,10 @@ async function recover(device, world) {
   if (!device.account) await device.signIn(world.account);
   await device.network.flow();
   for (const message of await failedMessagesOn(device, world)) {
-    void device.run(sendTurn(message));
+    void device.start(sendTurn(message));
     await device.network.flow();
   }
-  device.run(dayChanged(stack.clock.now().toISOString().slice(0, 10)));
+  device.start(dayChanged(stack.clock.now().toISOString().slice(0, 10)));
 }
 
 /** Plays a seed's steps, telling `log` of each, and gives the world once it has come to rest. */
@@ -112,9 +117,7 @@ export async function simulate(seed, log) {
     const scene = { world, ledger: world.ledger, device, pick, text: `Text ${number}` };
     const outcome = await play(name, scene);
     if (outcome !== undefined) log(`${number}. device ${place}: ${name} ${outcome}`);
-    await setImmediate();
-    // Retries come from the plan alone, so that a seed plays the same on any machine.
-    clearTimeout(device.account?.sync.timer);
+    await device.untilIdle();
 
     const texts = (await notesOn(device)).map(({ text }) => text);
     expect(texts, 'no note is shown twice').toEqual([...new Set(texts)]);

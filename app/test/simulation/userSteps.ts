@@ -120,21 +120,21 @@ export const userSteps = {
   sendMessage({ device, world, ledger, pick, text }) {
     const bot = pick(botsOn(device, world));
     if (!bot || !device.select(selectCanAsk, bot.id)) return;
-    void device.run(sendMessage(bot.id, text));
+    void device.start(sendMessage(bot.id, text));
     ledger.messages.push({ botId: bot.id, text });
     return `${text} to ${bot.name}`;
   },
 
   async retryMessage({ device, world, pick }) {
     const message = pick(await failedMessagesOn(device, world));
-    if (message) void device.run(sendTurn(message));
+    if (message) void device.start(sendTurn(message));
     return message?.text;
   },
 
   async deleteArtefact(scene) {
     const artefact = await openArtefact(scene);
     if (!artefact) return;
-    void Promise.allSettled([scene.device.run(deleteArtefact(artefact.id))]);
+    void Promise.allSettled([scene.device.start(deleteArtefact(artefact.id))]);
     scene.ledger.doomed.add(artefact.id);
     return artefact.title;
   },
@@ -142,7 +142,7 @@ export const userSteps = {
   deleteBot({ device, world, ledger, pick }) {
     const bot = pick(botsOn(device, world));
     if (!bot) return;
-    void Promise.allSettled([device.run(deleteBot(bot.id))]);
+    void Promise.allSettled([device.start(deleteBot(bot.id))]);
     ledger.doomed.add(bot.id);
     return bot.name;
   },

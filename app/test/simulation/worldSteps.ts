@@ -33,7 +33,7 @@ export const worldSteps = {
   },
 
   startSync({ device }) {
-    void device.run(sync());
+    void device.start(sync());
     return '';
   },
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Failure } from '@/services/failure';
 
 const mapValues = (object, change) =>
@@ -11,6 +10,12 @@ export class Network {
   calls = [];
   /** Every request that changes something, to send again late. */
   copies = [];
+  #untilIdle;
+
+  /** `untilIdle` resolves once the device can go no further without the network. */
+  constructor(untilIdle) {
+    this.#untilIdle = untilIdle;
+  }
 
   link = (api) =>
     mapValues(api, (methods, group) =>
@@ -35,7 +40,7 @@ export class Network {
 
   /** Lets calls through until there are no more, or the next is one to stop at. */
   async flow(stopsAt?) {
-    await setImmediate();
+    await this.#untilIdle();
     while (this.calls[0] && !stopsAt?.(this.calls[0])) await this.advance(this.calls[0]);
   }
 
@@ -48,10 +53,9 @@ export class Network {
     );
   }
 
-  // The disk is in memory, so one turn of the event loop takes the device to its next call.
   async #end(call, outcome) {
     this.calls = this.calls.filter((other) => other !== call);
     call.resolve(outcome);
-    await setImmediate();
+    await this.#untilIdle();
   }
 }

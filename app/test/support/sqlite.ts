@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
 
 const sqlite = await initSqlJs();
@@ -7,6 +8,8 @@ export function openSqlite() {
   const database = new sqlite.Database();
   const connection = {
     isFull: false,
+    // No statement waits for anything, so one turn of the event loop ends any chain of them.
+    untilIdle: () => setImmediate(),
     execAsync: async (script) => void database.exec(script),
     runAsync: async (statement, values) => {
       if (connection.isFull) throw new Error('database or disk is full');

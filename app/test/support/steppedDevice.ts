@@ -5,18 +5,23 @@ import { Network } from './network.ts';
 
 /** A device whose requests and answers move only when the test moves them. */
 export class SteppedDevice extends Device {
-  network = new Network();
+  network = new Network(() => this.untilIdle());
   link = this.network.link;
 
+  /** A sync can't end by itself here, so this waits only for it to reach the network. */
+  untilIdle() {
+    return this.disk.untilIdle();
+  }
+
   /** Whatever was under way is never heard of again. */
-  restart() {
+  async switchOff() {
+    await super.switchOff();
     this.network.calls = [];
-    return super.restart();
   }
 
   /** Leaves the sync that follows to the test. */
   async signIn(account) {
-    const entered = this.run(signIn(account));
+    const entered = this.start(signIn(account));
     const call = this.network.calls.at(-1);
     await this.network.advance(call);
     await this.network.advance(call);
@@ -24,7 +29,7 @@ export class SteppedDevice extends Device {
   }
 
   catchUp() {
-    void this.run(sync());
+    void this.start(sync());
     return this.network.flow();
   }
 }

@@ -1,4 +1,5 @@
 import type { Draft } from '../records';
+import type { CancelTimer, StartTimer } from '../timer';
 import { rescueDrafts, rescuedDrafts } from './draftRescue';
 import type { UserCache } from './userCache';
 
@@ -10,10 +11,12 @@ export class Drafts {
   private readonly texts: Map<string, string>;
   private readonly unwritten = new Map<string, Draft>();
   private readonly listeners = new Set<(draft: Draft) => void>();
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private readonly startTimer: StartTimer;
+  private cancelWrite: CancelTimer | undefined;
 
-  constructor(cache: UserCache, saved: Draft[]) {
+  constructor(cache: UserCache, saved: Draft[], startTimer: StartTimer) {
     this.cache = cache;
+    this.startTimer = startTimer;
     this.texts = new Map(saved.map(({ id, text }) => [id, text]));
     for (const draft of rescuedDrafts(cache.userId)) this.set(draft);
   }
@@ -26,9 +29,9 @@ export class Drafts {
   set(draft: Draft): void {
     this.texts.set(draft.id, draft.text);
     this.unwritten.set(draft.id, draft);
-    if (draft.text && this.timer) return;
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.write(), draft.text ? WRITE_DELAY_MS : 0);
+    if (draft.text && this.cancelWrite) return;
+    this.cancelWrite?.();
+    this.cancelWrite = this.startTimer(() => void this.write(), draft.text ? WRITE_DELAY_MS : 0);
   }
 
   /** Adds text after whatever is typed, from outside the draft's field. */
@@ -51,8 +54,8 @@ export class Drafts {
   }
 
   private async write() {
-    clearTimeout(this.timer);
-    this.timer = undefined;
+    this.cancelWrite?.();
+    this.cancelWrite = undefined;
     const drafts = [...this.unwritten.values()];
     await this.cache
       .apply({

@@ -14,7 +14,7 @@ export const closeAccount =
   (dispatch, _, context) => {
     if (context.account !== account) return;
     context.account = undefined;
-    clearTimeout(account.sync.timer);
+    account.sync.cancelNext?.();
     account.replies.forEach((reply) => reply.abort());
     dispatch(accountClosed({ expiredEmail }));
     account.drafts.flush();
@@ -52,7 +52,7 @@ export const openSavedAccount =
     const account: Account = {
       api: context.services.api({ token, onRejected }),
       cache,
-      drafts: new Drafts(cache, drafts),
+      drafts: new Drafts(cache, drafts, context.startTimer),
       cursor,
       writes: 0,
       lastQueued: records.outbox?.reduce((last, { position }) => Math.max(last, position), 0) ?? 0,

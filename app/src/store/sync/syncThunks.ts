@@ -81,7 +81,7 @@ const runSync =
     }
     state.running = undefined;
     if (nextInMs !== undefined && context.account === account) {
-      state.timer = setTimeout(() => void dispatch(sync()), nextInMs);
+      state.cancelNext = context.startTimer(() => void dispatch(sync()), nextInMs);
     }
   };
 
@@ -89,7 +89,7 @@ const runSync =
 export function sync(): AsyncThunk {
   return async (dispatch, _, { account }) => {
     if (!account) return;
-    clearTimeout(account.sync.timer);
+    account.sync.cancelNext?.();
     account.sync.again = true;
     await (account.sync.running ??= dispatch(runSync(account)));
   };
