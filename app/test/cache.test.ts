@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { selectThread } from '@/store/chat/threadsSlice';
-import { readChatsAhead } from '@/store/chat/threadThunks';
+import { readChatsAhead, searchChat } from '@/store/chat/threadThunks';
 import { sync } from '@/store/sync/syncThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { learnerOnDevice, stack } from './support/device.ts';
@@ -64,9 +64,8 @@ it('searches a chat for every word, blind to case and accents, newest first', as
     await account.call('POST', '/messages', { botId: bot.id, text });
   }
   await device.run(sync());
-  const { cache } = device.account;
   const found = async (query) =>
-    (await cache.searchMessages(bot.id, query, 9)).map(({ text }) => text);
+    (await device.run(searchChat(bot.id, query, 9))).map(({ text }) => text);
 
   expect(await found('vital elan')).toEqual(['VITAL, said Elan', 'Élan vital']);
   expect(await found('%')).toEqual(['50% élan']);

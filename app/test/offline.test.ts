@@ -147,8 +147,7 @@ it('keeps a message sent offline as failed through a restart, and delivers it on
 it('backs off from a failing server, but tries at once on reconnect, foreground and launch', async () => {
   const { device, network } = await learnerWithFourWaiting();
   onTestFinished(device.start(watchDevice()));
-  const reconnect = () =>
-    [false, true].forEach((isUp) => device.system.emit('connection', isUp));
+  const reconnect = () => [false, true].forEach((isUp) => device.system.emit('connection', isUp));
   const failFlush = async () => {
     expect(callsOf(device)).toEqual(['attempts.create']);
     await network.fail(network.calls[0]);

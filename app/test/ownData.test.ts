@@ -1,7 +1,8 @@
 import { expect, it, vi } from 'vitest';
 import { exportNotes } from '@/store/export/exportThunks';
 import { saveNote } from '@/store/notes/notesThunks';
-import { chooseLanguage, chooseTheme } from '@/store/preferences/preferencesThunks';
+import { languageChosen } from '@/store/preferences/preferencesSlice';
+import { chooseTheme } from '@/store/preferences/preferencesThunks';
 import { selectSessionPhase } from '@/store/session/sessionSlice';
 import { deleteAccount } from '@/store/session/sessionThunks';
 import { sync } from '@/store/sync/syncThunks';
@@ -42,7 +43,7 @@ it('exports notes under their bots, with those of deleted bots last', async () =
 it('deletes every row and preference on the device, but only for the right password', async () => {
   const { account, bot, device } = await learnerOnDevice();
   await device.run(chooseTheme('dark'));
-  await device.run(chooseLanguage('en'));
+  await device.run(languageChosen('en'));
   await device.run(saveNote({ botId: bot.id, text: 'Mine' }));
 
   await expect(device.run(deleteAccount({ password: 'a wrong guess' }))).rejects.toMatchObject({

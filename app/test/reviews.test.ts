@@ -16,9 +16,7 @@ import { learnerOnDevice, stack } from './support/device.ts';
 const DAY_MS = 86_400_000;
 
 const logsOn = async (device) =>
-  (await device.account.cache.all('reviewItems')).map(({ log }) =>
-    log.map(({ rating }) => rating),
-  );
+  (await device.account.cache.all('reviewItems')).map(({ log }) => log.map(({ rating }) => rating));
 
 async function learnerWithDeck(length) {
   const { account, bot, device } = await learnerOnDevice();

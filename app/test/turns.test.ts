@@ -118,7 +118,9 @@ it('keeps what came of a regenerated reply that was stopped', async () => {
 
   expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second', stopped: true }]);
   await device.untilSettled();
-  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Second', replyId: expect.any(String) }]);
+  expect(await device.chat(bot)).toMatchObject([
+    { replyText: 'Second', replyId: expect.any(String) },
+  ]);
 });
 
 it('shows a reply whose question lies beyond the loaded page', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { failureText } from '@/i18n';
-import type { OutboxEntry, QueuedChange } from '@/services/records';
+import type { OutboxEntry, QueuedChange } from '@/services/records/outbox';
 import { useAppDispatch } from '@/store/hooks';
 import { discardEntry, retryEntry } from '@/store/outbox/outboxThunks';
 import { makeStyles } from '@/theme';

@@ -8,17 +8,15 @@ export class Failure extends Error {
   override readonly name = 'Failure';
   readonly code: FailureCode;
   readonly problems: Problems;
-  readonly resetsAt: string | undefined;
   readonly reason: ApiErrorBody['reason'];
 
   constructor(
     code: FailureCode,
-    details: Pick<ApiErrorBody, 'problems' | 'resetsAt' | 'reason'> & { cause?: unknown } = {},
+    details: Pick<ApiErrorBody, 'problems' | 'reason'> & { cause?: unknown } = {},
   ) {
     super(code, { cause: details.cause });
     this.code = code;
     this.problems = details.problems ?? {};
-    this.resetsAt = details.resetsAt;
     this.reason = details.reason;
   }
 }

@@ -15,7 +15,7 @@ export const commit =
 export const commitAnswer =
   (account: Account, changes: Changes): AsyncThunk =>
   (dispatch) => {
-    account.writes += 1;
+    account.writesAnswered += 1;
     return dispatch(commit(account, changes));
   };
 

@@ -18,17 +18,19 @@ export interface Account {
   drafts: Drafts;
   cursor: string | null;
   /** Counts the server's answers to this device's own writes. */
-  writes: number;
+  writesAnswered: number;
   /** The position of the newest entry in the outbox. */
   lastQueued: number;
   /** Stops the reply under way, by bot. */
-  replies: Map<string, AbortController>;
+  replyStoppers: Map<string, AbortController>;
   sync: {
     running?: Promise<void>;
-    again: boolean;
-    failures: number;
+    /** A sync has been asked for, and its try has yet to begin. */
+    isWanted: boolean;
+    failuresInARow: number;
     /** The server refused the cursor, and everything is being fetched again. */
     isAfresh: boolean;
+    /** Cancels the retry or poll that waits for its time. */
     cancelNext?: CancelTimer;
   };
 }
@@ -48,3 +50,9 @@ export function signedInAccount({ account }: StoreContext): Account {
   if (!account) throw new Failure('unauthorized');
   return account;
 }
+
+/** A thunk that uses the signed-in account's API or cache, and changes nothing in the store. */
+export const withAccount =
+  <Result>(work: (account: Account) => Promise<Result>): AsyncThunk<Result> =>
+  async (_dispatch, _getState, context) =>
+    work(signedInAccount(context));

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, persistStore, type Storage } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, persistStore, type Storage } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { Services } from '@/services/services';
 import { startTimer } from '@/services/timer';
 import type { StoreContext } from './context';
@@ -10,13 +11,20 @@ export function createStore(services: Services, storage: Storage, timer = startT
   const context: StoreContext = { services, startTimer: timer };
   const store = configureStore({
     reducer: persistReducer<RootState>(
-      { key: 'lorefinch', version: 1, storage, whitelist: ['preferences'] },
+      {
+        key: 'lorefinch',
+        version: 1,
+        storage,
+        whitelist: ['preferences'],
+        // A preference that is newer than the saved ones gets its default.
+        stateReconciler: autoMergeLevel2,
+      },
       rootReducer,
     ),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: context },
-        serializableCheck: { ignoredActions: [PERSIST] },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST] },
       }),
   });
   return { store, persistor: persistStore(store) };

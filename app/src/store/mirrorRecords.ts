@@ -4,14 +4,8 @@ import {
   type Comparer,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {
-  deletedIds,
-  filingOf,
-  GOES_WITH_ARTEFACT,
-  type DeviceRecords,
-  type Kind,
-  type Stored,
-} from '@/services/records';
+import { deletedIds, type DeviceRecords, type Kind, type Stored } from '@/services/records';
+import { filingOf, GOES_WITH_ARTEFACT } from '@/services/records/filing';
 import { accountOpened, changesApplied } from './events';
 
 /** For a kind that a long sync leaves on the disk, until a screen asks for a part of it. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { QuizRun } from '@/services/quizRun';
+import type { QuizRun } from '@/services/records/quizRun';
 import { size, useTheme } from '@/theme';
 import { useStyles } from './Quiz.styles';
 

@@ -7,7 +7,7 @@ import { QuestionScreen } from '@/components/Quiz/QuestionScreen';
 import { QuestionView } from '@/components/Quiz/QuestionView';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
 import { useSaveToast } from '@/hooks/useSaveToast';
-import type { QuizRun } from '@/services/quizRun';
+import type { QuizRun } from '@/services/records/quizRun';
 import { useAppDispatch } from '@/store/hooks';
 import { placeOf, type RunEvent } from '@/store/quiz/runMachine';
 import { advanceRun } from '@/store/quiz/runThunks';

@@ -1,7 +1,7 @@
 import { TIMED_OUT } from '@lorefinch/core';
 import { useEffect } from 'react';
 import { useIsVisible } from '@/hooks/useIsVisible';
-import type { QuizRun } from '@/services/quizRun';
+import type { QuizRun } from '@/services/records/quizRun';
 import { placeOf, type RunEvent } from '@/store/quiz/runMachine';
 
 const TIME_UP_SHOWN_MS = 2_500;

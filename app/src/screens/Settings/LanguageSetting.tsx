@@ -3,8 +3,7 @@ import { Icon } from '@/components/Icon';
 import { ListCard, ListRow } from '@/components/ListRow';
 import { LANGUAGES, type LanguageChoice } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectLanguageChoice } from '@/store/preferences/preferencesSlice';
-import { chooseLanguage } from '@/store/preferences/preferencesThunks';
+import { languageChosen, selectLanguageChoice } from '@/store/preferences/preferencesSlice';
 import { SheetRow } from './SheetRow';
 
 const CHOICES = ['system', ...Object.keys(LANGUAGES)] as LanguageChoice[];
@@ -30,7 +29,7 @@ export function LanguageSetting() {
               trailing={
                 choice === chosen ? <Icon name="checkmark-circle" size={22} tone="brand" /> : null
               }
-              onPress={() => dispatch(chooseLanguage(choice))}
+              onPress={() => dispatch(languageChosen(choice))}
             />
           ))}
         </ListCard>

@@ -12,7 +12,7 @@ import { Failure } from '../failure';
 import type { Http } from './http';
 
 type Ending = Extract<ChatEvent, { event: 'done' | 'error' }>;
-export type TurnProgress = Exclude<ChatEvent, Ending>;
+type TurnProgress = Exclude<ChatEvent, Ending>;
 
 function requireValid(schema: Schema, received: unknown) {
   if (!parseInput(schema, received).ok) throw new Failure('artefact_failed');

@@ -1,4 +1,5 @@
 import { Failure } from '../failure';
+import { oneAtATime } from '../oneAtATime';
 
 export type SqlValue = string | number | null;
 
@@ -16,7 +17,7 @@ export interface SqlConnection {
  */
 export class Database {
   private readonly connection: SqlConnection;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = oneAtATime();
 
   constructor(connection: SqlConnection) {
     this.connection = connection;
@@ -35,10 +36,8 @@ export class Database {
   }
 
   private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work).catch((cause: unknown) => {
+    return this.queue(work).catch((cause: unknown) => {
       throw new Failure('storage', { cause });
     });
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }

@@ -5,7 +5,7 @@ import { migrate } from './migrations';
 import { OPENING_RECORDS } from './openingRecords';
 import { UserCache } from './userCache';
 
-export interface SavedSession extends Session {
+interface SavedSession extends Session {
   usage: Usage | null;
   cursor: string | null;
   hasSynced: boolean;

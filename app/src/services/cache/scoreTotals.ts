@@ -14,7 +14,10 @@ const tally = (row: 'new' | 'old', sign: 1 | -1) =>
        (${row}.userId, ${row}.botId, ${row}.body ->> 'day');
    END;`;
 
-/** Running totals, so that Progress needn't read every attempt. */
+/**
+ * Running totals, so that Progress needn't read every attempt. Devices keep these triggers, so a
+ * change to any rule in this file takes a migration step that makes them again.
+ */
 export const SCORE_TOTALS_SCHEMA = `
   CREATE TABLE score_totals (
     userId TEXT, botId TEXT, day TEXT, topic TEXT, taken INTEGER, scored INTEGER, scoreSum INTEGER,

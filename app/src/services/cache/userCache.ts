@@ -1,16 +1,6 @@
-import { searchTerms, type Message } from '@lorefinch/core';
-import {
-  deletedIds,
-  filingOf,
-  GOES_WITH_ARTEFACT,
-  KINDS,
-  type Changes,
-  type DeviceRecords,
-  type Kind,
-  type Stored,
-} from '../records';
+import { deletedIds, type Changes, type DeviceRecords, type Kind, type Stored } from '../records';
+import { filingOf, GOES_WITH_ARTEFACT, KINDS } from '../records/filing';
 import type { Database, SqlValue } from './database';
-import { groupedByKind } from './groupedByKind';
 
 function rowsOf<K extends Kind>(kind: K, records: Stored<K>[] = []) {
   return records.map((record) => ({
@@ -41,7 +31,7 @@ export class UserCache {
     const { deleted = [], user, usage, cursor, hasMore } = changes;
     const rows = allRows(changes.changed);
     return this.database.write(async (sql) => {
-      const run = (statement: string, ...values: (string | number | null)[]) =>
+      const run = (statement: string, ...values: SqlValue[]) =>
         sql.runAsync(statement, [this.userId, ...values]);
       if (rows.length > 0) {
         await run(
@@ -90,16 +80,6 @@ export class UserCache {
     return this.bodies('SELECT body FROM records WHERE userId = ?1 AND kind = ?2', kind);
   }
 
-  /** The records whose ids come next after `id`. */
-  pageAfter<K extends Kind>(kind: K, id: string, limit: number): Promise<Stored<K>[]> {
-    return this.bodies(
-      'SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND id > ?3 ORDER BY id LIMIT ?4',
-      kind,
-      id,
-      limit,
-    );
-  }
-
   async find<K extends Kind>(kind: K, id: string): Promise<Stored<K> | undefined> {
     const [record] = await this.bodies<Stored<K>>(
       'SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND id = ?3',
@@ -107,57 +87,6 @@ export class UserCache {
       id,
     );
     return record;
-  }
-
-  /** An artefact with its attempts, reports and run. */
-  ofArtefact(artefactId: string): Promise<DeviceRecords> {
-    return this.byKind(
-      `SELECT kind, body FROM records
-       WHERE userId = ?1 AND artefactId = ?2 AND kind <> 'reviewItems'`,
-      artefactId,
-    );
-  }
-
-  /** A bot's records whose ids come next after `id`. */
-  pageOfBot<K extends Kind>(
-    kind: K,
-    botId: string,
-    id: string,
-    limit: number,
-  ): Promise<Stored<K>[]> {
-    return this.bodies(
-      `SELECT body FROM records WHERE userId = ?1 AND kind = ?2 AND botId = ?3 AND id > ?4
-       ORDER BY id LIMIT ?5`,
-      kind,
-      botId,
-      id,
-      limit,
-    );
-  }
-
-  /** The messages that hold every word of the query, newest first. */
-  searchMessages(botId: string, query: string, limit: number): Promise<Message[]> {
-    return this.bodies(
-      `SELECT body FROM records
-       WHERE userId = ?1 AND botId = ?2 AND kind = 'messages'
-         AND NOT EXISTS (SELECT 1 FROM json_each(?3) WHERE instr(search, value) = 0)
-       ORDER BY position DESC LIMIT ?4`,
-      botId,
-      JSON.stringify(searchTerms(query)),
-      limit,
-    );
-  }
-
-  /** Newest first. */
-  messagesBefore(botId: string, seq: number, limit: number): Promise<Message[]> {
-    return this.bodies(
-      `SELECT body FROM records
-       WHERE userId = ?1 AND botId = ?2 AND kind = 'messages' AND position < ?3
-       ORDER BY position DESC LIMIT ?4`,
-      botId,
-      seq,
-      limit,
-    );
   }
 
   /** Ends the session and keeps the records, unsent work among them, for the next sign-in. */
@@ -182,11 +111,5 @@ export class UserCache {
   async bodies<Body>(query: string, ...values: SqlValue[]): Promise<Body[]> {
     const rows = await this.rows<{ body: string }>(query, ...values);
     return rows.map(({ body }) => JSON.parse(body) as Body);
-  }
-
-  /** Like `bodies`, grouped by the query's `kind` column. A kind without rows is left out. */
-  async byKind(query: string, ...values: SqlValue[]): Promise<DeviceRecords> {
-    const [records = {}] = await this.bodies<DeviceRecords>(groupedByKind(query), ...values);
-    return records;
   }
 }

@@ -7,7 +7,7 @@ import {
   type AttemptInput,
 } from '@lorefinch/core';
 import { Failure } from '@/services/failure';
-import type { NewAttempt } from '@/services/records';
+import type { NewAttempt } from '@/services/records/outbox';
 import { selectArtefactOfType } from '../artefacts/artefactsSlice';
 import type { AsyncThunk } from '../context';
 import { enqueue } from '../outbox/outboxThunks';

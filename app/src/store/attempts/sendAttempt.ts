@@ -1,8 +1,8 @@
-import type { Attempt, Report, ReviewItem } from '@lorefinch/core';
-import type { Api } from '@/services/api';
+import type { Attempt, ReviewItem } from '@lorefinch/core';
 import type { UserCache } from '@/services/cache/userCache';
-import { ignoreNotFound, toFailure } from '@/services/failure';
-import type { AttemptChange, Changes } from '@/services/records';
+import { toFailure } from '@/services/failure';
+import type { Changes } from '@/services/records';
+import type { AttemptChange } from '@/services/records/outbox';
 import type { Account } from '../context';
 
 /**
@@ -30,19 +30,4 @@ export async function sendAttempt(
     });
   const reviewItems = await stillAwaited(cache, saved, foreseen);
   return { changed: { attempts: [saved], reviewItems, studyDays: [{ id: saved.day }] } };
-}
-
-/** A report on a quiz that has since been deleted is dropped. */
-export async function sendReport(
-  api: Api,
-  report: Report,
-  isReported: boolean,
-  changeId: string,
-): Promise<Changes> {
-  const regraded = await api.artefacts
-    .setReported(report, isReported, changeId)
-    .catch(ignoreNotFound);
-  return regraded && isReported
-    ? { changed: { ...regraded, reports: [report] } }
-    : { changed: regraded, deleted: [{ kind: 'reports', id: report.id }] };
 }

@@ -1,8 +1,8 @@
 import type { Plan } from '@lorefinch/core';
 import type { Customer } from '@/services/billing';
 import { Failure } from '@/services/failure';
-import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk, type Thunk } from '../context';
+import { patchUser } from '../session/patchUser';
 import { signedInUser } from '../session/signedInUser';
 
 export type BillingAction = 'purchase' | 'restore';
@@ -23,8 +23,7 @@ export const runBilling =
     const account = signedInAccount(context);
     const customer: Customer = {
       id: signedInUser(getState()).id,
-      reportPlan: async (plan) =>
-        dispatch(commitAnswer(account, { user: await account.api.account.update({ plan }) })),
+      reportPlan: (plan) => dispatch(patchUser(account, { plan })),
     };
     const result = await billing[action](customer);
     return result === 'cancelled' ? result : billing.getPlan(customer);

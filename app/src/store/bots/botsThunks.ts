@@ -1,10 +1,7 @@
 import type { Bot, BotInput, BotPatch, MemoryInput } from '@lorefinch/core';
-import type { Api } from '@/services/api';
-import { ignoreNotFound } from '@/services/failure';
 import { commitAnswer } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
-import { selectWaiting } from '../outbox/outboxSlice';
-import { sync } from '../sync/syncThunks';
+import { deleteOnServer, saveOnServer } from '../serverWrites';
 
 /** The form keeps one `id` across its tries, so a lost answer can't make a second bot. */
 export const createBot =
@@ -20,31 +17,10 @@ export const createBot =
     return bot;
   };
 
-export const changeBot =
-  (send: (api: Api) => Promise<Bot>): AsyncThunk<Bot> =>
-  async (dispatch, _, context) => {
-    const account = signedInAccount(context);
-    const bot = await send(account.api);
-    await dispatch(commitAnswer(account, { changed: { bots: [bot] } }));
-    return bot;
-  };
-
 export const updateBot = (id: string, patch: BotPatch) =>
-  changeBot((api) => api.bots.update(id, patch));
+  saveOnServer('bots', (api) => api.bots.update(id, patch));
 
 export const saveMemory = (id: string, input: MemoryInput) =>
-  changeBot((api) => api.bots.saveMemory(id, input));
+  saveOnServer('bots', (api) => api.bots.saveMemory(id, input));
 
-/** Takes a bot off this device, once the server has deleted it or let its member go. */
-export const dropBot =
-  (id: string, send: (api: Api) => Promise<unknown>): AsyncThunk =>
-  async (dispatch, getState, context) => {
-    const account = signedInAccount(context);
-    // Work that still waits needs its bot to be accepted.
-    if (selectWaiting(getState()).length > 0) await dispatch(sync());
-    await send(account.api).catch(ignoreNotFound);
-    await dispatch(commitAnswer(account, { deleted: [{ kind: 'bots', id }] }));
-    void dispatch(sync());
-  };
-
-export const deleteBot = (id: string) => dropBot(id, (api) => api.bots.remove(id));
+export const deleteBot = (id: string) => deleteOnServer('bots', id, (api) => api.bots.remove(id));

@@ -25,7 +25,7 @@ export const selectHasFailedMessage = (state: RootState, botId: string) =>
 export const selectIsStreaming = (state: RootState, { id, botId, building }: Artefact) =>
   building && selectLiveTurn(state, botId)?.artefactId === id;
 
-/** How many things signing out would lose. */
+/** How many messages signing out would lose. */
 export const selectUnsentCount = (state: RootState) =>
   turns.selectAll(state).filter((turn) => turn.state !== 'stopped').length;
 

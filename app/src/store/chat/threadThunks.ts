@@ -1,13 +1,13 @@
 import type { Message } from '@lorefinch/core';
+import { pageOfMessages, searchMessages } from '@/services/cache/messageQueries';
 import { selectBots } from '../bots/botsSlice';
-import { signedInAccount, type AsyncThunk } from '../context';
+import { signedInAccount, withAccount, type AsyncThunk } from '../context';
 import { readFromCache } from '../readings/readFromCache';
 import { pageLoaded, selectThread } from './threadsSlice';
 
 const PAGE_SIZE = 40;
 // As many as Home shows on a phone without scrolling.
 const CHATS_READ_AHEAD = 8;
-const BEYOND_NEWEST = 2 ** 31 - 1;
 
 /** Reads a chat's newest page from the cache or, once that is in, the next older one. */
 export const loadMessages =
@@ -17,7 +17,7 @@ export const loadMessages =
     const thread = selectThread(getState(), botId);
     if (!thread.hasOlder) return;
     const oldest = thread.isOpen ? thread.messages.at(-1) : undefined;
-    const messages = await account.cache.messagesBefore(botId, oldest?.seq ?? BEYOND_NEWEST, size);
+    const messages = await pageOfMessages(account.cache, botId, size, oldest?.seq);
     if (context.account !== account) return;
     dispatch(pageLoaded({ botId, messages, hasOlder: messages.length === size }));
   };
@@ -42,7 +42,5 @@ export const loadBackTo =
     return message;
   };
 
-export const searchChat =
-  (botId: string, query: string, limit: number): AsyncThunk<Message[]> =>
-  async (_dispatch, _getState, context) =>
-    signedInAccount(context).cache.searchMessages(botId, query, limit);
+export const searchChat = (botId: string, query: string, limit: number) =>
+  withAccount(({ cache }) => searchMessages(cache, botId, query, limit));

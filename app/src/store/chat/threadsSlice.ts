@@ -47,8 +47,9 @@ function withMessages(threads: Threads, arrived: Message[] = []): Threads {
 }
 
 function without(threads: Threads, messageIds: string[]): Threads {
+  if (messageIds.length === 0) return threads;
   const next = { ...threads };
-  for (const [botId, thread = UNOPENED] of messageIds.length > 0 ? Object.entries(threads) : []) {
+  for (const [botId, thread = UNOPENED] of Object.entries(threads)) {
     const messages = thread.messages.filter(({ id }) => !messageIds.includes(id));
     if (messages.length < thread.messages.length) next[botId] = { ...thread, messages };
   }

@@ -74,14 +74,14 @@ const runTurn =
       replyText: '',
     };
     const stopper = new AbortController();
-    account.replies.set(botId, stopper);
+    account.replyStoppers.set(botId, stopper);
     dispatch(replyAwaited(turn));
 
     const outcome = await play(turn, stopper.signal);
     // If the bot has been deleted meanwhile, no sync would clear away what is filed under it now.
     if (bots.selectById(getState(), botId)) await dispatch(commitOrShow(account, outcome));
 
-    account.replies.delete(botId);
+    account.replyStoppers.delete(botId);
     if (context.account !== account) return;
     dispatch(replyEnded(botId));
     await dispatch(sync());
@@ -152,4 +152,4 @@ export const withdrawMessage =
 export const stopReply =
   (botId: string): Thunk =>
   (_dispatch, _getState, { account }) =>
-    account?.replies.get(botId)?.abort();
+    account?.replyStoppers.get(botId)?.abort();

@@ -1,10 +1,11 @@
 import type { Artefact, ReviewRating } from '@lorefinch/core';
-import type { CardRating } from '@/services/deckRun';
+import type { CardRating } from '@/services/records/deckRun';
 import type { Changes } from '@/services/records';
 import { selectDeckRun } from '../artefacts/artefactsSlice';
 import { commit } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
-import { inTurn } from '../inTurn';
+import { inOrder } from '../inOrder';
+import { selectIsHeld } from '../outbox/outboxSlice';
 import { enqueueHeld } from '../outbox/outboxThunks';
 import { draftReview } from '../reviews/foresee';
 import type { RootState } from '../rootReducer';
@@ -23,18 +24,18 @@ const runWith = ({ id, botId }: Deck, ratings: CardRating[]): Changes =>
 
 /** A review can be taken back for as long as the outbox holds it. */
 export const selectCanUndo = (state: RootState, rating: CardRating | undefined) =>
-  rating !== undefined && (!rating.reviewId || state.heldEntries.includes(rating.reviewId));
+  rating !== undefined && (!rating.reviewId || selectIsHeld(state, rating.reviewId));
 
 export const setDeckRatings =
   (deck: Deck, ratings: CardRating[]): AsyncThunk =>
   (dispatch, _, context) =>
-    inTurn(() => dispatch(commit(signedInAccount(context), runWith(deck, ratings))));
+    inOrder(() => dispatch(commit(signedInAccount(context), runWith(deck, ratings))));
 
 /** A card's first rating in a sitting is its review. A repeat of the same `turn` does nothing. */
 export const rateCard =
   (deck: Deck, turn: number, rating: ReviewRating): AsyncThunk =>
   (dispatch, getState, context) =>
-    inTurn(async () => {
+    inOrder(async () => {
       const { queue, ratings, firstRatings } = sittingWith(getState(), deck);
       const [card] = queue;
       if (!card || ratings.length !== turn) return;
@@ -49,7 +50,7 @@ export const rateCard =
 export const undoRating =
   (deck: Deck): AsyncThunk =>
   (dispatch, getState, context) =>
-    inTurn(async () => {
+    inOrder(async () => {
       const { ratings } = sittingWith(getState(), deck);
       const last = ratings.at(-1);
       if (!selectCanUndo(getState(), last)) return;

@@ -1,5 +1,5 @@
 import type { ReviewRating } from '@lorefinch/core';
-import type { CardRating } from '@/services/deckRun';
+import type { CardRating } from '@/services/records/deckRun';
 
 export interface Sitting<Card> {
   /** The cards still to be known, the present one first. */

@@ -1,6 +1,6 @@
 import type { Note } from '@lorefinch/core';
 import { createAction, createReducer, createSelector } from '@reduxjs/toolkit';
-import type { NoteChange } from '@/services/records';
+import type { NoteChange } from '@/services/records/outbox';
 import { mirrorRecords } from '../mirrorRecords';
 import { selectWaiting } from '../outbox/outboxSlice';
 import { onceRead } from '../readings/onceRead';

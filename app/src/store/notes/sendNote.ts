@@ -2,7 +2,8 @@ import type { Note } from '@lorefinch/core';
 import type { Api } from '@/services/api';
 import type { UserCache } from '@/services/cache/userCache';
 import { ignoreNotFound, ignoring } from '@/services/failure';
-import type { Changes, OutboxEntry } from '@/services/records';
+import type { Changes } from '@/services/records';
+import type { OutboxEntry } from '@/services/records/outbox';
 import type { Account } from '../context';
 import { baseRevisionOf } from './notesSlice';
 

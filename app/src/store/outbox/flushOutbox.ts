@@ -1,6 +1,8 @@
 import { isPermanent, toFailure } from '@/services/failure';
-import type { Changes, OutboxEntry } from '@/services/records';
-import { sendAttempt, sendReport } from '../attempts/sendAttempt';
+import type { Changes } from '@/services/records';
+import type { OutboxEntry } from '@/services/records/outbox';
+import { sendAttempt } from '../attempts/sendAttempt';
+import { sendReport } from '../attempts/sendReport';
 import { commitAnswer } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { sendNewNote, sendNoteDeletion, sendNoteEdit } from '../notes/sendNote';
@@ -27,7 +29,7 @@ function send(
       return sendReview(api, change);
     case 'addReport':
     case 'removeReport':
-      return sendReport(api, change.report, change.type === 'addReport', id);
+      return sendReport(api, change, id);
   }
 }
 

@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { mirrorRecords } from '../mirrorRecords';
+import type { RootState } from '../rootReducer';
 
 export const outbox = mirrorRecords('outbox', { sortComparer: (a, b) => a.position - b.position });
 
@@ -16,13 +17,14 @@ export const heldEntriesSlice = createSlice({
     entryHeld: (ids, { payload }: PayloadAction<string>) => [...ids, payload],
     entriesReleased: () => [],
   },
-  selectors: { selectHeld: (ids) => ids },
+  selectors: { selectIsHeld: (ids, id: string) => ids.includes(id) },
 });
 
 export const { entryHeld, entriesReleased } = heldEntriesSlice.actions;
+export const { selectIsHeld } = heldEntriesSlice.selectors;
 
 export const selectSendable = createSelector(
-  [selectWaiting, heldEntriesSlice.selectors.selectHeld],
+  [selectWaiting, (state: RootState) => state.heldEntries],
   (waiting, held) => waiting.filter(({ id }) => !held.includes(id)),
 );
 

@@ -1,9 +1,10 @@
-import type { Changes, OutboxEntry, QueuedChange } from '@/services/records';
+import type { Changes } from '@/services/records';
+import type { OutboxEntry, QueuedChange } from '@/services/records/outbox';
 import { commit } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
-import { inTurn } from '../inTurn';
+import { inOrder } from '../inOrder';
 import { sync } from '../sync/syncThunks';
-import { entriesReleased, entryHeld } from './outboxSlice';
+import { entriesReleased, entryHeld, selectIsHeld } from './outboxSlice';
 
 const putLast =
   (id: string, change: QueuedChange, { changed, deleted }: Changes = {}): AsyncThunk =>
@@ -12,7 +13,7 @@ const putLast =
     account.lastQueued += 1;
     const entry = { id, change, position: account.lastQueued };
     await dispatch(commit(account, { changed: { ...changed, outbox: [entry] }, deleted }));
-    if (!getState().heldEntries.includes(id)) void dispatch(sync());
+    if (!selectIsHeld(getState(), id)) void dispatch(sync());
   };
 
 /** Resolves once the change is on disk and on screen. It reaches the server when it can. */
@@ -30,7 +31,7 @@ export const enqueueHeld =
   };
 
 export const releaseHeld = (): AsyncThunk => (dispatch) =>
-  inTurn(() => {
+  inOrder(() => {
     dispatch(entriesReleased());
     void dispatch(sync());
   });

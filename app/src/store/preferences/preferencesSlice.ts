@@ -3,17 +3,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LanguageChoice } from '@/i18n/languages';
 import { accountClosed, accountOpened, changesApplied } from '../events';
 
-export interface QuizSetup {
+interface QuizSetup {
   questionCount: number;
   isTimed: boolean;
   timerSec: number;
 }
-
-const USUAL_QUIZ: QuizSetup = {
-  questionCount: QUESTION_COUNT.usual,
-  isTimed: false,
-  timerSec: TIMER_SECONDS.min,
-};
 
 interface Preferences {
   theme: ThemeChoice;
@@ -22,13 +16,20 @@ interface Preferences {
   /** Whose session ran out, for Welcome to say so. */
   expiredEmail: string | null;
   /** As it was last chosen. */
-  quizSetup?: QuizSetup;
-  language?: LanguageChoice;
+  quizSetup: QuizSetup;
+  language: LanguageChoice;
   /** The daily reminder's local time as `HH:mm`, or null while it is off. */
-  reminderTime?: string | null;
+  reminderTime: string | null;
 }
 
-const initialState: Preferences = { theme: 'system', themeIsUnsent: false, expiredEmail: null };
+const initialState: Preferences = {
+  theme: 'system',
+  themeIsUnsent: false,
+  expiredEmail: null,
+  quizSetup: { questionCount: QUESTION_COUNT.usual, isTimed: false, timerSec: TIMER_SECONDS.min },
+  language: 'system',
+  reminderTime: null,
+};
 
 function followAccount(state: Preferences, { theme }: User) {
   if (theme === state.theme) state.themeIsUnsent = false;
@@ -68,10 +69,10 @@ export const preferencesSlice = createSlice({
         state.reminderTime = null;
       }),
   selectors: {
-    selectQuizSetup: (state) => state.quizSetup ?? USUAL_QUIZ,
+    selectQuizSetup: (state) => state.quizSetup,
     selectThemeChoice: (state) => state.theme,
-    selectLanguageChoice: (state) => state.language ?? 'system',
-    selectReminderTime: (state) => state.reminderTime ?? null,
+    selectLanguageChoice: (state) => state.language,
+    selectReminderTime: (state) => state.reminderTime,
     selectExpiredEmail: (state) => state.expiredEmail,
   },
 });

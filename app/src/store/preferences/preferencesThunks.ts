@@ -1,8 +1,7 @@
 import type { ThemeChoice } from '@lorefinch/core';
-import type { LanguageChoice } from '@/i18n/languages';
 import type { Thunk } from '../context';
 import { sync } from '../sync/syncThunks';
-import { languageChosen, themeChosen } from './preferencesSlice';
+import { themeChosen } from './preferencesSlice';
 
 /** Applies at once, also offline. The next sync tells the server. */
 export const chooseTheme =
@@ -10,10 +9,4 @@ export const chooseTheme =
   (dispatch) => {
     dispatch(themeChosen(theme));
     void dispatch(sync());
-  };
-
-export const chooseLanguage =
-  (choice: LanguageChoice): Thunk =>
-  (dispatch) => {
-    dispatch(languageChosen(choice));
   };

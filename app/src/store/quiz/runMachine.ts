@@ -1,5 +1,5 @@
 import { TIMED_OUT } from '@lorefinch/core';
-import type { QuizRun } from '@/services/quizRun';
+import type { QuizRun } from '@/services/records/quizRun';
 
 /** `place` is the question's position in the run, so a late second tap can't reach the next one. */
 export type RunEvent =

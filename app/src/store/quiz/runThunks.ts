@@ -1,15 +1,15 @@
-import type { QuizRun } from '@/services/quizRun';
+import type { QuizRun } from '@/services/records/quizRun';
 import { selectQuizRun } from '../artefacts/artefactsSlice';
 import { recordAttempt } from '../attempts/attemptsThunks';
 import { commit } from '../commit';
 import type { AsyncThunk } from '../context';
-import { inTurn } from '../inTurn';
+import { inOrder } from '../inOrder';
 import { newRun, stepRun, type RunEvent } from './runMachine';
 
 const changeRun =
   (id: string, change: (run: QuizRun | undefined) => QuizRun | undefined): AsyncThunk =>
   (dispatch, getState, { account }) =>
-    inTurn(async () => {
+    inOrder(async () => {
       const before = selectQuizRun(getState(), id);
       const after = change(before);
       if (!account || !after || after === before) return;

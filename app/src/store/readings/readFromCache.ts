@@ -1,3 +1,4 @@
+import { pageOfLibrary, recordsOfArtefact } from '@/services/cache/artefactQueries';
 import { notesOfBot } from '@/services/cache/noteQueries';
 import type { UserCache } from '@/services/cache/userCache';
 import type { DeviceRecords, Kind } from '@/services/records';
@@ -15,13 +16,13 @@ type Show = (records: DeviceRecords) => void;
 async function readOfBot(cache: UserCache, kind: Kind, botId: string, show: Show) {
   let page: { id: string }[] = [];
   do {
-    page = await cache.pageOfBot(kind, botId, page.at(-1)?.id ?? '', PAGE_SIZE);
+    page = await pageOfLibrary(cache, botId, kind, PAGE_SIZE, page.at(-1)?.id);
     show({ [kind]: page });
   } while (page.length === PAGE_SIZE);
 }
 
 const READERS: Record<Scope, (cache: UserCache, id: string, show: Show) => Promise<void>> = {
-  artefact: async (cache, id, show) => show(await cache.ofArtefact(id)),
+  artefact: async (cache, id, show) => show(await recordsOfArtefact(cache, id)),
   async attempt(cache, id, show) {
     const attempt = await cache.find('attempts', id);
     if (attempt) show({ attempts: [attempt] });

@@ -7,7 +7,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export type Scope = 'artefact' | 'attempt' | 'library' | 'notes';
 export type ReadingPhase = 'reading' | 'read' | 'failed';
 
-const initialState: Partial<Record<`${Scope}:${string}`, ReadingPhase>> = {};
+export const partKey = (scope: string, id: string) => `${scope}:${id}`;
+
+const initialState: Partial<Record<string, ReadingPhase>> = {};
 
 export const readingsSlice = createSlice({
   name: 'readings',
@@ -17,11 +19,11 @@ export const readingsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ scope: Scope; id: string; phase: ReadingPhase }>,
     ) {
-      state[`${payload.scope}:${payload.id}`] = payload.phase;
+      state[partKey(payload.scope, payload.id)] = payload.phase;
     },
   },
   selectors: {
-    selectReadingPhase: (state, scope: Scope, id: string) => state[`${scope}:${id}`],
+    selectReadingPhase: (state, scope: Scope, id: string) => state[partKey(scope, id)],
   },
 });
 

@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n/config';
+import { oneAtATime } from '@/services/oneAtATime';
 import { reminders } from '@/services/reminders';
 import type { Thunk } from '../context';
 import type { AppStore } from '../createStore';
@@ -15,16 +16,15 @@ export const watchReminder =
   (_dispatch, getState, { services }) => {
     const wantedTime = () => (selectUser(getState()) ? selectReminderTime(getState()) : null);
     let lastTime: string | null;
-    let lastChange = Promise.resolve();
+    // Or a slow change could undo a later one.
+    const queue = oneAtATime();
 
     const reconcile = () => {
       const time = wantedTime();
       lastTime = time;
-      // Changes take turns, so that a slow one can't undo a later one. A failed one is made up
-      // for by the next.
-      lastChange = lastChange
-        .then(() => (time ? reminders?.schedule(reminderAt(time)) : reminders?.cancel()))
-        .catch(() => undefined);
+      const change = () => (time ? reminders?.schedule(reminderAt(time)) : reminders?.cancel());
+      // The next change makes up for one that fails.
+      queue(change).catch(() => undefined);
     };
 
     reconcile();

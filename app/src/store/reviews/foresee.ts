@@ -1,7 +1,7 @@
 import type { Artefact, ReviewEntry, ReviewItem, ReviewRating } from '@lorefinch/core';
 import { newReviewItem, reviewItemId, withReview } from '@lorefinch/core/schedule';
 import { queuedItems } from '@/services/cache/reviewQueries';
-import type { ReviewChange } from '@/services/records';
+import type { ReviewChange } from '@/services/records/outbox';
 import { signedInAccount, type AsyncThunk } from '../context';
 import { selectToday } from '../usage/usageSlice';
 

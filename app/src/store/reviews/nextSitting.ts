@@ -1,7 +1,7 @@
 import type { Day, ReviewItem } from '@lorefinch/core';
 import { dueItems, queuedItems } from '@/services/cache/reviewQueries';
 import type { UserCache } from '@/services/cache/userCache';
-import { REVIEW_RUN_ID, type ReviewRun } from '@/services/reviewRun';
+import { REVIEW_RUN_ID, type ReviewRun } from '@/services/records/reviewRun';
 import { sittingOf } from '../decks/sitting';
 
 // A week away shouldn't be a wall.

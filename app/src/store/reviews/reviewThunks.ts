@@ -1,9 +1,9 @@
 import { QUIZ_OPTIONS, type ReviewRating } from '@lorefinch/core';
 import { Failure } from '@/services/failure';
-import { REVIEW_RUN_ID, type ReviewRun } from '@/services/reviewRun';
+import { REVIEW_RUN_ID, type ReviewRun } from '@/services/records/reviewRun';
 import { commit } from '../commit';
 import { signedInAccount, type AsyncThunk } from '../context';
-import { inTurn } from '../inTurn';
+import { inOrder } from '../inOrder';
 import { enqueue } from '../outbox/outboxThunks';
 import { readFromCache } from '../readings/readFromCache';
 import { selectReadingPhase } from '../readings/readingsSlice';
@@ -27,7 +27,7 @@ const reviewOf = (task: Task, rating: ReviewRating) =>
 
 /** Resumes today's sitting or starts the next, and reads the quizzes and decks that it draws on. */
 export const openReview = (): AsyncThunk => (dispatch, getState, context) =>
-  inTurn(async () => {
+  inOrder(async () => {
     const account = signedInAccount(context);
     const day = selectToday(getState());
     const { resumed, left: items } = await nextSitting(account.cache, day);
@@ -62,7 +62,7 @@ const saveOutcome =
 export const answerTask =
   (turn: number, answer: number, rating: ReviewRating): AsyncThunk =>
   (dispatch, getState) =>
-    inTurn(async () => {
+    inOrder(async () => {
       const sitting = selectReviewSitting(getState());
       if (!sitting?.task || sitting.turn !== turn || sitting.answered) return;
       const { run, task, firstRatings } = sitting;
@@ -74,7 +74,7 @@ export const answerTask =
 export const finishTask =
   (turn: number, cardRating?: ReviewRating): AsyncThunk =>
   (dispatch, getState) =>
-    inTurn(async () => {
+    inOrder(async () => {
       const sitting = selectReviewSitting(getState());
       if (!sitting?.task || sitting.turn !== turn) return;
       const { run, task, answered, firstRatings } = sitting;

@@ -1,6 +1,6 @@
 import { createReducer } from '@reduxjs/toolkit';
 import type { Kind } from '@/services/records';
-import { REVIEW_RUN_ID } from '@/services/reviewRun';
+import { REVIEW_RUN_ID } from '@/services/records/reviewRun';
 import { changesApplied } from '../events';
 import { mirrorRecords } from '../mirrorRecords';
 import type { RootState } from '../rootReducer';

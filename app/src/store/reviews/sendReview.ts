@@ -1,6 +1,7 @@
 import type { Api } from '@/services/api';
 import { ignoreNotFound } from '@/services/failure';
-import type { Changes, ReviewChange } from '@/services/records';
+import type { Changes } from '@/services/records';
+import type { ReviewChange } from '@/services/records/outbox';
 
 /** A review of something that has since been deleted is dropped, but its day counts. */
 export async function sendReview(api: Api, { review }: ReviewChange): Promise<Changes> {

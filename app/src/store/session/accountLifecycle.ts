@@ -15,7 +15,7 @@ export const closeAccount =
     if (context.account !== account) return;
     context.account = undefined;
     account.sync.cancelNext?.();
-    account.replies.forEach((reply) => reply.abort());
+    account.replyStoppers.forEach((stopper) => stopper.abort());
     dispatch(accountClosed({ expiredEmail }));
     account.drafts.flush();
   };
@@ -54,10 +54,10 @@ export const openSavedAccount =
       cache,
       drafts: new Drafts(cache, drafts, context.startTimer),
       cursor,
-      writes: 0,
+      writesAnswered: 0,
       lastQueued: records.outbox?.reduce((last, { position }) => Math.max(last, position), 0) ?? 0,
-      replies: new Map(),
-      sync: { again: false, failures: 0, isAfresh: unconfirmed.length > 0 },
+      replyStoppers: new Map(),
+      sync: { isWanted: false, failuresInARow: 0, isAfresh: unconfirmed.length > 0 },
     };
     context.account = account;
     dispatch(accountOpened({ user, usage, hasSynced, records }));

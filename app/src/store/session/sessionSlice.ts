@@ -2,8 +2,7 @@ import type { User } from '@lorefinch/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountClosed, accountOpened, changesApplied } from '../events';
 
-export type SessionPhase =
-  'starting' | 'waitingForOtherTab' | 'storageFailed' | 'signedOut' | 'signedIn';
+type SessionPhase = 'starting' | 'waitingForOtherTab' | 'storageFailed' | 'signedOut' | 'signedIn';
 
 const initialState: { phase: SessionPhase; user: User | null } = { phase: 'starting', user: null };
 

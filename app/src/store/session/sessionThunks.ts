@@ -7,15 +7,14 @@ import type {
   UserPatch,
 } from '@lorefinch/core';
 import { Failure, isUnknownTimeZone } from '@/services/failure';
-import { commitAnswer } from '../commit';
-import { signedInAccount, type AsyncThunk } from '../context';
+import { signedInAccount, withAccount, type AsyncThunk } from '../context';
 import { accountDeleted } from '../events';
 import { forgetAccount, openSavedAccount } from './accountLifecycle';
+import { patchUser } from './patchUser';
 import { phaseChanged } from './sessionSlice';
 
 /** Opens the device's database and the account saved in it. */
 export const launch = (): AsyncThunk => async (dispatch, _, context) => {
-  dispatch(phaseChanged('starting'));
   try {
     context.device ??= await context.services.openCache(() =>
       dispatch(phaseChanged('waitingForOtherTab')),
@@ -68,15 +67,11 @@ export const resetPassword =
 
 export const updateUser =
   (patch: UserPatch): AsyncThunk =>
-  async (dispatch, _, context) => {
-    const account = signedInAccount(context);
-    await dispatch(commitAnswer(account, { user: await account.api.account.update(patch) }));
-  };
+  async (dispatch, _, context) =>
+    dispatch(patchUser(signedInAccount(context), patch));
 
-export const changePassword =
-  (input: PasswordChangeInput): AsyncThunk =>
-  async (_dispatch, _getState, context) =>
-    signedInAccount(context).api.account.changePassword(input);
+export const changePassword = (input: PasswordChangeInput) =>
+  withAccount(({ api }) => api.account.changePassword(input));
 
 /** The device forgets the user only once the server has. */
 export const deleteAccount =

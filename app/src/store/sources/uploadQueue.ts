@@ -69,7 +69,11 @@ export function createUploadQueue(send: Send, onChange: (uploads: Upload[]) => v
       if (state === 'held' || state === 'failed') start(botId, source.id);
     }
     // More may be added meanwhile.
-    for (let awaited; awaited !== last;) await (awaited = last);
+    let awaited;
+    while (awaited !== last) {
+      awaited = last;
+      await awaited;
+    }
     return (
       !due.some(({ source }) => entries.has(source.id)) && ![...entries.values()].some(isAtStake)
     );

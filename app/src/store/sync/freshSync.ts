@@ -1,7 +1,7 @@
 import { RECORD_KINDS, type Deletion, type SyncPage } from '@lorefinch/core';
-import { syncedKeys } from '@/services/cache/syncedKeys';
+import { syncedKeys } from '@/services/cache/syncQueries';
 import { toFailure } from '@/services/failure';
-import type { OutboxEntry } from '@/services/records';
+import type { OutboxEntry } from '@/services/records/outbox';
 import { commit } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 
@@ -48,5 +48,5 @@ export const finishFreshSync =
       commit(account, { changed: { outbox }, deleted: [...lost, ...lost.map(markOf)] }),
     );
     account.sync.isAfresh = false;
-    account.sync.again = true;
+    account.sync.isWanted = true;
   };

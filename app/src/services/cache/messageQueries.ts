@@ -1,0 +1,29 @@
+import { searchTerms, type Message } from '@lorefinch/core';
+import type { UserCache } from './userCache';
+
+const CHAT = `SELECT body FROM records WHERE userId = ?1 AND botId = ?2 AND kind = 'messages'`;
+const AFTER_EVERY_MESSAGE = 2 ** 31 - 1;
+
+/** Newest first, from the message before `beforeSeq`. */
+export const pageOfMessages = (
+  cache: UserCache,
+  botId: string,
+  limit: number,
+  beforeSeq = AFTER_EVERY_MESSAGE,
+) =>
+  cache.bodies<Message>(
+    `${CHAT} AND position < ?3 ORDER BY position DESC LIMIT ?4`,
+    botId,
+    beforeSeq,
+    limit,
+  );
+
+/** The messages that hold every word of the query, newest first. */
+export const searchMessages = (cache: UserCache, botId: string, query: string, limit: number) =>
+  cache.bodies<Message>(
+    `${CHAT} AND NOT EXISTS (SELECT 1 FROM json_each(?3) WHERE instr(search, value) = 0)
+     ORDER BY position DESC LIMIT ?4`,
+    botId,
+    JSON.stringify(searchTerms(query)),
+    limit,
+  );

@@ -1,0 +1,29 @@
+import { selectIsStreaming } from '../chat/chatSelectors';
+import { turns, turnsSettledBy } from '../chat/turnsSlice';
+import { commit } from '../commit';
+import type { Account, AsyncThunk } from '../context';
+import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
+
+/** Commits the server's pages until there are no more. */
+export const pullChanges =
+  (account: Account): AsyncThunk =>
+  async (dispatch, getState, context) => {
+    let hasMore = true;
+    while (hasMore && context.account === account) {
+      const { writesAnswered } = account;
+      const page = await nextPage(account);
+      // The page may have been read before a write whose answer is already on the screen.
+      if (writesAnswered !== account.writesAnswered) continue;
+      const settled = turnsSettledBy(page.changed.messages ?? [], turns.selectAll(getState()));
+      const artefacts = page.changed.artefacts?.filter(
+        (artefact) => !selectIsStreaming(getState(), artefact),
+      );
+      const changed = { ...page.changed, artefacts };
+      const marks = account.sync.isAfresh ? marksSettledBy(page) : [];
+      const deleted = [...page.deleted, ...settled, ...marks];
+      await dispatch(commit(account, { ...page, changed, deleted }));
+      account.cursor = page.cursor;
+      hasMore = page.hasMore;
+    }
+    if (account.sync.isAfresh) await dispatch(finishFreshSync(account));
+  };
