@@ -1,10 +1,10 @@
 import { clip, MAX_LENGTH } from '@lorefinch/core';
 import { useCallback } from 'react';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { accountDrafts, messageDraftId } from '@/store/drafts';
 import { useAppStore } from '@/store/hooks';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Opens a bot's chat and sends the text, or leaves it in the composer if it can't be sent now. */
 export function useAskBot() {

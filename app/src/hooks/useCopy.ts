@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/Toast';
+import { useToast } from './useToast';
 
 /** Gives the function that puts text on the clipboard and says in a toast whether that worked. */
 export function useCopy() {

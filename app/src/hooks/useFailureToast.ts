@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useToast } from '@/components/Toast';
 import { failureText } from '@/i18n';
 import { toFailure } from '@/services/failure';
+import { useToast } from './useToast';
 
 export function useFailureToast() {
   const showToast = useToast();

@@ -1,6 +1,6 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation } from './useAppNavigation';
 import { useUnloadWarning } from './useUnloadWarning';
 
 /** Holds up every way of leaving a screen with unsaved changes, so that the user can be asked. */

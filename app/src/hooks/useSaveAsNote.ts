@@ -1,12 +1,12 @@
 import { isLongerThan, MAX_LENGTH } from '@lorefinch/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/Toast';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsMessageSaved, selectNotes } from '@/store/notes/notesSlice';
 import { saveNote } from '@/store/notes/notesThunks';
 import { useCached } from './useCached';
 import { useFailureToast } from './useFailureToast';
+import { useToast } from './useToast';
 
 /** A bookmark button's props. It saves the text once, however often it is pressed. */
 export function useSaveAsNote(note: { botId: string; text: string; messageId?: string }) {

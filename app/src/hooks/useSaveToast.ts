@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useWithdrawToast } from '@/components/Toast';
 import { failureText } from '@/i18n';
 import { useFailureToast } from './useFailureToast';
+import { useWithdrawToast } from './useToast';
 
 /** Tells of a save that the device refused, until a later one succeeds. */
 export function useSaveToast() {

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { useAppNavigation, useGoHome } from '@/hooks/useAppNavigation';
 import { reminders } from '@/services/reminders';
 import { useAppDispatch } from '@/store/hooks';
 import { isReviewDue } from '@/store/reminder/reminderThunks';
-import { useAppNavigation, useGoHome } from './useAppNavigation';
 
 /** A tap on the daily reminder opens the review, or Home when nothing is due. */
 export function ReminderTaps() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BrandGradient } from '@/components/BrandGradient';
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { BrandGradient } from '@/components/ui/content/BrandGradient';
+import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { makeStyles, radius, space } from '@/theme';
 import type { TabParamList } from './types';
 

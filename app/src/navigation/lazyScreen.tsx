@@ -1,10 +1,10 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { lazyComponent, type StandbyProps } from '@/components/lazyComponent';
-import { LoadingScreen } from '@/components/LoadingScreen';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import { lazyComponent, type StandbyProps } from '@/components/ui/lazy/lazyComponent';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { LoadingScreen } from '@/components/ui/status/LoadingScreen';
 import { failureText } from '@/i18n';
 
 function ScreenStandby({ hasFailed, onRetry }: StandbyProps) {

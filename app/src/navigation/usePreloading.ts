@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { preloadSheet } from '@/components/Sheet/Sheet';
+import { preloadSheet } from '@/components/ui/overlays/Sheet/Sheet';
 import { afterDrawing } from '@/services/afterDrawing';
 import { readChatsAhead } from '@/store/chat/threadThunks';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { Button } from '@/components/ui/controls/Button';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { Skeleton } from '@/components/ui/status/Skeleton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { ReadingPhase } from '@/store/readings/readingsSlice';
 import { makeStyles } from '@/theme';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { FirstSyncGate } from '../FirstSyncGate';
-import { Header } from '../Header';
-import { Screen } from '../Screen';
-import { Skeleton } from '../Skeleton';
 
 /** The screen of an artefact or attempt that is still being read, couldn't be, or is gone. */
 export function AbsentRecord({ phase, retry }: { phase: ReadingPhase; retry: () => void }) {

@@ -1,7 +1,7 @@
 import type { ArtefactType } from '@lorefinch/core';
 import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/content/Icon';
 import { makeStyles } from '@/theme';
-import { Icon, type IconName } from '../Icon';
 
 export const ARTEFACT_ICONS = {
   quiz: 'help-circle',

@@ -1,6 +1,6 @@
 import type { Artefact } from '@lorefinch/core';
 import { useCallback } from 'react';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectQuizTimer } from '@/store/artefacts/quizTimer';
 import { useAppStore } from '@/store/hooks';
 

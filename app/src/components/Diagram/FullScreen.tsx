@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PanZoom } from '@/components/ui/drawing/PanZoom/PanZoom';
+import { Header } from '@/components/ui/layout/Header';
+import { Modal } from '@/components/ui/overlays/Modal';
 import { makeStyles } from '@/theme';
-import { Header } from '../Header';
-import { Modal } from '../Modal';
-import { PanZoom } from '../PanZoom/PanZoom';
 
 export function FullScreen({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const { t } = useTranslation();

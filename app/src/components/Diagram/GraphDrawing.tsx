@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { frameOf } from '@/components/ui/drawing/boxes';
+import { G, Path, Svg } from '@/components/ui/drawing/svg';
 import { makeStyles, useTheme, type Tone } from '@/theme';
-import { Text } from '../Text';
 import { arrowhead, curveThrough } from './edgePaths';
-import { frameOf, NOTE_TYPE, TITLE_TYPE, type Layout } from './layout/geometry';
-import { G, Path, Svg } from './svg';
+import { NOTE_TYPE, TITLE_TYPE, type Layout } from './layout/geometry';
 
 /** The text has a fixed size, since large text enlarges the drawing as a whole. */
 function Lines({ lines, tone, isTitle }: { lines: string[]; tone: Tone; isTitle?: boolean }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { makeStyles, space } from '@/theme';
-import { Text } from '../Text';
 import type { OutlineItem } from './outline';
 
 const DEEPEST_INDENT = 5;

@@ -1,7 +1,7 @@
 import type { DiagramTimeline } from '@lorefinch/core';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { makeStyles } from '@/theme';
-import { Text } from '../Text';
 
 const DOT = 12;
 

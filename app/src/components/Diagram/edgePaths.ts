@@ -1,4 +1,4 @@
-import type { Point } from './layout/geometry';
+import type { Point } from '@/components/ui/drawing/boxes';
 
 const BARB = { length: 7, angle: 0.65 };
 

@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
-import { Text } from '../Text';
 import { useStyles } from './Flashcard.styles';
 
 /** A longer side is set as a passage, since centred headline type would be hard to read. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useShortcuts } from '@/hooks/useShortcuts';
-import { Button } from '../Button';
-import { Text } from '../Text';
 import { useStyles } from './Flashcard.styles';
 import { TopCard, type TopCardProps } from './TopCard';
 

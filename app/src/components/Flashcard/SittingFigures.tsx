@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
 import type { Sitting } from '@/store/decks/sitting';
 import { makeStyles } from '@/theme';
-import { Card } from '../Card';
-import { Text } from '../Text';
 
 export function SittingFigures({ firstRatings }: Pick<Sitting<unknown>, 'firstRatings'>) {
   const { t } = useTranslation();

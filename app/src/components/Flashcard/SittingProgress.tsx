@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
 import type { Sitting } from '@/store/decks/sitting';
 import { makeStyles } from '@/theme';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
 
 export function SittingProgress({ label, sitting }: { label: string; sitting: Sitting<unknown> }) {
   const { queue, knownCount, repeatCount } = sitting;

@@ -1,11 +1,11 @@
 import type { ReviewRating } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useShortcuts } from '@/hooks/useShortcuts';
-import { FadeIn } from '../FadeIn';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { CardFace, type Sides } from './CardFace';
 import { useStyles } from './Flashcard.styles';
 import { useFlip } from './useFlip';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { easeTo, useAnimatedValue, useReducedMotion } from '../motion';
+import { easeTo, useAnimatedValue, useReducedMotion } from '@/components/ui/motion/motion';
 
 const TO_EDGE_MS = 110;
 const FROM_EDGE_MS = 190;

@@ -1,7 +1,7 @@
 import type { ReviewRating } from '@lorefinch/core';
 import { useMemo } from 'react';
 import { PanResponder } from 'react-native';
-import { easeTo, useAnimatedValue, useReducedMotion } from '../motion';
+import { easeTo, useAnimatedValue, useReducedMotion } from '@/components/ui/motion/motion';
 import { scrollsSideways } from './cardInput';
 
 /** A drag this long rates the card. */

@@ -1,10 +1,10 @@
 import type { LessonPreview } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { Text } from '@/components/ui/content/Text';
 import { botTagline } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { BotAvatar } from '../BotAvatar';
-import { Text } from '../Text';
 
 export function LessonHero({ lesson }: { lesson: LessonPreview }) {
   // Subscribes to the language, which `botTagline` follows.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FactsCard } from './FactsCard';
+import { FactsCard } from '@/components/ui/content/FactsCard';
 
 export function WhatTeacherSees() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
 import { makeStyles, useTheme } from '@/theme';
-import { Button } from '../Button';
 import { RichText } from '../RichText/RichText';
 
 const FOLDED_HEIGHT = 176;

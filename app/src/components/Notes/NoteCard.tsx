@@ -2,12 +2,12 @@ import type { Note } from '@lorefinch/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Card } from '@/components/ui/layout/Card';
 import { useBot } from '@/hooks/useBot';
 import { formatDay } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { Card } from '../Card';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
 import { FoldedText } from './FoldedText';
 
 interface NoteCardProps {

@@ -4,13 +4,13 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
+import { LengthCounter } from '@/components/ui/fields/LengthCounter';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/status/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { problemText } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { LengthCounter } from '../LengthCounter';
-import { Notice } from '../Notice';
 
 interface NoteComposerProps {
   label: string;

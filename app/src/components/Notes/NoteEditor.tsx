@@ -1,12 +1,12 @@
 import type { Note } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/controls/Button';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 import { useDraft } from '@/hooks/useDraft';
+import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
 import { editNote } from '@/store/notes/notesThunks';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { useToast } from '../Toast';
 import { NoteComposer } from './NoteComposer';
 
 /** Edits a note. Changes that are left unsaved are there when it next opens. */

@@ -2,12 +2,12 @@ import type { Note } from '@lorefinch/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
+import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/status/EmptyState';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { NotesPhase } from '@/store/notes/notesSlice';
 import { makeStyles, space, useTheme } from '@/theme';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { FirstSyncGate } from '../FirstSyncGate';
 import { NoteCard } from './NoteCard';
 import { NoteMenu, type NoteMenuProps } from './NoteMenu';
 

@@ -1,14 +1,14 @@
 import type { Note } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { useBot } from '@/hooks/useBot';
 import { useCopy } from '@/hooks/useCopy';
+import { useToast } from '@/hooks/useToast';
 import { failureText } from '@/i18n';
 import { toFailure } from '@/services/failure';
 import { useAppDispatch } from '@/store/hooks';
 import { deleteNote, saveNote } from '@/store/notes/notesThunks';
-import { ActionMenu, type MenuAction } from '../ActionMenu';
-import { useToast } from '../Toast';
 import { NoteEditor } from './NoteEditor';
 
 export interface NoteMenuProps {

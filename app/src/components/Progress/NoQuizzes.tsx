@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 /** Leads to a quiz with this bot or, where there is none, to making one. */
 export function NoQuizzes({ botId }: { botId: string | undefined }) {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { makeStyles } from '@/theme';
-import { IconButton } from '../IconButton';
 
 interface PagerProps {
   unit: 'day' | 'month';

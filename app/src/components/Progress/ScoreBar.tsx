@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { makeStyles } from '@/theme';
-import { Text } from '../Text';
 import { scoreText } from './scoreText';
 
 interface ScoreBarProps {

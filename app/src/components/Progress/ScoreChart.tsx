@@ -3,11 +3,11 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { formatDay, formatDayAndMonth } from '@/i18n';
 import type { Scores } from '@/store/progress/progressThunks';
 import { makeStyles } from '@/theme';
-import { Card } from '../Card';
-import { Text } from '../Text';
 import { Pager } from './Pager';
 import { ScorePlot } from './ScorePlot';
 

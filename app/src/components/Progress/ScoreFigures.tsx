@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
 import type { Scores } from '@/store/progress/progressThunks';
 import { makeStyles, type Tone } from '@/theme';
-import { Card } from '../Card';
-import { Text } from '../Text';
 import { NO_FIGURE, scoreText, signed } from './scoreText';
 
 export function Figure({ name, value, tone }: { name: string; value: string; tone?: Tone }) {

@@ -12,7 +12,7 @@ const AXIS_WIDTH = 28;
 const INSET = 8;
 const DOT = 8;
 
-export interface Point {
+interface ScorePoint {
   date: Day;
   /** Days since the chart's first. */
   place: number;
@@ -21,8 +21,8 @@ export interface Point {
 }
 
 interface ScorePlotProps {
-  points: Point[];
-  chosen: Point;
+  points: ScorePoint[];
+  chosen: ScorePoint;
   onChoose: (date: Day) => void;
 }
 
@@ -30,8 +30,10 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const xOf = ({ place }: Point) => INSET + (place * (width - 2 * INSET)) / (PROGRESS_DAYS - 1);
-  const gapAfter = (point: Point, next?: Point) => (next ? xOf(next) : width) - xOf(point);
+  const xOf = ({ place }: ScorePoint) =>
+    INSET + (place * (width - 2 * INSET)) / (PROGRESS_DAYS - 1);
+  const gapAfter = (point: ScorePoint, next?: ScorePoint) =>
+    (next ? xOf(next) : width) - xOf(point);
 
   // Only days with a score are data, spaced by the days between them, so a gap can't become a zero.
   const data = points.map((point, index) => ({
@@ -44,13 +46,13 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
   const meanGap = (xOf(points.at(-1) ?? chosen) - firstX) / Math.max(points.length - 1, 1);
 
   // The chart would cut its own dot in half at 0%.
-  const dotOf = (point: Point) => ({
+  const dotOf = (point: ScorePoint) => ({
     start: AXIS_WIDTH + xOf(point) - DOT / 2,
     top: TOP + HEIGHT * (1 - point.score / 100) - DOT / 2,
   });
 
   // A tap anywhere goes to the nearest point.
-  const reachOf = (point: Point, before?: Point, after?: Point) => ({
+  const reachOf = (point: ScorePoint, before?: ScorePoint, after?: ScorePoint) => ({
     start: AXIS_WIDTH + (before ? (xOf(before) + xOf(point)) / 2 : 0),
     end: after ? width - (xOf(point) + xOf(after)) / 2 : 0,
   });

@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
+import { easeTo, useAnimatedValue, useReducedMotion } from '@/components/ui/motion/motion';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/store/hooks';
 import { watchStreakGrowth } from '@/store/progress/streakGrowth';
 import { makeStyles } from '@/theme';
-import { FadeIn } from '../FadeIn';
-import { Icon } from '../Icon';
-import { easeTo, useAnimatedValue, useReducedMotion } from '../motion';
-import { Text } from '../Text';
 
 const SHOWN_MS = 2_800;
 const BURST_MS = 900;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { failureText } from '@/i18n';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { Skeleton } from '../Skeleton';
 import type { Reading } from './useFigures';
 
 export const CardSkeleton = () => <Skeleton height={168} />;

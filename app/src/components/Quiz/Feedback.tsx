@@ -2,13 +2,13 @@ import { TIMED_OUT, type Question } from '@lorefinch/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { makeStyles } from '@/theme';
-import { Card } from '../Card';
-import { FadeIn } from '../FadeIn';
 import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
-import { Text } from '../Text';
 
 interface FeedbackProps {
   question: Question;

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { makeStyles } from '@/theme';
-import { Icon } from '../Icon';
 import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { VERDICT_ICONS, type Verdict } from './verdicts';
 
 const BADGE = 34;

@@ -2,6 +2,8 @@ import type { Artefact, Question } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
+import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { selectReported } from '@/store/attempts/attemptsSlice';
@@ -9,8 +11,6 @@ import { setReported } from '@/store/attempts/attemptsThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { saveNote } from '@/store/notes/notesThunks';
 import { makeStyles } from '@/theme';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 
 interface QuestionActionsProps {
   quiz: Artefact<'quiz'>;

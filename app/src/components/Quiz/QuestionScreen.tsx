@@ -1,13 +1,13 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { TapGuard } from '@/components/ui/controls/TapGuard';
+import { Screen } from '@/components/ui/layout/Screen';
+import { useReducedMotion } from '@/components/ui/motion/motion';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { makeStyles } from '@/theme';
-import { Button } from '../Button';
-import { useReducedMotion } from '../motion';
-import { Screen } from '../Screen';
-import { Text } from '../Text';
-import { TapGuard } from './TapGuard';
 
 interface QuestionScreenProps {
   header: ReactNode;

@@ -1,9 +1,9 @@
 import type { Question } from '@lorefinch/core';
 import { View } from 'react-native';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { tapRight, tapWrong } from '@/services/haptics';
 import { makeStyles } from '@/theme';
-import { FadeIn } from '../FadeIn';
 import { directionOf } from '../RichText/parse/direction';
 import { shield } from '../RichText/parse/shield';
 import { flowing } from '../RichText/platform';

@@ -1,6 +1,6 @@
 import type { Artefact } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../Notice';
+import { Notice } from '@/components/ui/status/Notice';
 
 export function ShortQuizNotice({ quiz }: { quiz: Artefact<'quiz'> }) {
   const { t } = useTranslation();

@@ -2,15 +2,15 @@ import type { Artefact } from '@lorefinch/core';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCopy } from '@/hooks/useCopy';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { shareText } from '@/services/sharing';
 import { makeStyles, space } from '@/theme';
-import { Header } from '../Header';
-import { IconButton } from '../IconButton';
 import { RichText } from '../RichText/RichText';
-import { Screen } from '../Screen';
 import { SaveAsNote } from './SaveAsNote';
 
 interface ReaderProps {

@@ -1,5 +1,5 @@
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { useSaveAsNote } from '@/hooks/useSaveAsNote';
-import { IconButton } from '../IconButton';
 
 export function SaveAsNote(note: { botId: string; text: string }) {
   return <IconButton {...useSaveAsNote(note)} size={22} />;

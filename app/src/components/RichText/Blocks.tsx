@@ -1,15 +1,15 @@
 import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { Diagram } from '../Diagram/Diagram';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { CodeBlock } from './code/CodeBlock';
-import { flowing } from './platform';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';
 import { Paragraph } from './Paragraph';
 import type { Block, ListBlock } from './parse/types';
+import { flowing } from './platform';
 import { useStyles } from './RichText.styles';
 import { Table } from './Table';
 

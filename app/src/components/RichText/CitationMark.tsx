@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../Text';
+import { Text } from '@/components/ui/content/Text';
 import { useStyles } from './RichText.styles';
 
 export const OpenCitationContext = createContext<((number: number) => void) | undefined>(undefined);

@@ -1,12 +1,12 @@
 import { use, useMemo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { font, type TextVariant } from '@/theme';
-import { Text } from '../Text';
 import { CitationMark } from './CitationMark';
-import { flowing, linesWithFormulas, linkTo } from './platform';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';
 import type { Direction, Span } from './parse/types';
+import { flowing, linesWithFormulas, linkTo } from './platform';
 import { useStyles } from './RichText.styles';
 
 const REGULAR_VARIANTS: TextVariant[] = ['body', 'input', 'small', 'smallMedium', 'caption'];

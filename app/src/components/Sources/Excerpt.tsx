@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Card } from '../Card';
-import { Dialog } from '../Dialog';
-import { Text } from '../Text';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 
 interface ExcerptProps {
   sourceName: string;

@@ -2,13 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
+import { Notice } from '@/components/ui/status/Notice';
+import { useToast } from '@/hooks/useToast';
 import { pickFiles } from '@/services/filePicker';
-import { ActionMenu, type MenuAction } from '../ActionMenu';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { Text } from '../Text';
-import { useToast } from '../Toast';
 import { PasteDialog } from './PasteDialog';
 import { FILE_LIMITS } from './sourceFacts';
 import { SourceRow } from './SourceRow';
@@ -95,7 +96,7 @@ export function MaterialCard({ material }: { material: Material }) {
         <UploadRow key={upload.source.id} upload={upload} material={material} />
       ))}
       <ActionMenu
-        needsServer
+        notice={<NeedsServer />}
         visible={open === 'menu'}
         title={t('sources.addMaterial')}
         actions={ways}

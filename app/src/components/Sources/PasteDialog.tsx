@@ -4,14 +4,14 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Button } from '@/components/ui/controls/Button';
+import { FormField, onNext } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { Upload } from '@/store/sources/uploadQueue';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Dialog } from '../Dialog';
-import { FormField, onNext } from '../FormField';
-import { NeedsServer } from '../NeedsServer';
 
 interface PasteDialogProps {
   /** Text that hasn't been taken yet, to be changed. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { useTheme } from '@/theme';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
 import { useStyles } from './Sources.styles';
 
 interface SourceLabelProps {

@@ -2,12 +2,13 @@ import type { Source } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Text } from '@/components/ui/content/Text';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { ActionMenu } from '@/components/ui/overlays/ActionMenu';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAction } from '@/hooks/useAction';
-import { ActionMenu } from '../ActionMenu';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { Excerpt } from './Excerpt';
 import { extentOf, FORMAT_ICONS } from './sourceFacts';
 import { SourceLabel } from './SourceLabel';
@@ -64,7 +65,7 @@ export function SourceRow({ source, onRemove }: { source: Source; onRemove: () =
         </Excerpt>
       )}
       <ConfirmDialog
-        needsServer
+        notice={<NeedsServer />}
         visible={open === 'removal'}
         title={t('sources.remove.title', { name })}
         message={t('sources.remove.message')}

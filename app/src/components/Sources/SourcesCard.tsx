@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { ConfirmDialog } from '../ConfirmDialog';
 import { MaterialCard } from './MaterialCard';
 import { useMaterial } from './useMaterial';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Upload } from '@/store/sources/uploadQueue';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { IconButton } from '../IconButton';
-import { ProgressBar } from '../ProgressBar';
 import { PasteDialog } from './PasteDialog';
 import { statusOf } from './sourceFacts';
 import { SourceLabel } from './SourceLabel';

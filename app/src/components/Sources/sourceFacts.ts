@@ -1,8 +1,8 @@
 import { MAX_FILE_BYTES, MAX_FILE_PAGES, type Source, type SourceFormat } from '@lorefinch/core';
+import type { IconName } from '@/components/ui/content/Icon';
 import { failureText } from '@/i18n';
 import { i18n } from '@/i18n/config';
 import type { Upload } from '@/store/sources/uploadQueue';
-import type { IconName } from '../Icon';
 
 export const FILE_LIMITS = { megabytes: MAX_FILE_BYTES / 2 ** 20, pages: MAX_FILE_PAGES };
 

@@ -1,14 +1,14 @@
 import type { Bot } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Header } from '@/components/Header';
 import { LessonHero } from '@/components/Lessons/LessonHero';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Notice } from '@/components/ui/status/Notice';
 import type { AppScreenProps } from '@/navigation/types';
 
 type AboutLessonProps = Pick<AppScreenProps<'BotEditor'>, 'navigation'> & { bot: Bot };

@@ -1,8 +1,8 @@
 import { MAX_LENGTH } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { FormField, onNext } from '@/components/FormField';
+import { FormField, onNext } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
 import { useStyles } from './BotEditor.styles';
 import type { BotFormPart } from './useBotForm';
 

@@ -1,4 +1,4 @@
-import { MissingBot } from '@/components/MissingBot';
+import { MissingBot } from '@/components/Bots/MissingBot';
 import { STARTERS } from '@/config/starters';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useStyles } from './BotEditor.styles';
 
 export function EditorSkeleton() {

@@ -2,11 +2,11 @@ import { MAX_LENGTH } from '@lorefinch/core';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { FadeIn } from '@/components/FadeIn';
-import { FormField } from '@/components/FormField';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/ui/content/Icon';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useStyles } from './BotEditor.styles';
 import type { BotFormPart } from './useBotForm';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { Text } from '@/components/Text';
-import { useToast } from '@/components/Toast';
+import { Text } from '@/components/ui/content/Text';
+import { Chip } from '@/components/ui/controls/Chip';
 import { starterBot, STARTERS } from '@/config/starters';
+import { useToast } from '@/hooks/useToast';
 import { useStyles } from './BotEditor.styles';
 import type { BotFormPart } from './useBotForm';
 

@@ -2,10 +2,10 @@ import { BOT_STYLES, type BotStyle } from '@lorefinch/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { ChoiceCard } from '@/components/ChoiceCard';
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { ChoiceCard } from '@/components/ui/controls/ChoiceCard';
+import { Card } from '@/components/ui/layout/Card';
 import { useStyles } from './BotEditor.styles';
 import type { BotFormPart } from './useBotForm';
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/Icon';
-import { ListCard, ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/ui/content/Icon';
+import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
 import type { BotFormPart } from './useBotForm';
 
 interface TeacherFieldsProps extends BotFormPart {

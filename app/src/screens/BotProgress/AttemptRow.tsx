@@ -1,11 +1,11 @@
 import type { Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { scoreText } from '@/components/Progress/scoreText';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDay, formatTime } from '@/i18n';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 export function AttemptRow({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { BotAvatar } from '@/components/BotAvatar';
-import { Header } from '@/components/Header';
-import { MissingBot } from '@/components/MissingBot';
-import { OfflineLine } from '@/components/OfflineLine';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { MissingBot } from '@/components/Bots/MissingBot';
+import { OfflineLine } from '@/components/Connection/OfflineLine';
 import { CardSkeleton } from '@/components/Progress/Unread';
-import { Screen } from '@/components/Screen';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { BotHistory } from './BotHistory';

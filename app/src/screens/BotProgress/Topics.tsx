@@ -1,11 +1,11 @@
 import type { Bot, Topic } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { ScoreBar } from '@/components/Progress/ScoreBar';
 import { ShortList } from '@/components/Progress/ShortList';
-import { Text } from '@/components/Text';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStyles } from './BotProgress.styles';
 
 export function Topics({ bot, topics }: { bot: Bot; topics: Topic[] }) {

@@ -11,8 +11,8 @@ import { RequestSheet } from './artefacts/RequestSheet';
 import { useChatTopic } from './artefacts/useChatTopic';
 import { useLinkedQuiz } from './artefacts/useLinkedQuiz';
 import { useOpenArrivingQuiz } from './artefacts/useOpenArrivingQuiz';
-import { Composer, type ComposerHandle } from './Composer';
-import { LimitNotice } from './LimitNotice';
+import { Composer, type ComposerHandle } from './composer/Composer';
+import { LimitNotice } from './composer/LimitNotice';
 
 interface ChatFooterProps {
   bot: Bot;

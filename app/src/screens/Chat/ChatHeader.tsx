@@ -1,19 +1,19 @@
 import type { Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MenuAction } from '@/components/ActionMenu';
-import { BotAvatar } from '@/components/BotAvatar';
-import { BotMenu } from '@/components/BotMenu';
-import { Header } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
-import { NotesSheet } from '@/components/Notes/NotesSheet';
-import { OfflineLine } from '@/components/OfflineLine';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { BotMenu } from '@/components/Bots/BotMenu';
+import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Header } from '@/components/ui/layout/Header';
+import type { MenuAction } from '@/components/ui/overlays/ActionMenu';
+import { useAppNavigation, useGoHome } from '@/hooks/useAppNavigation';
 import { useHasBeen } from '@/hooks/useHasBeen';
 import { useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
-import { useAppNavigation, useGoHome } from '@/navigation/useAppNavigation';
-import { SearchSheet } from './SearchSheet';
-import { StyleChooser } from './StyleChooser';
+import { NotesSheet } from './sheets/NotesSheet';
+import { SearchSheet } from './sheets/SearchSheet';
+import { StyleChooser } from './sheets/StyleChooser';
 
 interface ChatHeaderProps {
   bot: Bot;

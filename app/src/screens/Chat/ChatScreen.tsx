@@ -1,14 +1,14 @@
 import { useRef } from 'react';
-import { MissingBot } from '@/components/MissingBot';
-import { Screen } from '@/components/Screen';
+import { MissingBot } from '@/components/Bots/MissingBot';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
-import type { ComposerHandle } from './Composer';
-import { ReadAloudProvider } from './ReadAloud';
-import { Thread } from './Thread';
-import { ThreadSkeleton } from './ThreadSkeleton';
+import type { ComposerHandle } from './composer/Composer';
+import { ReadAloudProvider } from './thread/ReadAloud';
+import { Thread } from './thread/Thread';
+import { ThreadSkeleton } from './thread/ThreadSkeleton';
 
 export function ChatScreen({ route, navigation }: AppScreenProps<'Chat'>) {
   const bot = useBot(route.params.botId);

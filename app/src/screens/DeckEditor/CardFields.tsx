@@ -2,7 +2,7 @@ import { MAX_LENGTH } from '@lorefinch/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemCard, type ItemProps } from '@/components/Artefacts/editor/ItemCard';
-import { FormField } from '@/components/FormField';
+import { FormField } from '@/components/ui/fields/FormField';
 import type { DeckControl } from './useDeckForm';
 
 const SIDES = ['front', 'back'] as const;

@@ -1,10 +1,10 @@
 import type { Flashcard, ReviewRating } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { SittingFigures } from '@/components/Flashcard/SittingFigures';
 import { RichText } from '@/components/RichText/RichText';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { EmptyState } from '@/components/ui/status/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStyles } from './Flashcards.styles';
 

@@ -1,11 +1,11 @@
 import type { Artefact } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
-import { useIsFromTeacher } from '@/components/Classwork/useIsFromTeacher';
-import { IconButton } from '@/components/IconButton';
-import { useToast } from '@/components/Toast';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useIsFromTeacher } from '@/components/Artefacts/useIsFromTeacher';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToast } from '@/hooks/useToast';
 import { shareFile } from '@/services/sharing';
 import { ankiText } from './anki/ankiText';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { ListCard } from '@/components/ListRow';
-import { Skeleton } from '@/components/Skeleton';
+import { ListCard } from '@/components/ui/layout/ListRow';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useStyles } from './Home.styles';
 
 const NAME_WIDTHS = ['45%', '60%', '35%', '50%'] as const;

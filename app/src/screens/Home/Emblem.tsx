@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { BotAvatar } from '@/components/BotAvatar';
-import { Mark } from '@/components/Mark';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { Mark } from '@/components/ui/content/Mark';
 import { starterBot } from '@/config/starters';
 import { useStyles } from './Home.styles';
 

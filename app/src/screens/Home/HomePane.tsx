@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstSyncGate } from '@/components/FirstSyncGate';
-import { Header } from '@/components/Header';
-import { OfflineLine } from '@/components/OfflineLine';
-import { Screen } from '@/components/Screen';
+import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 import { selectBots } from '@/store/bots/botsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { BotList, type BotListProps } from './BotList';

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ReleaseOffer } from '@/components/NewRelease';
-import { Screen } from '@/components/Screen';
+import { ReleaseOffer } from '@/components/Connection/NewRelease';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Emblem } from './Emblem';
 import { HomePane } from './HomePane';
 

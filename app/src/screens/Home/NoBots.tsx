@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BotAvatar } from '@/components/BotAvatar';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
-import { ListCard, ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { EmptyState } from '@/components/ui/status/EmptyState';
 import { starterBot, STARTERS } from '@/config/starters';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { botTagline } from '@/i18n';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Emblem } from './Emblem';
 import { useStyles } from './Home.styles';
 

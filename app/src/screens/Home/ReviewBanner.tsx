@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BrandGradient } from '@/components/BrandGradient';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { BrandGradient } from '@/components/ui/content/BrandGradient';
+import { Text } from '@/components/ui/content/Text';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { readNextSitting } from '@/store/reviews/readQueue';
 import { radius } from '@/theme';
 import { useStyles } from './Home.styles';

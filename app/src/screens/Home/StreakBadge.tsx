@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { useAppSelector } from '@/store/hooks';
 import { selectStreak } from '@/store/progress/studyDaysSlice';
 import { useStyles } from './Home.styles';

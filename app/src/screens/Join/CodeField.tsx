@@ -1,8 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/TextField';
+import { codeIn } from '@/components/Lessons/joinLink';
+import { TextField } from '@/components/ui/fields/TextField';
 import { problemText } from '@/i18n';
-import { codeIn } from '@/navigation/joinLink';
 
 interface CodeFieldProps {
   control: Control<{ code: string }>;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { NeedsServer } from '@/components/NeedsServer';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { Notice } from '@/components/ui/status/Notice';
 import type { AppScreenProps } from '@/navigation/types';
 import { CodeField } from './CodeField';
 import { Confirmation } from './Confirmation';

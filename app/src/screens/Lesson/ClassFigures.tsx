@@ -2,16 +2,16 @@ import type { Bot } from '@lorefinch/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ClassQuizzes } from '@/components/Classwork/ClassQuizzes';
-import { Notice } from '@/components/Notice';
 import { Figure } from '@/components/Progress/ScoreFigures';
 import { scoreText } from '@/components/Progress/scoreText';
-import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { Notice } from '@/components/ui/status/Notice';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useRemote } from '@/hooks/useRemote';
 import { readLessonStats } from '@/store/lessons/lessonsThunks';
+import { ClassQuizzes } from './ClassQuizzes';
 import { useStyles } from './Lesson.styles';
 
 // A teacher keeps this screen open to watch the class arrive.

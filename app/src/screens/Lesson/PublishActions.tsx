@@ -1,9 +1,9 @@
 import type { Bot } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/controls/Button';
+import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setPublished } from '@/store/lessons/lessonsThunks';
 import { selectUser } from '@/store/session/sessionSlice';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { encode } from 'uqr';
-import { Path, Rect, Svg } from '@/components/Diagram/svg';
+import { Path, Rect, Svg } from '@/components/ui/drawing/svg';
 import { useStyles } from './Lesson.styles';
 
 // Scanners need this many blank modules around a code.

@@ -1,8 +1,9 @@
 import type { Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Button } from '@/components/ui/controls/Button';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/store/hooks';
 import { setPublished } from '@/store/lessons/lessonsThunks';
@@ -22,7 +23,7 @@ export function UnpublishButton({ bot }: { bot: Bot }) {
     <>
       <Button variant="tint" label={t('lesson.unpublish')} onPress={ask} />
       <ConfirmDialog
-        needsServer
+        notice={<NeedsServer />}
         visible={isAsking}
         title={t('lesson.unpublishing.title', { name: bot.name })}
         message={t('lesson.unpublishing.message')}

@@ -1,13 +1,14 @@
 import type { Artefact } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, type MenuAction } from '@/components/ActionMenu';
-import { useSharing } from '@/components/Classwork/useSharing';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Dialog } from '@/components/Dialog';
-import { useToast } from '@/components/Toast';
+import { useSharing } from '@/components/Artefacts/useSharing';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 import { useAction } from '@/hooks/useAction';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToast } from '@/hooks/useToast';
 import { deleteArtefact } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { RenameForm } from './RenameForm';
@@ -72,12 +73,12 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
 
   return (
     <>
-      <ActionMenu needsServer {...menu} title={title} actions={actions} />
+      <ActionMenu notice={<NeedsServer />} {...menu} title={title} actions={actions} />
       <Dialog visible={dialog === 'rename'} title={t('library.rename')} onClose={closeDialog}>
         <RenameForm key={id} artefact={artefact} onDone={closeDialog} />
       </Dialog>
       <ConfirmDialog
-        needsServer
+        notice={<NeedsServer />}
         visible={dialog === 'delete'}
         title={t('library.deletion.title', { title })}
         message={t(type === 'quiz' ? 'library.deletion.quizMessage' : 'library.deletion.message')}

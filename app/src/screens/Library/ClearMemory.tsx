@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { useToast } from '@/components/Toast';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Button } from '@/components/ui/controls/Button';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAction } from '@/hooks/useAction';
+import { useToast } from '@/hooks/useToast';
 import { saveMemory } from '@/store/bots/botsThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { useStyles } from './Library.styles';
@@ -33,7 +34,7 @@ export function ClearMemory({ botId }: { botId: string }) {
         style={[styles.link, styles.atStart]}
       />
       <ConfirmDialog
-        needsServer
+        notice={<NeedsServer />}
         visible={isAsking}
         title={t('library.memory.confirmClear.title')}
         message={t('library.memory.confirmClear.message')}

@@ -2,7 +2,7 @@ import type { Artefact, ArtefactType, Bot } from '@lorefinch/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { FilterChips } from '@/components/FilterChips';
+import { FilterChips } from '@/components/ui/controls/FilterChips';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCached } from '@/hooks/useCached';
 import { useReviewQuery } from '@/hooks/useReviewQuery';

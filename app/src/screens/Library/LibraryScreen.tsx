@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { Header } from '@/components/Header';
-import { MissingBot } from '@/components/MissingBot';
-import { OfflineLine } from '@/components/OfflineLine';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import { MissingBot } from '@/components/Bots/MissingBot';
+import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { FirstSyncGate } from '@/components/FirstSyncGate';
-import { Skeleton } from '@/components/Skeleton';
+import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { Button } from '@/components/ui/controls/Button';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { Skeleton } from '@/components/ui/status/Skeleton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { useCached } from '@/hooks/useCached';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 interface NoArtefactsProps {
   botId: string;

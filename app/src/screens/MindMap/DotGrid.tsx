@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Defs, Pattern, Rect, Svg } from '@/components/Diagram/svg';
+import { Circle, Defs, Pattern, Rect, Svg } from '@/components/ui/drawing/svg';
 import { useTheme } from '@/theme';
 
 const PITCH = 20;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import type { Box } from '@/components/Diagram/layout/geometry';
-import { Path, Svg } from '@/components/Diagram/svg';
+import type { Box } from '@/components/ui/drawing/boxes';
+import { Path, Svg } from '@/components/ui/drawing/svg';
 import type { PlacedIdea } from './layOutMap';
 import { useStyles } from './MindMap.styles';
 

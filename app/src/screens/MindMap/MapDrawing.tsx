@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { frameOf } from '@/components/Diagram/layout/geometry';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Text } from '@/components/ui/content/Text';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { frameOf } from '@/components/ui/drawing/boxes';
 import { size } from '@/theme';
 import { Edges } from './Edges';
 import type { Idea } from './ideas';

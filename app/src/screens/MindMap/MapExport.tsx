@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/hooks/useToast';
 import { shareFile } from '@/services/sharing';
 import { space } from '@/theme';
 import { capturePng, zoomFor } from './capture';

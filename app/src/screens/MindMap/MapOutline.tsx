@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { RichText } from '@/components/RichText/RichText';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Card } from '@/components/ui/layout/Card';
 import type { Idea } from './ideas';
 import { useStyles } from './MindMap.styles';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Touchable } from '@/components/ui/controls/Touchable';
 import { useTheme } from '@/theme';
 import { ideasIn, type Idea } from './ideas';
 import { MapExport } from './MapExport';

@@ -1,5 +1,5 @@
 import { flextree } from 'd3-flextree';
-import type { Box, Size } from '@/components/Diagram/layout/geometry';
+import type { Box, Size } from '@/components/ui/drawing/boxes';
 import { ideasIn, type Idea } from './ideas';
 
 const PADDING = { x: 10, y: 8 };

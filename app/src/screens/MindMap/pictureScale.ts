@@ -1,4 +1,4 @@
-import type { Size } from '@/components/Diagram/layout/geometry';
+import type { Size } from '@/components/ui/drawing/boxes';
 
 const SHARP = 3;
 // Safari on a phone draws nothing on a larger canvas.

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { Size } from '@/components/Diagram/layout/geometry';
+import type { Size } from '@/components/ui/drawing/boxes';
 
 export type OnMeasure = (id: string, size: Size) => void;
 

@@ -1,9 +1,9 @@
 import { DAILY_AI_CALLS, type Plan } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { useStyles } from './Plans.styles';
 
 interface PlanCardProps {

@@ -1,8 +1,8 @@
 import type { Plan } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/controls/Button';
+import { Notice } from '@/components/ui/status/Notice';
 import { runBilling, type BillingAction } from '@/store/billing/billingThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOffline } from '@/store/sync/syncSlice';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
 import { formatTime } from '@/i18n/dates';
 import { useAppSelector } from '@/store/hooks';
 import { selectAllowance } from '@/store/usage/usageSlice';

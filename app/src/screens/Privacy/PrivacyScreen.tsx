@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/Header';
-import { FactsCard } from '@/components/Lessons/FactsCard';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
-import { PrivacyLine } from '@/components/PrivacyLine';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { FactsCard } from '@/components/ui/content/FactsCard';
+import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
+import { Text } from '@/components/ui/content/Text';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 
 /** Opens from Settings, and from Welcome before there is an account. */
 export function PrivacyScreen() {

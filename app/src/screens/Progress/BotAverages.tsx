@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { BotAvatar } from '@/components/BotAvatar';
-import { Icon } from '@/components/Icon';
+import { BotAvatar } from '@/components/Bots/BotAvatar';
 import { ScoreBar } from '@/components/Progress/ScoreBar';
-import { ShortList } from '@/components/Progress/ShortList';
 import { scoreText } from '@/components/Progress/scoreText';
-import { Touchable } from '@/components/Touchable';
+import { ShortList } from '@/components/Progress/ShortList';
+import { Icon } from '@/components/ui/content/Icon';
+import { Touchable } from '@/components/ui/controls/Touchable';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBot } from '@/hooks/useBot';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
 import type { BotAverage } from '@/store/progress/progressThunks';
 import { useStyles } from './Progress.styles';
 

@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { QuizRun } from '@/services/records/quizRun';
 import { size, useTheme } from '@/theme';

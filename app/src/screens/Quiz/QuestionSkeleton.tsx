@@ -1,5 +1,5 @@
 import { QUIZ_OPTIONS } from '@lorefinch/core';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useStyles } from './Quiz.styles';
 
 export function QuestionSkeleton() {

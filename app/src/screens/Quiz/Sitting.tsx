@@ -1,12 +1,12 @@
 import { marksOf } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { MarkStrip } from '@/components/Quiz/MarkStrip';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
 import { placeOf } from '@/store/quiz/runMachine';
 import { Countdown } from './Countdown';
+import { MarkStrip } from './MarkStrip';
 import { QuestionPage } from './QuestionPage';
 import { QuestionSkeleton } from './QuestionSkeleton';
 import { useAwaitsMaths } from './useAwaitsMaths';

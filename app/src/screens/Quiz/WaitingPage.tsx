@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { OfflineLine } from '@/components/OfflineLine';
-import { TapGuard } from '@/components/Quiz/TapGuard';
-import { Screen } from '@/components/Screen';
+import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { Button } from '@/components/ui/controls/Button';
+import { TapGuard } from '@/components/ui/controls/TapGuard';
+import { Screen } from '@/components/ui/layout/Screen';
+import { Notice } from '@/components/ui/status/Notice';
 import { selectIsReplying } from '@/store/chat/chatSelectors';
 import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

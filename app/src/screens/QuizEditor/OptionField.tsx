@@ -2,7 +2,7 @@ import { MAX_LENGTH } from '@lorefinch/core';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/TextField';
+import { TextField } from '@/components/ui/fields/TextField';
 import { problemText } from '@/i18n';
 import { TWIN_OPTION } from './quizFormSchema';
 import type { QuizForm } from './useQuizForm';

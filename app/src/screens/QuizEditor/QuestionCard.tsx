@@ -2,7 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ItemCard, type ItemProps } from '@/components/Artefacts/editor/ItemCard';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/controls/Button';
 import { QuestionFields } from './QuestionFields';
 import { QuestionPreview } from './QuestionPreview';
 import { quizFormSchema } from './quizFormSchema';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QuestionView } from '@/components/Quiz/QuestionView';
 import { RichText } from '@/components/RichText/RichText';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useStyles } from './QuizEditor.styles';
 
 /** What a student sees after giving the right answer. */

@@ -1,6 +1,6 @@
 import type { Artefact, Mark } from '@lorefinch/core';
 import { View } from 'react-native';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
 import { MarkedQuestion } from './MarkedQuestion';
 import { useStyles } from './QuizResult.styles';
 

@@ -1,12 +1,12 @@
 import type { Artefact, Mark } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { QuestionActions } from '@/components/Quiz/QuestionActions';
 import { VERDICT_ICONS, type Verdict } from '@/components/Quiz/verdicts';
 import { RichText } from '@/components/RichText/RichText';
+import { Icon } from '@/components/ui/content/Icon';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
 import { useAskBot } from '@/hooks/useAskBot';
 import { useStyles } from './QuizResult.styles';
 

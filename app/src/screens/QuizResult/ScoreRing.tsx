@@ -2,7 +2,7 @@ import type { Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useTheme } from '@/theme';
 import { useStyles } from './QuizResult.styles';
 

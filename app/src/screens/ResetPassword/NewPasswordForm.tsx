@@ -7,16 +7,16 @@ import {
 } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { NEW_PASSWORD_FIELD } from '@/components/credentialFields';
-import { EmptyState } from '@/components/EmptyState';
-import { FormField, onNext } from '@/components/FormField';
-import { NeedsServer } from '@/components/NeedsServer';
-import { Notice } from '@/components/Notice';
-import { useToast } from '@/components/Toast';
+import { NEW_PASSWORD_FIELD } from '@/components/Account/credentialFields';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Button } from '@/components/ui/controls/Button';
+import { FormField, onNext } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
 import { requestResetCode, resetPassword } from '@/store/session/sessionThunks';
 

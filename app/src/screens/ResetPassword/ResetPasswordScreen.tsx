@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 import type { AuthScreenProps } from '@/navigation/types';
 import { NewPasswordForm } from './NewPasswordForm';
 import { RequestCodeForm } from './RequestCodeForm';

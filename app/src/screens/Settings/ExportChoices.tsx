@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { ListCard, ListRow } from '@/components/ListRow';
-import { NeedsServer } from '@/components/NeedsServer';
-import { Notice } from '@/components/Notice';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
 import { shareFile } from '@/services/sharing';
 import { exportNotes, exportRecords } from '@/store/export/exportThunks';

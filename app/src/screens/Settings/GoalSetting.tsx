@@ -1,7 +1,7 @@
 import { MAX_LENGTH } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { FormField } from '@/components/FormField';
+import { FormField } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
 import { SettingRow } from './SettingRow';
 import { useSettingForm } from './useSettingForm';
 

@@ -1,7 +1,7 @@
 import type { Role } from '@lorefinch/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RolePicker } from '@/components/RolePicker';
+import { RolePicker } from '@/components/Account/RolePicker';
 import { SettingRow } from './SettingRow';
 import { useSettingForm } from './useSettingForm';
 

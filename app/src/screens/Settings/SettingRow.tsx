@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import type { IconName } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { NeedsServer } from '@/components/NeedsServer';
-import { Notice } from '@/components/Notice';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import type { IconName } from '@/components/ui/content/Icon';
+import { Button } from '@/components/ui/controls/Button';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { Notice } from '@/components/ui/status/Notice';
 import type { useSettingForm } from './useSettingForm';
 
 interface SettingRowProps {

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Dialog } from '@/components/Dialog';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { Dialog } from '@/components/ui/overlays/Dialog';
 
 interface SheetRowProps extends Omit<ComponentProps<typeof ListRow>, 'onPress'> {
   sheetTitle?: string;

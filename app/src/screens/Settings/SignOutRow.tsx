@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAction } from '@/hooks/useAction';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

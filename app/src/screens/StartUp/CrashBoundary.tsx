@@ -1,9 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/controls/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
 
 function CrashScreen() {
   const { t } = useTranslation();

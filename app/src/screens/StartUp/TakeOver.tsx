@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
 import { askOtherTabsToYield } from '@/services/otherTabs';
 
 const PATIENCE_MS = 4_000;

@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/hooks/useToast';
 import { CATALOGUES } from '@/i18n/catalogues';
 import { i18n } from '@/i18n/config';
 import { pickLanguage } from '@/i18n/languages';

@@ -1,9 +1,9 @@
 import type { Step } from '@lorefinch/core';
 import { View, type ViewProps } from 'react-native';
-import { Card } from '@/components/Card';
-import { FadeIn } from '@/components/FadeIn';
 import { RichText } from '@/components/RichText/RichText';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Card } from '@/components/ui/layout/Card';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { makeStyles } from '@/theme';
 
 interface StepRowProps extends Step, Pick<ViewProps, 'onLayout'> {

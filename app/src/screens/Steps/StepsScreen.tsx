@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
-import { Button } from '@/components/Button';
-import { useReducedMotion } from '@/components/motion';
 import { Reader } from '@/components/Reader/Reader';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { useReducedMotion } from '@/components/ui/motion/motion';
 import type { AppScreenProps } from '@/navigation/types';
 import { StepRow } from './StepRow';
 

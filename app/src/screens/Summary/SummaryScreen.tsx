@@ -1,7 +1,7 @@
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
-import { Card } from '@/components/Card';
 import { Reader } from '@/components/Reader/Reader';
 import { RichText } from '@/components/RichText/RichText';
+import { Card } from '@/components/ui/layout/Card';
 import type { AppScreenProps } from '@/navigation/types';
 
 export function SummaryScreen({ route }: AppScreenProps<'Summary'>) {

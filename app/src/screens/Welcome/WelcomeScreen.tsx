@@ -2,18 +2,22 @@ import { MIN_PASSWORD_LENGTH } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EMAIL_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/credentialFields';
-import { FadeIn } from '@/components/FadeIn';
-import { FormField, onNext } from '@/components/FormField';
-import { Mark } from '@/components/Mark';
-import { NeedsServer } from '@/components/NeedsServer';
-import { Notice } from '@/components/Notice';
-import { PrivacyLine } from '@/components/PrivacyLine';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Text } from '@/components/Text';
+import {
+  EMAIL_FIELD,
+  NEW_PASSWORD_FIELD,
+  PASSWORD_FIELD,
+} from '@/components/Account/credentialFields';
+import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { Mark } from '@/components/ui/content/Mark';
+import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
+import { FormField, onNext } from '@/components/ui/fields/FormField';
+import { Card } from '@/components/ui/layout/Card';
+import { Screen } from '@/components/ui/layout/Screen';
+import { FadeIn } from '@/components/ui/motion/FadeIn';
+import { Notice } from '@/components/ui/status/Notice';
 import type { AuthScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';

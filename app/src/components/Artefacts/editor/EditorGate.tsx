@@ -1,13 +1,13 @@
 import type { Artefact } from '@lorefinch/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { useIsFromTeacher } from '@/components/Classwork/useIsFromTeacher';
-import { EmptyState } from '@/components/EmptyState';
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { Button } from '@/components/ui/controls/Button';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { EmptyState } from '@/components/ui/status/EmptyState';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { ArtefactGate } from '../ArtefactGate';
+import { useIsFromTeacher } from '../useIsFromTeacher';
 import type { EditableType } from './words';
 
 /** Holds back an editor until its artefact is there and can be changed, since a link can lead to any. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Card } from '@/components/ui/layout/Card';
 import { makeStyles } from '@/theme';
 import { useEditorWords, type EditableType } from './words';
 

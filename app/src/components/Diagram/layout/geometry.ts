@@ -1,23 +1,11 @@
 import type { DiagramEdge, DiagramNode } from '@lorefinch/core';
+import type { Box, Point } from '@/components/ui/drawing/boxes';
 import { measureLabel, type MeasuredLabel } from './measureLabel';
 
 export const TITLE_TYPE = { fontSize: 14, lineHeight: 19 };
 export const NOTE_TYPE = { fontSize: 12, lineHeight: 16 };
 const PADDING = { x: 9, y: 10 };
 const LEAST_NODE_WIDTH = 48;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** `x` and `y` are its centre. */
-export type Box = Point & Size;
 
 export interface Layout {
   width: number;
@@ -40,10 +28,3 @@ export function measureNode({ id, role, label }: DiagramNode, textWidth: number)
     height: title.height + detail.height + 2 * PADDING.y,
   };
 }
-
-export const frameOf = ({ x, y, width, height }: Box) => ({
-  left: x - width / 2,
-  top: y - height / 2,
-  width,
-  height,
-});

@@ -1,6 +1,7 @@
 import type * as dagreModule from '@dagrejs/dagre';
 import type { DiagramEdge, DiagramGraph } from '@lorefinch/core';
-import { measureNode, NOTE_TYPE, type Layout, type Point } from './geometry';
+import type { Point } from '@/components/ui/drawing/boxes';
+import { measureNode, NOTE_TYPE, type Layout } from './geometry';
 import { measureLabel } from './measureLabel';
 import { AXES, loopBeside, roomForLoop, routeBetween } from './routes';
 

@@ -1,5 +1,6 @@
 import type { DiagramEdge, DiagramGraph, DiagramNode } from '@lorefinch/core';
-import { measureNode, NOTE_TYPE, type Layout, type Point } from './geometry';
+import type { Point } from '@/components/ui/drawing/boxes';
+import { measureNode, NOTE_TYPE, type Layout } from './geometry';
 import { measureLabel } from './measureLabel';
 
 const GAP = 36;

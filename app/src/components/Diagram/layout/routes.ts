@@ -1,4 +1,4 @@
-import type { Box, Point } from './geometry';
+import type { Box, Point } from '@/components/ui/drawing/boxes';
 
 /** How far an edge keeps from a node's rounded corner. */
 const CORNER = 18;

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { lazyModule } from '@/components/ui/lazy/lazyModule';
 import { useCopy } from '@/hooks/useCopy';
 import { toneColor, useTheme } from '@/theme';
-import { IconButton } from '../../IconButton';
-import { Text } from '../../Text';
 import { flowing } from '../platform';
-import { lazyModule } from '../lazyModule';
 import { useStyles } from '../RichText.styles';
 import { Sideways } from '../Sideways';
 

@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { ClipPath, G, Line, Path, Rect, Svg, Text } from '../../Diagram/svg';
+import { ClipPath, G, Line, Path, Rect, Svg, Text } from '@/components/ui/drawing/svg';
 import { viewBoxOf, type Shape } from './typeset';
 
 export { typeset } from './typeset';

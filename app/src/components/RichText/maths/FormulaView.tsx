@@ -1,12 +1,12 @@
 import { memo, use } from 'react';
 import { PixelRatio, View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
 import { toneColor, useTheme } from '@/theme';
-import { Text } from '../../Text';
-import { flowing, onBaseline } from '../platform';
 import { LookContext } from '../look';
+import type { Formula } from '../parse/types';
+import { flowing, onBaseline } from '../platform';
 import { useStyles } from '../RichText.styles';
 import { Sideways } from '../Sideways';
-import type { Formula } from '../parse/types';
 import { readableTex } from './readableTex';
 import { useMathJax } from './useMathJax';
 

@@ -1,3 +1,3 @@
-import { lazyModule } from '../lazyModule';
+import { lazyModule } from '@/components/ui/lazy/lazyModule';
 
 export const useMathJax = lazyModule(() => import('./Drawing'));

@@ -1,9 +1,9 @@
 import { QUESTION_COUNT } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressBar } from '@/components/ui/content/ProgressBar';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
 import { useCached } from '@/hooks/useCached';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
 import type { Exchange } from '@/store/chat/exchanges';

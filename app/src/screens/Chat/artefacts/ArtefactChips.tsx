@@ -2,7 +2,7 @@ import { ARTEFACT_TYPES, type ArtefactType } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { ARTEFACT_ICONS } from '@/components/Artefacts/ArtefactTile';
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/ui/controls/Chip';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import { useAppSelector } from '@/store/hooks';
 import { makeStyles } from '@/theme';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
 import { plainText } from '@/components/RichText/plainText';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
 import { useStyles } from './ArtefactCard.styles';
 
 interface CardLineProps {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
 import { useAppStore } from '@/store/hooks';
 

@@ -1,10 +1,10 @@
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { ListCard, ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { Notice } from '@/components/ui/status/Notice';
 import { reminders } from '@/services/reminders';
 import { TimePicker } from './TimePicker';
 import { useReminderForm } from './useReminderForm';

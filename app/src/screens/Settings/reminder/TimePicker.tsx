@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { formatTime } from '@/i18n';
 import { dateOfTime, timeOfDate } from '@/store/reminder/reminderTime';
 import { useTheme } from '@/theme';

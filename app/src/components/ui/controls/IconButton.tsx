@@ -1,0 +1,37 @@
+import { makeStyles, type Tone } from '@/theme';
+import { Icon, type IconName } from '../content/Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: IconName;
+  /** What a screen reader calls the button. */
+  label: string;
+  /** The icon's size. The target is always large enough for a thumb. */
+  size?: number;
+  tone?: Tone;
+}
+
+export function IconButton({ icon, label, size = 24, tone, style, ...props }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      feedback="wash"
+      {...props}
+      aria-label={label}
+      style={[styles.button, props.disabled && styles.disabled, style]}
+    >
+      <Icon name={icon} size={size} tone={tone} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ size, radius }) => ({
+  button: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  disabled: { opacity: 0.45 },
+}));

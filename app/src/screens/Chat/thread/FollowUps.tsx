@@ -1,0 +1,29 @@
+import type { BotStyle } from '@lorefinch/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/controls/Chip';
+import { selectCanAsk } from '@/store/chat/chatSelectors';
+import { sendMessage } from '@/store/chat/turnThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useStyles } from './Thread.styles';
+
+export function FollowUps({ botId, botStyle }: { botId: string; botStyle: BotStyle }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const canAsk = useAppSelector((state) => selectCanAsk(state, botId));
+
+  return (
+    <View style={styles.followUps}>
+      {Object.values(t(`chat.followUps.${botStyle}`, { returnObjects: true })).map((text) => (
+        <Chip
+          key={text}
+          quiet
+          label={text}
+          disabled={!canAsk}
+          onPress={() => void dispatch(sendMessage(botId, text))}
+        />
+      ))}
+    </View>
+  );
+}

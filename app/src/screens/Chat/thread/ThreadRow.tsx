@@ -1,0 +1,50 @@
+import type { BotStyle } from '@lorefinch/core';
+import { parseISO } from 'date-fns/parseISO';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { formatDay } from '@/i18n';
+import { useAppSelector } from '@/store/hooks';
+import { ArtefactCard } from '../artefacts/ArtefactCard';
+import { Answer } from './Answer';
+import { FollowUps } from './FollowUps';
+import { Question, type QuestionProps } from './Question';
+import { useStyles } from './Thread.styles';
+import { hasArtefactCard, type Row } from './threadRows';
+
+type ThreadRowProps = Row & QuestionProps & { botStyle: BotStyle; isHighlighted: boolean };
+
+export const ThreadRow = memo(function ThreadRow({
+  kind,
+  isLast,
+  botStyle,
+  isHighlighted,
+  composer,
+  ...exchange
+}: ThreadRowProps) {
+  const styles = useStyles();
+  const isCard = hasArtefactCard(exchange);
+  const endsOnReply = kind === 'answer' && !isCard && isLast && exchange.replyId !== undefined;
+
+  return (
+    <View aria-current={isHighlighted} style={[styles.row, isHighlighted && styles.highlighted]}>
+      {kind === 'day' && <DayHeading instant={exchange.createdAt} />}
+      {kind === 'question' && <Question {...exchange} composer={composer} />}
+      {kind === 'answer' && (isCard ? <ArtefactCard {...exchange} /> : <Answer {...exchange} />)}
+      {endsOnReply && <FollowUps botId={exchange.botId} botStyle={botStyle} />}
+    </View>
+  );
+});
+
+function DayHeading({ instant }: { instant: string }) {
+  // Subscribes to the language, which `formatDay` follows.
+  useTranslation();
+  // From the store, so that "Today" turns into "Yesterday" at midnight.
+  const today = useAppSelector((state) => state.usage.deviceDay);
+  return (
+    <Text role="heading" aria-level={2} variant="caption" tone="muted" centered>
+      {formatDay(instant, parseISO(today))}
+    </Text>
+  );
+}

@@ -1,0 +1,78 @@
+import { MIN_STUDENTS_FOR_FIGURES, type QuizStats } from '@lorefinch/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
+import { Card } from '@/components/ui/layout/Card';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStyles } from './Classwork.styles';
+import { MissedQuestion } from './MissedQuestion';
+
+const SHOWN_AT_FIRST = 3;
+
+export function ClassQuiz({ artefactId, title, students, questions }: QuizStats) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const edit = (questionIndex?: number) =>
+    navigation.navigate('QuizEditor', { artefactId, questionIndex });
+
+  const notable =
+    questions?.filter(({ missedShare, reports }) => missedShare > 0 || reports > 0) ?? [];
+  // A reported question may be faulty, so it is never folded away.
+  const leading = notable.filter(({ reports }, rank) => rank < SHOWN_AT_FIRST || reports > 0);
+  const foldedCount = notable.length - leading.length;
+
+  return (
+    <Card role="group" aria-label={title}>
+      <View style={styles.spread}>
+        <View style={styles.fill}>
+          <Text role="heading" aria-level={2} variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t(questions ? 'classwork.quizzes.mostMissed' : 'classwork.quizzes.takenBy', {
+              count: students,
+            })}
+          </Text>
+        </View>
+        <Button
+          variant="link"
+          label={t('classwork.editor.edit')}
+          aria-label={t('classwork.quizzes.edit', { title })}
+          onPress={() => edit()}
+          style={styles.link}
+        />
+      </View>
+      {notable.length === 0 && (
+        <Text variant="small" tone="muted">
+          {questions
+            ? t('classwork.quizzes.noneMissed')
+            : t('classwork.quizzes.waiting', { min: MIN_STUDENTS_FOR_FIGURES })}
+        </Text>
+      )}
+      {(showsAll ? notable : leading).map((question) => (
+        <MissedQuestion
+          key={question.index}
+          question={question}
+          onCheck={() => edit(question.index)}
+        />
+      ))}
+      {foldedCount > 0 && (
+        <Button
+          variant="link"
+          aria-expanded={showsAll}
+          label={
+            showsAll
+              ? t('classwork.quizzes.showFewer')
+              : t('classwork.quizzes.showMore', { count: foldedCount })
+          }
+          onPress={() => setShowsAll(!showsAll)}
+          style={styles.link}
+        />
+      )}
+    </Card>
+  );
+}
