@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
 import { AccountModule } from './account/account.module.ts';
 import { ArtefactsModule } from './artefacts/artefacts.module.ts';
 import { AttemptsModule } from './attempts/attempts.module.ts';
@@ -8,7 +8,6 @@ import { BotsModule } from './bots/bots.module.ts';
 import { ChatModule } from './chat/chat.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
-import { UploadQueue } from './http/upload-queue.interceptor.ts';
 import { ValidationPipe } from './http/validation.pipe.ts';
 import { LessonsModule } from './lessons/lessons.module.ts';
 import { MemoryModule } from './memory/memory.module.ts';
@@ -43,7 +42,6 @@ import { UsersModule } from './users/users.module.ts';
   controllers: [HealthController],
   providers: [
     { provide: APP_PIPE, useClass: ValidationPipe },
-    { provide: APP_INTERCEPTOR, useClass: UploadQueue },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
 })

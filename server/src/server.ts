@@ -14,8 +14,8 @@ import { serveOpenApi } from './http/openapi.ts';
 import { requestLog } from './http/request-log.ts';
 import { dropStalledClients } from './http/stalled-clients.ts';
 import { webApp } from './http/web-app.ts';
+import { RuntimeModule, type ServerParts } from './runtime.module.ts';
 import { PendingWork } from './runtime/pending-work.ts';
-import { RuntimeModule, type ServerParts } from './runtime/runtime.module.ts';
 import { SettingsError } from './runtime/settings.ts';
 
 const SHUTDOWN_GRACE_MS = 120_000;

@@ -6,11 +6,11 @@ import {
 } from '@lorefinch/core';
 import { Body, Controller, Delete, Get, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
-import { Caller, CallerSession } from '../auth/access.decorators.ts';
-import type { SessionEntity } from '../auth/session.entity.ts';
+import type { SessionEntity } from '../entities/session.entity.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller, CallerSession } from '../http/access.decorators.ts';
 import { sendDownload } from '../http/download.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { AccountService } from './account.service.ts';
 import { exportSchema, ExportService } from './export.service.ts';
 

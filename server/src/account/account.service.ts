@@ -1,15 +1,15 @@
 import { problem, type PasswordChangeInput } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { ResetCodeEntity } from '../auth/reset-code.entity.ts';
 import { hashSecret, matchesSecret } from '../auth/secrets.ts';
-import type { SessionEntity } from '../auth/session.entity.ts';
 import { SessionsService } from '../auth/sessions.service.ts';
-import { BotEntity } from '../bots/bot.entity.ts';
 import { deleteBot } from '../bots/delete-bot.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { BotEntity } from '../entities/bot.entity.ts';
+import { ResetCodeEntity } from '../entities/reset-code.entity.ts';
+import type { SessionEntity } from '../entities/session.entity.ts';
+import { UserEntity } from '../entities/user.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { ThrottleService } from '../throttle/throttle.service.ts';
-import { UserEntity } from '../users/user.entity.ts';
 
 const wrongPassword = () =>
   ApiError.ofFields({ password: problem('wrong_password') }, 'wrong_credentials');

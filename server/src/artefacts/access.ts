@@ -1,8 +1,8 @@
 import { problem, type Artefact } from '@lorefinch/core';
 import { Not, type EntityManager } from 'typeorm';
-import { notLeftBy } from '../bots/membership.ts';
+import { notLeftBy } from '../bots/access.ts';
+import { ArtefactEntity, toArtefact } from '../entities/artefact.entity.ts';
 import { ApiError } from '../http/api-error.ts';
-import { ArtefactEntity, toArtefact } from './artefact.entity.ts';
 
 const IS_OWN_OR_SHARED = `(artefact.userId = :userId OR artefact.shared
   AND artefact.botId = ANY(ARRAY(SELECT "botId" FROM threads WHERE "userId" = :userId)))`;

@@ -3,17 +3,21 @@ import { isDeepStrictEqual } from 'node:util';
 import { problem, type Artefact, type ArtefactPatch, type Payloads } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In, Not } from 'typeorm';
-import { ReportEntity } from '../attempts/report.entity.ts';
-import { BotsService } from '../bots/bots.service.ts';
-import { announceToClass } from '../bots/membership.ts';
+import { requireOwned } from '../bots/access.ts';
+import { announceMatching, announceToClass } from '../changes/announce.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { ArtefactEntity, payloadColumns } from '../entities/artefact.entity.ts';
+import { ReportEntity } from '../entities/report.entity.ts';
 import { ApiError } from '../http/api-error.ts';
-import { dropItems } from '../reviews/queue.ts';
 import { requireArtefact, requireBuilt } from './access.ts';
-import { ArtefactEntity, payloadColumns } from './artefact.entity.ts';
 import { ArtefactsService } from './artefacts.service.ts';
 import { withCardIds } from './card-ids.ts';
-import { announceArtefact, announceDependants, retitleAttempts } from './dependants.ts';
+import {
+  announceArtefact,
+  dropReviewItems,
+  releaseDependants,
+  retitleAttempts,
+} from './dependants.ts';
 import { mayBeAttempted, supersede, versionIdsOf } from './versions.ts';
 
 const NOT_EDITABLE = problem('wrong_type', "a quiz's questions or a deck's cards");
@@ -25,7 +29,6 @@ export class ArtefactEditor {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly artefacts: ArtefactsService,
   ) {}
 
@@ -44,7 +47,7 @@ export class ArtefactEditor {
   setShared(userId: string, id: string, shared: boolean): Promise<Artefact> {
     return this.change(userId, id, async (write, artefact) => {
       const { botId, type } = artefact;
-      await this.bots.requireOwned(write.db, userId, botId);
+      await requireOwned(write.db, userId, botId);
       if (type !== 'quiz' && type !== 'flashcards') throw ApiError.ofFields({ id: NOT_SHAREABLE });
       if (artefact.shared === shared) return artefact;
       requireBuilt(artefact);
@@ -52,7 +55,8 @@ export class ArtefactEditor {
       const ids = await versionIdsOf(write.db, artefact);
       await write.db.update(ArtefactEntity, ids, { shared });
       await announceToClass(write, botId, 'artefacts', ids);
-      if (!shared) await dropItems(write, botId, { artefactId: In(ids), userId: Not(userId) });
+      if (!shared)
+        await dropReviewItems(write, botId, { artefactId: In(ids), userId: Not(userId) });
       return { ...artefact, shared };
     });
   }
@@ -60,8 +64,7 @@ export class ArtefactEditor {
   remove(userId: string, id: string): Promise<void> {
     return this.change(userId, id, async (write, artefact) => {
       const ids = await versionIdsOf(write.db, artefact);
-      await announceDependants(write, artefact.botId, ids);
-      await dropItems(write, artefact.botId, { artefactId: In(ids) });
+      await releaseDependants(write, artefact.botId, ids);
       await write.db.delete(ArtefactEntity, ids);
       await announceArtefact(write, artefact, ids);
     });
@@ -97,12 +100,12 @@ export class ArtefactEditor {
     const deck = withCardIds({ type, payload }) as Payloads['flashcards'];
     await write.db.update(ArtefactEntity, { id }, payloadColumns(deck));
     const keptIds = deck.cards.map((card) => card.id);
-    await dropItems(write, botId, { artefactId: id, cardId: Not(In(keptIds)) });
+    await dropReviewItems(write, botId, { artefactId: id, cardId: Not(In(keptIds)) });
     return artefact;
   }
 
   private async correct(write: UserWrite, quiz: Artefact<'quiz'>, payload: Payloads['quiz']) {
-    const { db, changedFor } = write;
+    const { db } = write;
     requireBuilt(quiz);
     if (isDeepStrictEqual(payload, quiz.payload)) return quiz;
 
@@ -117,7 +120,7 @@ export class ArtefactEditor {
 
     await db.update(ArtefactEntity, { id: quiz.id }, { ...payloadColumns(payload), questionCount });
     // Reports name questions by their places, which may have moved.
-    changedFor('reports', await db.findBy(ReportEntity, { artefactId: quiz.id }), quiz.botId);
+    await announceMatching(write, 'reports', { artefactId: quiz.id }, quiz.botId);
     await db.delete(ReportEntity, { artefactId: quiz.id });
     return quiz;
   }

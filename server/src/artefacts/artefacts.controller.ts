@@ -21,9 +21,9 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { ArtefactEditor } from './artefact-editor.service.ts';
 import { ArtefactsService } from './artefacts.service.ts';
 

@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { ArtefactEditor } from './artefact-editor.service.ts';
 import { ArtefactsController } from './artefacts.controller.ts';
 import { ArtefactsService } from './artefacts.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule],
+  imports: [ChangesModule],
   controllers: [ArtefactsController],
   providers: [ArtefactsService, ArtefactEditor],
   exports: [ArtefactsService],

@@ -1,21 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import {
-  type Artefact,
-  type ArtefactInput,
-  type ArtefactQuery,
-  type Payloads,
-  type Page,
-} from '@lorefinch/core';
+import type { Artefact, ArtefactInput, ArtefactQuery, Payloads, Page } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In, IsNull } from 'typeorm';
-import { BotsService } from '../bots/bots.service.ts';
+import { requireThread } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { ArtefactEntity, payloadColumns, toArtefact } from '../entities/artefact.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
 import { Clock } from '../runtime/clock.ts';
 import { artefactsOf, requireArtefact } from './access.ts';
-import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
 import { withCardIds } from './card-ids.ts';
 import { countFitting } from './page-budget.ts';
 
@@ -31,7 +25,6 @@ export class ArtefactsService {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly clock: Clock,
   ) {}
 
@@ -44,7 +37,7 @@ export class ArtefactsService {
       .select([...SIZE_COLUMNS, 'artefact.createdAt'])
       .andWhere(IS_LATEST);
     if (botId) {
-      await this.bots.requireThread(this.db, userId, botId);
+      await requireThread(this.db, userId, botId);
       outlines.andWhere({ botId });
     }
     const found = await newestFirst(outlines, 'createdAt', query);
@@ -82,7 +75,7 @@ export class ArtefactsService {
 
   create(userId: string, input: ArtefactInput): Promise<Artefact> {
     return this.feed.write(userId, async (write) => {
-      await this.bots.requireThread(write.db, userId, input.botId);
+      await requireThread(write.db, userId, input.botId);
       // The feed remembers a deleted artefact too, which a late resend must not bring back.
       return input.id && (await this.feed.mentions(write, 'artefacts', input.id))
         ? requireArtefact(write.db, userId, input.id)

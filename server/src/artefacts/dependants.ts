@@ -1,10 +1,9 @@
 import type { Artefact } from '@lorefinch/core';
-import { In } from 'typeorm';
-import { AttemptEntity } from '../attempts/attempt.entity.ts';
-import { ReportEntity } from '../attempts/report.entity.ts';
-import { announceToClass } from '../bots/membership.ts';
-import { HELD_RECORD, type UserWrite } from '../changes/change-feed.service.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
+import { In, type FindOptionsWhere } from 'typeorm';
+import { announceMatching, announceToClass } from '../changes/announce.ts';
+import type { UserWrite, HeldRecord } from '../changes/change-feed.service.ts';
+import { AttemptEntity } from '../entities/attempt.entity.ts';
+import { ReviewItemEntity } from '../entities/review-item.entity.ts';
 
 /** Tells all who have an artefact that it, or these versions of it, changed. */
 export async function announceArtefact(
@@ -18,26 +17,39 @@ export async function announceArtefact(
 
 /** Attempts have a copy of their quiz's title, since they outlive it. */
 export async function retitleAttempts(
-  { db, changedFor }: UserWrite,
+  write: UserWrite,
   { id, botId }: Artefact,
   title: string,
 ): Promise<void> {
-  const where = { artefactId: id };
-  await db.update(AttemptEntity, where, { title });
-  changedFor('attempts', await db.find(AttemptEntity, { where, select: HELD_RECORD }), botId);
+  await write.db.update(AttemptEntity, { artefactId: id }, { title });
+  await announceMatching(write, 'attempts', { artefactId: id }, botId);
 }
 
-/**
- * Call it before deleting artefacts. The database then unlinks their replies and attempts and
- * deletes their reports, and this tells everyone's devices.
- */
-export async function announceDependants(
+/** Deletes a bot's review items that match, whoever's they are. */
+export async function dropReviewItems(
   { db, changedFor }: UserWrite,
+  botId: string,
+  where: FindOptionsWhere<ReviewItemEntity>,
+): Promise<void> {
+  const dropped = await db
+    .createQueryBuilder()
+    .delete()
+    .from(ReviewItemEntity)
+    .where(where)
+    .returning(['userId', 'id'])
+    .execute();
+  changedFor('reviewItems', dropped.raw as HeldRecord[], botId);
+}
+
+/** Call it before deleting artefacts, for all the records that point at them. */
+export async function releaseDependants(
+  write: UserWrite,
   botId: string,
   artefactIds: string[],
 ): Promise<void> {
-  const dependants = { where: { artefactId: In(artefactIds) }, select: HELD_RECORD };
-  changedFor('attempts', await db.find(AttemptEntity, dependants), botId);
-  changedFor('messages', await db.find(MessageEntity, dependants), botId);
-  changedFor('reports', await db.find(ReportEntity, dependants), botId);
+  const where = { artefactId: In(artefactIds) };
+  for (const kind of ['attempts', 'messages', 'reports'] as const) {
+    await announceMatching(write, kind, where, botId);
+  }
+  await dropReviewItems(write, botId, where);
 }

@@ -1,7 +1,7 @@
 import type { Artefact, Question } from '@lorefinch/core';
 import type { UserWrite } from '../changes/change-feed.service.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
-import { ArtefactEntity, payloadColumns, toArtefact } from './artefact.entity.ts';
+import { ArtefactEntity, payloadColumns, toArtefact } from '../entities/artefact.entity.ts';
+import { MessageEntity } from '../entities/message.entity.ts';
 
 /** False if the quiz has been deleted meanwhile. */
 export async function storeQuestions(

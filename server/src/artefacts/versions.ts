@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Artefact, Question } from '@lorefinch/core';
 import { In, type EntityManager } from 'typeorm';
-import { HELD_RECORD, type UserWrite } from '../changes/change-feed.service.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
-import { dropItems } from '../reviews/queue.ts';
-import { ArtefactEntity, toArtefact } from './artefact.entity.ts';
-import { announceArtefact } from './dependants.ts';
+import { announceMatching } from '../changes/announce.ts';
+import type { UserWrite } from '../changes/change-feed.service.ts';
+import { ArtefactEntity, toArtefact } from '../entities/artefact.entity.ts';
+import { MessageEntity } from '../entities/message.entity.ts';
+import { announceArtefact, dropReviewItems } from './dependants.ts';
 
 type Quiz = Artefact<'quiz'>;
 
@@ -44,17 +44,17 @@ export function onCorrectedQuestions(quiz: Quiz, questions: Question[]) {
 
 /** Puts `latest` in a quiz's place. Nobody goes on reviewing a question that it corrected. */
 export async function supersede(write: UserWrite, quiz: Quiz, latest: Quiz): Promise<void> {
-  const { db, changedFor } = write;
+  const { db } = write;
   const ids = await versionIdsOf(db, quiz);
   await db.update(ArtefactEntity, ids, { replacedById: latest.id });
   await announceArtefact(write, quiz, ids);
 
   for (const version of await db.findBy(ArtefactEntity, { id: In(ids) })) {
     const corrected = onCorrectedQuestions(toArtefact(version) as Quiz, latest.payload.questions);
-    await dropItems(write, quiz.botId, corrected);
+    await dropReviewItems(write, quiz.botId, corrected);
   }
 
   const where = { artefactId: quiz.id };
-  changedFor('messages', await db.find(MessageEntity, { where, select: HELD_RECORD }), quiz.botId);
+  await announceMatching(write, 'messages', where, quiz.botId);
   await db.update(MessageEntity, where, { artefactId: latest.id });
 }

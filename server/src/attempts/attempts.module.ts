@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { AttemptsController } from './attempts.controller.ts';
@@ -8,7 +7,7 @@ import { ReportsController } from './reports.controller.ts';
 import { ReportsService } from './reports.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, UsageModule],
+  imports: [ChangesModule, UsageModule],
   controllers: [AttemptsController, ReportsController],
   providers: [AttemptsService, ReportsService],
   exports: [AttemptsService, ReportsService],

@@ -9,22 +9,21 @@ import {
   type Page,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
 import { findUnsharedQuiz, requireQuiz } from '../artefacts/access.ts';
+import { dropReviewItems } from '../artefacts/dependants.ts';
 import { onCorrectedQuestions } from '../artefacts/versions.ts';
-import { BotsService } from '../bots/bots.service.ts';
-import { notLeftBy } from '../bots/membership.ts';
+import { notLeftBy, requireThread } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { AttemptEntity, toAttempt } from '../entities/attempt.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
 import { recountDays } from '../progress/score-totals.ts';
-import { dropItems, queueMisses } from '../reviews/queue.ts';
+import { queueMisses } from '../reviews/queue.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
-import { creditedDay } from '../users/counted-day.ts';
-import { AttemptEntity, toAttempt } from './attempt.entity.ts';
+import { creditedTime } from '../users/counted-day.ts';
 import { checkSitting } from './check-sitting.ts';
 import { ReportsService } from './reports.service.ts';
 
@@ -33,7 +32,6 @@ export class AttemptsService {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly reports: ReportsService,
     private readonly usage: UsageService,
     private readonly clock: Clock,
@@ -43,7 +41,7 @@ export class AttemptsService {
     userId: string,
     { botId, artefactId, ...query }: AttemptQuery,
   ): Promise<Page<Attempt>> {
-    if (botId) await this.bots.requireThread(this.db, userId, botId);
+    if (botId) await requireThread(this.db, userId, botId);
     if (artefactId) await requireQuiz(this.db, userId, artefactId);
     const attempts = this.db
       .createQueryBuilder(AttemptEntity, 'attempt')
@@ -85,7 +83,7 @@ export class AttemptsService {
     if (!quiz.replacedById) return;
     const userId = write.user.id;
     const { payload } = await requireQuiz(write.db, userId, quiz.replacedById);
-    await dropItems(write, quiz.botId, {
+    await dropReviewItems(write, quiz.botId, {
       userId,
       ...onCorrectedQuestions(quiz, payload.questions),
     });
@@ -103,7 +101,7 @@ export class AttemptsService {
 
     const marks = marksOf(quiz.payload.questions, sitting);
     const now = this.clock.now();
-    const finishedAt = clamp(input.finishedAt, { start: quiz.createdAt, end: now });
+    const { at, day } = creditedTime(user, input.finishedAt, { earliest: quiz.createdAt, now });
     return db.create(AttemptEntity, {
       id,
       userId: user.id,
@@ -116,8 +114,8 @@ export class AttemptsService {
       correctBeforeReports: grade(marks, []).correct,
       timerSec: input.timerSec ?? null,
       durationSec: input.durationSec,
-      finishedAt,
-      day: creditedDay(user, finishedAt, now),
+      finishedAt: at,
+      day,
       seq: user.lastChangeSeq,
     });
   }

@@ -6,9 +6,9 @@ import {
   type ReportQuery,
 } from '@lorefinch/core';
 import { Controller, Delete, Param, Put, Query } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { ReportsService } from './reports.service.ts';
 
 @Controller('artefacts/:id/reports/:index')

@@ -11,14 +11,14 @@ import {
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
 import { requireQuiz } from '../artefacts/access.ts';
-import { notLeftBy } from '../bots/membership.ts';
+import { notLeftBy } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { receiveOnce } from '../changes/receipts.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { AttemptEntity, toAttempt } from '../entities/attempt.entity.ts';
+import { ReportEntity, toReport } from '../entities/report.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { recountDays } from '../progress/score-totals.ts';
-import { AttemptEntity, toAttempt } from './attempt.entity.ts';
-import { ReportEntity, toReport } from './report.entity.ts';
 
 @Injectable()
 export class ReportsService {

@@ -10,11 +10,11 @@ import {
   type SignUpInput,
 } from '@lorefinch/core';
 import { Body, Controller, HttpStatus, Post } from '@nestjs/common';
+import type { SessionEntity } from '../entities/session.entity.ts';
+import { CallerSession, Public } from '../http/access.decorators.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
-import { CallerSession, Public } from './access.decorators.ts';
 import { AuthService } from './auth.service.ts';
 import { PasswordResetService } from './password-reset.service.ts';
-import type { SessionEntity } from './session.entity.ts';
 import { SessionsService } from './sessions.service.ts';
 
 @Controller('auth')

@@ -1,7 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { IS_PUBLIC, type SignedInRequest } from '../http/access.decorators.ts';
 import { ApiError } from '../http/api-error.ts';
-import { IS_PUBLIC, type SignedInRequest } from './access.decorators.ts';
 import { SessionsService } from './sessions.service.ts';
 
 const BEARER = /^Bearer +(\S+)$/i;

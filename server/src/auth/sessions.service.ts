@@ -2,10 +2,10 @@ import { hash, randomBytes } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { EntityManager, LessThan, Not } from 'typeorm';
+import { SessionEntity } from '../entities/session.entity.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
 import { Clock } from '../runtime/clock.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
-import { userColumns, type UserEntity } from '../users/user.entity.ts';
-import { SessionEntity } from './session.entity.ts';
 
 const TOKEN_BYTES = 32;
 const MAX_IDLE_DAYS = 90;
@@ -42,7 +42,7 @@ export class SessionsService implements OnModuleInit {
   async resume(token: string): Promise<SessionEntity | null> {
     const tokenHash = hashToken(token);
     const [found] = await this.db.sql<(UserEntity & Pick<SessionEntity, 'lastUsedAt'>)[]>`
-      SELECT ${userColumns}, "lastUsedAt" FROM sessions JOIN users ON id = "userId"
+      SELECT users.*, "lastUsedAt" FROM sessions JOIN users ON id = "userId"
       WHERE "tokenHash" = ${tokenHash} AND "lastUsedAt" > ${this.daysAgo(MAX_IDLE_DAYS)}`;
     if (!found) return null;
     const { lastUsedAt, ...user } = found;

@@ -1,8 +1,8 @@
 import { endOfLocalDay, localDay, type Day } from '@lorefinch/core';
 import type { EntityManager } from 'typeorm';
+import type { ModelDayEntity } from '../entities/model-day.entity.ts';
 import { ModelUnavailableError } from '../model/language-model.ts';
 import type { Clock } from '../runtime/clock.ts';
-import type { ModelDayEntity } from './model-day.entity.ts';
 
 const BATCHES_A_DAY = 1_000;
 

@@ -1,17 +1,15 @@
 import type { RecordKind } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual, MoreThan } from 'typeorm';
+import { ChangeEntity } from '../entities/change.entity.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
 import { ApiError } from '../http/api-error.ts';
-import { userColumns, type UserEntity } from '../users/user.entity.ts';
-import { ChangeEntity } from './change.entity.ts';
 
 /** A record, and a user whose devices keep it. */
 export interface HeldRecord {
   userId: string;
   id: string;
 }
-
-export const HELD_RECORD = { userId: true, id: true } as const;
 
 /** A transaction that holds one user's lock. */
 export interface UserWrite {
@@ -114,7 +112,7 @@ export class ChangeFeed {
 
   private async run<Result>(db: EntityManager, userId: string, work: Work<Result>) {
     const [user] = await db.sql<UserEntity[]>`
-      SELECT ${userColumns} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`;
+      SELECT * FROM users WHERE id = ${userId} FOR NO KEY UPDATE`;
     if (!user) throw ApiError.unauthorized();
 
     const changes = new Map<string, Change>();

@@ -1,6 +1,6 @@
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { ReceiptEntity } from '../entities/receipt.entity.ts';
 import type { UserWrite } from './change-feed.service.ts';
-import { ReceiptEntity } from './receipt.entity.ts';
 
 /** Notes that a change has arrived. False if it had arrived before. */
 export const receiveOnce = ({ db, user }: UserWrite, changeId: string): Promise<boolean> =>

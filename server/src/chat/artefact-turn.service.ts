@@ -20,10 +20,9 @@ import { LanguageModel } from '../model/language-model.ts';
 import { SETTINGS, type Settings } from '../runtime/settings.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { isWorthItsCall } from './artefact-request.ts';
-import { refusalNotice, type ChatListener, type TurnOutcome } from './turn.ts';
-import { TurnsService, type OpenTurn } from './turns.service.ts';
+import { TurnRunner } from './turn-runner.service.ts';
+import { refusalNotice, type ChatListener, type OpenTurn, type TurnOutcome } from './turn.ts';
 
-/** A reply names its artefact for the model's sake. The app shows a card in its place. */
 interface Delivery {
   artefact: Artefact;
   reply: Message;
@@ -34,7 +33,7 @@ interface Delivery {
 export class ArtefactTurn {
   constructor(
     private readonly db: EntityManager,
-    private readonly turns: TurnsService,
+    private readonly runner: TurnRunner,
     private readonly artefacts: ArtefactsService,
     private readonly transcript: Transcript,
     private readonly usage: UsageService,
@@ -42,7 +41,7 @@ export class ArtefactTurn {
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
-  async build(
+  async run(
     turn: OpenTurn,
     request: ArtefactRequest,
     listener: ChatListener,
@@ -66,7 +65,8 @@ export class ArtefactTurn {
         building: true,
         payload: { questions },
       };
-      quizReply = await this.turns.advance(turn, async (write) => {
+      quizReply = await this.runner.advance(turn, async (write) => {
+        // If this is a repeat after a lost commit, the first question may be stored already.
         const reply =
           quizReply ?? (await this.transcript.find(write, botId, turn.userMessage.id))?.reply;
         if (!reply) return (await this.deliver(write, turn, { ...quiz, type: 'quiz' })).reply;
@@ -76,7 +76,7 @@ export class ArtefactTurn {
       if (!stop.aborted) listener.onQuestion?.({ artefactId: id, index, question });
     };
 
-    const result = await this.turns.produce(turn, stop, async (brief, signal) => {
+    const result = await this.runner.produce(turn, stop, async (brief, signal) => {
       const generated = await generateArtefact(this.model, {
         type,
         topic,
@@ -92,7 +92,7 @@ export class ArtefactTurn {
       throw new ApiError('artefact_failed', "Couldn't build that, try again.");
     });
 
-    return this.turns.settle(turn, async (write) => {
+    return this.runner.settle(turn, async (write) => {
       const refusal = result.ending === 'refused' ? refusalNotice(result.text) : null;
       const settled = { status: 'sent', refusal } as const;
       await this.transcript.mark(write, turn.userMessage, settled);
@@ -116,6 +116,7 @@ export class ArtefactTurn {
     return { ...exchange, artefact };
   }
 
+  /** The reply names the artefact for the model's sake. The app shows a card in its place. */
   private async deliver(write: UserWrite, turn: OpenTurn, fields: NewArtefact): Promise<Delivery> {
     const artefact = await this.artefacts.add(write, fields);
     const reply = await this.transcript.addReply(write, turn.userMessage, {

@@ -9,12 +9,12 @@ import {
 import { Body, Controller, HttpCode, HttpStatus, Param, Post, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Disconnect } from '../http/disconnect.decorator.ts';
 import { EVENT_STREAM, formatEvent, startEventStream } from '../http/event-stream.ts';
 import { jsonSchemaOf } from '../http/openapi.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { ChatService } from './chat.service.ts';
 import { TextBatcher } from './text-batcher.ts';
 import type { ChatListener } from './turn.ts';

@@ -4,13 +4,13 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { EntityManager, LessThanOrEqual } from 'typeorm';
 import { finishQuiz } from '../artefacts/growing-quiz.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { ClaimEntity } from '../entities/claim.entity.ts';
 import { Transcript } from '../messages/transcript.service.ts';
 import { Clock } from '../runtime/clock.ts';
 import { Leases } from '../runtime/leases.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { isWorthItsCall } from './artefact-request.ts';
-import { ClaimEntity } from './claim.entity.ts';
 
 const SWEEP_EVERY_MS = 3_000;
 
@@ -65,9 +65,7 @@ export class ClaimsService implements OnModuleInit {
   }
 
   allOf({ db, user }: UserWrite): Promise<ClaimEntity[]> {
-    return db.sql<ClaimEntity[]>`
-      SELECT id, "messageId", "userId", "botId", to_json("chargedDay") AS "chargedDay", "expiresAt"
-      FROM claims WHERE "userId" = ${user.id}`;
+    return db.sql<ClaimEntity[]>`SELECT * FROM claims WHERE "userId" = ${user.id}`;
   }
 
   /** Fails those that have lapsed, and says whether there were any. */

@@ -1,7 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { object, string } from 'yup';
-import { Public } from '../auth/access.decorators.ts';
+import { Public } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
 
 @Controller('health')

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@lorefinch/core';
 import type { EntityManager } from 'typeorm';
-import { BotEntity } from '../bots/bot.entity.ts';
+import { BotEntity } from '../entities/bot.entity.ts';
 
 const JOIN_CODE = new RegExp(`^[${JOIN_CODE_ALPHABET}]{${JOIN_CODE_LENGTH}}$`);
 

@@ -1,8 +1,8 @@
 import { botSchema, idParamsSchema, lessonStatsSchema, type IdParams } from '@lorefinch/core';
 import { Controller, Delete, Get, Param, Post } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { LessonsService } from './lessons.service.ts';
 
 @Controller('bots/:id')

@@ -1,6 +1,7 @@
 import type { Bot, LessonStats } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { requireOwned } from '../bots/access.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { classFigures } from './class-figures.ts';
@@ -28,7 +29,7 @@ export class LessonsService {
   /** Reads one snapshot, so that the figures agree with each other. */
   stats(userId: string, botId: string): Promise<LessonStats> {
     return this.db.transaction('REPEATABLE READ', async (db) => {
-      await this.bots.requireOwned(db, userId, botId);
+      await requireOwned(db, userId, botId);
       return classFigures(db, botId);
     });
   }

@@ -7,9 +7,9 @@ import {
   type JoinInput,
 } from '@lorefinch/core';
 import { Body, Controller, Delete, Param, Post } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { MembershipsService } from './memberships.service.ts';
 
 @Controller()

@@ -1,10 +1,10 @@
 import type { Bot, LessonPreview } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
-import type { BotEntity } from '../bots/bot.entity.ts';
-import { BotsService } from '../bots/bots.service.ts';
-import { ThreadEntity, toBot } from '../bots/thread.entity.ts';
+import { requireThread } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { ArtefactEntity } from '../entities/artefact.entity.ts';
+import type { BotEntity } from '../entities/bot.entity.ts';
+import { ThreadEntity, toBot } from '../entities/thread.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Clock } from '../runtime/clock.ts';
 import { ThrottleService } from '../throttle/throttle.service.ts';
@@ -17,7 +17,6 @@ const codeNotFound = () => new ApiError('not_found', 'Code not found');
 export class MembershipsService {
   constructor(
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly throttle: ThrottleService,
     private readonly clock: Clock,
   ) {}
@@ -35,13 +34,13 @@ export class MembershipsService {
       if ((await findByCode(write.db, code))?.id !== botId) throw codeNotFound();
       const thread = await write.db.findOneBy(ThreadEntity, { userId, botId });
       if (!thread || thread.leftAt) await this.enrol(write, botId);
-      return toBot(await this.bots.requireThread(write.db, userId, botId));
+      return toBot(await requireThread(write.db, userId, botId));
     });
   }
 
   leave(userId: string, botId: string): Promise<void> {
     return this.feed.write(userId, async ({ db, changed }) => {
-      const { bot } = await this.bots.requireThread(db, userId, botId);
+      const { bot } = await requireThread(db, userId, botId);
       if (bot.ownerId === userId) throw new ApiError('forbidden', "You can't leave your own bot.");
       await db.update(ThreadEntity, { userId, botId }, { leftAt: this.clock.now() });
       changed('bots', botId);

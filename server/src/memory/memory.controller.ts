@@ -6,9 +6,9 @@ import {
   type MemoryInput,
 } from '@lorefinch/core';
 import { Body, Controller, Param, Put } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { MemoryService } from './memory.service.ts';
 
 @Controller('bots/:id/memory')

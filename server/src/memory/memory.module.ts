@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { MemoryController } from './memory.controller.ts';
 import { MemoryService } from './memory.service.ts';
 import { MemoryRewriter } from './rewriter.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule],
+  imports: [ChangesModule],
   controllers: [MemoryController],
   providers: [MemoryService, MemoryRewriter],
   exports: [MemoryRewriter],

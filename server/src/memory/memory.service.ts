@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { isBlank, MEMORY_EVERY_MESSAGES, type Bot, type MemoryInput } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, IsNull, LessThanOrEqual, MoreThan } from 'typeorm';
-import { BotsService } from '../bots/bots.service.ts';
-import { ThreadEntity, toBot } from '../bots/thread.entity.ts';
+import { requireThread } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
+import { MessageEntity } from '../entities/message.entity.ts';
+import { RewriteEntity } from '../entities/rewrite.entity.ts';
+import { ThreadEntity, toBot } from '../entities/thread.entity.ts';
 import { Clock } from '../runtime/clock.ts';
 import { Leases } from '../runtime/leases.ts';
-import { RewriteEntity } from './rewrite.entity.ts';
 
 /** A longer backlog is worked off over several turns, so that each message keeps some room. */
 const MOST_MESSAGES_AT_ONCE = 200;
@@ -28,7 +28,6 @@ export class MemoryService {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly leases: Leases,
     private readonly clock: Clock,
   ) {}
@@ -37,7 +36,7 @@ export class MemoryService {
   edit(userId: string, botId: string, input: MemoryInput): Promise<Bot> {
     const memorySummary = isBlank(input.memorySummary) ? '' : input.memorySummary;
     return this.feed.write(userId, async (write) => {
-      const thread = await this.bots.requireThread(write.db, userId, botId);
+      const thread = await requireThread(write.db, userId, botId);
       await this.dropLapsed(write, botId);
       const overruled = await write.db.delete(RewriteEntity, { userId, botId });
       const closesPast = memorySummary === '' || overruled.affected === 1;

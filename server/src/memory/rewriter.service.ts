@@ -1,13 +1,13 @@
 import { clipAtSentence, isBlank, MAX_LENGTH, MEMORY_EVERY_MESSAGES } from '@lorefinch/core';
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { ThreadEntity } from '../bots/thread.entity.ts';
+import { RewriteEntity } from '../entities/rewrite.entity.ts';
+import type { ThreadEntity } from '../entities/thread.entity.ts';
 import { LanguageModel, ModelUnavailableError } from '../model/language-model.ts';
 import { memoryPrompt } from '../prompts/memory-prompt.ts';
 import { Leases } from '../runtime/leases.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
 import { SETTINGS, type Settings } from '../runtime/settings.ts';
 import { MemoryService, type Rewrite } from './memory.service.ts';
-import { RewriteEntity } from './rewrite.entity.ts';
 
 /** Has the model rewrite a thread's memory, in the background and at no cost to the user. */
 @Injectable()

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { BotsModule } from '../bots/bots.module.ts';
 import { ChangesModule } from '../changes/changes.module.ts';
 import { UsageModule } from '../usage/usage.module.ts';
 import { MessagesController } from './messages.controller.ts';
@@ -7,7 +6,7 @@ import { MessagesService } from './messages.service.ts';
 import { Transcript } from './transcript.service.ts';
 
 @Module({
-  imports: [BotsModule, ChangesModule, UsageModule],
+  imports: [ChangesModule, UsageModule],
   controllers: [MessagesController],
   providers: [MessagesService, Transcript],
   exports: [MessagesService, Transcript],

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { Message, MessageInput, MessageQuery, Page } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In, LessThan } from 'typeorm';
-import { BotsService } from '../bots/bots.service.ts';
+import { notLeftBy, requireThread } from '../bots/access.ts';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
+import { MessageEntity, toMessage } from '../entities/message.entity.ts';
 import { decodeCursor, seqSchema, toPage } from '../http/paging.ts';
 import { UsageService } from '../usage/usage.service.ts';
-import { MessageEntity, toMessage } from './message.entity.ts';
 import { Transcript } from './transcript.service.ts';
 
 @Injectable()
@@ -14,13 +14,12 @@ export class MessagesService {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly transcript: Transcript,
     private readonly usage: UsageService,
   ) {}
 
   async list(userId: string, { botId, cursor, ...query }: MessageQuery): Promise<Page<Message>> {
-    await this.bots.requireThread(this.db, userId, botId);
+    await requireThread(this.db, userId, botId);
     const limit = Number(query.limit);
     const older = cursor ? { seq: LessThan(decodeCursor(seqSchema, cursor)) } : {};
     const found = await this.db.find(MessageEntity, {
@@ -33,14 +32,14 @@ export class MessagesService {
 
   async load(userId: string, ids: string[]): Promise<Message[]> {
     // Given the user as well, the planner may read all of their messages instead of these.
-    const found = await this.db.findBy(MessageEntity, { id: In(ids) });
+    const found = await this.db.findBy(MessageEntity, { id: In(ids), ...notLeftBy(userId) });
     return found.filter((message) => message.userId === userId).map(toMessage);
   }
 
   /** Stores a message without asking the model. */
   create(userId: string, { id = randomUUID(), botId, text }: MessageInput): Promise<Message> {
     return this.feed.write(userId, async (write) => {
-      const thread = await this.bots.requireThread(write.db, userId, botId);
+      const thread = await requireThread(write.db, userId, botId);
       const stored = await this.transcript.find(write, botId, id);
       if (stored) return stored.userMessage;
       await this.usage.recordStudy(write);

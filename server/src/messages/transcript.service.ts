@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { CONTEXT_MESSAGES, problem, type Message } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { BotsService } from '../bots/bots.service.ts';
-import type { ThreadEntity } from '../bots/thread.entity.ts';
+import { announceMatching } from '../changes/announce.ts';
 import type { UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { together } from '../database/together.ts';
+import { MessageEntity, toMessage } from '../entities/message.entity.ts';
+import type { ThreadEntity } from '../entities/thread.entity.ts';
 import { ApiError } from '../http/api-error.ts';
-import { announceOrphanedNotes } from '../notes/orphaned-notes.ts';
 import { Clock } from '../runtime/clock.ts';
-import { MessageEntity, toMessage } from './message.entity.ts';
 
 /** A user's message, and its reply if it has one. */
 export interface Exchange {
@@ -29,10 +28,7 @@ export const isLastAsked = ({ seq }: Message, { lastSeq }: ThreadEntity) =>
 /** The steps by which a thread's messages change, each within the caller's transaction. */
 @Injectable()
 export class Transcript {
-  constructor(
-    private readonly bots: BotsService,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly clock: Clock) {}
 
   /** What the thread holds under an id that a client may have sent before. */
   async find({ db, user }: UserWrite, botId: string, id: string): Promise<Exchange | undefined> {
@@ -66,7 +62,7 @@ export class Transcript {
         artefactId: null,
         citations: [],
       }),
-      this.bots.markUsed(write, botId, replySeq(seq)),
+      this.markUsed(write, botId, replySeq(seq)),
     );
     return message;
   }
@@ -82,7 +78,7 @@ export class Transcript {
     const createdAt = new Date(message.createdAt);
     await write.db.update(MessageEntity, { id }, { status, refusal, request, seq, createdAt });
     write.changed('messages', id, botId);
-    await this.bots.markUsed(write, botId, replySeq(message.seq));
+    await this.markUsed(write, botId, replySeq(message.seq));
     return message;
   }
 
@@ -105,7 +101,7 @@ export class Transcript {
   }
 
   async removeReply(write: UserWrite, { id, botId }: Message): Promise<void> {
-    await announceOrphanedNotes(write, { messageId: id });
+    await announceMatching(write, 'notes', { messageId: id });
     await write.db.delete(MessageEntity, { id });
     write.changed('messages', id, botId);
   }
@@ -148,5 +144,13 @@ export class Transcript {
     if (!(await insertIfNew(write.db, MessageEntity, row))) throw ApiError.notFound('message');
     write.changed('messages', row.id, row.botId);
     return toMessage(row);
+  }
+
+  /** Notes that the thread now reaches to `lastSeq`, which puts its bot first in the list. */
+  private async markUsed(write: UserWrite, botId: string, lastSeq: number): Promise<void> {
+    await write.db.sql`
+      UPDATE threads SET "lastSeq" = ${lastSeq}, "lastUsedAt" = ${this.clock.now()}
+      WHERE "userId" = ${write.user.id} AND "botId" = ${botId}`;
+    write.changed('bots', botId);
   }
 }

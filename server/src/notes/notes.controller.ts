@@ -23,9 +23,9 @@ import {
   Post,
   Query,
 } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers, AnswersNothing } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { NotesService } from './notes.service.ts';
 
 @Controller('notes')

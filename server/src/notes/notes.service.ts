@@ -11,18 +11,19 @@ import {
 import { Injectable } from '@nestjs/common';
 import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
-import { BotsService } from '../bots/bots.service.ts';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { requireThread } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { receiveOnce } from '../changes/receipts.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { MessageEntity } from '../entities/message.entity.ts';
+import { NoteEntity, toNote } from '../entities/note.entity.ts';
+import { ThreadEntity } from '../entities/thread.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { newestFirst, timePosition, toPage } from '../http/paging.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
 import { Clock } from '../runtime/clock.ts';
-import { NoteEntity, toNote } from './note.entity.ts';
 
-type Source = Pick<Note, 'botId' | 'messageId'>;
+/** Where a note was taken. */
+type Origin = Pick<Note, 'botId' | 'messageId'>;
 
 const searchable = (text: string) => ({ text, foldedText: foldForSearch(text) });
 
@@ -36,12 +37,11 @@ export class NotesService {
   constructor(
     private readonly db: EntityManager,
     private readonly feed: ChangeFeed,
-    private readonly bots: BotsService,
     private readonly clock: Clock,
   ) {}
 
   async list(userId: string, { botId, q = '', ...query }: NoteQuery): Promise<Page<Note>> {
-    if (botId) await this.bots.requireThread(this.db, userId, botId);
+    if (botId) await requireThread(this.db, userId, botId);
     const notes = this.db
       .createQueryBuilder(NoteEntity, 'note')
       .where(botId ? { userId, botId } : { userId });
@@ -58,8 +58,8 @@ export class NotesService {
 
   create(userId: string, { id = randomUUID(), text, ...input }: NoteInput): Promise<Note> {
     return this.feed.write(userId, async (write) => {
-      const source = await this.sourceOf(write, input);
-      return this.addOnce(write, source, { id, text, createdAt: this.timeOf(input.createdAt) });
+      const origin = await this.originOf(write, input);
+      return this.addOnce(write, origin, { id, text, createdAt: this.timeOf(input.createdAt) });
     });
   }
 
@@ -103,7 +103,7 @@ export class NotesService {
   /** The feed remembers a deleted note too, which a late resend must not bring back. */
   private async addOnce(
     write: UserWrite,
-    { botId, messageId }: Source,
+    { botId, messageId }: Origin,
     { id, text, createdAt }: Pick<NoteEntity, 'id' | 'text' | 'createdAt'>,
   ): Promise<Note> {
     if (await this.feed.mentions(write, 'notes', id)) return this.answerResend(write, id);
@@ -123,10 +123,10 @@ export class NotesService {
   }
 
   /** A note written offline can arrive after its bot or message has gone, and is kept without. */
-  private async sourceOf(
+  private async originOf(
     write: UserWrite,
-    { botId, messageId }: Pick<NoteInput, keyof Source>,
-  ): Promise<Source> {
+    { botId, messageId }: Pick<NoteInput, keyof Origin>,
+  ): Promise<Origin> {
     const { db, user } = write;
     const hasBot = botId !== null && (await db.existsBy(ThreadEntity, { userId: user.id, botId }));
     if (botId && !hasBot && !(await this.feed.mentions(write, 'bots', botId))) {

@@ -1,8 +1,8 @@
 import { PLANS } from '@lorefinch/core';
 import { openDatabase } from '../database/data-source.ts';
+import { UserEntity } from '../entities/user.entity.ts';
 import { createLogger } from '../runtime/logger.ts';
 import { readDatabaseSettings, SettingsError } from '../runtime/settings.ts';
-import { UserEntity } from '../users/user.entity.ts';
 
 const USAGE = `Usage: npm run plan -- <email> ${PLANS.join('|')}`;
 

@@ -1,8 +1,8 @@
 import { progressSchema, studyDaySchema, studyInputSchema, type StudyInput } from '@lorefinch/core';
 import { Body, Controller, Get, HttpStatus, Post } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { ProgressService } from './progress.service.ts';
 
 @Controller('progress')

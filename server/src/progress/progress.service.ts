@@ -9,13 +9,12 @@ import {
   type StudyInput,
 } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
-import { clamp } from 'date-fns/clamp';
 import { EntityManager } from 'typeorm';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
-import { countedDay, creditedDay } from '../users/counted-day.ts';
-import type { UserEntity } from '../users/user.entity.ts';
+import { countedDay, creditedTime } from '../users/counted-day.ts';
 import { latestScores, scoresByBot, totalsByDay } from './score-totals.ts';
 
 @Injectable()
@@ -31,8 +30,7 @@ export class ProgressService {
   creditDay(userId: string, { studiedAt }: StudyInput): Promise<StudyDay> {
     return this.feed.write(userId, async (write) => {
       const now = this.clock.now();
-      const at = clamp(studiedAt, { start: write.user.createdAt, end: now });
-      const day = creditedDay(write.user, at, now);
+      const { day } = creditedTime(write.user, studiedAt, { earliest: write.user.createdAt, now });
       await this.usage.markStudied(write, day);
       return { id: day };
     });

@@ -1,7 +1,7 @@
 import { IMPROVEMENT_SCORES, type Day, type ScoreTotal } from '@lorefinch/core';
 import type { EntityManager } from 'typeorm';
-import type { ThreadScores } from '../bots/thread.entity.ts';
 import type { UserWrite } from '../changes/change-feed.service.ts';
+import type { ThreadScores } from '../entities/thread.entity.ts';
 
 const LATEST_SCORED = `"questionIndexes" IS NULL AND score IS NOT NULL
   ORDER BY "finishedAt" DESC, seq DESC LIMIT ${IMPROVEMENT_SCORES}`;
@@ -44,11 +44,11 @@ export async function scoresByBot(db: EntityManager, userId: string) {
 
 export const totalsByDay = (db: EntityManager, userId: string, days: Day[]) =>
   db.sql<(ScoreTotal & { day: Day })[]>`
-    SELECT to_json(day) AS day, sum(taken)::int AS taken, sum(scored)::int AS scored,
+    SELECT day, sum(taken)::int AS taken, sum(scored)::int AS scored,
       sum("scoreSum")::int AS "scoreSum"
     FROM score_totals JOIN threads USING ("userId", "botId")
     WHERE "userId" = ${userId} AND "leftAt" IS NULL AND day = ANY(${days})
-    GROUP BY score_totals.day`;
+    GROUP BY day`;
 
 /** The scores that the user's improvement compares, newest first. */
 export async function latestScores(db: EntityManager, userId: string): Promise<number[]> {

@@ -1,9 +1,9 @@
 import { marksOf, type Artefact, type Attempt, type ReviewItem } from '@lorefinch/core';
 import { newReviewItem, withReview } from '@lorefinch/core/schedule';
-import type { EntityManager, FindOptionsWhere } from 'typeorm';
-import { notLeftBy } from '../bots/membership.ts';
-import type { HeldRecord, UserWrite } from '../changes/change-feed.service.ts';
-import { ReviewItemEntity } from './review-item.entity.ts';
+import type { EntityManager } from 'typeorm';
+import { notLeftBy } from '../bots/access.ts';
+import type { UserWrite } from '../changes/change-feed.service.ts';
+import { ReviewItemEntity } from '../entities/review-item.entity.ts';
 
 const IS_NOT_REPORTED = `NOT EXISTS (
   SELECT FROM reports
@@ -45,20 +45,4 @@ export async function queueMisses(
     ),
   );
   await saveItems(write, items);
-}
-
-/** Deletes a bot's items that match, whoever's they are. */
-export async function dropItems(
-  { db, changedFor }: UserWrite,
-  botId: string,
-  where: FindOptionsWhere<ReviewItemEntity>,
-): Promise<void> {
-  const dropped = await db
-    .createQueryBuilder()
-    .delete()
-    .from(ReviewItemEntity)
-    .where(where)
-    .returning(['userId', 'id'])
-    .execute();
-  changedFor('reviewItems', dropped.raw as HeldRecord[], botId);
 }

@@ -7,9 +7,9 @@ import {
   type ReviewInput,
 } from '@lorefinch/core';
 import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { ReviewsService } from './reviews.service.ts';
 
 @Controller('reviews')

@@ -9,21 +9,20 @@ import {
 } from '@lorefinch/core';
 import { newReviewItem, reviewItemId, withReview } from '@lorefinch/core/schedule';
 import { Injectable } from '@nestjs/common';
-import { clamp } from 'date-fns/clamp';
 import { EntityManager, In } from 'typeorm';
 import { findArtefact } from '../artefacts/access.ts';
 import { ArtefactsService } from '../artefacts/artefacts.service.ts';
-import { notLeftBy } from '../bots/membership.ts';
+import { notLeftBy } from '../bots/access.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
+import { ReviewItemEntity, toReviewItem } from '../entities/review-item.entity.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { decodeTimeCursor, timePosition, toPage } from '../http/paging.ts';
 import { Clock } from '../runtime/clock.ts';
 import { UsageService } from '../usage/usage.service.ts';
-import { countedDay, creditedDay } from '../users/counted-day.ts';
-import type { UserEntity } from '../users/user.entity.ts';
+import { countedDay, creditedTime } from '../users/counted-day.ts';
 import { queueOf, saveItems } from './queue.ts';
 import { cardsOf, toReviewDetail } from './review-detail.ts';
-import { ReviewItemEntity, toReviewItem } from './review-item.entity.ts';
 
 @Injectable()
 export class ReviewsService {
@@ -67,9 +66,8 @@ export class ReviewsService {
     const { id = randomUUID(), rating, reviewedAt } = input;
     return this.feed.write(userId, async (write) => {
       const { item, artefact } = await this.requireItem(write, input);
-      const now = this.clock.now();
-      const at = clamp(reviewedAt, { start: artefact.createdAt, end: now });
-      const day = creditedDay(write.user, at, now);
+      const bounds = { earliest: artefact.createdAt, now: this.clock.now() };
+      const { at, day } = creditedTime(write.user, reviewedAt, bounds);
       const rated = withReview(item, { id, day, rating, at: at.toISOString() });
 
       const isResent = rated.log.length === item.log.length;

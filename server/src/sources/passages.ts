@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isBlank, lengthOf } from '@lorefinch/core';
-import type { PageText } from './passage.entity.ts';
+import type { PageText } from '../entities/passage.entity.ts';
 import { requireRoomFor } from './refusal.ts';
 import { split } from './split.ts';
 

@@ -25,6 +25,7 @@ import { Disconnect } from '../http/disconnect.decorator.ts';
 import { Answers, AnswersNothing, jsonSchemaOf } from '../http/openapi.ts';
 import { BotOwnerGuard } from './bot-owner.guard.ts';
 import { SourcesService } from './sources.service.ts';
+import { UploadQueue } from './upload-queue.interceptor.ts';
 import { SentSource, UploadInterceptor, type NewSource } from './upload.ts';
 
 @Controller('bots/:id/sources')
@@ -42,7 +43,7 @@ export class SourcesController {
   }
 
   @Post()
-  @UseInterceptors(UploadInterceptor)
+  @UseInterceptors(UploadQueue, UploadInterceptor)
   @Answers(sourceSchema, HttpStatus.CREATED)
   @ApiOperation({
     requestBody: {

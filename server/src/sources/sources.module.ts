@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { BotsModule } from '../bots/bots.module.ts';
 import { DocumentsModule } from '../documents/documents.module.ts';
 import { MaterialSearch } from './search/material-search.service.ts';
 import { SourcesController } from './sources.controller.ts';
 import { SourcesService } from './sources.service.ts';
 
 @Module({
-  imports: [BotsModule, DocumentsModule],
+  imports: [DocumentsModule],
   controllers: [SourcesController],
   providers: [MaterialSearch, SourcesService],
   exports: [MaterialSearch],

@@ -1,8 +1,8 @@
 import { syncPageSchema, syncQuerySchema, type SyncQuery } from '@lorefinch/core';
 import { Controller, Get, Query } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')

@@ -14,13 +14,13 @@ import { AttemptsService } from '../attempts/attempts.service.ts';
 import { ReportsService } from '../attempts/reports.service.ts';
 import { BotsService } from '../bots/bots.service.ts';
 import { ChangeFeed } from '../changes/change-feed.service.ts';
-import type { ChangeEntity } from '../changes/change.entity.ts';
+import type { ChangeEntity } from '../entities/change.entity.ts';
+import { toUser, type UserEntity } from '../entities/user.entity.ts';
 import { encodeCursor } from '../http/paging.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { NotesService } from '../notes/notes.service.ts';
 import { ReviewsService } from '../reviews/reviews.service.ts';
 import { UsageService } from '../usage/usage.service.ts';
-import { toUser, type UserEntity } from '../users/user.entity.ts';
 import { chatEndings } from './chat-endings.ts';
 import { positionOf, withNextKind, type SyncPosition } from './sync-position.ts';
 
@@ -58,7 +58,7 @@ export class SyncService {
       attempts: (userId, ids) => attempts.load(userId, ids),
       reports: (userId, ids) => reports.load(userId, ids),
       reviewItems: (userId, ids) => reviews.load(userId, ids),
-      messages: async (userId, ids) => bots.withoutLeft(userId, await messages.load(userId, ids)),
+      messages: (userId, ids) => messages.load(userId, ids),
     };
   }
 

@@ -3,10 +3,10 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInHour } from 'date-fns/constants';
 import { EntityManager, In, LessThan } from 'typeorm';
+import { ThrottleEntity } from '../entities/throttle.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Clock } from '../runtime/clock.ts';
 import { PendingWork } from '../runtime/pending-work.ts';
-import { ThrottleEntity } from './throttle.entity.ts';
 
 const RULES = {
   password: { tries: 10, minutes: 15 },

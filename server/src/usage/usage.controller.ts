@@ -1,8 +1,8 @@
 import { usageSchema } from '@lorefinch/core';
 import { Controller, Get } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import type { UserEntity } from '../users/user.entity.ts';
 import { UsageService } from './usage.service.ts';
 
 @Controller('usage')

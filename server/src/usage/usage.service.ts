@@ -8,11 +8,11 @@ import {
 import { Injectable } from '@nestjs/common';
 import { EntityManager, In } from 'typeorm';
 import type { UserWrite } from '../changes/change-feed.service.ts';
+import { UsageDayEntity } from '../entities/usage-day.entity.ts';
+import type { UserEntity } from '../entities/user.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { Clock } from '../runtime/clock.ts';
 import { countedDay } from '../users/counted-day.ts';
-import type { UserEntity } from '../users/user.entity.ts';
-import { UsageDayEntity } from './usage-day.entity.ts';
 
 /** What a user did on each day: how many AI calls, and whether they studied. */
 @Injectable()
@@ -59,10 +59,9 @@ export class UsageService {
   }
 
   async studiedDays(userId: string): Promise<Day[]> {
-    const days = await this.db.sql<{ day: Day }[]>`
-      SELECT to_char(date, 'YYYY-MM-DD') AS day FROM usage_days
-      WHERE "userId" = ${userId} AND studied`;
-    return days.map(({ day }) => day);
+    const days = await this.db.sql<Pick<UsageDayEntity, 'date'>[]>`
+      SELECT date FROM usage_days WHERE "userId" = ${userId} AND studied`;
+    return days.map(({ date }) => date);
   }
 
   async loadStudyDays(userId: string, ids: Day[]): Promise<StudyDay[]> {

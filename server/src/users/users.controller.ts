@@ -1,8 +1,8 @@
 import { userPatchSchema, userSchema, type User, type UserPatch } from '@lorefinch/core';
 import { Body, Controller, Get, Patch } from '@nestjs/common';
-import { Caller } from '../auth/access.decorators.ts';
+import { toUser, type UserEntity } from '../entities/user.entity.ts';
+import { Caller } from '../http/access.decorators.ts';
 import { Answers } from '../http/openapi.ts';
-import { toUser, type UserEntity } from './user.entity.ts';
 import { UsersService } from './users.service.ts';
 
 @Controller('me')

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { problem, type Plan, type User, type UserPatch } from '@lorefinch/core';
 import { Injectable, Optional } from '@nestjs/common';
 import { EntityManager, IsNull, Not } from 'typeorm';
-import { BotEntity } from '../bots/bot.entity.ts';
 import { ChangeFeed, type UserWrite } from '../changes/change-feed.service.ts';
 import { insertIfNew } from '../database/insert-if-new.ts';
+import { BotEntity } from '../entities/bot.entity.ts';
+import { toUser, UserEntity } from '../entities/user.entity.ts';
 import { ApiError } from '../http/api-error.ts';
 import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
 import { Clock } from '../runtime/clock.ts';
 import { countedDay } from './counted-day.ts';
-import { toUser, UserEntity } from './user.entity.ts';
 
 interface NewUser {
   email: string;

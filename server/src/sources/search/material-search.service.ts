@@ -1,10 +1,10 @@
 import type { Citation } from '@lorefinch/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import type { PassageKey } from '../../entities/passage.entity.ts';
 import type { Conversation } from '../../prompts/chat-prompt.ts';
 import { presentPassage } from '../../prompts/material.ts';
 import { SETTINGS, type Settings } from '../../runtime/settings.ts';
-import type { PassageKey } from '../passage.entity.ts';
 import { queriesOf } from './queries.ts';
 import { rank } from './rank.ts';
 import { passageCountOf, shortlist, type Extent } from './shortlist.ts';

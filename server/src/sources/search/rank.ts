@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
-import type { PassageKey } from '../passage.entity.ts';
-import { STRENGTHS } from './posting.entity.ts';
+import type { PassageKey } from '../../entities/passage.entity.ts';
+import { STRENGTHS } from '../../entities/posting.entity.ts';
 import type { Query } from './queries.ts';
 
 export interface Match extends PassageKey {

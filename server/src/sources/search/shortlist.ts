@@ -1,5 +1,5 @@
-import type { PassageKey } from '../passage.entity.ts';
-import type { SourceEntity } from '../source.entity.ts';
+import type { PassageKey } from '../../entities/passage.entity.ts';
+import type { SourceEntity } from '../../entities/source.entity.ts';
 import type { Match } from './rank.ts';
 
 export type Extent = Pick<SourceEntity, 'id' | 'passageCount'>;

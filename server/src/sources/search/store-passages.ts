@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { EntityManager } from 'typeorm';
-import type { PageText, PassageKey } from '../passage.entity.ts';
-import type { SourceEntity } from '../source.entity.ts';
+import type { PageText, PassageKey } from '../../entities/passage.entity.ts';
+import { STRENGTHS } from '../../entities/posting.entity.ts';
+import type { SourceEntity } from '../../entities/source.entity.ts';
 import { LONGEST_PASSAGE } from '../split.ts';
-import { STRENGTHS } from './posting.entity.ts';
 import { termsOf } from './terms.ts';
 
 /** How many passages are indexed in memory at once. */

@@ -7,7 +7,7 @@ import {
 import type { Request } from 'express';
 import pLimit from 'p-limit';
 import { from, lastValueFrom, type Observable } from 'rxjs';
-import { ApiError } from './api-error.ts';
+import { ApiError } from '../http/api-error.ts';
 
 const SMALL_UPLOAD_BYTES = 2 * 1024 * 1024;
 const AT_ONCE = { small: 16, large: 3 };

@@ -1,15 +1,15 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { EntityManager, type DataSource } from 'typeorm';
-import { CallCeiling } from '../ceiling/call-ceiling.ts';
-import { CappedModel } from '../ceiling/capped-model.ts';
-import { Mailer } from '../mail/mailer.ts';
-import { LanguageModel } from '../model/language-model.ts';
-import { PurchaseVerifier } from '../plans/purchase-verifier.ts';
-import { Clock } from './clock.ts';
-import { Leases } from './leases.ts';
-import { LOGGER, type Logger } from './logger.ts';
-import { PendingWork } from './pending-work.ts';
-import { SETTINGS, type Settings } from './settings.ts';
+import { CallCeiling } from './ceiling/call-ceiling.ts';
+import { CappedModel } from './ceiling/capped-model.ts';
+import { Mailer } from './mail/mailer.ts';
+import { LanguageModel } from './model/language-model.ts';
+import { PurchaseVerifier } from './plans/purchase-verifier.ts';
+import { Clock } from './runtime/clock.ts';
+import { Leases } from './runtime/leases.ts';
+import { LOGGER, type Logger } from './runtime/logger.ts';
+import { PendingWork } from './runtime/pending-work.ts';
+import { SETTINGS, type Settings } from './runtime/settings.ts';
 
 /** What an entry point hands in. */
 export interface ServerParts {

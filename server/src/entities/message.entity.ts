@@ -6,8 +6,8 @@ import type {
   MessageStatus,
 } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
-import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ArtefactEntity } from './artefact.entity.ts';
+import { ThreadEntity } from './thread.entity.ts';
 
 @Entity('messages')
 @Unique(['userId', 'botId', 'seq'])

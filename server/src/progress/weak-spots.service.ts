@@ -1,7 +1,7 @@
 import { TIMED_OUT, topicsOf } from '@lorefinch/core';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import type { AttemptEntity } from '../attempts/attempt.entity.ts';
+import type { AttemptEntity } from '../entities/attempt.entity.ts';
 import { MOST_MISSES, MOST_WEAK_TOPICS, type Miss, type WeakSpots } from '../prompts/weak-spots.ts';
 
 /** Nothing older is read, so the cost doesn't grow with the account. */
@@ -52,6 +52,7 @@ interface Results {
   attempts: Pick<AttemptEntity, 'topic' | 'score'>[];
 }
 
+/** What a learner's quiz results tell their bot. */
 @Injectable()
 export class WeakSpotsService {
   constructor(private readonly db: EntityManager) {}

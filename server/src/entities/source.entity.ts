@@ -1,6 +1,6 @@
 import type { Source, SourceFormat } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
-import { BotEntity } from '../bots/bot.entity.ts';
+import { BotEntity } from './bot.entity.ts';
 
 @Entity('sources')
 @Unique(['botId', 'id'])

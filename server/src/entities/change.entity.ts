@@ -1,7 +1,7 @@
 import type { RecordKind } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { BotEntity } from '../bots/bot.entity.ts';
-import { UserEntity } from '../users/user.entity.ts';
+import { BotEntity } from './bot.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 /** When a record last changed for a user. The row outlives its record, to report the deletion. */
 @Entity('changes')

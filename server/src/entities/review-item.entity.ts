@@ -1,7 +1,7 @@
 import type { Day, ReviewEntry, ReviewItem } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { ArtefactEntity } from '../artefacts/artefact.entity.ts';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ArtefactEntity } from './artefact.entity.ts';
+import { ThreadEntity } from './thread.entity.ts';
 
 @Entity('review_items')
 @Index(['userId', 'dueDay', 'id'])

@@ -1,5 +1,5 @@
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { SourceEntity } from '../source.entity.ts';
+import { SourceEntity } from './source.entity.ts';
 
 /** A hit is one integer: a passage's position times this, plus the term's strength there. */
 export const STRENGTHS = 256;

@@ -1,6 +1,6 @@
 import type { Day } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { MessageEntity } from '../messages/message.entity.ts';
+import { MessageEntity } from './message.entity.ts';
 
 /** A server's sole right to answer a message, which lapses unless it is renewed. */
 @Entity('claims')

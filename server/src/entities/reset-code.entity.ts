@@ -1,5 +1,5 @@
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 /** A user has one code at most: asking again replaces it. */
 @Entity('reset_codes')

@@ -1,7 +1,7 @@
 import type { Bot, Day, ScoreTotal } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, ManyToOne, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
 import { BotEntity } from './bot.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 export interface ThreadScores extends ScoreTotal {
   lastDay: Day;

@@ -1,6 +1,6 @@
 import type { BotIcon, BotStyle } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 @Entity('bots')
 export class BotEntity {

@@ -1,6 +1,6 @@
 import type { Day, ScoreTotal } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ThreadEntity } from './thread.entity.ts';
 
 /** A day's full attempts with one bot, added up so that progress need not read them all. */
 @Entity('score_totals')

@@ -1,8 +1,8 @@
 import type { Note } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { BotEntity } from '../bots/bot.entity.ts';
-import { MessageEntity } from '../messages/message.entity.ts';
-import { UserEntity } from '../users/user.entity.ts';
+import { BotEntity } from './bot.entity.ts';
+import { MessageEntity } from './message.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 @Entity('notes')
 @Index(['userId', 'createdAt', 'id'])

@@ -1,5 +1,5 @@
 import { Column, Entity, ForeignKey, PrimaryColumn, Unique } from 'typeorm';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ThreadEntity } from './thread.entity.ts';
 
 /** The lease of the one server that is rewriting a thread's memory. */
 @Entity('memory_rewrites')

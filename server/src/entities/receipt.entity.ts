@@ -1,5 +1,5 @@
 import { Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 /** A device's change that has been applied, so that a late copy of it undoes nothing newer. */
 @Entity('receipts')

@@ -1,6 +1,6 @@
 import type { Artefact, ArtefactType, Payloads } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-import { ThreadEntity } from '../bots/thread.entity.ts';
+import { ThreadEntity } from './thread.entity.ts';
 
 @Entity('artefacts')
 @Index(['userId', 'botId', 'createdAt', 'id'])

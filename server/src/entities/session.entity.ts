@@ -1,5 +1,5 @@
 import { Column, Entity, Index, ManyToOne, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 @Entity('sessions')
 export class SessionEntity {

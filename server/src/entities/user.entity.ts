@@ -42,9 +42,6 @@ export class UserEntity {
   createdAt!: Date;
 }
 
-/** For plain SQL. The driver would make a Date of the day, at the server's own midnight. */
-export const userColumns = () => `users.*, to_json("dayAtZoneChange") AS "dayAtZoneChange"`;
-
 export function toUser(user: UserEntity): User {
   return {
     id: user.id,

@@ -1,6 +1,6 @@
 import type { Day } from '@lorefinch/core';
 import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import { UserEntity } from './user.entity.ts';
 
 @Entity('usage_days')
 export class UsageDayEntity {

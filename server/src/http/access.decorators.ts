@@ -1,7 +1,7 @@
 import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import type { Request } from 'express';
-import type { SessionEntity } from './session.entity.ts';
+import type { SessionEntity } from '../entities/session.entity.ts';
 
 export const IS_PUBLIC = Symbol('IsPublic');
 
