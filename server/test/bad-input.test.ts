@@ -1,11 +1,12 @@
-import './support/cheap-hashing.ts';
 import { randomUUID } from 'node:crypto';
 import { readProblem } from '@lorefinch/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { hashCheaply } from './support/cheap-hashing.ts';
 import { readOperations, setScene } from './support/operations.ts';
 import { startSite } from './support/site.ts';
 
+hashCheaply();
 const site = await startSite();
 const operations = await readOperations(site);
 const { user: learner, bot, good, urlOf } = await setScene(site);

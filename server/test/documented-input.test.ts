@@ -1,9 +1,10 @@
-import './support/cheap-hashing.ts';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { hashCheaply } from './support/cheap-hashing.ts';
 import { readOperations, setScene } from './support/operations.ts';
 import { startSite } from './support/site.ts';
 
+hashCheaply();
 const site = await startSite();
 const sharedScene = await setScene(site);
 

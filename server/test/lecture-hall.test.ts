@@ -1,10 +1,11 @@
-import './support/cheap-hashing.ts';
 import pLimit from 'p-limit';
 import { expect, it } from 'vitest';
+import { hashCheaply } from './support/cheap-hashing.ts';
 import { tally, times } from './support/client.ts';
 import { startLesson } from './support/lessons.ts';
 import { startSite } from './support/site.ts';
 
+hashCheaply();
 const site = await startSite();
 
 it('lets 500 students sign up and join from one address', { timeout: 120_000 }, async () => {
