@@ -86,6 +86,15 @@ test('a miss is settled by a report, a full attempt or a review, but not by a re
   expect(await missed()).toEqual([]);
 });
 
+test('the old answer to a corrected question is no longer given as right', async () => {
+  const { learner, quiz, missed } = await afterQuiz([1, 1, 0, 0, 0]);
+  const corrected = questions(5).with(0, { ...question(1), correctIndex: 1 });
+
+  await learner.patch(`/artefacts/${quiz.id}`, { payload: { questions: corrected } });
+
+  expect(await missed()).toEqual([2]);
+});
+
 test('a new quiz comes back to the misses on its topic, and avoids the other questions', async () => {
   const { learner, bot, missed } = await afterQuiz([0, 1, 0, 0, 0]);
   const payload = { questions: questions(10).slice(5) };

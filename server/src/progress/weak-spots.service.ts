@@ -14,7 +14,10 @@ const LATEST_ATTEMPTS = `
   WHERE "userId" = $1 AND "botId" = $2 AND "questionIndexes" IS NULL
   ORDER BY "finishedAt" DESC, seq DESC LIMIT ${ATTEMPTS_READ}`;
 
-/** Wrong in the last attempt at their quiz, and neither reported nor known in a review since. */
+/**
+ * Wrong in the last attempt at their quiz, and neither reported nor known in a review since. A
+ * question that was corrected or unshared has no review item, and so is left out too.
+ */
 const OPEN_MISSES = `
   SELECT attempt.topic, question.prompt,
     question.options ->> NULLIF(attempt.answers[question.place], ${TIMED_OUT}) AS chosen,
@@ -29,14 +32,13 @@ const OPEN_MISSES = `
   ) WITH ORDINALITY question (prompt, options, "correctIndex", place)
   WHERE attempt.score < 100
     AND attempt.answers[question.place] <> question."correctIndex"
-    AND question.place - 1 NOT IN (
+    AND question.place - 1 IN (
+      SELECT "questionIndex" FROM review_items
+      WHERE "artefactId" = attempt."artefactId" AND "userId" = $1 AND (
+        log -> -1 ->> 'rating' = 'again' OR (log -> -1 ->> 'at')::timestamptz < attempt."finishedAt")
+      EXCEPT
       SELECT "questionIndex" FROM reports
       WHERE "artefactId" = attempt."artefactId" AND "userId" = $1
-      UNION ALL
-      SELECT "questionIndex" FROM review_items
-      WHERE "artefactId" = attempt."artefactId" AND "userId" = $1
-        AND log -> -1 ->> 'rating' <> 'again'
-        AND (log -> -1 ->> 'at')::timestamptz >= attempt."finishedAt"
     )
   ORDER BY lower(attempt.topic) = lower($3) DESC, attempt."finishedAt" DESC, attempt.seq DESC,
     question.place
