@@ -130,9 +130,12 @@ it.each([
   ['/bots?', (value) => ({ id: value, time: 0 })],
   ['/bots?', (value) => ({ id: randomUUID(), time: value })],
   ['/messages?botId={id}&', (value) => value],
-  ['/sync?', (value) => ({ seen: value, backfill: null })],
-  ['/sync?', (value) => ({ seen: 0, backfill: value })],
-  ['/sync?', (value) => ({ seen: 0, backfill: { head: value, kind: 'bots', upTo: value } })],
+  ['/sync?', (value) => ({ restores: 0, seen: value, backfill: null })],
+  ['/sync?', (value) => ({ restores: 0, seen: 0, backfill: value })],
+  [
+    '/sync?',
+    (value) => ({ restores: 0, seen: 0, backfill: { head: value, kind: 'bots', upTo: value } }),
+  ],
 ])('takes or names a cursor for %s with anything inside', async (path, positionWith) => {
   const check = async (value) => {
     const cursor = Buffer.from(JSON.stringify(positionWith(value))).toString('base64url');

@@ -113,6 +113,18 @@ it('refuses a cursor that is ahead of the feed', async () => {
   });
 });
 
+it('refuses a cursor from before a restore, even once the feed has passed it', async () => {
+  const { learner } = await learnerWithBot();
+  const { cursor } = await learner.read('/sync');
+  const restored = learner.at(await addServer({ env: { DATABASE_RESTORES: '1' } }));
+  await restored.makeBot();
+  const afresh = deviceOf(restored);
+
+  expect((await restored.read(`/sync?cursor=${cursor}`)).fields).toHaveProperty('cursor');
+  expect((await afresh.pull()).changed.bots).toHaveLength(2);
+  expect((await afresh.pull()).changed).toEqual({});
+});
+
 it('misses nothing that two servers write while it is being read', async () => {
   const learner = await signUp();
   const writers = [learner, learner.at(await addServer())];

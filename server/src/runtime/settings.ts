@@ -11,6 +11,8 @@ export interface Settings {
   host?: string;
   logLevel: LevelWithSilent;
   database: { url: string; poolSize: number; timeoutMs: number };
+  /** How often the database has been restored from a backup. Each time voids the sync cursors. */
+  restores: number;
   clientTimeoutMs: number;
   model: ModelSettings;
   modelCallsPerDay: number;
@@ -76,6 +78,7 @@ const modelFields = {
 
 const environmentSchema = object({
   ...databaseFields,
+  DATABASE_RESTORES: wholeNumber(0, 0),
   PORT: wholeNumber(3000, 0, 65_535),
   HOST: string(),
   CLIENT_TIMEOUT_MS: wholeNumber(30_000),
@@ -138,6 +141,7 @@ export function readSettings(environment: Environment): Settings {
     host: env.HOST,
     logLevel: env.LOG_LEVEL,
     database: readDatabaseSettings(environment),
+    restores: env.DATABASE_RESTORES,
     clientTimeoutMs: env.CLIENT_TIMEOUT_MS,
     model: readModelSettings(environment),
     modelCallsPerDay: env.MODEL_CALLS_PER_DAY,

@@ -14,16 +14,25 @@ const backfillSchema = object({
 const positionSchema = object({
   seen: seqSchema,
   backfill: backfillSchema.nullable().defined(),
+  /** The setting of that name when the position was given out. */
+  restores: seqSchema,
 }).required();
 
 export type Backfill = InferType<typeof backfillSchema>;
 export type SyncPosition = InferType<typeof positionSchema>;
 
-export function positionOf(cursor: string | undefined, head: number): SyncPosition {
-  if (!cursor) return { seen: head, backfill: { head, kind: RECORD_KINDS[0], upTo: head } };
+export function positionOf(
+  cursor: string | undefined,
+  head: number,
+  restores: number,
+): SyncPosition {
+  if (!cursor)
+    return { seen: head, backfill: { head, kind: RECORD_KINDS[0], upTo: head }, restores };
   const position = decodeCursor(positionSchema, cursor);
-  // After a restore from a backup, the device holds records that are gone, and must start afresh.
-  if (position.seen > head) throw ApiError.ofFields({ cursor: BAD_CURSOR });
+  // After a restore the device holds records that are gone, and must start afresh. Being ahead of
+  // the feed shows that only until new changes have taken the lost ones' numbers.
+  const predatesRestore = position.restores !== restores || position.seen > head;
+  if (predatesRestore) throw ApiError.ofFields({ cursor: BAD_CURSOR });
   return position;
 }
 

@@ -6,7 +6,7 @@ import {
   type RecordSet,
   type SyncPage,
 } from '@lorefinch/core';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ArtefactsService } from '../artefacts/artefacts.service.ts';
 import { countFitting } from '../artefacts/page-budget.ts';
@@ -20,6 +20,7 @@ import { encodeCursor } from '../http/paging.ts';
 import { MessagesService } from '../messages/messages.service.ts';
 import { NotesService } from '../notes/notes.service.ts';
 import { ReviewsService } from '../reviews/reviews.service.ts';
+import { SETTINGS, type Settings } from '../runtime/settings.ts';
 import { UsageService } from '../usage/usage.service.ts';
 import { chatEndings } from './chat-endings.ts';
 import { positionOf, withNextKind, type SyncPosition } from './sync-position.ts';
@@ -43,6 +44,7 @@ export class SyncService {
     private readonly feed: ChangeFeed,
     private readonly usage: UsageService,
     private readonly artefacts: ArtefactsService,
+    @Inject(SETTINGS) private readonly settings: Settings,
     attempts: AttemptsService,
     reports: ReportsService,
     reviews: ReviewsService,
@@ -63,7 +65,7 @@ export class SyncService {
   }
 
   async page(user: UserEntity, cursor: string | undefined): Promise<SyncPage> {
-    const position = positionOf(cursor, user.lastChangeSeq);
+    const position = positionOf(cursor, user.lastChangeSeq, this.settings.restores);
     const { changes, next, hasMore } = await this.readToFit(user.id, position);
     const backfilled = changes.filter(({ seq }) => seq <= position.seen);
     const early = next.backfill ? await this.endingsFor(user.id, backfilled) : [];
@@ -87,9 +89,9 @@ export class SyncService {
   }
 
   /** New changes come first. The backfill takes whatever room they leave on the page. */
-  private async read(userId: string, { seen, backfill }: SyncPosition, size: number) {
-    const changes = await this.feed.after(userId, seen, size);
-    const next: SyncPosition = { seen: changes.at(-1)?.seq ?? seen, backfill };
+  private async read(userId: string, position: SyncPosition, size: number) {
+    const changes = await this.feed.after(userId, position.seen, size);
+    const next: SyncPosition = { ...position, seen: changes.at(-1)?.seq ?? position.seen };
     while (next.backfill && changes.length < size) {
       const room = size - changes.length;
       const older = await this.feed.upTo(userId, next.backfill.kind, next.backfill.upTo, room);
