@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { startSite } from './support/site.ts';
 
-const { learnerWithBot, model } = await startSite();
+const { learnerWithBot, signUp, model } = await startSite();
 
 const chapter = (number) =>
   `Chapter ${number}. ${'Water moves along the shore all day. '.repeat(15)}`;
@@ -87,20 +87,25 @@ it('builds an artefact on the material, without citation marks', async () => {
   expect(body.artefact.payload.text).toBe('A bore runs upriver.');
 });
 
-it('guides with hints once published, unless the teacher has chosen', async () => {
-  const { learner, bot, promptFor } = await studying();
-  const givesHints = async () => (await promptFor('Solve it')).includes('# Guide with hints');
+it("gives a teacher and their class hints as set, but none in a learner's own bot", async () => {
+  const { learner: owner, bot } = await learnerWithBot();
+  const student = await signUp();
+  async function getsHints(user) {
+    await user.chat(bot, 'Solve it');
+    return model.requests.at(-1).system.includes('# Guide with hints');
+  }
 
-  expect(bot.hintsFirst).toBe(true);
-  await learner.patch(`/bots/${bot.id}`, { name: 'Renamed' });
-  await learner.patch('/me', { role: 'teacher' });
-  expect(await givesHints()).toBe(false);
-  expect((await learner.makeBot({ hintsFirst: false })).hintsFirst).toBe(false);
-  await learner.post(`/bots/${bot.id}/publish`);
-  expect(await givesHints()).toBe(true);
-  await learner.patch(`/bots/${bot.id}`, { hintsFirst: false });
-  await learner.post(`/bots/${bot.id}/publish`);
-  expect(await givesHints()).toBe(false);
+  expect([bot.hintsFirst, await getsHints(owner)]).toEqual([true, false]);
+  await owner.patch('/me', { role: 'teacher' });
+  expect(await getsHints(owner)).toBe(true);
+
+  const { joinCode } = (await owner.post(`/bots/${bot.id}/publish`)).body;
+  await student.post('/join', { code: joinCode });
+  expect(await getsHints(student)).toBe(true);
+
+  await owner.patch(`/bots/${bot.id}`, { hintsFirst: false });
+  expect([await getsHints(owner), await getsHints(student)]).toEqual([false, false]);
+  expect((await owner.makeBot({ hintsFirst: false })).hintsFirst).toBe(false);
 });
 
 it('takes an invented mark out of the stored reply, but not an index or an interval', async () => {

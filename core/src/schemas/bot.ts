@@ -110,7 +110,7 @@ export const botSchema = object({
   instructions: instructions.defined(),
   colour: colour.defined(),
   icon: icon.defined(),
-  /** In a lesson, the bot guides with hints before it gives an answer. */
+  /** The bot guides with hints before it gives an answer. A learner's own bot ignores it. */
   hintsFirst: boolean().defined(),
   /** True from its first publishing on. */
   isLesson: boolean().defined(),

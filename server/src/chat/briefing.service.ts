@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { givesHintsFirst } from '../entities/bot.entity.ts';
+import type { BotEntity } from '../entities/bot.entity.ts';
 import type { ThreadEntity } from '../entities/thread.entity.ts';
 import type { UserEntity } from '../entities/user.entity.ts';
 import type { Utterance } from '../messages/transcript.service.ts';
@@ -17,6 +17,10 @@ interface Occasion {
 }
 
 export type FinishBrief = (occasion: Occasion) => Promise<TutorBrief>;
+
+/** Only a teacher has the setting. It binds their class, and their own trials of the bot. */
+const givesHintsFirst = ({ hintsFirst, ownerId }: BotEntity, user: UserEntity) =>
+  hintsFirst && (user.role === 'teacher' || user.id !== ownerId);
 
 /** A refused or replayed request never awaits its brief, whose failure must then go unnoticed. */
 function awaitedLater<Value>(promise: Promise<Value>): Promise<Value> {
@@ -49,7 +53,7 @@ export class Briefing {
       bot: thread.bot,
       memorySummary: thread.memorySummary,
       learnerGoal: user.goal,
-      hintsFirst: givesHintsFirst(thread.bot),
+      hintsFirst: givesHintsFirst(thread.bot, user),
       weakSpots,
       passages: await this.search.find(material, asked, earlier),
     };

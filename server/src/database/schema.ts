@@ -28,6 +28,7 @@ import { SourceMaterial1799712000000 } from './migrations/1799712000000-source-m
 import { Lessons1799798400000 } from './migrations/1799798400000-lessons.ts';
 import { Receipts1799884800000 } from './migrations/1799884800000-receipts.ts';
 import { ModelDays1799971200000 } from './migrations/1799971200000-model-days.ts';
+import { HintsByDefault1800057600000 } from './migrations/1800057600000-hints-by-default.ts';
 
 export const ENTITIES = [
   UserEntity,
@@ -64,4 +65,5 @@ export const MIGRATIONS = [
   Lessons1799798400000,
   Receipts1799884800000,
   ModelDays1799971200000,
+  HintsByDefault1800057600000,
 ];

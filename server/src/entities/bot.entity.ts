@@ -36,9 +36,8 @@ export class BotEntity {
   @Column('text')
   icon!: BotIcon;
 
-  /** Null until the owner chooses. */
-  @Column('boolean', { nullable: true })
-  hintsFirst!: boolean | null;
+  @Column('boolean', { default: true })
+  hintsFirst!: boolean;
 
   @Column('boolean', { default: false })
   isLesson!: boolean;
@@ -54,5 +53,3 @@ export class BotEntity {
   @Column('timestamptz')
   createdAt!: Date;
 }
-
-export const givesHintsFirst = (bot: BotEntity) => bot.hintsFirst ?? bot.isLesson;

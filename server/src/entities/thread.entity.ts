@@ -65,8 +65,7 @@ export function toBot({ bot, userId, memorySummary, lastUsedAt }: ThreadEntity):
     instructions: readOnly ? '' : bot.instructions,
     colour: bot.colour,
     icon: bot.icon,
-    // What a class gets, so that the editor shows it before the first publishing too.
-    hintsFirst: bot.hintsFirst ?? true,
+    hintsFirst: bot.hintsFirst,
     isLesson: bot.isLesson,
     joinCode: readOnly ? null : bot.joinCode,
     published: bot.joinCode !== null,
