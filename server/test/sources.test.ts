@@ -45,7 +45,10 @@ it('says why it refuses, and stores nothing', async () => {
       reason: 'file_too_large',
     });
   }
-  expect((await upload('blank.txt', ' ')).body).toMatchObject({ statusCode: 422, reason: 'empty' });
+  expect((await upload('blank.txt', ' \u200b')).body).toMatchObject({
+    statusCode: 422,
+    reason: 'empty',
+  });
   expect((await upload('a.txt', 'Ebb', { field: 'other' })).body.fields).toHaveProperty('file');
   expect((await upload('a.txt', 'Ebb', { id: 'one' })).body.fields).toHaveProperty('id');
   expect((await learner.post(path, { name: 'Notes' })).body.fields).toHaveProperty('text');

@@ -23,10 +23,7 @@ export interface ContentLimits {
 }
 
 export class UnreadableDocument extends Error {
-  constructor(
-    readonly reason: RefusalReason,
-    message: string,
-  ) {
-    super(message);
+  constructor(readonly reason: RefusalReason) {
+    super(reason);
   }
 }

@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import type { SourceFormat } from '@lorefinch/core';
+import { UnreadableDocument } from './document.ts';
 import { listArchive } from './formats/archive.ts';
-import { refusal } from './refusals.ts';
 
 const ZIP = Buffer.from('504b0304', 'hex');
 /** The container of .doc and .ppt, and of any Office file with a password. */
@@ -15,23 +15,27 @@ export function identify(name: string, bytes: Buffer): SourceFormat {
   const head = bytes.subarray(0, 1024);
   const startsWith = (mark: Buffer | string) => head.indexOf(mark) === 0;
 
-  if (bytes.length === 0) throw refusal('empty');
+  if (bytes.length === 0) throw new UnreadableDocument('empty');
   if (startsWith('%PDF-')) return 'pdf';
   if (startsWith(COMPOUND_FILE)) {
-    throw refusal(bytes.includes('EncryptedPackage', 0, 'utf16le') ? 'locked' : 'old_format');
+    throw new UnreadableDocument(
+      bytes.includes('EncryptedPackage', 0, 'utf16le') ? 'locked' : 'old_format',
+    );
   }
   if (startsWith(ZIP)) return identifyArchive(bytes);
-  if (PHOTOS.some(startsWith)) throw refusal('unknown_format');
+  if (PHOTOS.some(startsWith)) throw new UnreadableDocument('unknown_format');
   if (TEXT_EXTENSIONS.includes(extension)) return 'text';
   // Viewers accept stray bytes before a PDF's header.
   if (head.includes('%PDF-')) return 'pdf';
-  if (['.doc', '.ppt'].includes(extension)) throw refusal('old_format');
-  throw refusal(['.pdf', '.docx', '.pptx'].includes(extension) ? 'damaged' : 'unknown_format');
+  if (['.doc', '.ppt'].includes(extension)) throw new UnreadableDocument('old_format');
+  throw new UnreadableDocument(
+    ['.pdf', '.docx', '.pptx'].includes(extension) ? 'damaged' : 'unknown_format',
+  );
 }
 
 function identifyArchive(bytes: Buffer): SourceFormat {
   const paths = listArchive(bytes);
   if (paths.some((path) => path.startsWith('word/'))) return 'docx';
   if (paths.some((path) => path.startsWith('ppt/'))) return 'pptx';
-  throw refusal('unknown_format');
+  throw new UnreadableDocument('unknown_format');
 }

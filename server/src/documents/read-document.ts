@@ -7,7 +7,6 @@ import {
   type ReadDocument,
 } from './document.ts';
 import { identify } from './identify.ts';
-import { refusal } from './refusals.ts';
 
 /** The text of each page or, in a format without pages, all of it. */
 type Content = string[] | string;
@@ -25,7 +24,7 @@ async function orDamaged<Result>(parse: () => Result | Promise<Result>) {
   try {
     return await parse();
   } catch (error) {
-    throw error instanceof UnreadableDocument ? error : refusal('damaged');
+    throw error instanceof UnreadableDocument ? error : new UnreadableDocument('damaged');
   }
 }
 
@@ -44,7 +43,7 @@ export async function readDocument(
     .filter(({ text }) => text);
 
   const characters = parts.reduce((sum, { text }) => sum + text.length, 0);
-  if (characters === 0) throw refusal('empty');
-  if (characters > limits.characters) throw refusal('material_full');
+  if (characters === 0) throw new UnreadableDocument('empty');
+  if (characters > limits.characters) throw new UnreadableDocument('material_full');
   return { format, pageCount: paged ? content.length : null, parts };
 }

@@ -8,7 +8,6 @@ import {
   type DocumentFile,
   type ReadDocument,
 } from './document.ts';
-import { refusal } from './refusals.ts';
 
 export interface ReadingLimits extends ContentLimits {
   milliseconds: number;
@@ -20,8 +19,7 @@ export interface ReadingJob {
   limits: ReadingLimits;
 }
 
-export type ReadingOutcome =
-  ReadDocument | { reason: RefusalReason; message: string } | { fault: unknown };
+export type ReadingOutcome = ReadDocument | { reason: RefusalReason } | { fault: unknown };
 
 // The entry is in the same form as this file: compiled, or TypeScript that needs a loader.
 const EXTENSION = extname(import.meta.filename);
@@ -56,10 +54,10 @@ export async function readIsolated(job: ReadingJob, signal?: AbortSignal): Promi
 
   signal?.throwIfAborted();
   if (!outcome) {
-    if (child.signalCode) throw refusal('too_complex');
+    if (child.signalCode) throw new UnreadableDocument('too_complex');
     throw new Error(`The reading process ended with code ${String(child.exitCode)}`);
   }
   if ('fault' in outcome) throw outcome.fault;
-  if ('reason' in outcome) throw new UnreadableDocument(outcome.reason, outcome.message);
+  if ('reason' in outcome) throw new UnreadableDocument(outcome.reason);
   return outcome;
 }

@@ -18,8 +18,7 @@ async function outcomeOf({ file, limits }: ReadingJob): Promise<ReadingOutcome> 
   try {
     return await readDocument(file, limits);
   } catch (error) {
-    if (!(error instanceof UnreadableDocument)) return { fault: error };
-    return { reason: error.reason, message: error.message };
+    return error instanceof UnreadableDocument ? { reason: error.reason } : { fault: error };
   }
 }
 

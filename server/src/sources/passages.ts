@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isBlank, lengthOf } from '@lorefinch/core';
 import type { PageText } from '../entities/passage.entity.ts';
-import { requireRoomFor } from './refusal.ts';
+import { refusal, requireRoomFor } from './refusal.ts';
 import { split } from './split.ts';
 
 /** Cuts each page into passages, and gives up as soon as they are more than a bot can hold. */
@@ -16,5 +16,6 @@ export async function passagesOf(parts: PageText[]) {
       await letOthersRun();
     }
   }
+  if (passages.length === 0) throw refusal('empty');
   return { passages, characters };
 }

@@ -77,7 +77,7 @@ export class SourcesService {
     try {
       return await this.reader.read(input, signal);
     } catch (error) {
-      throw error instanceof UnreadableDocument ? refusal(error.reason, error.message) : error;
+      throw error instanceof UnreadableDocument ? refusal(error.reason) : error;
     }
   }
 

@@ -29,9 +29,6 @@ const ENVELOPE_BYTES = 16 * 1024;
 
 const uploadFieldsSchema = pastedSourceInputSchema.pick(['id']).shape({ name: string() });
 
-const tooLarge = () =>
-  refusal('file_too_large', `This file is too large: the limit is ${MAX_FILE_BYTES / 2 ** 20} MB.`);
-
 const FileReader = FileInterceptor('file', {
   defParamCharset: 'utf8',
   limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 8, fieldSize: 1024 },
@@ -44,11 +41,11 @@ export class UploadInterceptor {
 
   async intercept(context: ExecutionContext, next: CallHandler) {
     const declared = context.switchToHttp().getRequest<Request>().get('Content-Length');
-    if (Number(declared) > MAX_FILE_BYTES + ENVELOPE_BYTES) throw tooLarge();
+    if (Number(declared) > MAX_FILE_BYTES + ENVELOPE_BYTES) throw refusal('file_too_large');
     try {
       return await this.reader.intercept(context, next);
     } catch (error) {
-      if (error instanceof PayloadTooLargeException) throw tooLarge();
+      if (error instanceof PayloadTooLargeException) throw refusal('file_too_large');
       throw ApiError.ofFields({ file: problem('wrong_type', 'the one file of a multipart form') });
     }
   }

@@ -1,5 +1,5 @@
 import { unzipSync, type Unzipped } from 'fflate';
-import { refusal } from '../refusals.ts';
+import { UnreadableDocument } from '../document.ts';
 
 const MAX_XML_BYTES = 64 * 2 ** 20;
 
@@ -21,7 +21,7 @@ export function unpackXml(bytes: Uint8Array): Unzipped {
     filter: ({ name, size, originalSize }) => {
       if (!/\.(xml|rels)$/i.test(name)) return false;
       total += Math.max(size, originalSize);
-      if (total > MAX_XML_BYTES) throw refusal('too_complex');
+      if (total > MAX_XML_BYTES) throw new UnreadableDocument('too_complex');
       return true;
     },
   });

@@ -1,8 +1,7 @@
 import { posix } from 'node:path';
 import { strFromU8, type Unzipped } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
-import type { ContentLimits } from '../document.ts';
-import { refusal } from '../refusals.ts';
+import { UnreadableDocument, type ContentLimits } from '../document.ts';
 import { unpackXml } from './archive.ts';
 import { equationText } from './equation.ts';
 import { raised, tableRow, type MarkupNode } from './markup.ts';
@@ -16,12 +15,12 @@ export function readPptx(bytes: Buffer, limits: ContentLimits): string[] {
   const files = unpackXml(bytes);
   const [list] = elements('sldIdLst', parse(files, PRESENTATION));
   const slides = elements('sldId', list?.children ?? []);
-  if (slides.length > limits.pages) throw refusal('too_many_pages');
+  if (slides.length > limits.pages) throw new UnreadableDocument('too_many_pages');
 
   const links = linksFrom(files, PRESENTATION);
   return slides.map(({ attribs }) => {
     const slide = links.find(({ id }) => id === attribs['r:id']);
-    if (!slide) throw refusal('damaged');
+    if (!slide) throw new UnreadableDocument('damaged');
     const attached = linksFrom(files, slide.path);
     const ofKind = (wanted: string) => attached.filter(({ kind }) => kind === wanted);
     return [slide, ...ofKind('diagramData'), ...ofKind('notesSlide')]
@@ -32,7 +31,7 @@ export function readPptx(bytes: Buffer, limits: ContentLimits): string[] {
 
 function parse(files: Unzipped, path: string): MarkupNode[] {
   const file = files[path];
-  if (!file) throw refusal('damaged');
+  if (!file) throw new UnreadableDocument('damaged');
   return parseDocument(strFromU8(file), { xmlMode: true }).children;
 }
 

@@ -6,8 +6,7 @@ import {
   VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { ContentLimits } from '../../document.ts';
-import { refusal } from '../../refusals.ts';
+import { UnreadableDocument, type ContentLimits } from '../../document.ts';
 import { joinBrokenWords } from './hyphens.ts';
 import { pageText } from './layout.ts';
 import { mendRightToLeft } from './right-to-left.ts';
@@ -18,13 +17,13 @@ const PDFJS_FOLDER = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/
 export async function readPdf(bytes: Buffer, limits: ContentLimits): Promise<string[]> {
   const pages = await withPdf(bytes, { pictures: false }, (pdf) => readPages(pdf, limits));
   if (!hasOwnText(pages) && (await withPdf(bytes, { pictures: true }, showsScans))) {
-    throw refusal('scanned');
+    throw new UnreadableDocument('scanned');
   }
   return joinBrokenWords(pages);
 }
 
 async function readPages(pdf: PDFDocumentProxy, limits: ContentLimits) {
-  if (pdf.numPages > limits.pages) throw refusal('too_many_pages');
+  if (pdf.numPages > limits.pages) throw new UnreadableDocument('too_many_pages');
   const pages: string[] = [];
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
@@ -53,7 +52,9 @@ async function withPdf<Result>(
   try {
     return await read(await task.promise);
   } catch (error) {
-    throw error instanceof Error && error.name === 'PasswordException' ? refusal('locked') : error;
+    throw error instanceof Error && error.name === 'PasswordException'
+      ? new UnreadableDocument('locked')
+      : error;
   } finally {
     await task.destroy();
   }
