@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_FILE_BYTES, MAX_LENGTH } from '@lorefinch/core';
 import { expect, it } from 'vitest';
+import { draw, pdf, picture } from './documents/files.ts';
 import { tally, times } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
@@ -34,6 +35,17 @@ it('keeps a file once under its own name, and removes it with its index', async 
   expect((await learner.delete(`${path}/${id}`)).status).toBe(204);
   expect(await stored()).toEqual([]);
   expect(await sql('SELECT 1 FROM postings WHERE "sourceId" = $1', [id])).toEqual([]);
+});
+
+it('tells which pages of a file gave no text', async () => {
+  const { upload, stored } = await setUp();
+  const text = draw(
+    'Neap tides come at half moon, when the Sun and the Moon pull at right angles to each other.',
+  );
+  const { body } = await upload('mixed.pdf', pdf([picture(600), text, picture(600)]));
+
+  expect(body).toMatchObject({ pages: 3, textlessPages: [1, 3] });
+  expect(await stored()).toEqual([body]);
 });
 
 it('says why it refuses, and stores nothing', async () => {

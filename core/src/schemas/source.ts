@@ -1,4 +1,4 @@
-import { number, object, string, type InferType } from 'yup';
+import { array, number, object, string, type InferType } from 'yup';
 import { MAX_LENGTH } from '../limits.ts';
 import {
   choice,
@@ -42,6 +42,8 @@ export const sourceSchema = object({
   format: choice(SOURCE_FORMATS).defined(),
   /** Pages or slides, where the format has them. */
   pages: number().nullable().defined(),
+  /** Those of them that gave no text, such as scans, counted from 1. */
+  textlessPages: array(count()).defined(),
   characters: count(),
   /** The start of what was read. */
   preview: string().defined(),

@@ -29,6 +29,7 @@ import { Lessons1799798400000 } from './migrations/1799798400000-lessons.ts';
 import { Receipts1799884800000 } from './migrations/1799884800000-receipts.ts';
 import { ModelDays1799971200000 } from './migrations/1799971200000-model-days.ts';
 import { HintsByDefault1800057600000 } from './migrations/1800057600000-hints-by-default.ts';
+import { TextlessPages1800144000000 } from './migrations/1800144000000-textless-pages.ts';
 
 export const ENTITIES = [
   UserEntity,
@@ -66,4 +67,5 @@ export const MIGRATIONS = [
   Receipts1799884800000,
   ModelDays1799971200000,
   HintsByDefault1800057600000,
+  TextlessPages1800144000000,
 ];

@@ -5,7 +5,13 @@ export interface DocumentFile {
   bytes: Uint8Array;
 }
 
-export interface DocumentPart {
+export interface PageContent {
+  text: string;
+  /** It is a picture of a page, and any text is only a stamp or a page number. */
+  isScan?: boolean;
+}
+
+interface DocumentPart {
   /** The page or slide, from 1, where the format has them. */
   page: number | null;
   text: string;
@@ -14,6 +20,7 @@ export interface DocumentPart {
 export interface ReadDocument {
   format: SourceFormat;
   pageCount: number | null;
+  textlessPages: number[];
   parts: DocumentPart[];
 }
 

@@ -4,12 +4,13 @@ import {
   UnreadableDocument,
   type ContentLimits,
   type DocumentFile,
+  type PageContent,
   type ReadDocument,
 } from './document.ts';
 import { identify } from './identify.ts';
 
-/** The text of each page or, in a format without pages, all of it. */
-type Content = string[] | string;
+/** Each page or, in a format without pages, all the text. */
+type Content = PageContent[] | string;
 type Reader = (bytes: Buffer, limits: ContentLimits) => Content | Promise<Content>;
 
 // A process reads one file, so it loads that file's library alone.
@@ -28,6 +29,22 @@ async function orDamaged<Result>(parse: () => Result | Promise<Result>) {
   }
 }
 
+const inOnePiece = (text: string) => ({
+  pageCount: null,
+  textlessPages: [],
+  parts: [{ page: null, text: cleanText(text) }],
+});
+
+function byPage(content: PageContent[]) {
+  const pages = content.map(({ text }, index) => ({ page: index + 1, text: cleanText(text) }));
+  const textless = pages.filter(({ text }, index) => !text || content[index]?.isScan);
+  return {
+    pageCount: pages.length,
+    textlessPages: textless.map(({ page }) => page),
+    parts: pages.filter(({ text }) => text),
+  };
+}
+
 export async function readDocument(
   file: DocumentFile,
   limits: ContentLimits,
@@ -36,14 +53,10 @@ export async function readDocument(
   const format = await orDamaged(() => identify(file.name, bytes));
   const read = await READERS[format]();
   const content = await orDamaged(() => read(bytes, limits));
-  const paged = Array.isArray(content);
-  const parts = [content]
-    .flat()
-    .map((text, index) => ({ page: paged ? index + 1 : null, text: cleanText(text) }))
-    .filter(({ text }) => text);
+  const document = { format, ...(Array.isArray(content) ? byPage(content) : inOnePiece(content)) };
 
-  const characters = parts.reduce((sum, { text }) => sum + text.length, 0);
+  const characters = document.parts.reduce((sum, { text }) => sum + text.length, 0);
   if (characters === 0) throw new UnreadableDocument('empty');
   if (characters > limits.characters) throw new UnreadableDocument('material_full');
-  return { format, pageCount: paged ? content.length : null, parts };
+  return document;
 }

@@ -21,6 +21,9 @@ export class SourceEntity {
   @Column('integer', { nullable: true })
   pages!: number | null;
 
+  @Column('integer', { array: true, default: [] })
+  textlessPages!: number[];
+
   @Column('integer')
   characters!: number;
 
@@ -35,7 +38,7 @@ export class SourceEntity {
 }
 
 export function toSource(source: SourceEntity): Source {
-  const { id, botId, name, format, pages, characters, preview } = source;
+  const { id, botId, name, format, pages, textlessPages, characters, preview } = source;
   const createdAt = source.createdAt.toISOString();
-  return { id, botId, name, format, pages, characters, preview, createdAt };
+  return { id, botId, name, format, pages, textlessPages, characters, preview, createdAt };
 }

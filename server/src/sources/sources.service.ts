@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { EntityManager } from 'typeorm';
 import { insertIfNew } from '../database/insert-if-new.ts';
 import { DocumentReader } from '../documents/document-reader.ts';
-import { UnreadableDocument } from '../documents/document.ts';
+import { UnreadableDocument, type ReadDocument } from '../documents/document.ts';
 import { BotEntity } from '../entities/bot.entity.ts';
 import { SourceEntity, toSource } from '../entities/source.entity.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -39,7 +39,7 @@ export class SourcesService {
 
   async add(botId: string, input: NewSource, signal: AbortSignal): Promise<Source> {
     const { id = randomUUID(), name } = input;
-    const { format, pageCount, parts } = await this.read(input, signal);
+    const { format, pageCount, textlessPages, parts } = await this.read(input, signal);
     const { passages, characters } = await passagesOf(parts);
     const opening = passages.slice(0, PREVIEW.passages).map(({ text }) => text);
     const source = this.db.create(SourceEntity, {
@@ -48,6 +48,7 @@ export class SourcesService {
       name,
       format,
       pages: pageCount,
+      textlessPages,
       characters,
       passageCount: passages.length,
       preview: clip(opening.join('\n\n'), PREVIEW.characters),
@@ -70,9 +71,10 @@ export class SourcesService {
     if (!affected) throw ApiError.notFound('source');
   }
 
-  private async read(input: NewSource, signal: AbortSignal): ReturnType<DocumentReader['read']> {
+  private async read(input: NewSource, signal: AbortSignal): Promise<ReadDocument> {
     if ('text' in input) {
-      return { format: 'text', pageCount: null, parts: [{ page: null, text: input.text }] };
+      const parts = [{ page: null, text: input.text }];
+      return { format: 'text', pageCount: null, textlessPages: [], parts };
     }
     try {
       return await this.reader.read(input, signal);

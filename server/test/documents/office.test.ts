@@ -32,6 +32,7 @@ test('slides are numbered as shown, not as stored', async () => {
   expect(await read('a.pptx', pptx(order.map((n) => [n, shape(`Topic ${n}`)])))).toEqual({
     format: 'pptx',
     pageCount: 11,
+    textlessPages: [],
     parts: order.map((n, index) => ({ page: index + 1, text: `Topic ${n}` })),
   });
 });

@@ -12,11 +12,28 @@ test('pages keep their numbers past a blank one', async () => {
   expect(await read('a.pdf', pdf([draw('Roots'), '', draw('Leaves')]))).toEqual({
     format: 'pdf',
     pageCount: 3,
+    textlessPages: [2],
     parts: [
       { page: 1, text: 'Roots' },
       { page: 3, text: 'Leaves' },
     ],
   });
+});
+
+test('names the scans among text pages, also under a stamp or a page number', async () => {
+  const scan = (stamp) => picture(600) + draw(stamp);
+  const file = pdf([
+    draw('Roots take up water and minerals, and anchor the plant against wind and grazing.'),
+    scan(''),
+    scan('Scanned with PocketScan'),
+    scan('Scanned with PocketScan'),
+    draw('Exercise 1'),
+    draw('Exercise 2'),
+    scan('7'),
+    scan('A root tip, magnified'),
+  ]);
+
+  expect((await read('a.pdf', file)).textlessPages).toEqual([2, 3, 4, 7]);
 });
 
 test.each([

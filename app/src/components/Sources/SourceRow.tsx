@@ -10,7 +10,7 @@ import { ActionMenu } from '@/components/ui/overlays/ActionMenu';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useAction } from '@/hooks/useAction';
 import { Excerpt } from './Excerpt';
-import { extentOf, FORMAT_ICONS } from './sourceFacts';
+import { extentOf, FORMAT_ICONS, gapsOf } from './sourceFacts';
 import { SourceLabel } from './SourceLabel';
 import { useStyles } from './Sources.styles';
 
@@ -20,6 +20,7 @@ export function SourceRow({ source, onRemove }: { source: Source; onRemove: () =
   const [open, setOpen] = useState<'menu' | 'preview' | 'removal'>();
   const removal = useAction(onRemove);
   const { name } = source;
+  const gaps = gapsOf(source);
   const preview = () => setOpen('preview');
   const close = () => {
     setOpen(undefined);
@@ -29,7 +30,13 @@ export function SourceRow({ source, onRemove }: { source: Source; onRemove: () =
   return (
     <View style={styles.row}>
       <Touchable feedback="wash" onPress={preview} style={styles.label}>
-        <SourceLabel name={name} detail={extentOf(source)} icon={FORMAT_ICONS[source.format]} />
+        <SourceLabel name={name} detail={extentOf(source)} icon={FORMAT_ICONS[source.format]}>
+          {gaps && (
+            <Text variant="caption" tone="streak">
+              {gaps}
+            </Text>
+          )}
+        </SourceLabel>
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"

@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui/content/Icon';
 import { failureText } from '@/i18n';
 import { i18n } from '@/i18n/config';
 import type { Upload } from '@/store/sources/uploadQueue';
+import { pageRanges } from './pageRanges';
 
 export const FILE_LIMITS = { megabytes: MAX_FILE_BYTES / 2 ** 20, pages: MAX_FILE_PAGES };
 
@@ -16,6 +17,15 @@ export const FORMAT_ICONS = {
 export function extentOf({ format, pages, characters }: Source): string {
   if (pages === null) return i18n.t('sources.characters', { count: characters });
   return i18n.t(format === 'pptx' ? 'sources.slides' : 'sources.pages', { count: pages });
+}
+
+/** Says which pages the bot knows nothing of, if there are any. */
+export function gapsOf({ format, textlessPages }: Source): string | undefined {
+  if (textlessPages.length === 0) return undefined;
+  return i18n.t(format === 'pptx' ? 'sources.textlessSlides' : 'sources.textlessPages', {
+    count: textlessPages.length,
+    ranges: pageRanges(textlessPages),
+  });
 }
 
 export function statusOf({ state, sent = 0, failure }: Upload): string {

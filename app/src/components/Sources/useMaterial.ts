@@ -1,15 +1,18 @@
 import type { Source } from '@lorefinch/core';
 import { useCallback, useEffect, useState } from 'react';
+import { useToast } from '@/components/Toast';
 import { useRemote } from '@/hooks/useRemote';
 import { useAppDispatch } from '@/store/hooks';
 import { addSource, readSources, removeSource } from '@/store/sources/sourcesThunks';
 import { createUploadQueue, isAtStake, type Upload } from '@/store/sources/uploadQueue';
+import { gapsOf } from './sourceFacts';
 
 const noSources = () => Promise.resolve<Source[]>([]);
 
 /** A bot's sources, and what is on its way to them. Without a bot, that is held until `finish`. */
 export function useMaterial(botId: string | undefined) {
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const remote = useRemote(useCallback(() => (botId ? readSources(botId) : noSources), [botId]));
   const { data, retry: reload } = remote;
   // A change shows at once, and then gives way to the server's next list.
@@ -29,6 +32,9 @@ export function useMaterial(botId: string | undefined) {
     createUploadQueue(async (...upload) => {
       const source = await dispatch(addSource(...upload));
       replace(source.id, source);
+      // The source's row says so too, but a new bot's editor closes before that can be read.
+      const gaps = gapsOf(source);
+      if (gaps) showToast({ message: `${source.name}: ${gaps}` });
     }, setUploads),
   );
   useEffect(() => queue.dropAll, [queue]);

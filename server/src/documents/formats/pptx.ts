@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 import { strFromU8, type Unzipped } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
-import { UnreadableDocument, type ContentLimits } from '../document.ts';
+import { UnreadableDocument, type ContentLimits, type PageContent } from '../document.ts';
 import { unpackXml } from './archive.ts';
 import { equationText } from './equation.ts';
 import { raised, tableRow, type MarkupNode } from './markup.ts';
@@ -11,7 +11,7 @@ const PRESENTATION = 'ppt/presentation.xml';
 const FURNITURE = ['sldNum', 'dt', 'hdr', 'ftr'];
 
 /** Each slide with its speaker's notes, in the order shown. File names don't follow that order. */
-export function readPptx(bytes: Buffer, limits: ContentLimits): string[] {
+export function readPptx(bytes: Buffer, limits: ContentLimits): PageContent[] {
   const files = unpackXml(bytes);
   const [list] = elements('sldIdLst', parse(files, PRESENTATION));
   const slides = elements('sldId', list?.children ?? []);
@@ -23,9 +23,8 @@ export function readPptx(bytes: Buffer, limits: ContentLimits): string[] {
     if (!slide) throw new UnreadableDocument('damaged');
     const attached = linksFrom(files, slide.path);
     const ofKind = (wanted: string) => attached.filter(({ kind }) => kind === wanted);
-    return [slide, ...ofKind('diagramData'), ...ofKind('notesSlide')]
-      .map(({ path }) => textIn(parse(files, path)))
-      .join('\n');
+    const pieces = [slide, ...ofKind('diagramData'), ...ofKind('notesSlide')];
+    return { text: pieces.map(({ path }) => textIn(parse(files, path))).join('\n') };
   });
 }
 

@@ -6,20 +6,25 @@ import {
   VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { UnreadableDocument, type ContentLimits } from '../../document.ts';
+import { UnreadableDocument, type ContentLimits, type PageContent } from '../../document.ts';
 import { joinBrokenWords } from './hyphens.ts';
 import { pageText } from './layout.ts';
 import { mendRightToLeft } from './right-to-left.ts';
-import { hasOwnText, showsScans } from './scans.ts';
+import { hasOwnText, pagesByStamp, scansAmong, showsScans } from './scans.ts';
 
 const PDFJS_FOLDER = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
-export async function readPdf(bytes: Buffer, limits: ContentLimits): Promise<string[]> {
+export async function readPdf(bytes: Buffer, limits: ContentLimits): Promise<PageContent[]> {
   const pages = await withPdf(bytes, { pictures: false }, (pdf) => readPages(pdf, limits));
   if (!hasOwnText(pages) && (await withPdf(bytes, { pictures: true }, showsScans))) {
     throw new UnreadableDocument('scanned');
   }
-  return joinBrokenWords(pages);
+  const suspects = pagesByStamp(pages);
+  const scans =
+    suspects.length > 0
+      ? await withPdf(bytes, { pictures: true }, (pdf) => scansAmong(suspects, pdf))
+      : [];
+  return joinBrokenWords(pages).map((text, index) => ({ text, isScan: scans.includes(index + 1) }));
 }
 
 async function readPages(pdf: PDFDocumentProxy, limits: ContentLimits) {

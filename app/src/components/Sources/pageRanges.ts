@@ -1,0 +1,9 @@
+const MOST_RANGES = 8;
+
+/** Rising page numbers as "2, 5–9". A long list is cut short. */
+export function pageRanges(pages: number[]): string {
+  const firsts = pages.filter((page, index) => pages[index - 1] !== page - 1);
+  const lasts = pages.filter((page, index) => pages[index + 1] !== page + 1);
+  const ranges = firsts.map((first, index) => [...new Set([first, lasts[index]])].join('–'));
+  return ranges.slice(0, MOST_RANGES).join(', ') + (ranges.length > MOST_RANGES ? '…' : '');
+}
