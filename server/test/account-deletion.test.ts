@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
 import { sit } from './support/artefacts.ts';
-import { tally, times } from './support/client.ts';
+import { PASSWORD, tally, times } from './support/client.ts';
 import { dumpTables, study } from './support/full-account.ts';
 import { deviceOf, startLesson } from './support/lessons.ts';
-import { PASSWORD, startSite } from './support/site.ts';
+import { startSite } from './support/site.ts';
 
 const site = await startSite();
 const deleteAccount = (user) => user.request('DELETE', '/me', { password: PASSWORD });

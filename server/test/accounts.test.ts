@@ -1,7 +1,7 @@
 import { sessionSchema } from '@lorefinch/core';
 import { describe, expect, it } from 'vitest';
-import { clientOf, tally, times } from './support/client.ts';
-import { PASSWORD, startSite } from './support/site.ts';
+import { clientOf, PASSWORD, tally, times } from './support/client.ts';
+import { startSite } from './support/site.ts';
 
 const { origin, visitor, signUp, signIn, sql, clock, addServer } = await startSite();
 

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { PASSWORD, startSite } from './support/site.ts';
+import { PASSWORD } from './support/client.ts';
+import { startSite } from './support/site.ts';
 
 const { learnerWithBot, visitor, mailedCode, model, logs, sql } = await startSite();
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { clientOf, tally, times } from './support/client.ts';
-import { PASSWORD, startSite } from './support/site.ts';
+import { clientOf, PASSWORD, tally, times } from './support/client.ts';
+import { startSite } from './support/site.ts';
 
 const { origin, visitor, signUp, signIn, mailedCode } = await startSite();
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { reviewItemId } from '@lorefinch/core/schedule';
 import { expect, it } from 'vitest';
 import { PAYLOADS, sit, storeArtefact } from './support/artefacts.ts';
-import { eventually } from './support/client.ts';
+import { eventually, PASSWORD } from './support/client.ts';
 import { startLesson } from './support/lessons.ts';
 import { OPEN_ON_PURPOSE, routeFinder } from './support/routes.ts';
-import { PASSWORD, startSite } from './support/site.ts';
+import { startSite } from './support/site.ts';
 
 const { middleware, listRoutes } = routeFinder();
 const site = await startSite({ middleware });

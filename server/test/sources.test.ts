@@ -5,21 +5,14 @@ import { draw, pdf, picture } from './documents/files.ts';
 import { tally, times } from './support/client.ts';
 import { startSite } from './support/site.ts';
 
-const { learnerWithBot, signUp, origin, sql } = await startSite();
+const { learnerWithBot, signUp, sql } = await startSite();
 
 const NOTES = { name: 'Notes', text: 'Neap tides come at half moon.' };
 
 async function setUp() {
   const { learner, bot } = await learnerWithBot();
   const path = `/bots/${bot.id}/sources`;
-  async function upload(name, content, { id = randomUUID(), field = 'file' } = {}) {
-    const body = new FormData();
-    body.set('id', id);
-    body.set(field, new Blob([content]), name);
-    const headers = { Authorization: `Bearer ${learner.token}` };
-    const response = await fetch(origin + path, { method: 'POST', body, headers });
-    return { status: response.status, body: await response.json() };
-  }
+  const upload = (...file) => learner.upload(path, ...file);
   return { learner, path, upload, stored: async () => (await learner.read(path)).items };
 }
 

@@ -97,14 +97,7 @@ it('reads three large uploads at once, and passes on the place of one that leave
   const last = start();
   last.finish();
 
-  const body = new FormData();
-  body.set('file', new Blob(['Neap']), 'small.txt');
-  const headers = { Authorization: `Bearer ${learner.token}` };
-  const small = await fetch(`${site.origin}/bots/${bot.id}/sources`, {
-    method: 'POST',
-    body,
-    headers,
-  });
+  const small = await learner.upload(`/bots/${bot.id}/sources`, 'small.txt', 'Neap');
   expect(small.status).toBe(201);
   expect(beingRead().filter((each) => !each.get('Content-Length'))).toHaveLength(3);
 

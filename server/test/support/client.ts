@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { EventSourceParserStream } from 'eventsource-parser/stream';
 import { expect } from 'vitest';
 
+export const PASSWORD = 'neap tide at noon';
+
 const turn = (text, id, fields = {}) => ({ messages: [{ id, role: 'user', text }], ...fields });
 
 /** A caller of the API: signed in if given a token. */
@@ -49,8 +51,26 @@ export function clientOf(origin, token?) {
     return { id, response, next, rest, stop: () => stopper.abort() };
   }
 
+  async function upload(path, name, content, { id = randomUUID(), field = 'file' } = {}) {
+    const body = new FormData();
+    body.set('id', id);
+    body.set(field, new Blob([content]), name);
+    const headers = { Authorization: `Bearer ${token}` };
+    const response = await fetch(origin + path, { method: 'POST', body, headers });
+    return { status: response.status, body: await response.json() };
+  }
+
+  /** A caller with a new account. */
+  async function signUp(fields = {}) {
+    const account = { email: `${randomUUID()}@example.org`, password: PASSWORD, ...fields };
+    const { body } = await post('/auth/signup', account);
+    return { ...clientOf(origin, body.token), id: body.user.id, email: body.user.email };
+  }
+
   return {
     token,
+    signUp,
+    upload,
     request,
     read,
     post,

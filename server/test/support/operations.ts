@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { reviewItemId } from '@lorefinch/core/schedule';
 import { PAYLOADS, sit, storeArtefact } from './artefacts.ts';
+import { PASSWORD } from './client.ts';
 import { startLesson } from './lessons.ts';
-import { PASSWORD } from './site.ts';
 
 /** The routes of the OpenAPI document, so that a new one is tried without an edit to any test. */
 export const readOperations = async ({ visitor }) =>

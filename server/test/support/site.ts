@@ -11,13 +11,12 @@ import {
   SmtpMailer,
   startServer,
 } from '../../src/index.ts';
-import { clientOf } from './client.ts';
+import { clientOf, PASSWORD } from './client.ts';
 
-export const PASSWORD = 'neap tide at noon';
 const START = '2031-03-10T12:00:00Z';
 
-export function manualClock() {
-  let time = Date.parse(START);
+export function manualClock(startsAt = START) {
+  let time = Date.parse(startsAt);
   return {
     now: () => new Date(time),
     set: (instant) => (time = Date.parse(instant)),
@@ -26,8 +25,11 @@ export function manualClock() {
   };
 }
 
-/** The real server for one test file, with a database, a model and a mailbox of its own. */
-export async function startSite(options = {}) {
+/**
+ * The real server for one test file, with a database, a model and a mailbox of its own. `dump` is
+ * SQL that fills the database before the server first opens it.
+ */
+export async function startSite({ dump = '', startsAt = START, ...options } = {}) {
   const [database, model, mailbox] = await Promise.all([
     createScratchDatabase(),
     startStandInModel(),
@@ -36,7 +38,8 @@ export async function startSite(options = {}) {
   const postgres = new pg.Client(database.url);
   await postgres.connect();
   const sql = async (text, values?) => (await postgres.query(text, values)).rows;
-  const clock = manualClock();
+  if (dump) await sql(dump);
+  const clock = manualClock(startsAt);
   const logs = [];
   const running = new Set();
 
@@ -70,7 +73,7 @@ export async function startSite(options = {}) {
   }
 
   beforeEach(() => {
-    clock.set(START);
+    clock.set(startsAt);
     model.reset();
   });
   afterAll(async () => {
@@ -83,12 +86,6 @@ export async function startSite(options = {}) {
   const { origin, port } = await addServer(options);
   const visitor = clientOf(origin);
 
-  async function signUp(fields = {}) {
-    const account = { email: `${randomUUID()}@example.org`, password: PASSWORD, ...fields };
-    const { token, user } = (await visitor.post('/auth/signup', account)).body;
-    return { ...clientOf(origin, token), id: user.id, email: user.email };
-  }
-
   return {
     origin,
     port,
@@ -99,12 +96,12 @@ export async function startSite(options = {}) {
     logs,
     visitor,
     addServer,
-    signUp,
+    signUp: visitor.signUp,
     sql,
     signIn: (email, password = PASSWORD) => visitor.post('/auth/login', { email, password }),
 
     async learnerWithBot(account = {}) {
-      const learner = await signUp(account);
+      const learner = await visitor.signUp(account);
       return { learner, bot: await learner.makeBot() };
     },
 
