@@ -7,6 +7,19 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const STREAM_SILENCE_MS = 40_000;
 
 type ByteStream = ReadableStream<Uint8Array>;
+type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+// axios judges by React Native's Request and Response that streams can't work. Without them, it
+// calls the response's `stream()`. It keeps an adapter for ever for each `fetch` that it is given,
+// so there is only this one, and each request brings its own as `send`.
+const STREAMING = {
+  Request: null,
+  Response: null,
+  fetch: async (address: string, { send, ...init }: RequestInit & { send: Fetch }) => {
+    const response = await send(address, init);
+    return Object.assign(response, { stream: () => response.body });
+  },
+} as unknown as AxiosRequestConfig['env'];
 
 export interface Credentials {
   token: string;
@@ -16,7 +29,7 @@ export interface Credentials {
 export interface HttpOptions {
   apiUrl: string;
   /** Must be able to stream a response, which React Native's own fetch can't. */
-  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  fetch: Fetch;
   credentials?: Credentials | undefined;
 }
 
@@ -75,22 +88,13 @@ export function createHttp({ apiUrl, fetch, credentials }: HttpOptions) {
     const disconnect = () => connection.abort();
     stop.addEventListener('abort', disconnect);
     let silence = setTimeout(disconnect, STREAM_SILENCE_MS);
-
-    // axios judges by React Native's Request and Response that streams can't work. Without them,
-    // it calls the response's `stream()`.
-    const env = {
-      Request: null,
-      Response: null,
-      fetch: async (address: string, init: RequestInit) => {
-        const response = await fetch(address, { ...init, signal: connection.signal });
-        return Object.assign(response, { stream: () => response.body });
-      },
-    } as unknown as AxiosRequestConfig['env'];
+    const send: Fetch = (address, init) => fetch(address, { ...init, signal: connection.signal });
 
     try {
       const response = await client().post<ByteStream>(url, data, {
         adapter: 'fetch',
-        env,
+        env: STREAMING,
+        fetchOptions: { send },
         responseType: 'stream',
         headers: { Accept: 'text/event-stream' },
         validateStatus: null,
