@@ -256,3 +256,11 @@ describe.each([
     expect(lastContext()).toEqual(['Why tides?']);
   });
 });
+
+it('says that a bot is missing before it finds fault with the message’s id', async () => {
+  const { learner, bot } = await learnerWithBot();
+  const id = randomUUID();
+  await learner.chat(bot, 'Why tides?', id);
+
+  expect((await learner.chat({ id: randomUUID() }, 'Why tides?', id)).status).toBe(404);
+});
