@@ -141,6 +141,8 @@ describe('a mail server', () => {
     expect(await times(5, () => statusesOfResets(server, account))).toEqual(
       Array(5).fill({ 503: 2 }),
     );
+    const { body } = await site.visitor.at(server).post('/auth/reset', { email: account.email });
+    expect(body.code).toBe('mail_unavailable');
     relay.mend();
 
     expect(await statusesOfResets(server, account)).toEqual({ 204: 2 });

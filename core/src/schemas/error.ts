@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   internal: 500,
   model_unavailable: 502,
   unavailable: 503,
+  mail_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

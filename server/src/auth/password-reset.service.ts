@@ -45,7 +45,7 @@ export class PasswordResetService {
   async request(input: ResetRequestInput): Promise<void> {
     await this.mailer.check().catch((error: unknown) => {
       this.logger.error({ error }, 'the mail server is out of reach');
-      throw new ApiError('unavailable', "Mail can't be sent right now. Try again shortly.");
+      throw new ApiError('mail_unavailable', "Mail can't be sent right now. Try again shortly.");
     });
     await this.throttle.spend('resetMail', input.email);
     this.work.inBackground('mailing a reset code', this.mailCode(input));
