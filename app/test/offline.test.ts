@@ -161,9 +161,11 @@ it('backs off from a failing server, but tries at once on reconnect, foreground 
     expect(callsOf(device)).toEqual([]);
     await device.passTime(1);
   }
-  // A reconnect during a try that then fails is not lost.
+  // A reconnect during a try that then fails is not lost, and the waits begin afresh.
   reconnect();
   await failFlush();
+  await failFlush();
+  await device.passTime(2000);
 
   const foreground = () => device.system.emit('foreground');
   for (const trigger of [reconnect, foreground, () => device.restart()]) {

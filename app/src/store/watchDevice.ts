@@ -11,6 +11,8 @@ export const watchDevice = (): Thunk<() => void> => (dispatch, getState, context
   const { services } = context;
   const refresh = () => {
     dispatch(dayChanged(deviceDay()));
+    // A connection that has just come back often fails once more, which must not cost a minute.
+    if (context.account) context.account.sync.failuresInARow = 0;
     void dispatch(sync());
   };
   const dayCheck = setInterval(() => {
