@@ -1,3 +1,4 @@
+import { composer } from './chat-page.ts';
 import { button, field, heading } from './locators.ts';
 import { expect, signIn, test } from './support/index.ts';
 
@@ -75,4 +76,25 @@ test('a join link outlasts signing up, and its teacher stays a teacher', async (
   await page.getByRole('radio', { name: 'I’m learning' }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Unpublish it first');
+});
+
+test('a chat that lies under a trial of itself follows its draft', async ({
+  page,
+  createAccount,
+}) => {
+  const teacher = await createAccount({ role: 'teacher' });
+  await page.goto(`bots/${(await teacher.createBot({ name: 'Titration' })).id}`);
+  await signIn(page, teacher);
+  await composer(page).fill('What is a');
+  await button(page, 'Options for Titration').click();
+  await menuItem(page, 'Edit bot').click();
+  await page.getByText('Saves the bot, so you can try it').click();
+  await button(page, 'Try it first').click();
+  await expect(composer(page)).toHaveValue('What is a');
+  await composer(page).fill('Why swirl?');
+
+  await button(page, 'Back').click();
+  await expect(button(page, 'Try it first')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(composer(page)).toHaveValue('Why swirl?');
 });

@@ -43,6 +43,14 @@ it('writes the drafts as the app leaves the foreground', async () => {
   expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half' }]);
 });
 
+it('writes text that is moved into a draft at once', async () => {
+  const { drafts, cache } = (await learnerOnDevice()).device.account;
+  drafts.set({ id: 'kept', text: 'Half' });
+  drafts.append({ id: 'kept', text: 'Unsent' });
+
+  expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half\n\nUnsent' }]);
+});
+
 it('reads a recent chat ahead, and keeps it in step with later messages', async () => {
   const { account, bot, device } = await learnerOnDevice();
   const receive = async (text) => {

@@ -29,19 +29,19 @@ export class Drafts {
   set(draft: Draft): void {
     this.texts.set(draft.id, draft.text);
     this.unwritten.set(draft.id, draft);
+    for (const listener of this.listeners) listener(draft);
     if (draft.text && this.cancelWrite) return;
     this.cancelWrite?.();
     this.cancelWrite = this.startTimer(() => void this.write(), draft.text ? WRITE_DELAY_MS : 0);
   }
 
-  /** Adds text after whatever is typed, from outside the draft's field. */
+  /** Adds text after whatever is typed, and writes it at once, since its source may be deleted. */
   append(added: Draft): void {
-    const draft = { ...added, text: `${this.get(added.id).trim()}\n\n${added.text}`.trim() };
-    this.set(draft);
-    this.listeners.forEach((listener) => listener(draft));
+    this.set({ ...added, text: `${this.get(added.id).trim()}\n\n${added.text}`.trim() });
+    void this.write();
   }
 
-  onAppend(listener: (draft: Draft) => void): () => void {
+  onChange(listener: (draft: Draft) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

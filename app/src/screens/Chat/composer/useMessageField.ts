@@ -14,6 +14,7 @@ export function useMessageField(botId: string, input: RefObject<TextInput | null
   const [gist, setGist] = useState(() => gistOf(read()));
   // Such a field takes text from outside by being mounted afresh.
   const [key, setKey] = useState(0);
+  const shown = useRef<string>(undefined);
   const wantsFocus = useRef(false);
 
   useEffect(() => {
@@ -21,19 +22,21 @@ export function useMessageField(botId: string, input: RefObject<TextInput | null
     wantsFocus.current = false;
   }, [key, input]);
 
+  // The draft also changes from outside, such as when the same chat is open on a screen above.
   useEffect(
     () =>
-      drafts?.onAppend((draft) => {
+      drafts?.onChange((draft) => {
         if (draft.id !== id) return;
         setGist(gistOf(draft.text));
-        setKey((last) => last + 1);
+        if (draft.text !== shown.current) setKey((last) => last + 1);
+        shown.current = draft.text;
       }),
     [drafts, id],
   );
 
   const onChangeText = (text: string) => {
+    shown.current = text;
     drafts?.set({ id, botId, text });
-    setGist(gistOf(text));
   };
 
   return {
