@@ -127,3 +127,16 @@ test('a form that needs the server says so, and keeps what was typed', async ({
   await expect(warning(page)).toBeHidden();
   await expect(field(page, 'Name')).toHaveValue('Volcanoes');
 });
+
+test('a tab that opens in the background syncs without a frame', async ({ page, account }) => {
+  await signIn(page, account);
+  await expect(button(page, 'Create your first study bot')).toBeVisible();
+  await page.addInitScript(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    window.requestAnimationFrame = () => 0;
+  });
+
+  await account.createBot({ name: 'Tides' });
+  await page.reload();
+  await expect(page.getByText('Tides', { exact: true })).toBeAttached();
+});
