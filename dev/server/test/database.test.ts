@@ -1,8 +1,9 @@
 import { createServer } from 'node:net';
+import { execa } from 'execa';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { urlOfDatabase } from '../src/database/connection.ts';
-import { createScratchDatabase } from '../src/database/index.ts';
-import { listenOnLoopback } from '../src/loopback.ts';
+import { createScratchDatabase, withDatabase } from '../src/database/index.ts';
+import { listenOnLoopback } from '../src/support/loopback.ts';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -28,4 +29,22 @@ test('names a refused login, but not its password', async () => {
 
 test('shows the form of an address', async () => {
   expect(await messageFor('localhost:5432')).toContain('DATABASE_URL=postgres://');
+});
+
+test('clears away the scratch database of a killed run, and none that is in use', async () => {
+  const inUse = await createScratchDatabase();
+  onTestFinished(inUse.drop);
+  const run = `
+    import { createScratchDatabase } from '@lorefinch/dev-server/database';
+    const { url } = await createScratchDatabase();
+    process.stdout.write(url, () => process.kill(process.pid, 'SIGKILL'));`;
+  const killed = await execa(process.execPath, ['--import=tsx', '--input-type=module', '-e', run], {
+    reject: false,
+  });
+  expect(killed.signal).toBe('SIGKILL');
+
+  onTestFinished((await createScratchDatabase()).drop);
+  const reach = (url) => withDatabase(url, (database) => database.query('SELECT'));
+  await expect(reach(killed.stdout)).rejects.toMatchObject({ code: '3D000' });
+  await expect(reach(inUse.url)).resolves.toMatchObject({ rowCount: 1 });
 });

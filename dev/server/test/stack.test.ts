@@ -1,13 +1,17 @@
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
-import { turnOf } from '../src/client/account.ts';
-import { ApiClient } from '../src/client/api-client.ts';
-import { createAccount } from '../src/client/index.ts';
-import { seed } from '../src/run/seed.ts';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { ApiClient, createAccount, turnOf } from '../src/client/index.ts';
+import { seed } from '../src/seed/index.ts';
 import { startStack } from '../src/stack/index.ts';
 
+const LOCAL_NOON = '2031-06-18T12:00';
+
 const stack = await startStack();
+stack.clock.set(LOCAL_NOON);
 const logins = await seed(stack);
-afterEach(stack.reset);
+beforeEach(() => {
+  stack.reset();
+  stack.clock.set(LOCAL_NOON);
+});
 afterAll(stack.close);
 
 async function chatWith(fields = {}) {

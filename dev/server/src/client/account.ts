@@ -14,6 +14,7 @@ export const turnOf = (text: string) => ({ messages: [{ id: randomUUID(), role: 
 
 /** A signed-in user, for setting a scene without going through the screens. */
 export class Account extends ApiClient {
+  declare readonly token: string;
   readonly id: string;
   readonly email: string;
 

@@ -2,7 +2,7 @@
 export class ApiClient {
   constructor(
     private readonly url: string,
-    private readonly token?: string,
+    readonly token?: string,
   ) {}
 
   async send(method: string, path: string, body?: object, accept = 'application/json') {

@@ -23,28 +23,38 @@ export function urlOfDatabase(name: string): string {
   return url.href;
 }
 
-async function connect(database = configuredDatabase() ?? MAINTENANCE_DATABASE) {
-  const client = new pg.Client({
-    connectionString: urlOfDatabase(database),
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
+async function connect(connectionString: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  await client.connect();
+  return client;
+}
+
+/** Opens a connection from which databases can be created and dropped. */
+export async function connectToServer(): Promise<pg.Client> {
   try {
-    await client.connect();
-    return client;
+    return await connect(urlOfDatabase(configuredDatabase() ?? MAINTENANCE_DATABASE));
   } catch (error) {
-    if (codeOf(error) !== NO_SUCH_DATABASE || database === MAINTENANCE_DATABASE) throw error;
-    return connect(MAINTENANCE_DATABASE);
+    if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
+    return connect(urlOfDatabase(MAINTENANCE_DATABASE));
   }
 }
 
-/** Runs `work` on a connection from which databases can be created and dropped. */
-export async function withServer(work: (server: pg.Client) => Promise<unknown>): Promise<void> {
+/** Turns an error of set-up into advice on it. */
+export async function withAdvice<Result>(work: () => Promise<Result>): Promise<Result> {
   const url = configuredUrl();
   try {
-    const client = await connect();
-    await work(client).finally(() => client.end());
+    return await work();
   } catch (error) {
     const advice = adviceFor(error, url);
     throw advice ? new DatabaseSetupError(advice) : error;
   }
+}
+
+/** Runs `work` on a connection that lasts only as long. */
+export async function withDatabase<Result>(
+  url: string,
+  work: (database: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const database = await connect(url);
+  return work(database).finally(() => database.end());
 }

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { Arrivals } from '../arrivals.ts';
-import { listenOnLoopback } from '../loopback.ts';
+import { Arrivals } from '../support/arrivals.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 
 export interface ReceivedMail {
   from: string;

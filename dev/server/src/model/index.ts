@@ -1,5 +1,5 @@
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import { listenOnLoopback } from '../loopback.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 import { openLane, type Lane } from './lane.ts';
 import { asksForMemory, remember } from './memory.ts';
 import { playHttp, playStream } from './play.ts';

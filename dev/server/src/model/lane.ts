@@ -1,4 +1,4 @@
-import { Arrivals } from '../arrivals.ts';
+import { Arrivals } from '../support/arrivals.ts';
 import type { ReceivedRequest } from './received-request.ts';
 import type { ScriptedReply } from './script.ts';
 

@@ -1,6 +1,6 @@
 import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import { listenOnLoopback } from '../loopback.ts';
+import { listenOnLoopback } from '../support/loopback.ts';
 
 const POSTGRES_PORT = 5432;
 

@@ -3,8 +3,8 @@ import { styleText } from 'node:util';
 import { renderUnicodeCompact } from 'uqr';
 import type { ReceivedMail } from '../mail/index.ts';
 import { COMMANDS } from '../model/index.ts';
+import type { Login } from '../seed/logins.ts';
 import { API_CONDITIONS } from './api-conditions.ts';
-import type { Login } from './seed.ts';
 
 interface Running {
   ports: { app: number; api: number };

@@ -4,11 +4,11 @@ import { untilAnswering } from '../client/index.ts';
 import { ensureDevDatabase } from '../database/index.ts';
 import { startMailbox } from '../mail/index.ts';
 import { startStandInModel } from '../model/index.ts';
+import { seedDatabase } from '../seed/index.ts';
 import { settingsFor } from '../stack/index.ts';
 import { relayApiConditions } from './api-conditions.ts';
 import { printBanner, printMail } from './banner.ts';
 import { startApi, startBundler, startCompiler } from './processes.ts';
-import { seedDatabase } from './seed.ts';
 
 const LIFELIKE_PACE = { firstTokenMs: 300, chunkMs: 20 };
 const USUAL_APP_PORT = 8081;

@@ -8,6 +8,8 @@ import { TrustingVerifier } from './trusting-verifier.ts';
 export { settingsFor, startSurroundings };
 
 export interface StackOptions extends Partial<Pick<ServerOptions, 'logger' | 'webRoot'>> {
+  /** A database to use and keep, in place of a scratch one. */
+  databaseUrl?: string;
   /** Settings to add or replace, by their names in the environment. */
   env?: Record<string, string>;
   /** Lets users set their own plan, as under `npm run dev`. */
@@ -17,8 +19,8 @@ export interface StackOptions extends Partial<Pick<ServerOptions, 'logger' | 'we
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 /** Starts the real server in this process, on a scratch database and the stand-ins. */
-export async function startStack({ env, purchases, ...parts }: StackOptions = {}) {
-  const surroundings = await startSurroundings();
+export async function startStack({ databaseUrl, env, purchases, ...parts }: StackOptions = {}) {
+  const surroundings = await startSurroundings(databaseUrl);
   const { database, mailbox, model } = surroundings;
   const clock = new MovableClock();
   const faults = new Faults();

@@ -7,7 +7,7 @@ import {
   systemClock,
   type ServerOptions,
 } from '@lorefinch/server';
-import { LOOPBACK } from '../loopback.ts';
+import { LOOPBACK } from '../support/loopback.ts';
 
 type Parts = Partial<
   Pick<ServerOptions, 'clock' | 'logger' | 'middleware' | 'purchaseVerifier' | 'webRoot'>

@@ -12,12 +12,14 @@ export const settingsFor = ({ database, mailbox, model }: Addresses) => ({
   MODEL_NAME: 'stand-in',
 });
 
-/** All that a server needs around it, made for one use. */
-export async function startSurroundings() {
-  const database = await createScratchDatabase();
+/** All that a server needs around it, made for one use. A database that is given is kept. */
+export async function startSurroundings(databaseUrl?: string) {
+  const database = databaseUrl
+    ? { url: databaseUrl, drop: undefined }
+    : await createScratchDatabase();
   const [mailbox, model] = await Promise.all([startMailbox(), startStandInModel()]);
   const close = async () => {
-    await Promise.all([database.drop(), mailbox.close(), model.close()]);
+    await Promise.all([database.drop?.(), mailbox.close(), model.close()]);
   };
   return { database, mailbox, model, close };
 }

@@ -1,5 +1,5 @@
 import { createAccount, type AccountOptions } from '../client/account.ts';
-import type { startStack } from '../stack/index.ts';
+import type { Stack } from '../stack/index.ts';
 import { MONTH } from './month.ts';
 import { Student } from './student.ts';
 
@@ -16,21 +16,12 @@ async function liveMonth(student: Student, goBack: (days: number) => void) {
   }
 }
 
-/**
- * It must be its database's only server: one on the real clock would take a reply dated weeks ago
- * for a lapsed one, and end it.
- */
-export type SoleServer = Pick<
-  Awaited<ReturnType<typeof startStack>>,
-  'url' | 'databaseUrl' | 'clock' | 'model'
->;
-
 /** Makes an account that has studied for a month, up to yesterday. */
 export async function createAccountWithHistory(
-  { url, clock, model }: SoleServer,
+  { url, clock, model }: Stack,
   login: AccountOptions,
 ) {
-  const today = new Date();
+  const today = clock.now();
   const goBack = (days: number) =>
     clock.set(new Date(today.getFullYear(), today.getMonth(), today.getDate() - days, STUDY_HOUR));
   goBack(Math.max(...MONTH.map(([daysAgo]) => daysAgo)));
@@ -38,5 +29,5 @@ export async function createAccountWithHistory(
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const account = await createAccount(url, { ...login, goal: GOAL, timeZone });
   await liveMonth(new Student(account, clock, model), goBack);
-  clock.reset();
+  clock.set(today);
 }

@@ -5,6 +5,8 @@ import {
   type Bot,
   type ChatReply,
   type Message,
+  type Page,
+  type ReviewDetail,
   type ReviewInput,
 } from '@lorefinch/core';
 import { reviewItemId } from '@lorefinch/core/schedule';
@@ -25,6 +27,8 @@ const REQUESTS: Record<ArtefactType, string> = {
   mindmap: 'Draw a mind map of',
   steps: 'Take me step by step through',
 };
+
+const wordingOf = ({ question, card }: ReviewDetail) => question?.prompt ?? card?.front ?? '';
 
 /** Studies through the API, and moves the clock on by the time that each thing would take. */
 export class Student {
@@ -90,7 +94,9 @@ export class Student {
   }
 
   async review() {
-    const { items } = await this.account.call<{ items: { id: string }[] }>('GET', '/reviews/due');
+    const { items } = await this.account.call<Page<ReviewDetail>>('GET', '/reviews/due');
+    // The server's order rests on random ids, which would make each month come out differently.
+    items.sort((a, b) => wordingOf(a).localeCompare(wordingOf(b), 'en'));
     await this.rate(items.map(({ id }) => ({ itemId: id })));
   }
 

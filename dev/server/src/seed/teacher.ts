@@ -2,7 +2,7 @@ import { QUIZ_OPTIONS, type Artefact, type Bot, type ChatReply } from '@lorefinc
 import { createAccount, turnOf, type AccountOptions } from '../client/account.ts';
 import { questionBank } from '../model/artefacts.ts';
 import { readLesson } from '../model/lessons.ts';
-import type { SoleServer } from './index.ts';
+import type { Stack } from '../stack/index.ts';
 
 const QUESTION_COUNT = 6;
 
@@ -10,10 +10,7 @@ const QUESTION_COUNT = 6;
 const MISSES = [[1], [1, 2], [1, 2, 4], []];
 
 /** Makes a teacher with a published lesson, and a class that has sat its shared quiz. */
-export async function createAccountWithClass(
-  { url, clock, model }: SoleServer,
-  login: AccountOptions,
-) {
+export async function createAccountWithClass({ url, clock, model }: Stack, login: AccountOptions) {
   const teacher = await createAccount(url, login);
   const { id } = await teacher.createBot({
     name: 'Osmosis practical',
