@@ -1,16 +1,17 @@
-import { button, field, heading } from './locators.ts';
+import { openChat, send } from './support/chat.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, heading, radio, tab } from './support/locators.ts';
 
 test('a newcomer signs up, says why they came, and stays signed in', async ({ page }) => {
   await page.goto('');
-  await page.getByRole('radio', { name: 'Create account' }).click();
+  await radio(page, 'Create account').click();
   await field(page, 'E-mail').fill(` New-${crypto.randomUUID()}@Example.com `);
   await field(page, 'E-mail').press('Enter');
   await expect(field(page, 'Password')).toBeFocused();
   await field(page, 'Password').fill('tide pools at dawn');
   await field(page, 'Password').press('Enter');
 
-  await page.getByRole('radio', { name: 'I’m teaching' }).click();
+  await radio(page, 'I’m teaching').click();
   await field(page, 'Your goal (optional)').fill('Get Year 11 through their mocks');
   await button(page, 'Continue').click();
   await expect(button(page, 'Create your first study bot')).toBeVisible();
@@ -22,7 +23,7 @@ test('a newcomer signs up, says why they came, and stays signed in', async ({ pa
 
 test('Welcome says what is wrong and keeps what was typed', async ({ page, account }) => {
   await page.goto('');
-  await page.getByRole('radio', { name: 'Create account' }).click();
+  await radio(page, 'Create account').click();
   await field(page, 'E-mail').fill('nobody');
   await field(page, 'Password').fill('short');
   await button(page, 'Create account').click();
@@ -34,7 +35,7 @@ test('Welcome says what is wrong and keeps what was typed', async ({ page, accou
   await button(page, 'Create account').click();
   await expect(field(page, 'E-mail')).toHaveAccessibleDescription(/already has an account/);
 
-  await page.getByRole('radio', { name: 'Sign in' }).click();
+  await radio(page, 'Sign in').click();
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password');
   await expect(field(page, 'E-mail')).toHaveValue(account.email);
@@ -83,9 +84,9 @@ test('a link outlives a reload and signing in, and Back leads Home', async ({ pa
 
 test('each tab has an address, and the browser’s Back retraces them', async ({ page, account }) => {
   await signIn(page, account);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress').click();
   await expect(heading(page, 'No quizzes yet')).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tab(page, 'Settings').click();
   await expect(page).toHaveURL(/\/app\/settings$/);
   await button(page, 'Role Learner').click();
 
@@ -99,17 +100,17 @@ test('each tab has an address, and the browser’s Back retraces them', async ({
 test('an ended session says so, and signing in returns to the same screen', async ({
   page,
   account,
-  stack,
 }) => {
   await page.goto('settings');
-  // A request that is under way as the clock jumps would renew the session.
-  await Promise.all([page.waitForResponse(/\/sync/), signIn(page, account)]);
-  stack.clock.advance(91 * 24 * 60 * 60 * 1000);
-  await page.reload();
+  await signIn(page, account);
+  await page.goto('/health');
+  const { email, password } = account;
+  await account.call('POST', '/me/password', { password, newPassword: 'changed elsewhere' });
+  await page.goto('settings');
 
   await expect(page.getByText('Your session has ended')).toBeVisible();
-  await expect(field(page, 'E-mail')).toHaveValue(account.email);
-  await signIn(page, account);
+  await expect(field(page, 'E-mail')).toHaveValue(email);
+  await signIn(page, { email, password: 'changed elsewhere' });
   await expect(heading(page, 'Settings')).toBeVisible();
 });
 
@@ -129,7 +130,7 @@ test('a goal that fails to save is kept, and settings reach the account', async 
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await button(page, 'Role Learner').click();
-  await page.getByRole('radio', { name: 'I’m learning' }).press('ArrowDown');
+  await radio(page, 'I’m learning').press('ArrowDown');
   await button(page, 'Save').click();
   await expect(button(page, 'Role Teacher')).toBeVisible();
   expect(await account.call('GET', '/me')).toMatchObject({ goal: 'AAB in June', role: 'teacher' });
@@ -142,16 +143,14 @@ test('signing out warns of unsent work and leaves nothing for the next user', as
   stack,
 }) => {
   const bot = await account.createBot({ name: 'Private revision' });
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account, bot);
   stack.faults.add({ route: /\/chat$/, drop: 'request' });
-  await field(page, 'Message').fill('What is a mole?');
-  await button(page, 'Send').click();
+  await send(page, 'What is a mole?');
   await expect(button(page, 'Retry')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('listitem')).toContainText('A message wasn’t sent');
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await tab(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 message hasn’t been sent');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
@@ -171,7 +170,6 @@ test('storage that fails to open can be tried again', async ({ page, context }) 
 });
 
 test('a database that never answers leaves a way to try again', async ({ page, context }) => {
-  await page.clock.install();
   await context.route('**/worker-*.js', (route) => route.abort());
   await page.goto('');
   await expect(async () => {

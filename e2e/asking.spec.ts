@@ -1,13 +1,7 @@
-import { composer, send, thread } from './chat-page.ts';
-import { button, field } from './locators.ts';
-import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
-
-const questions = [11, 12, 13, 14, 15].map((n) => ({
-  prompt: `What is double ${n}?`,
-  options: [0, 1, 2, 3].map((off) => String(2 * n + off)),
-  correctIndex: 0,
-  explanation: `Add ${n} to itself.`,
-}));
+import { composer, openChat, send, thread } from './support/chat.ts';
+import { expect, Hold, MISHAPS, test } from './support/index.ts';
+import { button, field, radio } from './support/locators.ts';
+import { chooseFiveTimedQuestions, option, PLANT_QUIZ } from './support/quiz.ts';
 
 test('a quiz is set up from the chat, and opens on its first question', async ({
   page,
@@ -15,27 +9,26 @@ test('a quiz is set up from the chat, and opens on its first question', async ({
   stack,
 }) => {
   const bot = await account.createBot();
-  for (const text of ['Explain doubling', 'Give me an example', 'why?'])
+  for (const text of ['Explain plant parts', 'Give me an example', 'why?'])
     await account.chat(bot, text);
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account, bot);
 
   await button(page, 'Quiz').click();
-  await expect(field(page, 'Topic')).toHaveValue('Doubling');
+  await expect(field(page, 'Topic')).toHaveValue('Plant parts');
   await field(page, 'Topic').fill(' ');
   await button(page, 'Start quiz').click();
   await expect(page.getByText('Fill this in.')).toBeVisible();
-  await field(page, 'Topic').fill('Doubling');
-  for (let count = 10; count > 5; count--) await button(page, 'Questions: decrease').click();
+  await field(page, 'Topic').fill('Plant parts');
+  await chooseFiveTimedQuestions(page);
   await expect(button(page, 'Questions: decrease')).toBeDisabled();
-  await page.getByRole('radio', { name: 'Timed' }).click();
 
-  const json = JSON.stringify({ title: 'Doubling', questions });
-  stack.model.queue({ chunks: [json.slice(0, json.indexOf('double 12')), new Hold()] });
+  const json = JSON.stringify(PLANT_QUIZ);
+  stack.model.queue({ chunks: [json.slice(0, json.indexOf('give off by day')), new Hold()] });
   await button(page, 'Start quiz').click();
-  await expect(page.getByText('What is double 11?')).toBeVisible();
+  await expect(page.getByText('Which tissue carries water')).toBeVisible();
   await expect(page).toHaveURL(/timerSec=30/);
-  await page.getByRole('button', { name: /22/ }).click();
+  await option(page, 'Xylem').click();
+  await option(page, 'Xylem, ').waitFor();
 
   await page.goBack();
   await expect(button(page, 'Summary')).toBeDisabled();
@@ -45,9 +38,9 @@ test('a quiz is set up from the chat, and opens on its first question', async ({
 
   await page.reload();
   await button(page, 'Quiz').click();
-  await expect(field(page, 'Topic')).toHaveValue('Doubling');
+  await expect(field(page, 'Topic')).toHaveValue('Plant parts');
   await expect(page.getByRole('group', { name: 'Questions' })).toContainText('5');
-  await expect(page.getByRole('radio', { name: 'Timed' })).toBeChecked();
+  await expect(radio(page, 'Timed')).toBeChecked();
 });
 
 test('a typed request is one tap from its artefact, and Retry asks for the same', async ({
@@ -55,9 +48,7 @@ test('a typed request is one tap from its artefact, and Retry asks for the same'
   account,
   stack,
 }) => {
-  const bot = await account.createBot();
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account);
 
   stack.model.queue('Tides follow the Moon.');
   await send(page, 'Summarise tides');

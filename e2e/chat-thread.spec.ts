@@ -1,16 +1,10 @@
-import { composer, send, thread } from './chat-page.ts';
-import { button } from './locators.ts';
-import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
+import { choose, expectGlimpse } from './support/actions.ts';
+import { composer, HIGHLIGHTED, openChat, send, thread } from './support/chat.ts';
+import { expect, Hold, MISHAPS, test } from './support/index.ts';
+import { button, menuItem, radio } from './support/locators.ts';
 
 const message = (page, text) => thread(page).getByText(text, { exact: true });
-const menuItem = (page, name) => page.getByRole('menuitem', { name });
 const paragraphs = (word) => Array.from({ length: 30 }, (_, n) => `${word} ${n}\n\n`).join('');
-
-async function openChat(page, account, bot) {
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
-  await composer(page).waitFor();
-}
 
 async function scrollUpTo(page, target) {
   await thread(page).hover();
@@ -33,12 +27,12 @@ test('a long chat opens at its end, pages back, and jumps to what a search finds
   await openChat(page, account, bot);
   await expect(message(page, 'Message 60')).toBeInViewport();
 
-  await button(page, `Options for ${bot.name}`).click();
-  await menuItem(page, 'Search this chat').click();
+  await choose(page, `Options for ${bot.name}`, 'Search this chat');
   await expect(page.getByRole('searchbox', { name: 'Search this chat' })).toBeFocused();
   await page.keyboard.insertText('MEDULLA');
-  await page.getByRole('button', { name: /The Médulla sets/ }).click();
-  await expect(thread(page).locator('[aria-current=true]')).toContainText('Médulla');
+  await expectGlimpse(page, { text: 'Médulla', within: HIGHLIGHTED }, () =>
+    button(page, /The Médulla sets/).click(),
+  );
   await expect(message(page, 'Médulla')).toBeInViewport();
   await button(page, 'Jump to latest').click();
   await expect(message(page, 'Message 60')).toBeInViewport();
@@ -58,7 +52,7 @@ test('the chat follows a reply only while the reader is at its end', async ({
 }) => {
   const pause = new Hold();
   stack.model.queue({ chunks: [paragraphs('Early'), pause, paragraphs('Late')] });
-  await openChat(page, account, await account.createBot());
+  await openChat(page, account);
   await composer(page).fill('Tell me everything');
   await button(page, 'Send').dblclick();
   await expect(message(page, 'Early 29')).toBeInViewport();
@@ -71,7 +65,7 @@ test('the chat follows a reply only while the reader is at its end', async ({
   await expect(message(page, 'Late 29')).toBeInViewport();
 });
 
-test('a reply is saved, read aloud, regenerated and followed up in a new style', async ({
+test('a reply is saved with a mouse, read aloud, regenerated and followed up in a new style', async ({
   page,
   account,
   stack,
@@ -100,18 +94,19 @@ test('a reply is saved, read aloud, regenerated and followed up in a new style',
   await expect.poll(() => spoken.jsonValue()).toEqual([['ja', '水は膜を通ります。']]);
   await button(page, 'Library').click();
   await expect.poll(() => spoken.jsonValue()).toEqual([]);
+  await expect(page).toHaveURL(/library/);
   await page.goBack();
 
-  await button(page, 'Regenerate').click();
-  await expect(page.getByText('Couldn’t get a new reply')).toBeVisible();
+  await expectGlimpse(page, { text: 'Couldn’t get a new reply' }, () =>
+    button(page, 'Regenerate').click(),
+  );
   await expect(message(page, '膜')).toBeVisible();
   await button(page, 'Regenerate').click();
   await expect(message(page, 'Water crosses.')).toBeVisible();
   await expect(message(page, '膜')).toBeHidden();
 
-  await button(page, `Options for ${bot.name}`).click();
-  await menuItem(page, 'Change style').click();
-  await page.getByRole('radio', { name: 'Quiz-style' }).click();
+  await choose(page, `Options for ${bot.name}`, 'Change style');
+  await radio(page, 'Quiz-style').click();
   await button(page, 'Give me a hint').click();
   await expect(message(page, 'Think of salt.')).toBeVisible();
 });
@@ -121,7 +116,7 @@ test('an unsent message is removed, brought back and taken into the composer', a
   context,
   account,
 }) => {
-  await openChat(page, account, await account.createBot());
+  await openChat(page, account);
   await context.setOffline(true);
   await send(page, 'And in salt water?');
   await button(page, 'Remove').click();
@@ -133,39 +128,4 @@ test('an unsent message is removed, brought back and taken into the composer', a
   await expect(button(page, 'Retry')).toBeHidden();
   await page.keyboard.type(' Why?');
   await expect(composer(page)).toHaveValue('Half typed\n\nAnd in salt water? Why?');
-});
-
-test('the daily limit disables the input and links to Plans until midnight', async ({
-  page,
-  account,
-  stack,
-}) => {
-  const bot = await account.createBot();
-  for (let calls = 0; calls < 29; calls += 1) {
-    stack.model.queue('Yes.');
-    await account.chat(bot, 'Is that so?');
-  }
-  await openChat(page, account, bot);
-  await expect(page.getByText('1 AI call left today')).toBeVisible();
-  const pause = new Hold();
-  stack.model.queue({ chunks: [pause, 'The last for today.'] }, 'Good morning.');
-  await send(page, 'One more');
-  await composer(page).fill('For tomorrow');
-  pause.release();
-
-  await expect(page.getByText('That’s today’s 30 AI calls')).toBeVisible();
-  await expect(composer(page)).toBeDisabled();
-  await expect(composer(page)).not.toBeEditable();
-  for (const name of ['Send', 'Regenerate', 'Even simpler'])
-    await expect(button(page, name)).toBeDisabled();
-  await button(page, 'See plans').click();
-  await expect(page).toHaveURL(/plans/);
-  await page.goBack();
-
-  const midnight = new Date((await account.call('GET', '/usage')).resetsAt);
-  stack.clock.set(midnight);
-  await page.clock.setSystemTime(midnight);
-  await button(page, 'Send').click();
-  await expect(message(page, 'For tomorrow')).toBeVisible();
-  await expect(message(page, 'Good morning.')).toBeVisible();
 });

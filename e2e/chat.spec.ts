@@ -1,22 +1,8 @@
-import { composer, send, thread } from './chat-page.ts';
-import { button } from './locators.ts';
-import { expect, Hold, MISHAPS, signIn, test } from './support/index.ts';
+import { composer, openChat, send, thread } from './support/chat.ts';
+import { expect, Hold, MISHAPS, test } from './support/index.ts';
+import { button } from './support/locators.ts';
 
-test.beforeEach(async ({ page, account }) => {
-  await page.goto(`bots/${(await account.createBot()).id}`);
-  await signIn(page, account);
-  await composer(page).waitFor();
-});
-
-test('a first question gets a reply and starts the streak', async ({ page }) => {
-  await send(page, 'Explain osmosis');
-  await expect(thread(page)).toContainText('membrane');
-  await expect(button(page, 'Send')).toBeVisible();
-  await expect(thread(page)).not.toContainText('**');
-
-  await button(page, 'Back').click();
-  await expect(page.getByText('1 day', { exact: true })).toBeVisible();
-});
+test.beforeEach(({ page, account }) => openChat(page, account));
 
 test('a half-typed message outlives a reload and a visit to Home, until it is sent', async ({
   page,
@@ -51,23 +37,16 @@ test('a reply streams in, and Stop keeps what came, through a reload', async ({ 
   await expect(thread(page)).toContainText(/Water moves.*Stopped/);
 });
 
-test('a message sent offline fails, keeps its text and is delivered by Retry', async ({
-  page,
-  context,
-  stack,
-}) => {
-  await context.setOffline(true);
-  await send(page, 'And in salt water?');
-  await expect(thread(page)).toContainText(/And in salt water\?.*Failed/);
-  await context.setOffline(false);
+test('a failed message outlives a reload, and is sent only when asked', async ({ page, stack }) => {
+  stack.faults.add({ route: /\/chat$/, error: 'unavailable', times: 1 });
+  await send(page, 'What is turgor?');
+  await expect(button(page, 'Retry')).toBeVisible();
   await page.reload();
-  expect(stack.model.requests).toHaveLength(0);
 
-  stack.model.queue('The cell shrinks.');
+  stack.model.queue('The push of water on a cell wall.');
   await button(page, 'Retry').click();
-  await expect(thread(page)).toContainText('The cell shrinks.');
-  await expect(thread(page).getByText('And in salt water?')).toHaveCount(1);
-  await expect(button(page, 'Retry')).toBeHidden();
+  await expect(thread(page)).toContainText(/What is turgor\?.*The push of water/);
+  expect(stack.model.requests).toHaveLength(1);
 });
 
 test('a refusal is a notice, and the chat goes on without it', async ({ page, stack }) => {

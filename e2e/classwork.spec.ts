@@ -1,5 +1,7 @@
-import { button, field, heading } from './locators.ts';
+import { choose } from './support/actions.ts';
+import { question, storeArtefact, storeAttempt } from './support/artefacts.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, heading, listItems } from './support/locators.ts';
 
 test('a teacher corrects and shares a quiz, which a student finds but cannot change', async ({
   page,
@@ -10,32 +12,16 @@ test('a teacher corrects and shares a quiz, which a student finds but cannot cha
     createAccount({ role: 'teacher' }),
     createAccount(),
   ]);
-  const { id: botId } = await teacher.createBot();
-  const { joinCode } = await teacher.call('POST', `/bots/${botId}/publish`);
+  const bot = await teacher.createBot();
+  const { joinCode } = await teacher.call('POST', `/bots/${bot.id}/publish`);
   await student.call('POST', '/join', { code: joinCode });
-  const question = {
-    prompt: '7 × 8?',
-    options: ['54', '56', '58', '64'],
-    correctIndex: 0,
-    explanation: 'Double 28.',
-  };
-  const quiz = await teacher.call('POST', '/artefacts', {
-    botId,
-    type: 'quiz',
-    title: 'Tables',
-    payload: { questions: [question] },
-  });
-  await teacher.call('POST', '/attempts', {
-    artefactId: quiz.id,
-    answers: [1],
-    durationSec: 4,
-    finishedAt: new Date().toISOString(),
-  });
-  await page.goto(`bots/${botId}/library`);
+  const asked = question('7 × 8?', ['54', '56', '58', '64']);
+  const quiz = await storeArtefact(teacher, bot, 'quiz', 'Tables', { questions: [asked] });
+  await storeAttempt(teacher, quiz, [1]);
+  await page.goto(`bots/${bot.id}/library`);
   await signIn(page, teacher);
 
-  await button(page, 'Options for Tables').click();
-  await page.getByRole('menuitem', { name: 'Check and edit' }).click();
+  await choose(page, 'Options for Tables', 'Check and edit');
   await expect(page.getByText('saving a change makes a new version')).toBeVisible();
   await button(page, 'Edit question 1').click();
   await field(page, 'Option D').fill('58');
@@ -49,16 +35,16 @@ test('a teacher corrects and shares a quiz, which a student finds but cannot cha
   await field(page, 'Option C').fill('48');
   await expect(field(page, 'Option D')).toHaveAttribute('aria-invalid', 'false');
   await button(page, 'Save and share').click();
-  const rows = (device) => device.getByRole('list', { name: 'Library' }).getByRole('listitem');
+  const rows = (device) => listItems(device, 'Library');
   await expect(rows(page)).toHaveText([/Tables.*Shared with class/]);
 
   const { replacedById } = await teacher.call('GET', `/artefacts/${quiz.id}`);
   const { payload } = await student.call('GET', `/artefacts/${replacedById}`);
   expect(payload.questions).toEqual([
-    { ...question, options: ['54', '56', '48', '58'], correctIndex: 1 },
+    { ...asked, options: ['54', '56', '48', '58'], correctIndex: 1 },
   ]);
 
-  await otherDevice.goto(`bots/${botId}/library`);
+  await otherDevice.goto(`bots/${bot.id}/library`);
   await signIn(otherDevice, student);
   await expect(rows(otherDevice)).toHaveText([/Tables.*From your teacher/]);
   await expect(button(otherDevice, 'Options for Tables')).toHaveCount(0);
@@ -71,39 +57,26 @@ test('a report opens the editor at its question, and Space turns hints off', asy
   createAccount,
 }) => {
   const teacher = await createAccount({ role: 'teacher' });
-  const { id: botId } = await teacher.createBot({ hintsFirst: true });
-  const { joinCode } = await teacher.call('POST', `/bots/${botId}/publish`);
-  const questions = Array.from({ length: 9 }, (_, index) => ({
-    prompt: `${index} × 0?`,
-    options: ['0', '1', '2', '3'],
-    correctIndex: 0,
-    explanation: 'No lots of anything make nothing.',
-  }));
-  const quiz = await teacher.call('POST', '/artefacts', {
-    botId,
-    type: 'quiz',
-    title: 'Zero',
-    payload: { questions },
-  });
+  const bot = await teacher.createBot({ hintsFirst: true });
+  const { joinCode } = await teacher.call('POST', `/bots/${bot.id}/publish`);
+  const questions = Array.from({ length: 9 }, (_, n) =>
+    question(`${n} × 0?`, ['0', '1', '2', '3']),
+  );
+  const quiz = await storeArtefact(teacher, bot, 'quiz', 'Zero', { questions });
   await teacher.call('POST', `/artefacts/${quiz.id}/share`);
   const students = await Promise.all(Array.from({ length: 3 }, () => createAccount()));
   for (const student of students) {
     await student.call('POST', '/join', { code: joinCode });
-    await student.call('POST', '/attempts', {
-      artefactId: quiz.id,
-      answers: questions.map(() => 0),
-      durationSec: 30,
-      finishedAt: new Date().toISOString(),
-    });
+    await storeAttempt(student, quiz, Array(questions.length).fill(0));
   }
   await students[0].call('PUT', `/artefacts/${quiz.id}/reports/6`);
-  await page.goto(`bots/${botId}/lesson`);
+  await page.goto(`bots/${bot.id}/lesson`);
   await signIn(page, teacher);
 
   await page.getByText('1 report · check question 7').click();
   await expect(page.getByRole('group', { name: 'Question 7' })).toBeInViewport({ ratio: 0.95 });
 
-  await page.goto(`editor/${botId}`);
+  await page.goto(`editor/${bot.id}`);
   const hints = page.getByRole('checkbox', { name: 'Guide with hints' });
   await expect(hints).toBeChecked();
   await hints.press('Space');

@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { button, field, heading } from './locators.ts';
+import { choose, download, expectGlimpse } from './support/actions.ts';
+import { storeArtefact } from './support/artefacts.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, heading, menuItem, radio } from './support/locators.ts';
 
 const CARDS = [
   { front: 'Capital of Peru', back: 'Lima' },
@@ -11,20 +12,18 @@ const CARDS = [
 const group = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function openDeck(page, account, cards = CARDS) {
-  const { id: botId } = await account.createBot();
-  const input = { botId, type: 'flashcards', title: 'Capitals', payload: { cards } };
-  const deck = await account.call('POST', '/artefacts', input);
+  const bot = await account.createBot();
+  const deck = await storeArtefact(account, bot, 'flashcards', 'Capitals', { cards });
   await page.goto(`flashcards/${deck.id}`);
   await signIn(page, account);
   return deck;
 }
 
-async function choose(page, name) {
-  await button(page, 'Deck options').click();
-  await page.getByRole('menuitem', { name }).click();
-}
+const saveDeck = (page) =>
+  expectGlimpse(page, { text: 'Deck saved' }, () => button(page, 'Save deck').click());
 
 async function swipe(page, distance) {
+  await group(page, 'Question').click({ trial: true });
   await page.mouse.move(195, 300);
   await page.mouse.down();
   await page.mouse.move(195 + distance, 300, { steps: 8 });
@@ -77,7 +76,7 @@ test('"Again" cards loop until all are known, and no back shows before its flip'
 test('a deck is edited in the middle of a sitting, and exported', async ({ page, account }) => {
   const deck = await openDeck(page, account);
   await button(page, 'Knew it').click();
-  await choose(page, 'Edit cards');
+  await choose(page, 'Deck options', 'Edit cards');
   await field(group(page, 'Card 3'), 'Front').fill('Laos is run from');
   await button(page, 'Remove card 3').click();
   await button(page, 'Undo removing card 3').click();
@@ -94,18 +93,15 @@ test('a deck is edited in the middle of a sitting, and exported', async ({ page,
   await page.reload();
   await expect(field(added, 'Front')).toHaveValue('Area of a circle');
   await field(added, 'Back').fill('$\\pi r^2$');
-  await button(page, 'Save deck').click();
-  await page.getByText('Deck saved').waitFor();
+  await saveDeck(page);
   await page.goto(`flashcards/${deck.id}`);
   await expect(group(page, 'Question')).toHaveText('Laos is run from');
   await expect(page.getByText('1 known')).toBeVisible();
 
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    choose(page, 'Export for Anki'),
-  ]);
-  expect(file.suggestedFilename()).toBe('Capitals.txt');
-  expect(await readFile(await file.path(), 'utf8')).toContain('Area of a circle\t\\(\\pi r^2\\)');
+  await button(page, 'Deck options').click();
+  const { name, bytes } = await download(menuItem(page, 'Export for Anki'));
+  expect(name).toBe('Capitals.txt');
+  expect(String(bytes)).toContain('Area of a circle\t\\(\\pi r^2\\)');
 });
 
 test('a long deck is edited a page at a time, and a mistake brings its page back', async ({
@@ -114,19 +110,18 @@ test('a long deck is edited a page at a time, and a mistake brings its page back
 }) => {
   const cards = Array.from({ length: 60 }, (_, n) => ({ front: `${n} doubled`, back: `${2 * n}` }));
   const deck = await openDeck(page, account, cards);
-  await choose(page, 'Edit cards');
+  await choose(page, 'Deck options', 'Edit cards');
   await button(page, 'Add card').click();
   const added = group(page, 'Card 61');
   await expect(field(added, 'Front')).toBeFocused();
   await field(added, 'Front').fill('60 doubled');
-  await page.getByRole('radio', { name: '1–40' }).click();
+  await radio(page, '1–40').click();
   await expect(added).toHaveCount(0);
   await field(group(page, 'Card 1'), 'Back').fill('Nought');
   await button(page, 'Save deck').click();
   await expect(field(added, 'Back')).toBeFocused();
   await field(added, 'Back').fill('120');
-  await button(page, 'Save deck').click();
-  await page.getByText('Deck saved').waitFor();
+  await saveDeck(page);
 
   const { payload } = await account.call('GET', `/artefacts/${deck.id}`);
   expect(payload.cards).toMatchObject([{ back: 'Nought' }, ...cards.slice(1), { back: '120' }]);

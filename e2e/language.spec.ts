@@ -1,4 +1,5 @@
 import { expect, signIn, test } from './support/index.ts';
+import { button, tab } from './support/locators.ts';
 
 test('a change of language reaches screens already open, and lasts', async ({ page, account }) => {
   const bot = await account.createBot();
@@ -7,7 +8,7 @@ test('a change of language reaches screens already open, and lasts', async ({ pa
   page.on('response', (response) => {
     if (response.request().resourceType() === 'script') scripts.push(response.url());
   });
-  const openTab = (name) => page.getByRole('tab', { name }).click();
+  const openTab = (name) => tab(page, name).click();
 
   await signIn(page, account);
   await openTab('Progress');
@@ -18,7 +19,7 @@ test('a change of language reaches screens already open, and lasts', async ({ pa
   }
 
   await openTab('Settings');
-  await page.getByRole('button', { name: /^Language/ }).click();
+  await button(page, /^Language/).click();
   await page.getByText('Português').click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'pt');
   await expect(page).toHaveTitle('Ajustes · Lorefinch');
@@ -30,6 +31,6 @@ test('a change of language reaches screens already open, and lasts', async ({ pa
 
   await page.goto(`bots/${bot.id}`);
   await page.getByLabel('Mensagem', { exact: true }).fill('faz um quiz de 5 questões sobre marés');
-  await page.getByRole('button', { name: 'Enviar', exact: true }).click();
+  await button(page, 'Enviar').click();
   await expect(page.getByLabel('Tema', { exact: true })).toHaveValue('Marés');
 });

@@ -1,35 +1,24 @@
-import { button, field, heading } from './locators.ts';
+import { choose } from './support/actions.ts';
+import { question, storeArtefact, storeAttempt } from './support/artefacts.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, heading, listItems, radio } from './support/locators.ts';
 
 test("a learner filters, renames and deletes a bot's artefacts, and keeps the scores", async ({
   page,
   account,
 }) => {
-  const { id: botId } = await account.createBot();
-  const store = (type, title, payload) =>
-    account.call('POST', '/artefacts', { botId, type, title, payload });
-  const question = {
-    prompt: '2 + 2?',
-    options: ['4', '3', '5', '22'],
-    correctIndex: 0,
-    explanation: 'Count on.',
-  };
-  const quiz = await store('quiz', 'Sums', { questions: [question] });
-  const map = await store('mindmap', 'Shapes', { root: { label: 'Polygons' } });
-  await account.call('POST', '/attempts', {
-    artefactId: quiz.id,
-    answers: [0],
-    durationSec: 4,
-    finishedAt: new Date().toISOString(),
+  const bot = await account.createBot();
+  const questions = [question('2 + 2?', ['4', '3', '5', '22'])];
+  const quiz = await storeArtefact(account, bot, 'quiz', 'Sums', { questions });
+  await storeAttempt(account, quiz, [0]);
+  const map = await storeArtefact(account, bot, 'mindmap', 'Shapes', {
+    root: { label: 'Polygons' },
   });
-  await page.goto(`bots/${botId}/library`);
+  await page.goto(`bots/${bot.id}/library`);
   await signIn(page, account);
 
-  const rows = page.getByRole('list', { name: 'Library' }).getByRole('listitem');
-  const act = async (title, name) => {
-    await button(page, `Options for ${title}`).click();
-    await page.getByRole('menuitem', { name }).click();
-  };
+  const rows = listItems(page, 'Library');
+  const act = (title, name) => choose(page, `Options for ${title}`, name);
   await expect(rows).toHaveText([/Shapes/, /Sums.*scored 100%/]);
 
   await act('Shapes', 'Rename');
@@ -43,7 +32,7 @@ test("a learner filters, renames and deletes a bot's artefacts, and keeps the sc
   expect((await account.call('GET', `/artefacts/${map.id}`)).title).toBe('Geometry');
   await button(page, 'Back').click();
 
-  await page.getByRole('radio', { name: 'Quizzes' }).click();
+  await radio(page, 'Quizzes').click();
   await expect(rows).toHaveText([/Sums/]);
   await act('Sums', 'Delete');
   await expect(page.getByText('Your scores stay.')).toBeVisible();
@@ -55,5 +44,5 @@ test("a learner filters, renames and deletes a bot's artefacts, and keeps the sc
   await button(page, 'Delete').click();
   await expect(heading(page, 'No study aids yet')).toBeVisible();
   await button(page, 'Make one in the chat').click();
-  await expect(page).toHaveURL(`bots/${botId}`);
+  await expect(page).toHaveURL(`bots/${bot.id}`);
 });

@@ -1,6 +1,7 @@
-import { send, thread } from './chat-page.ts';
-import { button, field } from './locators.ts';
+import { choose } from './support/actions.ts';
+import { send, thread } from './support/chat.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, menuItem } from './support/locators.ts';
 
 const TIDES = 'Spring tides follow a new or a full moon.';
 const file = (name, buffer) => ({ name, buffer, mimeType: 'application/octet-stream' });
@@ -20,7 +21,7 @@ test('a learner makes a bot from their own notes, and opens what it cites', asyn
 
   await button(page, 'Add material').click();
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('menuitem', { name: 'Choose files' }).click();
+  await menuItem(page, 'Choose files').click();
   await (
     await chooser
   ).setFiles([
@@ -30,12 +31,10 @@ test('a learner makes a bot from their own notes, and opens what it cites', asyn
   await button(page, 'Create and start chatting').click();
   await expect(page.getByText('This file is damaged')).toBeVisible();
 
-  await button(page, 'Options for Field trip').click();
-  await page.getByRole('menuitem', { name: 'See what was read' }).click();
+  await choose(page, 'Options for Field trip', 'See what was read');
   await expect(page.getByText('Groynes slow longshore drift.')).toBeVisible();
   await page.keyboard.press('Escape');
-  await button(page, 'Options for Field trip').click();
-  await page.getByRole('menuitem', { name: 'Remove' }).click();
+  await choose(page, 'Options for Field trip', 'Remove');
   await button(page, 'Remove').click();
   await expect(page.getByText('Field trip')).toHaveCount(0);
   await button(page, 'Start chatting').click();

@@ -1,5 +1,5 @@
-import { button, field } from './locators.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field } from './support/locators.ts';
 
 test('a learner reads, edits and clears what a bot remembers', async ({ page, account, stack }) => {
   const bot = await account.createBot();
@@ -27,18 +27,4 @@ test('a learner reads, edits and clears what a bot remembers', async ({ page, ac
   await button(page, 'Clear').click();
   await expect(button(page, 'Tell it your goals')).toBeVisible();
   expect(await stored()).toBe('');
-});
-
-test("Plans shows today's use, both limits and who grants the paid plan", async ({
-  page,
-  account,
-}) => {
-  await account.chat(await account.createBot(), 'Explain osmosis');
-  await page.goto('plans');
-  await signIn(page, account);
-
-  await expect(page.getByText('1 of 30 AI calls')).toBeVisible();
-  await expect(page.getByText(/Resets at (0?0:00|12:00\sAM)/)).toBeVisible();
-  await expect(page.getByText('500', { exact: true })).toBeVisible();
-  await expect(page.getByText('operator grants the paid plan')).toBeVisible();
 });

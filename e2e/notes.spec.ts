@@ -1,15 +1,12 @@
-import { button, field } from './locators.ts';
-import { expect, signIn, test } from './support/index.ts';
+import { choose } from './support/actions.ts';
+import { openChat, thread } from './support/chat.ts';
+import { expect, test } from './support/index.ts';
+import { button, field, listItems, tab } from './support/locators.ts';
 
 const sheet = (page) => page.getByRole('dialog', { name: /^Notes · / });
-const notes = (page) => page.getByRole('list', { name: 'Notes' }).getByRole('listitem');
+const notes = (page) => listItems(page, 'Notes');
 
-async function choose(page, action) {
-  await button(page, 'Note options').click();
-  await page.getByRole('menuitem', { name: action }).click();
-}
-
-test('a long-pressed reply becomes a note, in the sheet and under its bot', async ({
+test('a reply is saved only once, and a search finds the note that leads back to it', async ({
   page,
   account,
   stack,
@@ -19,32 +16,23 @@ test('a long-pressed reply becomes a note, in the sheet and under its bot', asyn
   await account.call('POST', '/notes', { botId: other.id, text: 'Été means summer' });
   stack.model.queue('Xylem carries **water** upward.');
   await account.chat(bot, 'What is xylem?');
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account, bot);
 
-  const reply = page.getByRole('log', { name: 'Messages' }).getByText('Xylem carries');
-  const save = page.getByRole('menuitem', { name: 'Save as note' });
-  await reply.hover();
-  await page.mouse.down();
-  await save.waitFor();
-  await page.mouse.up();
-  await save.click();
+  await button(page, 'Save as note').click();
   await button(page, 'Already in your notes').waitFor();
   await page.reload();
   await button(page, 'Already in your notes').click();
-  await button(page, 'Notes').click();
-  await expect(notes(sheet(page))).toHaveText([/Xylem carries water upward.*From a reply/]);
-  await page.keyboard.press('Escape');
 
   await button(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Notes' }).click();
+  await tab(page, 'Notes').click();
   await page.getByLabel('Search notes').fill('ETE');
   await expect(notes(page)).toHaveText([/Été means summer/]);
   await button(page, 'Clear search').click();
-  await page.getByRole('radio', { name: 'Plants' }).click();
+  await expect(notes(page)).toHaveCount(2);
+  await page.getByLabel('Search notes').fill('xylem');
   await expect(notes(page)).toHaveText([/Xylem carries water upward.*Plants/]);
-  await choose(page, 'Show in chat');
-  await expect(reply).toBeInViewport();
+  await choose(page, 'Note options', 'Show in chat');
+  await expect(thread(page).getByText('Xylem carries')).toBeInViewport();
 });
 
 test('a half-written note is kept, finished offline, and outlives its bot', async ({
@@ -53,8 +41,7 @@ test('a half-written note is kept, finished offline, and outlives its bot', asyn
   context,
 }) => {
   const bot = await account.createBot();
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account, bot);
   await button(page, 'Notes').click();
   await field(page, 'Write a note').fill('Phloem carries');
   await button(sheet(page), 'Close').click();
@@ -64,11 +51,11 @@ test('a half-written note is kept, finished offline, and outlives its bot', asyn
 
   await context.setOffline(true);
   await button(page, 'Save note').click();
-  await choose(page, 'Edit');
+  await choose(page, 'Note options', 'Edit');
   await field(page, 'Note').fill('Phloem carries sugar');
   await button(page.getByRole('dialog', { name: 'Edit note' }), 'Save note').click();
   await expect(page.getByText('Offline · 2 changes waiting to sync').last()).toBeVisible();
-  await choose(page, 'Delete');
+  await choose(page, 'Note options', 'Delete');
   await expect(notes(page)).toHaveCount(0);
   await expect(button(sheet(page), 'Undo')).toBeVisible();
   await button(sheet(page), 'Close').click();
@@ -76,10 +63,10 @@ test('a half-written note is kept, finished offline, and outlives its bot', asyn
   await button(page, 'Notes').click();
   await expect(notes(page)).toHaveText([/Phloem carries sugar/]);
 
-  await context.setOffline(false);
   await account.call('DELETE', `/bots/${bot.id}`);
+  await context.setOffline(false);
   await page.goto('notes');
   await expect(notes(page)).toHaveText([/Phloem carries sugar.*From deleted bot/]);
-  await choose(page, 'Delete');
+  await choose(page, 'Note options', 'Delete');
   await expect(page.getByText('Notes you take in chats appear here.')).toBeVisible();
 });

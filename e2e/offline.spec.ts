@@ -1,16 +1,18 @@
-import { thread } from './chat-page.ts';
-import { button, field, heading } from './locators.ts';
+import { choose, expectGlimpse } from './support/actions.ts';
+import { question, storeArtefact } from './support/artefacts.ts';
+import { HIGHLIGHTED, thread } from './support/chat.ts';
+import { daysAgo, NOON, passDays } from './support/clocks.ts';
 import { expect, signIn, test, untilKept } from './support/index.ts';
+import { button, field, figure, heading, tab } from './support/locators.ts';
+import { option } from './support/quiz.ts';
 
-const DAY_MS = 86_400_000;
-const QUESTION = {
-  prompt: 'Which shape has three sides?',
-  options: ['Triangle', 'Square', 'Pentagon', 'Hexagon'],
-  correctIndex: 0,
-  explanation: 'Tri means three.',
-};
+const QUESTION = question('Which shape has three sides?', [
+  'Triangle',
+  'Square',
+  'Kite',
+  'Hexagon',
+]);
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const warning = (within) => within.getByRole('status').filter({ hasText: 'You’re offline.' });
 
 test.describe(() => {
@@ -23,17 +25,14 @@ test.describe(() => {
     stack,
   }) => {
     test.slow();
-    const noon = new Date(new Date(Date.now() + DAY_MS).setUTCHours(12));
-    stack.clock.set(new Date(noon.getTime() - DAY_MS));
+    stack.clock.set(daysAgo(1));
     const bot = await account.createBot({ name: 'Shapes' });
     stack.model.queue('The hypotenuse obeys $a^2 + b^2 = c^2$ here.');
     await account.chat(bot, 'What did Pythagoras find?');
-    const store = (type, payload) =>
-      account.call('POST', '/artefacts', { botId: bot.id, type, title: 'Sides', payload });
+    const store = (type, payload) => storeArtefact(account, bot, type, 'Sides', payload);
     const quiz = await store('quiz', { questions: [QUESTION] });
     const deck = await store('flashcards', { cards: [{ front: 'Eight sides', back: 'Octagon' }] });
-    stack.clock.set(noon);
-    await context.clock.install({ time: noon });
+    stack.clock.set(NOON);
 
     await signIn(firstVisit, account);
     await firstVisit.getByText(/The hypotenuse/).waitFor();
@@ -46,22 +45,18 @@ test.describe(() => {
     await test.step('read and search a chat', async () => {
       await page.goto(`bots/${bot.id}`);
       await expect(thread(page).getByRole('img', { name: 'a² + b² = c²' })).toBeVisible();
-      await button(page, 'Options for Shapes').click();
-      await page.getByRole('menuitem', { name: 'Search this chat' }).click();
+      await choose(page, 'Options for Shapes', 'Search this chat');
       await page.getByRole('searchbox', { name: 'Search this chat' }).fill('pythagoras');
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: /Pythagoras/ })
-        .click();
-      await expect(thread(page).locator('[aria-current=true]')).toContainText('Pythagoras');
+      await expectGlimpse(page, { text: 'Pythagoras', within: HIGHLIGHTED }, () =>
+        button(page.getByRole('dialog'), /Pythagoras/).click(),
+      );
     });
 
     await test.step('write and edit a note', async () => {
       await button(page, 'Notes').click();
       await field(page, 'Write a note').fill('Three, four');
       await button(page, 'Save note').click();
-      await button(page, 'Note options').click();
-      await page.getByRole('menuitem', { name: 'Edit' }).click();
+      await choose(page, 'Note options', 'Edit');
       await field(page, 'Note').fill('Three, four, five');
       await button(page.getByRole('dialog', { name: 'Edit note' }), 'Save note').click();
       await expect(page.getByText('Offline · 2 changes waiting to sync').last()).toBeVisible();
@@ -73,21 +68,20 @@ test.describe(() => {
       await expect(heading(page, 'Deck complete')).toBeVisible();
       await expect(page.getByText('Offline · 3 changes waiting to sync').last()).toBeVisible();
       await page.goto(`quiz/${quiz.id}`);
-      await page.getByRole('button', { name: /: Square/ }).click();
+      await option(page, 'Square').click();
       await button(page, 'See result').click();
       await page.getByText('Missed · added to your review').waitFor();
       await button(page, 'Close').click();
       await tab(page, 'Progress').click();
       await expect(heading(page, '2-day streak')).toBeVisible();
-      await expect(page.getByRole('img', { name: 'Quiz: 1', exact: true })).toBeVisible();
+      await expect(figure(page, 'Quiz: 1')).toBeVisible();
     });
 
     await test.step('review the miss on the next day', async () => {
       await tab(page, 'Home').click();
-      stack.clock.advance(DAY_MS);
-      await context.clock.fastForward(DAY_MS);
-      await page.getByRole('button', { name: /to review today/ }).click();
-      await page.getByRole('button', { name: /: Triangle/ }).click();
+      await passDays(page, stack, 1);
+      await button(page, /to review today/).click();
+      await option(page, 'Triangle').click();
       await button(page, 'Finish').click();
       await expect(page.getByText('Offline · 5 changes waiting to sync').last()).toBeVisible();
       await page.goto('progress');
@@ -101,7 +95,7 @@ test.describe(() => {
     await expect.poll(async () => (await account.call('GET', '/progress')).streak.current).toBe(3);
     expect(await list('/notes')).toMatchObject([{ text: 'Three, four, five' }]);
     expect(await list('/attempts')).toMatchObject([{ score: 0 }]);
-    stack.clock.advance(20 * DAY_MS);
+    await passDays(page, stack, 20);
     const logs = (await list('/reviews/due')).map(({ kind, log }) => `${kind} ${log.length}`);
     expect(logs.sort()).toEqual(['card 1', 'question 2']);
   });

@@ -3,10 +3,16 @@ import { loadEnv } from '@lorefinch/dev-server/env';
 import { defineConfig } from '@playwright/test';
 import { installedChromium, PHONE } from './support/browser.ts';
 
+const NEEDS_DEV_APP = /@dev-app/;
+
 loadEnv();
 
 export default defineConfig({
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'export', testMatch: 'dev-app.setup.ts' },
+    { name: 'product', testMatch: '*.spec.ts', grepInvert: NEEDS_DEV_APP },
+    { name: 'dev app', testMatch: '*.spec.ts', grep: NEEDS_DEV_APP, dependencies: ['export'] },
+  ],
   fullyParallel: true,
   // A journey mostly waits, so even two cores are better used by two at a time.
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),

@@ -1,29 +1,14 @@
-import { thread } from './chat-page.ts';
-import { button, field, heading } from './locators.ts';
+import { expectGlimpse } from './support/actions.ts';
+import { storeArtefact } from './support/artefacts.ts';
+import { openChat, thread } from './support/chat.ts';
 import { expect, Hold, signIn, test } from './support/index.ts';
+import { button, field, heading, listItems } from './support/locators.ts';
+import { answer, option, PLANT_QUIZ, startTimedQuiz } from './support/quiz.ts';
 
-const QUESTIONS = [
-  ['Which tissue carries water up a stem?', ['Xylem', 'Phloem', 'Cortex', 'Pith']],
-  ['What gas do leaves give off by day?', ['Oxygen', 'Methane', 'Argon', 'Helium']],
-  ['Where is pollen made?', ['Anther', 'Stigma', 'Sepal', 'Ovary']],
-  ['How does a potato store its food?', ['Starch', 'Protein', 'Resin', 'Nectar']],
-  ['What opens and closes a stoma?', ['Guard cells', 'Root hairs', 'Sieve tubes', 'Bud scales']],
-].map(([prompt, options]) => ({
-  prompt,
-  options,
-  correctIndex: 0,
-  explanation: `Plants rely on the ${options[0].toLowerCase()} for this.`,
-}));
+const { title, questions } = PLANT_QUIZ;
 
-const option = (page, text) => page.getByRole('button', { name: new RegExp(`^[A-D]: ${text}`) });
-const cards = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 const secondsLeft = async (page) => Number(await page.getByRole('timer').textContent());
 const attemptsOf = async (account) => (await account.call('GET', '/attempts')).items;
-
-async function answer(page, text) {
-  await option(page, text).click();
-  await page.getByRole('button', { name: /Next question|See result/ }).click();
-}
 
 const setVisibility = (page, value) =>
   page.evaluate((value) => {
@@ -32,63 +17,14 @@ const setVisibility = (page, value) =>
   }, value);
 
 const storeQuiz = (account, bot, count) =>
-  account.call('POST', '/artefacts', {
-    botId: bot.id,
-    type: 'quiz',
-    title: 'Plant parts',
-    payload: { questions: QUESTIONS.slice(0, count) },
-  });
+  storeArtefact(account, bot, 'quiz', title, { questions: questions.slice(0, count) });
 
-async function askForTimedQuiz(page, account) {
-  const bot = await account.createBot();
-  await page.clock.install();
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
-  await button(page, 'Quiz').click();
-  await field(page, 'Topic').fill('Plant parts');
-  await page.getByRole('radio', { name: 'Timed' }).click();
-  for (const name of ['Questions', 'Per question']) {
-    const decrease = button(page, `${name}: decrease`);
-    while (await decrease.isEnabled()) await decrease.click();
-  }
-  await button(page, 'Start quiz').click();
-  await heading(page, 'Question 1 of 5').waitFor();
-}
-
-test('a question that expires is marked wrong, and the result is out of 5', async ({
-  page,
-  account,
-  stack,
-}) => {
-  stack.model.queue(JSON.stringify({ title: 'Plant parts', questions: QUESTIONS }));
-  await askForTimedQuiz(page, account);
-  await answer(page, 'Xylem');
-  await heading(page, 'Question 2 of 5').waitFor();
-  await page.clock.fastForward(30_000);
-  await expect(page.getByRole('alert')).toContainText('Time’s up');
-  await page.clock.fastForward(3_000);
-  for (const text of ['Anther', 'Starch', 'Guard cells']) await answer(page, text);
-
-  await expect(page.getByText('4/5', { exact: true })).toBeVisible();
-  await expect(cards(page, 'Missed')).toHaveText([/What gas.*Time ran out.*Oxygen.*Plants rely/]);
-  await expect.poll(() => attemptsOf(account)).toMatchObject([{ score: 80, timerSec: 30 }]);
-});
-
-test('a wrong option shows the right one and why, and comes back as practice', async ({
-  page,
-  account,
-}) => {
+test('a miss can be noted or reported, and comes back as practice', async ({ page, account }) => {
   const quiz = await storeQuiz(account, await account.createBot(), 3);
   await page.goto(`quiz/${quiz.id}`);
   await signIn(page, account);
 
   await option(page, 'Phloem').click();
-  await expect(button(page, 'A: Xylem, correct answer')).toHaveCSS(
-    'border-color',
-    'rgb(4, 120, 87)',
-  );
-  await expect(button(page, 'B: Phloem, your answer, wrong')).toBeDisabled();
-  await expect(page.getByText(QUESTIONS[0].explanation)).toBeInViewport();
   await button(page, 'Save as note').dblclick();
   await button(page, 'Next question').dblclick();
   await heading(page, 'Question 2 of 3').waitFor();
@@ -97,10 +33,11 @@ test('a wrong option shows the right one and why, and comes back as practice', a
   await button(page, 'Next question').click();
   await heading(page, 'Question 3 of 3').waitFor();
   await page.keyboard.press('1');
+  await button(page, 'See result').waitFor();
   await page.keyboard.press('Enter');
 
   await expect(page.getByText('1/2', { exact: true })).toBeVisible();
-  await button(cards(page, 'Reported'), 'Undo report').click();
+  await button(listItems(page, 'Reported'), 'Undo report').click();
   await expect(page.getByText('1/3', { exact: true })).toBeVisible();
   await button(page, 'Retry missed').click();
   await answer(page, 'Xylem');
@@ -118,11 +55,19 @@ test('a wrong option shows the right one and why, and comes back as practice', a
   ]);
 });
 
-test('a reload buys no time, and an hour away costs one question', async ({ page, account }) => {
+test('a reload buys no time, and an hour away costs one question', async ({
+  page,
+  account,
+  stack,
+}) => {
   const bot = await account.createBot();
   const [quiz, other] = [await storeQuiz(account, bot, 3), await storeQuiz(account, bot, 2)];
-  const start = Date.now() - 3_700_000;
-  const setClock = (seconds) => page.clock.setFixedTime(start + seconds * 1000);
+  const start = stack.clock.now().getTime();
+  const setClock = async (seconds) => {
+    const time = new Date(start + seconds * 1000);
+    stack.clock.set(time);
+    await page.clock.setFixedTime(time);
+  };
   await setClock(0);
   await page.goto(`quiz/${quiz.id}?timerSec=30`);
   await signIn(page, account);
@@ -138,9 +83,7 @@ test('a reload buys no time, and an hour away costs one question', async ({ page
 
   await setVisibility(page, 'hidden');
   await setClock(3600);
-  await setVisibility(page, 'visible');
-  await expect(page.getByRole('alert')).toContainText('Time’s up');
-  await page.keyboard.press('Enter');
+  await expectGlimpse(page, { text: 'Time’s up' }, () => setVisibility(page, 'visible'));
   await expect(page.getByRole('timer')).toHaveText('30');
   await answer(page, 'Anther');
   await expect
@@ -159,16 +102,17 @@ test('the clock stands while a question is written, and the quiz can end there',
   account,
   stack,
 }) => {
-  const [first, second] = QUESTIONS.map((question) => `${JSON.stringify(question)},`);
+  const [first, second] = questions.map((each) => `${JSON.stringify(each)},`);
   const hold = new Hold();
   stack.model.queue({
     chunks: [`{"title":"Plant parts","questions":[${first}`, hold, second, new Hold()],
   });
-  await askForTimedQuiz(page, account);
+  await openChat(page, account);
+  await startTimedQuiz(page);
   await answer(page, 'Xylem');
   await page.getByText('Writing the next question').waitFor();
   // Moves the date alone: firing timers would make the stream look silent.
-  await page.clock.setSystemTime(Date.now() + 40_000);
+  await page.clock.setSystemTime(stack.clock.now().getTime() + 40_000);
   hold.release();
   await option(page, 'Oxygen').waitFor();
   expect(await secondsLeft(page)).toBeGreaterThan(0);
@@ -183,11 +127,12 @@ test('the clock stands while a question is written, and the quiz can end there',
 });
 
 test('the clock waits until a formula can be drawn', async ({ page, account, stack }) => {
-  const questions = [{ ...QUESTIONS[0], prompt: 'What carries $H_2O$ up?' }, ...QUESTIONS.slice(1)];
-  stack.model.queue(JSON.stringify({ title: 'Plant parts', questions }));
+  const withFormula = { ...questions[0], prompt: 'What carries $H_2O$ up?' };
+  stack.model.queue(JSON.stringify({ title, questions: questions.with(0, withFormula) }));
   const held = [];
   await page.route('**/Drawing-*.js', (route) => held.push(route));
-  await askForTimedQuiz(page, account);
+  await openChat(page, account);
+  await startTimedQuiz(page);
   await page.clock.fastForward(2_000);
   expect(await secondsLeft(page)).toBe(30);
   await expect(option(page, 'Xylem')).toHaveCount(0);
@@ -203,14 +148,12 @@ test('a quiz that is stopped before its first question says so', async ({
   account,
   stack,
 }) => {
-  const bot = await account.createBot();
-  await page.goto(`bots/${bot.id}`);
-  await signIn(page, account);
+  await openChat(page, account);
   stack.model.queue({ chunks: [new Hold()] });
   await button(page, 'Quiz').click();
   await field(page, 'Topic').fill('Plant parts');
   await button(page, 'Start quiz').click();
-  await expect.poll(() => stack.model.requests.length).toBeGreaterThan(0);
+  await stack.model.waitForRequest(0);
   await button(page, 'Stop building').click();
   await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
   await page.reload();

@@ -1,5 +1,7 @@
-import { button } from './locators.ts';
+import { expectGlimpse } from './support/actions.ts';
+import { storeArtefact } from './support/artefacts.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button } from './support/locators.ts';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -7,9 +9,8 @@ test('steps show one at a time, and what is read can be copied, shared and saved
   page,
   account,
 }) => {
-  const { id: botId } = await account.createBot();
-  const store = (type, payload) =>
-    account.call('POST', '/artefacts', { botId, type, title: 'Tea', payload });
+  const bot = await account.createBot();
+  const store = (type, payload) => storeArtefact(account, bot, type, 'Tea', payload);
   const steps = ['Boil', 'Pour', 'Steep', 'Serve'].map((title) => ({
     title,
     text: `${title} with care.`,
@@ -31,8 +32,7 @@ test('steps show one at a time, and what is read can be copied, shared and saved
   await expect(shown).toHaveCount(4);
 
   await page.goto(`summary/${summary.id}`);
-  await button(page, 'Share').click();
-  await expect(page.getByText(/copied/i)).toBeVisible();
+  await expectGlimpse(page, { text: 'Copied' }, () => button(page, 'Share').click());
   expect(await clipboard()).toBe('## Tea\n\nLeaves **infuse**.');
   await button(page, 'Save as note').dblclick();
   await button(page, 'Already in your notes').waitFor();

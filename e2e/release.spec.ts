@@ -1,10 +1,19 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createAccount } from '@lorefinch/dev-server/client';
-import { startStack } from '@lorefinch/dev-server/stack';
-import { composer } from './chat-page.ts';
-import { button, heading } from './locators.ts';
-import { expect, signIn, test, untilKept, WEB_ROOT } from './support/index.ts';
+import { BUILDS } from './support/builds.ts';
+import { composer, openChat } from './support/chat.ts';
+import { expect, test, untilKept } from './support/index.ts';
+import { button, heading } from './support/locators.ts';
+
+test.use({
+  serviceWorkers: 'allow',
+  // The journey changes the build, so it is served a copy.
+  stackOptions: async ({ stackOptions }, use, testInfo) => {
+    const webRoot = testInfo.outputPath('web');
+    await cp(BUILDS.web, webRoot, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
+    await use({ ...stackOptions, webRoot });
+  },
+});
 
 /** Gives the build a changed page, and a worker that lists it. */
 async function release(webRoot) {
@@ -22,38 +31,31 @@ async function release(webRoot) {
 }
 
 test('a new release waits on Home, and the old one keeps its files until then', async ({
-  browser,
-}, testInfo) => {
-  const webRoot = testInfo.outputPath('web');
-  await cp(WEB_ROOT, webRoot, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
-  const stack = await startStack({ webRoot });
-  const page = await browser.newPage({ baseURL: `${stack.url}/app/`, serviceWorkers: 'allow' });
-  try {
-    const account = await createAccount(stack.url);
-    await page.goto(`bots/${(await account.createBot()).id}`);
-    await signIn(page, account);
-    await untilKept(page);
-    await composer(page).fill('Half of six?');
+  page,
+  account,
+  stack,
+  stackOptions: { webRoot },
+}) => {
+  test.slow();
+  await openChat(page, account);
+  await untilKept(page);
+  await composer(page).fill('Half of six?');
 
-    await release(webRoot);
-    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    const isWaiting = async () => (await navigator.serviceWorker.ready).waiting !== null;
-    await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
+  await release(webRoot);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const isWaiting = async () => (await navigator.serviceWorker.ready).waiting !== null;
+  await expect.poll(() => page.evaluate(isWaiting)).toBe(true);
 
-    await expect(composer(page)).toHaveValue('Half of six?');
-    stack.model.queue('It is $x = 3$ exactly.');
-    await button(page, 'Send').click();
-    await expect(page.getByRole('img', { name: 'x = 3' })).toBeVisible();
-    await expect(button(page, 'Reload')).toBeHidden();
+  await expect(composer(page)).toHaveValue('Half of six?');
+  stack.model.queue('It is $x = 3$ exactly.');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('img', { name: 'x = 3' })).toBeVisible();
+  await expect(button(page, 'Reload')).toBeHidden();
 
-    await button(page, 'Back').click();
-    await button(page, 'Reload').click();
-    await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
-    await expect(heading(page, 'Your bots')).toBeVisible();
-    await expect(button(page, 'Reload')).toBeHidden();
-  } finally {
-    await page.close();
-    await stack.close();
-  }
+  await button(page, 'Back').click();
+  await button(page, 'Reload').click();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  await expect(heading(page, 'Your bots')).toBeVisible();
+  await expect(button(page, 'Reload')).toBeHidden();
 });

@@ -1,34 +1,19 @@
-import { button, heading } from './locators.ts';
+import { question, storeArtefact } from './support/artefacts.ts';
+import { passDays } from './support/clocks.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, figure, heading, tab } from './support/locators.ts';
+import { answer, option } from './support/quiz.ts';
 
-const DAY_MS = 86_400_000;
 const QUESTIONS = [
-  ['Which planet has the shortest year?', ['Mercury', 'Venus', 'Mars', 'Saturn']],
-  ['Which moon is the largest?', ['Ganymede', 'Titan', 'Europa', 'Triton']],
-].map(([prompt, options]) => ({
-  prompt,
-  options,
-  correctIndex: 0,
-  explanation: `It is ${options[0]}.`,
-}));
+  question('Which planet has the shortest year?', ['Mercury', 'Venus', 'Mars', 'Saturn']),
+  question('Which moon is the largest?', ['Ganymede', 'Titan', 'Europa', 'Triton']),
+];
 
-const option = (page, text) => page.getByRole('button', { name: new RegExp(`^[A-D]: ${text}`) });
-const banner = (page) => page.getByRole('button', { name: /to review today/ });
+const banner = (page) => button(page, /to review today/);
 
 async function store(account, type, payload) {
-  const { id: botId } = await account.createBot({ name: 'Stargazer' });
-  return account.call('POST', '/artefacts', { botId, type, title: 'The sky', payload });
-}
-
-/** Puts both clocks at noon, and returns the function that moves them on. */
-async function takeClocks(page, stack) {
-  const noon = new Date(new Date(Date.now() + DAY_MS).setUTCHours(12));
-  stack.clock.set(noon);
-  await page.clock.install({ time: noon });
-  return async (days) => {
-    stack.clock.advance(days * DAY_MS);
-    await page.clock.fastForward(days * DAY_MS);
-  };
+  const bot = await account.createBot({ name: 'Stargazer' });
+  return storeArtefact(account, bot, type, 'The sky', payload);
 }
 
 async function dueLogs(account) {
@@ -44,20 +29,17 @@ async function openQuiz(page, account) {
 }
 
 async function sitQuiz(page, answers, outcome = 'Missed · added to your review') {
-  for (const text of answers) {
-    await option(page, text).click();
-    await page.getByRole('button', { name: /Next question|See result/ }).click();
-  }
+  for (const text of answers) await answer(page, text);
   await page.getByText(outcome, { exact: true }).waitFor();
   await button(page, 'Close').click();
 }
 
 async function expectProgress(page, { current, longest }, figures) {
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress').click();
   await expect(heading(page, `${current}-day streak`)).toBeVisible();
   await expect(page.getByText(`Longest ${longest}`)).toBeVisible();
   for (const name of figures) {
-    await expect(page.getByRole('img', { name, exact: true })).toBeVisible();
+    await expect(figure(page, name)).toBeVisible();
   }
   await page.getByRole('tab').first().click();
 }
@@ -67,14 +49,13 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   account,
   stack,
 }) => {
-  const passDays = await takeClocks(page, stack);
   const quiz = await openQuiz(page, account);
   await sitQuiz(page, ['Venus', 'Ganymede']);
   await expect(page.getByText('1 day', { exact: true })).toBeVisible();
   await expect(banner(page)).toBeHidden();
   await expectProgress(page, { current: 1, longest: 1 }, ['Quiz: 1', 'Average: 50%']);
 
-  await passDays(1);
+  await passDays(page, stack, 1);
   await expect(banner(page)).toHaveText('1 to review today1 missed questionStart');
   await banner(page).click();
   await heading(page, 'Stargazer').waitFor();
@@ -89,11 +70,11 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   await expect.poll(async () => (await account.call('GET', '/progress')).streak.current).toBe(2);
   expect(await account.call('GET', '/usage')).toMatchObject({ aiCalls: 0 });
 
-  await passDays(2);
+  await passDays(page, stack, 2);
   await page.goto('review');
   await heading(page, 'Nothing to review today').waitFor();
   await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
-  await passDays(1);
+  await passDays(page, stack, 1);
   await button(page, 'Review the next 1').waitFor();
   expect(await dueLogs(account)).toEqual(['again knew']);
 
@@ -108,13 +89,12 @@ test('offline, a miss comes round again and is rated once, and a report takes it
   account,
   stack,
 }) => {
-  const passDays = await takeClocks(page, stack);
   await openQuiz(page, account);
   await option(page, 'Venus').waitFor();
   await context.setOffline(true);
   await sitQuiz(page, ['Venus', 'Titan']);
 
-  await passDays(1);
+  await passDays(page, stack, 1);
   await expect(banner(page)).toContainText('2 missed questions');
   await banner(page).click();
   await option(page, '(Venus|Titan)').click();
@@ -134,7 +114,7 @@ test('offline, a miss comes round again and is rated once, and a report takes it
   await button(page, 'Finish').click();
   await expect(page.getByText('Tomorrow', { exact: true })).toBeVisible();
 
-  await passDays(1);
+  await passDays(page, stack, 1);
   await expect.poll(() => dueLogs(account)).toEqual(['again again']);
 });
 
@@ -143,7 +123,6 @@ test('leaving a deck keeps each card’s first rating, and none that was undone'
   account,
   stack,
 }) => {
-  const passDays = await takeClocks(page, stack);
   const cards = [1, 2, 3].map((n) => ({ front: `Twice ${n}`, back: `${2 * n}` }));
   const deck = await store(account, 'flashcards', { cards });
   await page.goto(`bots/${deck.botId}/library`);
@@ -160,7 +139,7 @@ test('leaving a deck keeps each card’s first rating, and none that was undone'
   }
   await button(page, 'Close').click();
 
-  await passDays(7);
+  await passDays(page, stack, 7);
   await expect(page.getByText('2 due')).toBeVisible();
   await expect.poll(() => dueLogs(account)).toEqual(['again', 'knew']);
 });

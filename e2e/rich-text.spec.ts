@@ -1,5 +1,7 @@
-import { button } from './locators.ts';
-import { expect, signIn, test } from './support/index.ts';
+import { expectGlimpse } from './support/actions.ts';
+import { openChat, send } from './support/chat.ts';
+import { expect, test } from './support/index.ts';
+import { button } from './support/locators.ts';
 
 const REPLY = [
   'A ticket is **$4**, so $4n = 20$. <u>Plain</u> ![a bus](https://pictures.example/bus.png)',
@@ -14,19 +16,18 @@ test('a reply is typeset, even when MathJax fails to load at first', async ({
 }) => {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.route('**/Drawing-*.js', (route) => route.abort());
-  await page.goto(`bots/${(await account.createBot()).id}`);
-  await signIn(page, account);
+  await openChat(page, account);
   stack.model.queue({ chunks: [REPLY] });
-  await page.getByRole('textbox', { name: 'Message' }).fill('How many tickets?');
-  await button(page, 'Send').click();
+  await send(page, 'How many tickets?');
 
   await expect(page.getByText('A ticket is $4, so $4n = 20$. <u>Plain</u> a bus')).toBeVisible();
   await expect(page.getByRole('cell')).toHaveCount(2);
-  await button(page, 'Copy code').click();
-  await expect(page.getByText('Copied')).toBeVisible();
+  await expect(button(page, 'Regenerate')).toBeEnabled();
+  await expectGlimpse(page, { text: 'Copied' }, () => button(page, 'Copy code').click());
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('print(20 / 4)');
 
   await page.unroute('**/Drawing-*.js');
+  await page.clock.fastForward(15_000);
   await expect(page.getByRole('img', { name: '4n = 20' })).toBeVisible();
   await expect(page.getByRole('img', { name: '|n|' })).toBeVisible();
 });

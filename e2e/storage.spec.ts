@@ -1,6 +1,9 @@
-import { composer } from './chat-page.ts';
-import { button, field, heading } from './locators.ts';
+import { expectGlimpse } from './support/actions.ts';
+import { question, storeArtefact } from './support/artefacts.ts';
+import { composer } from './support/chat.ts';
 import { expect, signIn, test } from './support/index.ts';
+import { button, field, heading, listItems } from './support/locators.ts';
+import { option } from './support/quiz.ts';
 
 const elsewhere = (page) => heading(page, 'Lorefinch is open in another tab');
 
@@ -51,9 +54,13 @@ test('the app opens by itself once an earlier worker lets go of its files', asyn
   await expect(() => worker.evaluate(holdFile)).toPass();
 
   const next = await context.newPage();
-  await next.goto('');
-  await next.waitForEvent('load');
-  await worker.evaluate(() => self.held.close());
+  let loads = 0;
+  await next.route('**/app/', async (route) => {
+    loads += 1;
+    if (loads === 2) await worker.evaluate(() => self.held.close());
+    await route.continue();
+  });
+  await next.goto('', { waitUntil: 'commit' });
   await expect(heading(next, 'Your bots')).toBeVisible();
 });
 
@@ -67,7 +74,7 @@ test('a full disk refuses a note clearly, and damages nothing', async ({
   await page.goto(`bots/${botId}`);
   await signIn(page, account);
   await button(page, 'Notes').click();
-  const notes = page.getByRole('list', { name: 'Notes' }).getByRole('listitem');
+  const notes = listItems(page, 'Notes');
   await expect(notes).toHaveCount(1);
 
   const setQuota = await quotaSetter(page, stack);
@@ -89,30 +96,23 @@ test('a full disk refuses a note clearly, and damages nothing', async ({
 });
 
 test('a quiz stops saying that it could not save once it can', async ({ page, account, stack }) => {
-  const { id: botId } = await account.createBot();
-  const question = {
-    prompt: 'Which rock floats?',
-    options: ['Pumice', 'Basalt', 'Slate', 'Flint'],
-    correctIndex: 0,
-    explanation: 'It is full of air.',
-  };
-  const input = { botId, type: 'quiz', title: 'Rocks', payload: { questions: [question] } };
-  const quiz = await account.call('POST', '/artefacts', input);
+  const bot = await account.createBot();
+  const questions = [question('Which rock floats?', ['Pumice', 'Basalt', 'Slate', 'Flint'])];
+  const quiz = await storeArtefact(account, bot, 'quiz', 'Rocks', { questions });
   await page.goto(`quiz/${quiz.id}`);
   await signIn(page, account);
-  const option = page.getByRole('button', { name: /Pumice/ });
-  await option.click({ trial: true });
+  const pumice = option(page, 'Pumice');
+  await pumice.click({ trial: true });
 
   const setQuota = await quotaSetter(page, stack);
-  const warning = page.getByRole('status').getByText('Free up some space');
+  const warning = 'Free up some space';
   await setQuota(1);
-  await option.click();
-  await expect(warning).toBeVisible();
+  await expectGlimpse(page, { text: warning }, () => pumice.click());
 
   await setQuota();
-  await option.click();
+  await pumice.click();
   await button(page, 'See result').click();
   await page.waitForURL(/results/);
   // Not retried, since a toast goes by itself in the end.
-  expect(await warning.count()).toBe(0);
+  expect(await page.getByText(warning).count()).toBe(0);
 });

@@ -1,15 +1,10 @@
-import { button, field } from './locators.ts';
-import { expect, signIn, test } from './support/index.ts';
-
-async function say(page, text) {
-  await field(page, 'Message').fill(text);
-  await button(page, 'Send').click();
-}
+import { openChat, send, thread } from './support/chat.ts';
+import { expect, test } from './support/index.ts';
+import { button } from './support/locators.ts';
 
 async function askAboutOsmosis(page, account, style) {
-  await page.goto(`bots/${(await account.createBot({ style })).id}`);
-  await signIn(page, account);
-  await say(page, 'Explain osmosis');
+  await openChat(page, account, await account.createBot({ style }));
+  await send(page, 'Explain osmosis');
 }
 
 test('a visual bot draws a diagram that zooms, moves and reads as text', async ({
@@ -29,6 +24,7 @@ test('a visual bot draws a diagram that zooms, moves and reads as text', async (
   await page.mouse.wheel(0, -400);
   await measured('x').toBeLessThan(0);
   await button(page, 'Fit to screen').click();
+  await measured('x').toBe(16);
   await page.getByRole('group', { name: 'arrow keys' }).press('ArrowLeft');
   await measured('x').toBe(64);
   await drawing.dragTo(button(page, 'Close'));
@@ -43,11 +39,10 @@ test('a quiz bot hints at a wrong answer and moves on after a right one', async 
   page,
   account,
 }) => {
-  const thread = page.getByRole('log', { name: 'Messages' });
   await askAboutOsmosis(page, account, 'quiz');
-  await expect(thread).toContainText('What happens to its size');
-  await say(page, 'It shrinks');
-  await expect(thread).toContainText('Not quite. Hint:');
-  await say(page, 'It gets bigger');
-  await expect(thread).toContainText('Does it gain water or lose it?');
+  await expect(thread(page)).toContainText('What happens to its size');
+  await send(page, 'It shrinks');
+  await expect(thread(page)).toContainText('Not quite. Hint:');
+  await send(page, 'It gets bigger');
+  await expect(thread(page)).toContainText('Does it gain water or lose it?');
 });

@@ -1,9 +1,13 @@
 import { expect, signIn, test } from './support/index.ts';
+import { GROUNDS } from './support/theme.ts';
 
 const CASES = [
-  { name: 'Dark', theme: 'dark', system: 'light', ground: 'rgb(22, 21, 27)' },
-  { name: 'Light', theme: 'light', system: 'dark', ground: 'rgb(244, 243, 248)' },
+  { name: 'Dark', theme: 'dark', system: 'light' },
+  { name: 'Light', theme: 'light', system: 'dark' },
 ];
+
+// Under a set clock, an animation frame is a timer and no longer comes before each paint.
+test.use({ startsAtNoon: false });
 
 /** Runs in the page. Notes, before each paint, the colours of the browser's bar and of the screen. */
 function recordFrames() {
@@ -36,8 +40,8 @@ test('a chosen theme applies at once, and to every frame of a relaunch', async (
   await page.goto('settings');
   await signIn(page, account);
 
-  for (const { name, theme, system, ground } of CASES) {
-    const themed = { bar: ground, scheme: theme, grounds: [ground] };
+  for (const { name, theme, system } of CASES) {
+    const themed = { bar: GROUNDS[theme], scheme: theme, grounds: [GROUNDS[theme]] };
     await page.emulateMedia({ colorScheme: system });
     await page.getByRole('radio', { name }).click();
     await expect.poll(async () => (await frames()).at(-1)).toEqual(themed);

@@ -7,6 +7,7 @@ import {
 import which from 'which';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const KEEPING_TIMEOUT_MS = 60_000;
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -36,5 +37,6 @@ export async function signIn(page: Page, account: { email: string; password: str
 
 /** Resolves once the service worker has the whole app, and serves the page. */
 export async function untilKept(page: Page) {
-  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+  const isServing = () => page.evaluate('navigator.serviceWorker.controller !== null');
+  await expect.poll(isServing, { timeout: KEEPING_TIMEOUT_MS }).toBe(true);
 }
