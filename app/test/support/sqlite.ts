@@ -1,35 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import initSqlJs from 'sql.js';
+import { connectionTo } from './sqlConnection.ts';
 
 const sqlite = await initSqlJs();
 
-/** A real SQLite database in memory, with expo-sqlite's methods. */
-export function openSqlite() {
-  const database = new sqlite.Database();
-  const connection = {
-    isFull: false,
-    // No statement waits for anything, so one turn of the event loop ends any chain of them.
-    untilIdle: () => setImmediate(),
-    execAsync: async (script) => void database.exec(script),
-    runAsync: async (statement, values) => {
-      if (connection.isFull) throw new Error('database or disk is full');
-      database.run(statement, values);
-    },
-    getAllAsync: async (query, values = []) => {
-      const rows = [];
-      database.each(query, values, (row) => rows.push(row));
-      return rows;
-    },
-    withTransactionAsync: async (work) => {
-      database.exec('BEGIN');
-      try {
-        await work();
-        database.exec('COMMIT');
-      } catch (error) {
-        database.exec('ROLLBACK');
-        throw error;
-      }
-    },
-  };
-  return connection;
-}
+/** A real SQLite database in memory. */
+export const openSqlite = () => connectionTo(new sqlite.Database());
