@@ -65,8 +65,8 @@ it('reads no more than a page of a long thread, whatever the route', async () =>
 });
 
 it("names the setting when it can't start", async () => {
-  await expect(
-    addServer({ env: { DATABASE_URL: database.url.replace('scratch', 'absent') } }),
-  ).rejects.toThrow(/DATABASE_URL .* does not exist/);
+  await expect(addServer({ env: { DATABASE_URL: `${database.url}_absent` } })).rejects.toThrow(
+    /DATABASE_URL .* does not exist/,
+  );
   await expect(addServer({ env: { PORT: String(port) } })).rejects.toThrow(/PORT .* in use/);
 });
