@@ -1,6 +1,6 @@
 import type { Source } from '@lorefinch/core';
 import { useCallback, useEffect, useState } from 'react';
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/hooks/useToast';
 import { useRemote } from '@/hooks/useRemote';
 import { useAppDispatch } from '@/store/hooks';
 import { addSource, readSources, removeSource } from '@/store/sources/sourcesThunks';
