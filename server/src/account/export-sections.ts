@@ -66,7 +66,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   usage: { query: ownRows('usage_days', 'date, "aiCalls", studied'), order: ['date'] },
   sources: {
     query: `
-      SELECT id, "botId", name, format, pages, characters, "createdAt"
+      SELECT id, "botId", name, format, pages, "textlessPages", characters, "createdAt"
       FROM sources WHERE "botId" IN (SELECT id FROM bots WHERE "ownerId" = $1)`,
     order: ['botId', 'id'],
   },
