@@ -102,9 +102,9 @@ const useStyles = makeStyles(({ colors, size, floating }) => ({
   },
   // A long label borrows room from its neighbour, and the button between the pairs stays central.
   pair: { flex: 1, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: 44 },
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: size.target },
   slot: {
-    minHeight: 52,
+    minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,

@@ -2,6 +2,7 @@ import { ROLES, type Role } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { IconTile } from '@/components/ui/content/IconTile';
 import { Text } from '@/components/ui/content/Text';
 import { ChoiceCard } from '@/components/ui/controls/ChoiceCard';
 import { makeStyles } from '@/theme';
@@ -22,9 +23,7 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
         const chosen = role === value;
         return (
           <ChoiceCard key={role} chosen={chosen} onPress={() => onChange(role)} style={styles.card}>
-            <View style={[styles.tile, chosen && styles.chosenTile]}>
-              <Icon name={ICONS[role]} tone={chosen ? 'onBrand' : 'brand'} />
-            </View>
+            <IconTile icon={ICONS[role]} filled={chosen} />
             <View style={styles.words}>
               <Text variant="bodyStrong">{t(`profile.roles.${role}.choice`)}</Text>
               <Text variant="small" tone="muted">
@@ -43,7 +42,7 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space, radius }) => ({
   group: { gap: space.md },
   card: {
     flexDirection: 'row',
@@ -52,7 +51,5 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     padding: space.lg,
     borderRadius: radius.card,
   },
-  tile: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.brandTint },
-  chosenTile: { backgroundColor: colors.brand },
   words: { flex: 1 },
 }));

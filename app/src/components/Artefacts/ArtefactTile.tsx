@@ -1,7 +1,6 @@
 import type { ArtefactType } from '@lorefinch/core';
-import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/content/Icon';
-import { makeStyles } from '@/theme';
+import type { IconName } from '@/components/ui/content/Icon';
+import { IconTile } from '@/components/ui/content/IconTile';
 
 export const ARTEFACT_ICONS = {
   quiz: 'help-circle',
@@ -12,21 +11,5 @@ export const ARTEFACT_ICONS = {
 } as const satisfies Record<ArtefactType, IconName>;
 
 export function ArtefactTile({ type }: { type: ArtefactType }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.tile}>
-      <Icon name={ARTEFACT_ICONS[type]} size={22} tone="brand" />
-    </View>
-  );
+  return <IconTile icon={ARTEFACT_ICONS[type]} />;
 }
-
-const useStyles = makeStyles(({ colors, radius, size }) => ({
-  tile: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.field,
-    backgroundColor: colors.brandTint,
-  },
-}));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chevron } from '@/components/ui/content/Chevron';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
@@ -77,7 +78,7 @@ export function SetAsideChanges({ entries }: { entries: OutboxEntry[] }) {
         <Text variant="smallMedium" tone="wrong" style={styles.words}>
           {title}
         </Text>
-        <Icon name="chevron-forward" size={16} tone="wrong" />
+        <Chevron tone="wrong" />
       </Touchable>
       <Dialog visible={isOpen} title={title} onClose={() => setOpen(false)}>
         {entries.map((entry) => (

@@ -94,7 +94,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     position: 'absolute',
     alignItems: 'flex-start',
     paddingHorizontal: space.sm,
-    paddingTop: 2,
+    paddingTop: space.xxs,
     borderRadius: radius.button,
     borderWidth: 1.5,
     borderColor: colors.line,

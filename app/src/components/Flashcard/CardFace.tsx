@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Text } from '@/components/ui/content/Text';
+import { Badge } from '@/components/ui/content/Badge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
@@ -33,11 +33,7 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
 
   return (
     <>
-      <View style={[styles.side, isFlipped && styles.answerSide]}>
-        <Text variant="captionStrong" tone={isFlipped ? 'brand' : 'muted'}>
-          {side}
-        </Text>
-      </View>
+      <Badge label={side} quiet={!isFlipped} />
       <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.face}>
         <View
           ref={wordsRef}

@@ -25,14 +25,6 @@ export const useStyles = makeStyles(({ colors, space, radius, size, floating }) 
     cursor: 'pointer',
     userSelect: 'none',
   },
-  side: {
-    alignSelf: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: 2,
-    borderRadius: radius.small,
-    backgroundColor: colors.inset,
-  },
-  answerSide: { backgroundColor: colors.brandTint },
   face: {
     flexGrow: 1,
     justifyContent: 'center',

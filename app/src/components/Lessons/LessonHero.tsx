@@ -2,6 +2,7 @@ import type { LessonPreview } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotAvatar } from '@/components/Bots/BotAvatar';
+import { Heading } from '@/components/ui/content/Heading';
 import { Text } from '@/components/ui/content/Text';
 import { botTagline } from '@/i18n';
 import { makeStyles } from '@/theme';
@@ -15,9 +16,9 @@ export function LessonHero({ lesson }: { lesson: LessonPreview }) {
       <View style={styles.avatar}>
         <BotAvatar bot={lesson} size={72} ringed />
       </View>
-      <Text role="heading" aria-level={2} variant="title" centered>
+      <Heading variant="title" centered>
         {lesson.name}
-      </Text>
+      </Heading>
       <Text variant="small" tone="muted" centered>
         {botTagline(lesson)}
       </Text>

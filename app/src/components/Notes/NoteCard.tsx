@@ -48,6 +48,6 @@ export const NoteCard = memo(function NoteCard({ note, namesBot, onMenu }: NoteC
 const useStyles = makeStyles(({ space, radius }) => ({
   card: { gap: 0, marginBottom: space.md, paddingBottom: space.xs },
   foot: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginEnd: -space.md },
-  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
   origin: { flex: 1, minWidth: 0 },
 }));

@@ -17,15 +17,13 @@ export function Pager({ unit, isFirst, isLast, onStep, children }: PagerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const arrow = (way: 'back' | 'forward', disabled: boolean) => (
-    <View style={disabled && styles.spent}>
-      <IconButton
-        icon={`chevron-${way}`}
-        size={20}
-        label={t(`progress.pager.${unit}.${way}`)}
-        disabled={disabled}
-        onPress={() => onStep(way === 'back' ? -1 : 1)}
-      />
-    </View>
+    <IconButton
+      icon={`chevron-${way}`}
+      size={20}
+      label={t(`progress.pager.${unit}.${way}`)}
+      disabled={disabled}
+      onPress={() => onStep(way === 'back' ? -1 : 1)}
+    />
   );
 
   return (
@@ -42,5 +40,4 @@ export function Pager({ unit, isFirst, isLast, onStep, children }: PagerProps) {
 const useStyles = makeStyles(({ space }) => ({
   pager: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.md },
   heading: { flex: 1 },
-  spent: { opacity: 0.3 },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Bar } from '@/components/ui/content/Bar';
 import { Text } from '@/components/ui/content/Text';
 import { makeStyles } from '@/theme';
 import { scoreText } from './scoreText';
@@ -21,16 +22,13 @@ export function ScoreBar({ name, score, colour }: ScoreBarProps) {
         </Text>
         <Text variant="label">{scoreText(t, score)}</Text>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.track, { width: `${score ?? 0}%`, backgroundColor: colour }]} />
-      </View>
+      <Bar percent={score ?? 0} color={colour} />
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space }) => ({
   bar: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   words: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
   name: { flexShrink: 1 },
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.line },
 }));

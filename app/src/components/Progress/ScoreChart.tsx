@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Heading } from '@/components/ui/content/Heading';
 import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { formatDay, formatDayAndMonth } from '@/i18n';
@@ -27,9 +28,7 @@ export function ScoreChart({ days }: Pick<Scores, 'days'>) {
 
   const heading = (
     <View>
-      <Text role="heading" aria-level={2} variant="label">
-        {t('progress.chart.title', { days: PROGRESS_DAYS })}
-      </Text>
+      <Heading>{t('progress.chart.title', { days: PROGRESS_DAYS })}</Heading>
       <Text variant="small" tone={chosen ? 'brand' : 'muted'}>
         {chosen?.label ?? t('progress.chart.empty')}
       </Text>

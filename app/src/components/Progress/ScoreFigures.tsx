@@ -1,25 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FigureTile, FigureTiles } from '@/components/ui/content/FigureTiles';
 import { Text } from '@/components/ui/content/Text';
-import { Card } from '@/components/ui/layout/Card';
 import type { Scores } from '@/store/progress/progressThunks';
-import { makeStyles, type Tone } from '@/theme';
 import { NO_FIGURE, scoreText, signed } from './scoreText';
-
-export function Figure({ name, value, tone }: { name: string; value: string; tone?: Tone }) {
-  const styles = useStyles();
-  return (
-    <View accessible role="img" aria-label={`${name}: ${value}`} style={styles.figure}>
-      <Text variant="title" tone={tone}>
-        {value}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {name}
-      </Text>
-    </View>
-  );
-}
 
 function comparison(t: TFunction, { improvement, scoresNeeded }: Scores) {
   if (improvement === null) return t('progress.trend.unknown', { count: scoresNeeded });
@@ -29,32 +13,22 @@ function comparison(t: TFunction, { improvement, scoresNeeded }: Scores) {
 
 export function ScoreFigures({ scores }: { scores: Scores }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { quizzesTaken, averageScore, improvement } = scores;
 
   return (
-    <Card>
-      <View style={styles.figures}>
-        <Figure
-          name={t('progress.quizzes', { count: quizzesTaken })}
-          value={String(quizzesTaken)}
-        />
-        <Figure name={t('progress.average')} value={scoreText(t, averageScore)} />
-        <Figure
+    <>
+      <FigureTiles>
+        <FigureTile name={t('progress.quizzes', { count: quizzesTaken })} value={quizzesTaken} />
+        <FigureTile name={t('progress.average')} value={scoreText(t, averageScore)} />
+        <FigureTile
           name={t('progress.improvement')}
           value={improvement === null ? NO_FIGURE : signed(improvement)}
-          tone={(improvement ?? 0) > 0 ? 'right' : 'default'}
+          isGood={(improvement ?? 0) > 0}
         />
-      </View>
-      <Text variant="caption" tone="muted" centered style={styles.comparison}>
+      </FigureTiles>
+      <Text variant="caption" tone="muted" centered>
         {comparison(t, scores)}
       </Text>
-    </Card>
+    </>
   );
 }
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
-  comparison: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
-}));

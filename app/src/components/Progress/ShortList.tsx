@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Button } from '@/components/ui/controls/Button';
-import { ListCard } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
 
 const SHOWN_AT_FIRST = 5;
 const ADDED_BY_A_TAP = 20;

@@ -47,18 +47,8 @@ export function Option({ letter, text, verdict, disabled, onPress }: OptionProps
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: space.md,
-    paddingVertical: 10,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({ colors, space, radius, outlined, row }) => ({
+  option: { ...row, ...outlined, paddingVertical: space.md - DISC_INSET },
   right: { borderColor: colors.right, backgroundColor: colors.rightTint },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongTint },
   letter: {

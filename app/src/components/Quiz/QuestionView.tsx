@@ -67,6 +67,6 @@ export function QuestionView({ question, answer, onAnswer }: QuestionViewProps) 
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  question: { gap: 10 },
+  question: { gap: space.sm },
   prompt: { paddingVertical: space.sm },
 }));

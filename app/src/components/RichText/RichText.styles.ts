@@ -1,13 +1,6 @@
-import { Platform } from 'react-native';
 import { makeStyles } from '@/theme';
 
-const monospace = Platform.select({
-  ios: 'Menlo',
-  web: 'ui-monospace, Menlo, Consolas, monospace',
-  default: 'monospace',
-});
-
-export const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useStyles = makeStyles(({ colors, space, radius, typography, outlined }) => ({
   blocks: { maxWidth: '100%', gap: space.md },
   grow: { flexGrow: 1 },
   sideways: { flexGrow: 0 },
@@ -24,20 +17,14 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
   citation: { marginHorizontal: 1, borderRadius: radius.pill, backgroundColor: colors.brandTint },
   formula: { justifyContent: 'center', paddingVertical: space.xs },
   codeSpan: {
-    fontFamily: monospace,
-    fontSize: 14,
+    fontFamily: typography.code.fontFamily,
+    fontSize: typography.small.fontSize,
     color: colors.text,
     borderRadius: space.xs,
     backgroundColor: colors.inset,
   },
   // The border sets it off from a card, and the fill from a page.
-  panel: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: radius.field,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+  panel: { ...outlined, overflow: 'hidden', borderRadius: radius.field },
   codeHead: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,7 +34,7 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  code: { fontFamily: monospace, fontSize: 13, lineHeight: 20, padding: space.md },
+  code: { padding: space.md },
   tableHead: { flexDirection: 'row', backgroundColor: colors.background },
   tableRow: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
   tableCell: { padding: space.sm },

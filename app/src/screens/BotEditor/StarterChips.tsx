@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import { Chip } from '@/components/ui/controls/Chip';
+import { ChipStrip } from '@/components/ui/controls/ChipStrip';
 import { starterBot, STARTERS } from '@/config/starters';
 import { useToast } from '@/hooks/useToast';
-import { useStyles } from './BotEditor.styles';
 import type { BotFormPart } from './useBotForm';
 
 export function StarterChips({ form }: BotFormPart) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const showToast = useToast();
 
   const startFrom = (bot: ReturnType<typeof starterBot>) => {
@@ -25,19 +23,13 @@ export function StarterChips({ form }: BotFormPart) {
   };
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.starterScroller}
-      contentContainerStyle={styles.starters}
-    >
+    <ChipStrip centered>
       <Text variant="smallMedium" tone="muted">
         {t('editor.startFrom')}
       </Text>
       {STARTERS.map(starterBot).map((bot) => (
         <Chip key={bot.name} label={bot.name} icon={bot.icon} onPress={() => startFrom(bot)} />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }

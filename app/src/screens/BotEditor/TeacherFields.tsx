@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/content/Icon';
-import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import type { BotFormPart } from './useBotForm';
 
 interface TeacherFieldsProps extends BotFormPart {

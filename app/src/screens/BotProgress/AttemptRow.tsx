@@ -1,7 +1,7 @@
 import type { Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { scoreText } from '@/components/Progress/scoreText';
-import { Icon } from '@/components/ui/content/Icon';
+import { Chevron } from '@/components/ui/content/Chevron';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -23,7 +23,7 @@ export function AttemptRow({ attempt }: { attempt: Attempt }) {
           <Text variant="label" tone={questionIndexes ? 'muted' : 'default'}>
             {scoreText(t, score)}
           </Text>
-          <Icon name="chevron-forward" size={16} tone="muted" />
+          <Chevron />
         </>
       }
     />

@@ -7,8 +7,8 @@ import { ScoreChart } from '@/components/Progress/ScoreChart';
 import { ScoreFigures } from '@/components/Progress/ScoreFigures';
 import { Unread } from '@/components/Progress/Unread';
 import { useFigures } from '@/components/Progress/useFigures';
-import { Text } from '@/components/ui/content/Text';
 import { CardSlice } from '@/components/ui/layout/CardSlice';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { readBotProgress, readPastAttempts } from '@/store/progress/progressThunks';
@@ -43,9 +43,7 @@ export function BotHistory({ bot }: { bot: Bot }) {
       <ScoreFigures scores={figures} />
       <ScoreChart days={figures.days} />
       <Topics bot={bot} topics={figures.topics} />
-      <Text role="heading" aria-level={2} variant="bodyStrong" style={styles.section}>
-        {t('progress.attempts.title')}
-      </Text>
+      <SectionHeading title={t('progress.attempts.title')} />
     </FadeIn>
   );
 

@@ -3,7 +3,6 @@ import { makeStyles } from '@/theme';
 export const useStyles = makeStyles(({ space }) => ({
   list: { paddingHorizontal: space.gutter, paddingTop: space.xs },
   summary: { gap: space.md, paddingBottom: space.md },
-  section: { paddingTop: space.sm, paddingHorizontal: space.xs },
   topic: { paddingHorizontal: space.md, paddingTop: space.md },
   topicFoot: {
     flexDirection: 'row',

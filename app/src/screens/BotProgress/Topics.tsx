@@ -5,6 +5,7 @@ import { ScoreBar } from '@/components/Progress/ScoreBar';
 import { ShortList } from '@/components/Progress/ShortList';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStyles } from './BotProgress.styles';
 
@@ -16,9 +17,7 @@ export function Topics({ bot, topics }: { bot: Bot; topics: Topic[] }) {
 
   return (
     <>
-      <Text role="heading" aria-level={2} variant="bodyStrong" style={styles.section}>
-        {t('progress.topics.title')}
-      </Text>
+      <SectionHeading title={t('progress.topics.title')} />
       <ShortList moreLabel={t('progress.topics.more')}>
         {topics.map(({ topic, averageScore, quizzesTaken }) => (
           <View key={topic} style={styles.topic}>

@@ -1,11 +1,9 @@
 import type { Flashcard, ReviewRating } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { SittingFigures } from '@/components/Flashcard/SittingFigures';
+import { SittingEnd } from '@/components/Flashcard/SittingEnd';
 import { RichText } from '@/components/RichText/RichText';
-import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
-import { EmptyState } from '@/components/ui/status/EmptyState';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { useStyles } from './Flashcards.styles';
 
 interface DeckEndProps {
@@ -18,21 +16,14 @@ export function DeckEnd({ cards, firstRatings }: DeckEndProps) {
   const styles = useStyles();
   const missed = cards.filter(({ id }) => firstRatings.get(id) === 'again');
 
-  useAnnouncement(t('flashcards.end.title'));
-
   return (
     <>
-      <EmptyState
-        icon="checkmark-done"
+      <SittingEnd
+        firstRatings={firstRatings}
         title={t('flashcards.end.title')}
         message={t('flashcards.end.message', { count: cards.length })}
       />
-      <SittingFigures firstRatings={firstRatings} />
-      {missed.length > 0 && (
-        <Text role="heading" aria-level={2} variant="label">
-          {t('flashcards.end.missed')}
-        </Text>
-      )}
+      {missed.length > 0 && <SectionHeading title={t('flashcards.end.missed')} />}
       {missed.map(({ id, front, back }) => (
         <Card key={id} style={styles.missed}>
           <RichText inline variant="bodyStrong" text={front} />

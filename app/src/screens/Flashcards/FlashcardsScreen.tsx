@@ -6,6 +6,7 @@ import { Flashcard } from '@/components/Flashcard/Flashcard';
 import { SittingProgress } from '@/components/Flashcard/SittingProgress';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { TapGuard } from '@/components/ui/controls/TapGuard';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/status/Notice';
@@ -65,10 +66,10 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
     </>
   );
   const footer = !card && (
-    <>
+    <TapGuard>
       <Button label={t('flashcards.end.again')} onPress={restart} />
       <Button variant="tint" label={t('flashcards.end.done')} onPress={() => navigation.goBack()} />
-    </>
+    </TapGuard>
   );
 
   return (

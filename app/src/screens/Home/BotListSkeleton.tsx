@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { ListCard } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
 import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useStyles } from './Home.styles';
 

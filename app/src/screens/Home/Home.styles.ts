@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+export const useStyles = makeStyles(({ colors, space, radius, size, row }) => ({
   streak: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -40,14 +40,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   searchField: { flex: 1, minWidth: 120 },
   list: { flexGrow: 1, paddingHorizontal: space.gutter },
 
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.button,
-    userSelect: 'none',
-  },
+  row,
   openRow: { backgroundColor: colors.brandTint },
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -59,5 +52,4 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
 
   noBots: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingBottom: space.xxl },
   emblem: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  startersTitle: { marginTop: space.sm },
 }));

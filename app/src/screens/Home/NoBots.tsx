@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotAvatar } from '@/components/Bots/BotAvatar';
 import { Icon } from '@/components/ui/content/Icon';
-import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
-import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
+import { ListRow } from '@/components/ui/layout/ListRow';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { EmptyState } from '@/components/ui/status/EmptyState';
 import { starterBot, STARTERS } from '@/config/starters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -27,9 +28,7 @@ export function NoBots() {
       />
       <Button label={t('home.empty.create')} onPress={() => navigation.navigate('BotEditor')} />
       <Button variant="tint" label={t('join.open')} onPress={() => navigation.navigate('Join')} />
-      <Text role="heading" aria-level={2} variant="label" style={styles.startersTitle}>
-        {t('home.empty.starters')}
-      </Text>
+      <SectionHeading title={t('home.empty.starters')} />
       <ListCard>
         {STARTERS.map((starter) => {
           const bot = starterBot(starter);

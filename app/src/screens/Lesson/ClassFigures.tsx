@@ -2,8 +2,8 @@ import type { Bot } from '@lorefinch/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Figure } from '@/components/Progress/ScoreFigures';
 import { scoreText } from '@/components/Progress/scoreText';
+import { FigureTile, FigureTiles } from '@/components/ui/content/FigureTiles';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
@@ -12,14 +12,12 @@ import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useRemote } from '@/hooks/useRemote';
 import { readLessonStats } from '@/store/lessons/lessonsThunks';
 import { ClassQuizzes } from './ClassQuizzes';
-import { useStyles } from './Lesson.styles';
 
 // A teacher keeps this screen open to watch the class arrive.
 const REFRESH_MS = 10_000;
 
 export function ClassFigures({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const read = useCallback(() => readLessonStats(bot.id), [bot.id]);
   const { data: stats, error, isLoading, retry } = useRemote(read, REFRESH_MS);
 
@@ -27,7 +25,7 @@ export function ClassFigures({ bot }: { bot: Bot }) {
     <>
       {isLoading && (
         <View role="progressbar" aria-label={t('common.loading')}>
-          <Skeleton height={70} style={styles.unreadFigures} />
+          <Skeleton height={70} />
         </View>
       )}
       {error !== undefined && (
@@ -39,17 +37,13 @@ export function ClassFigures({ bot }: { bot: Bot }) {
       )}
       {stats && (
         <>
-          <View style={styles.figures}>
-            <Card style={styles.figure}>
-              <Figure
-                name={t('lesson.students', { count: stats.students })}
-                value={String(stats.students)}
-              />
-            </Card>
-            <Card style={styles.figure}>
-              <Figure name={t('lesson.average')} value={scoreText(t, stats.averageScore)} />
-            </Card>
-          </View>
+          <FigureTiles>
+            <FigureTile
+              name={t('lesson.students', { count: stats.students })}
+              value={stats.students}
+            />
+            <FigureTile name={t('lesson.average')} value={scoreText(t, stats.averageScore)} />
+          </FigureTiles>
           <ClassQuizzes bot={bot} quizzes={stats.quizzes} />
         </>
       )}

@@ -1,19 +1,17 @@
 import { MIN_STUDENTS_FOR_FIGURES, type QuizStats } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
+import { CardHeading } from '@/components/ui/layout/CardHeading';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useStyles } from './Classwork.styles';
 import { MissedQuestion } from './MissedQuestion';
 
 const SHOWN_AT_FIRST = 3;
 
 export function ClassQuiz({ artefactId, title, students, questions }: QuizStats) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const [showsAll, setShowsAll] = useState(false);
   const edit = (questionIndex?: number) =>
@@ -27,25 +25,17 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
 
   return (
     <Card role="group" aria-label={title}>
-      <View style={styles.spread}>
-        <View style={styles.fill}>
-          <Text role="heading" aria-level={2} variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t(questions ? 'classwork.quizzes.mostMissed' : 'classwork.quizzes.takenBy', {
-              count: students,
-            })}
-          </Text>
-        </View>
-        <Button
-          variant="link"
-          label={t('classwork.editor.edit')}
-          aria-label={t('classwork.quizzes.edit', { title })}
-          onPress={() => edit()}
-          style={styles.link}
-        />
-      </View>
+      <CardHeading
+        title={title}
+        subtitle={t(questions ? 'classwork.quizzes.mostMissed' : 'classwork.quizzes.takenBy', {
+          count: students,
+        })}
+        link={{
+          label: t('classwork.editor.edit'),
+          'aria-label': t('classwork.quizzes.edit', { title }),
+          onPress: () => edit(),
+        }}
+      />
       {notable.length === 0 && (
         <Text variant="small" tone="muted">
           {questions
@@ -62,6 +52,7 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
       ))}
       {foldedCount > 0 && (
         <Button
+          flush
           variant="link"
           aria-expanded={showsAll}
           label={
@@ -70,7 +61,6 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
               : t('classwork.quizzes.showMore', { count: foldedCount })
           }
           onPress={() => setShowsAll(!showsAll)}
-          style={styles.link}
         />
       )}
     </Card>

@@ -1,11 +1,11 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, space, radius }) => ({
-  code: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
+  code: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
   character: {
     flex: 1,
     maxWidth: 48,
-    paddingVertical: 10,
+    paddingVertical: space.sm,
     borderRadius: radius.field,
     backgroundColor: colors.brandTint,
   },
@@ -19,7 +19,4 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  figures: { flexDirection: 'row', gap: space.sm },
-  figure: { flex: 1, paddingVertical: space.md },
-  unreadFigures: { borderRadius: radius.card },
 }));

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { scoreText } from '@/components/Progress/scoreText';
 import { RichText } from '@/components/RichText/RichText';
+import { Bar } from '@/components/ui/content/Bar';
+import { Chevron } from '@/components/ui/content/Chevron';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
-import { useStyles } from './Classwork.styles';
+import { makeStyles, useTheme } from '@/theme';
 
 interface MissedQuestionProps {
   question: QuestionStats;
@@ -16,6 +18,7 @@ interface MissedQuestionProps {
 export function MissedQuestion({ question, onCheck }: MissedQuestionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { index, prompt, missedShare, commonWrongOption, reports } = question;
   const percent = Math.round(missedShare * 100);
 
@@ -29,14 +32,13 @@ export function MissedQuestion({ question, onCheck }: MissedQuestionProps) {
           {scoreText(t, percent)}
         </Text>
       </View>
-      <View
+      <Bar
         accessible
         role="img"
         aria-label={t('classwork.quizzes.missed', { percent })}
-        style={styles.track}
-      >
-        <View style={[styles.track, styles.missed, { width: `${percent}%` }]} />
-      </View>
+        percent={percent}
+        color={colors.wrong}
+      />
       {commonWrongOption !== null && (
         <View style={styles.wrongOption}>
           <Text variant="caption" tone="muted">
@@ -53,9 +55,34 @@ export function MissedQuestion({ question, onCheck }: MissedQuestionProps) {
           <Text variant="captionStrong" tone="streak" style={styles.fill}>
             {t('classwork.quizzes.reports', { count: reports, number: index + 1 })}
           </Text>
-          <Icon name="chevron-forward" size={16} tone="streak" />
+          <Chevron tone="streak" />
         </Touchable>
       )}
     </View>
   );
 }
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  spread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  question: { gap: space.xs },
+  wrongOption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
+  reports: {
+    minHeight: size.target,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.streakTint,
+  },
+}));

@@ -8,7 +8,8 @@ import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
 import { SharedMark } from '@/components/Artefacts/SharedMark';
 import { useIsFromTeacher } from '@/components/Artefacts/useIsFromTeacher';
 import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
-import { Icon } from '@/components/ui/content/Icon';
+import { Badge } from '@/components/ui/content/Badge';
+import { Chevron } from '@/components/ui/content/Chevron';
 import { Text } from '@/components/ui/content/Text';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Touchable } from '@/components/ui/controls/Touchable';
@@ -63,13 +64,9 @@ export const ArtefactRow = memo(function ArtefactRow({
             {artefact.shared && <SharedMark isFromTeacher={isFromTeacher} />}
           </View>
           {artefact.type === 'flashcards' && dueCount > 0 && (
-            <View style={styles.due}>
-              <Text variant="captionStrong" tone="brand">
-                {t('review.due', { count: dueCount })}
-              </Text>
-            </View>
+            <Badge label={t('review.due', { count: dueCount })} />
           )}
-          {isFromTeacher && <Icon name="chevron-forward" size={18} tone="muted" />}
+          {isFromTeacher && <Chevron />}
         </Touchable>
         {!isFromTeacher && (
           <IconButton

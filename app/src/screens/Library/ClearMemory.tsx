@@ -27,11 +27,12 @@ export function ClearMemory({ botId }: { botId: string }) {
   return (
     <>
       <Button
+        flush
         variant="link"
         icon="trash-outline"
         label={t('library.memory.clear')}
         onPress={ask}
-        style={[styles.link, styles.atStart]}
+        style={styles.atStart}
       />
       <ConfirmDialog
         notice={<NeedsServer />}

@@ -1,11 +1,11 @@
 import { MEMORY_EVERY_MESSAGES, type Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/content/Icon';
+import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
+import { CardHeading } from '@/components/ui/layout/CardHeading';
 import { ClearMemory } from './ClearMemory';
 import { useStyles } from './Library.styles';
 import { MemoryForm } from './MemoryForm';
@@ -20,20 +20,11 @@ export function MemoryCard({ bot }: { bot: Bot }) {
   return (
     <>
       <Card>
-        <View style={styles.heading}>
-          <Icon name="sparkles" size={18} tone="brand" />
-          <Text role="heading" aria-level={2} variant="label" style={styles.fill}>
-            {t('library.memory.title')}
-          </Text>
-          {showsMemory && (
-            <Button
-              variant="link"
-              label={t('library.memory.edit')}
-              onPress={edit}
-              style={styles.link}
-            />
-          )}
-        </View>
+        <CardHeading
+          icon="sparkles"
+          title={t('library.memory.title')}
+          link={showsMemory ? { label: t('library.memory.edit'), onPress: edit } : undefined}
+        />
         {isEditing && <MemoryForm bot={bot} onClose={() => setEditing(false)} />}
         {showsMemory && (
           <>
@@ -59,12 +50,7 @@ export function MemoryCard({ bot }: { bot: Bot }) {
           </>
         )}
       </Card>
-      <View style={styles.about}>
-        <Icon name="lock-closed-outline" size={16} tone="muted" />
-        <Text variant="caption" tone="muted" style={styles.fill}>
-          {t('library.memory.about', { messages: MEMORY_EVERY_MESSAGES })}
-        </Text>
-      </View>
+      <PrivacyLine message={t('library.memory.about', { messages: MEMORY_EVERY_MESSAGES })} />
     </>
   );
 }

@@ -2,10 +2,9 @@ import { makeStyles } from '@/theme';
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
-export const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+export const useStyles = makeStyles(({ colors, radius, column, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  share: { ...centred, width: size.target, height: size.target, borderRadius: radius.pill },
 
   unmeasured: { opacity: 0 },
   edges: { position: 'absolute' },
@@ -27,15 +26,9 @@ export const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   outOfSight: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
   paper: { ...centred, backgroundColor: colors.background },
 
-  outline: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    padding: space.gutter,
-    paddingTop: space.xs,
-  },
+  outline: { ...column, padding: space.gutter, paddingTop: space.xs },
   outlineRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginEnd: -space.sm },
-  bullet: { width: 9, height: 9, borderRadius: radius.pill },
+  bullet: { width: space.sm, height: space.sm, borderRadius: radius.pill },
   sublist: {
     marginStart: space.xs,
     paddingStart: space.lg,

@@ -25,9 +25,7 @@ export function PlanCard({ plan, isOwn, isHighlighted }: PlanCardProps) {
         {isOwn && <Badge label={t('plans.yours')} />}
       </View>
       <View>
-        <Text variant="display" style={styles.figure}>
-          {DAILY_AI_CALLS[plan]}
-        </Text>
+        <Text variant="figure">{DAILY_AI_CALLS[plan]}</Text>
         <Text variant="small" tone="muted">
           {t('plans.callsADay')}
         </Text>

@@ -3,9 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineLine } from '@/components/Connection/OfflineLine';
-import { Icon } from '@/components/ui/content/Icon';
-import { Text } from '@/components/ui/content/Text';
-import { Card } from '@/components/ui/layout/Card';
+import { FactsCard } from '@/components/ui/content/FactsCard';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/status/Notice';
@@ -69,19 +67,14 @@ export function PlansScreen() {
         ))}
       </View>
       {!isOnSale && <Notice kind="info" message={t(`plans.operator.${ownPlan}`)} />}
-      <Card>
-        <Text role="heading" aria-level={2} variant="label">
-          {t('plans.everyPlan')}
-        </Text>
-        {ON_EVERY_PLAN.map((benefit) => (
-          <View key={benefit} style={styles.benefit}>
-            <Icon name="checkmark-circle" size={22} tone="right" />
-            <Text variant="small" style={styles.benefitText}>
-              {t(`plans.benefits.${benefit}`)}
-            </Text>
-          </View>
-        ))}
-      </Card>
+      <FactsCard
+        title={t('plans.everyPlan')}
+        iconTone="right"
+        facts={ON_EVERY_PLAN.map((benefit) => ({
+          icon: 'checkmark-circle',
+          text: t(`plans.benefits.${benefit}`),
+        }))}
+      />
     </Screen>
   );
 }

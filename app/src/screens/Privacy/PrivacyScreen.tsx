@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
 import { FactsCard } from '@/components/ui/content/FactsCard';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
-import { Text } from '@/components/ui/content/Text';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 
 /** Opens from Settings, and from Welcome before there is an account. */
 export function PrivacyScreen() {
@@ -38,9 +38,7 @@ export function PrivacyScreen() {
           { icon: 'trash-outline', text: t('privacy.control.deletion') },
         ]}
       />
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('privacy.lessons')}
-      </Text>
+      <SectionHeading title={t('privacy.lessons')} />
       <WhatTeacherSees />
       <PrivacyLine message={t('account.promise')} />
     </Screen>

@@ -3,7 +3,7 @@ import { BotAvatar } from '@/components/Bots/BotAvatar';
 import { ScoreBar } from '@/components/Progress/ScoreBar';
 import { scoreText } from '@/components/Progress/scoreText';
 import { ShortList } from '@/components/Progress/ShortList';
-import { Icon } from '@/components/ui/content/Icon';
+import { Chevron } from '@/components/ui/content/Chevron';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBot } from '@/hooks/useBot';
@@ -23,11 +23,11 @@ function AverageRow({ botId, averageScore, quizzesTaken: count }: BotAverage) {
       feedback="wash"
       aria-label={t('progress.botAverage', { name, count, score: scoreText(t, averageScore) })}
       onPress={() => navigation.navigate('BotProgress', { botId })}
-      style={styles.bot}
+      style={styles.row}
     >
-      <BotAvatar bot={bot} size={36} />
+      <BotAvatar bot={bot} size={40} />
       <ScoreBar name={name} score={averageScore} colour={colour} />
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      <Chevron />
     </Touchable>
   );
 }

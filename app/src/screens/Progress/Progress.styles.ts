@@ -1,6 +1,6 @@
 import { makeStyles } from '@/theme';
 
-export const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useStyles = makeStyles(({ colors, space, radius, row }) => ({
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   streak: { flexGrow: 1, flexShrink: 1 },
   week: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
@@ -17,13 +17,7 @@ export const useStyles = makeStyles(({ colors, space, radius }) => ({
   today: { borderWidth: 2, borderColor: colors.flame },
   studiedToday: { backgroundColor: colors.flame },
   overview: { flexGrow: 1, gap: space.md },
-  bot: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.button,
-  },
+  row,
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.xs },
   // Just under a seventh, so that rounding never wraps a week.
   cell: { width: '14.28%', alignItems: 'center' },

@@ -3,6 +3,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Heading } from '@/components/ui/content/Heading';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
@@ -53,9 +54,9 @@ export function StreakCard() {
     <Card>
       <View style={styles.headline}>
         <Icon name="flame" size={26} tone={current > 0 ? 'flame' : 'muted'} />
-        <Text role="heading" aria-level={2} variant="title" style={styles.streak}>
+        <Heading variant="title" style={styles.streak}>
           {current > 0 ? t('progress.streak', { count: current }) : t('progress.noStreak')}
-        </Text>
+        </Heading>
         {longest > 0 && (
           <Text variant="small" tone="muted">
             {t('progress.longest', { longest })}

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pager } from '@/components/Progress/Pager';
+import { Heading } from '@/components/ui/content/Heading';
 import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { formatDateName, formatMonth, formatWeekdayInitial } from '@/i18n';
@@ -65,9 +66,7 @@ export function StudyCalendar() {
         isLast={month >= monthOf(today)}
         onStep={(way) => setPagedTo(adjacentMonth(month, way))}
       >
-        <Text role="heading" aria-level={2} variant="label">
-          {formatMonth(parseISO(month))}
-        </Text>
+        <Heading>{formatMonth(parseISO(month))}</Heading>
         <Text variant="small" tone="muted">
           {t('progress.daysStudied', { count: studied.length })}
         </Text>

@@ -28,14 +28,14 @@ export function MarkStrip({ marks, total }: MarkStripProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   strip: {
     flexDirection: 'row',
     gap: space.xs,
     paddingHorizontal: space.gutter,
     paddingBottom: space.sm,
   },
-  segment: { flex: 1, height: 6, borderRadius: radius.pill },
+  segment: { flex: 1, height: size.bar, borderRadius: radius.pill },
   open: { backgroundColor: colors.line },
   right: { backgroundColor: colors.right },
   wrong: { backgroundColor: colors.wrong },

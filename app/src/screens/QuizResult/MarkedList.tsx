@@ -1,6 +1,6 @@
 import type { Artefact, Mark } from '@lorefinch/core';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/content/Text';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { MarkedQuestion } from './MarkedQuestion';
 import { useStyles } from './QuizResult.styles';
 
@@ -14,15 +14,13 @@ export function MarkedList({ title, quiz, marks }: MarkedListProps) {
   const styles = useStyles();
   if (marks.length === 0) return null;
   return (
-    <View style={styles.section}>
-      <Text role="heading" aria-level={2} variant="label">
-        {title}
-      </Text>
+    <>
+      <SectionHeading title={title} />
       <View role="list" aria-label={title} style={styles.list}>
         {marks.map((mark) => (
           <MarkedQuestion key={mark.questionIndex} quiz={quiz} mark={mark} />
         ))}
       </View>
-    </View>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { marksOf, type Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { OfflineLine } from '@/components/Connection/OfflineLine';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
-import { Text } from '@/components/ui/content/Text';
+import { Heading } from '@/components/ui/content/Heading';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
 import { Header } from '@/components/ui/layout/Header';
@@ -13,9 +13,8 @@ import { selectArtefactOfType, selectQuizRun } from '@/store/artefacts/artefacts
 import { selectReported } from '@/store/attempts/attemptsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { missedMarks } from '@/store/quiz/outcome';
-import { Figures } from './Figures';
 import { MarkedList } from './MarkedList';
-import { useStyles } from './QuizResult.styles';
+import { ResultFigures } from './ResultFigures';
 import { ScoreRing } from './ScoreRing';
 
 interface ResultProps {
@@ -27,7 +26,6 @@ interface ResultProps {
 
 export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const artefactId = attempt.artefactId ?? '';
   const quiz = useAppSelector((state) => selectArtefactOfType(state, artefactId, 'quiz'));
   const hasRun = useAppSelector((state) => Boolean(selectQuizRun(state, artefactId)));
@@ -46,7 +44,7 @@ export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps)
         </>
       }
       footer={
-        <TapGuard style={styles.buttons}>
+        <TapGuard>
           {missed.length > 0 && (
             <Button
               label={t(hasRun ? 'quiz.result.resume' : 'quiz.result.retry')}
@@ -62,12 +60,12 @@ export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps)
       }
     >
       <ScoreRing attempt={attempt} />
-      <Text role="heading" aria-level={2} variant="title" centered>
+      <Heading variant="title" centered>
         {attempt.score === null
           ? t('quiz.result.allReported')
           : t('quiz.result.missedCount', { count: attempt.total - attempt.correct })}
-      </Text>
-      <Figures attempt={attempt} />
+      </Heading>
+      <ResultFigures attempt={attempt} />
       {quiz ? (
         <>
           {!attempt.questionIndexes && <ShortQuizNotice quiz={quiz} />}

@@ -2,6 +2,7 @@ import type { Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
+import { scoreText } from '@/components/Progress/scoreText';
 import { Text } from '@/components/ui/content/Text';
 import { useTheme } from '@/theme';
 import { useStyles } from './QuizResult.styles';
@@ -25,12 +26,12 @@ export function ScoreRing({ attempt: { correct, total, score } }: { attempt: Att
       {() => (
         <View accessible>
           {score !== null && (
-            <Text variant="display" centered maxFontSizeMultiplier={1} style={styles.fraction}>
+            <Text variant="figure" centered maxFontSizeMultiplier={1}>
               {t('quiz.result.fraction', { correct, total })}
             </Text>
           )}
           <Text variant="small" tone="muted" centered maxFontSizeMultiplier={1.5}>
-            {score === null ? t('quiz.result.noScore') : t('quiz.result.percent', { score })}
+            {score === null ? t('quiz.result.noScore') : scoreText(t, score)}
           </Text>
         </View>
       )}

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { OfflineLine } from '@/components/Connection/OfflineLine';
-import { SittingFigures } from '@/components/Flashcard/SittingFigures';
+import { SittingEnd } from '@/components/Flashcard/SittingEnd';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
-import { EmptyState } from '@/components/ui/status/EmptyState';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDueCount } from '@/hooks/useReviewQuery';
 import type { ReviewSitting } from '@/store/reviews/reviewSitting';
 import { ComingBack } from './ComingBack';
-import { useStyles } from './Review.styles';
 
 interface ReviewEndProps extends Pick<ReviewSitting, 'firstRatings'> {
   onMore: () => void;
@@ -20,14 +17,11 @@ interface ReviewEndProps extends Pick<ReviewSitting, 'firstRatings'> {
 /** After a sitting's last item, or in place of a sitting when nothing is due. */
 export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const count = useDueCount();
   const hasReviewed = firstRatings.size > 0;
   const words = `review.${hasReviewed ? 'end' : 'idle'}.${count > 0 ? 'more' : 'clear'}` as const;
   const leave = () => navigation.goBack();
-
-  useAnnouncement(t(`${words}.title`));
 
   return (
     <Screen
@@ -38,7 +32,7 @@ export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
         </>
       }
       footer={
-        <TapGuard style={styles.buttons}>
+        <TapGuard>
           {count > 0 && (
             <Button variant="tint" label={t('review.more', { count })} onPress={onMore} />
           )}
@@ -46,12 +40,11 @@ export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
         </TapGuard>
       }
     >
-      <EmptyState
-        icon={hasReviewed ? 'checkmark-done' : 'sunny-outline'}
+      <SittingEnd
+        firstRatings={firstRatings}
         title={t(`${words}.title`)}
         message={t(`${words}.message`)}
       />
-      {hasReviewed && <SittingFigures firstRatings={firstRatings} />}
       <ComingBack />
     </Screen>
   );

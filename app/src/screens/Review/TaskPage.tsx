@@ -39,7 +39,7 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
       <Header
         title={bot?.name ?? t('review.title')}
         subtitle={t('review.from', { title: task.source.title })}
-        leading={bot && <BotAvatar bot={bot} size={36} />}
+        leading={bot && <BotAvatar bot={bot} size={40} />}
         backKind="close"
         onBack={() => navigation.goBack()}
       />

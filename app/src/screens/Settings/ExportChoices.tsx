@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
-import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { Notice } from '@/components/ui/status/Notice';
+import { Spinner } from '@/components/ui/status/Spinner';
 import { useAction } from '@/hooks/useAction';
 import { shareFile } from '@/services/sharing';
 import { exportNotes, exportRecords } from '@/store/export/exportThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { outbox } from '@/store/outbox/outboxSlice';
-import { useTheme } from '@/theme';
 
 const EXPORTS = {
   records: {
@@ -28,7 +28,6 @@ const EXPORTS = {
 
 function ExportRow({ kind }: { kind: keyof typeof EXPORTS }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const [isEmpty, setEmpty] = useState(false);
   const { icon, extension, mimeType, read } = EXPORTS[kind];
@@ -48,9 +47,7 @@ function ExportRow({ kind }: { kind: keyof typeof EXPORTS }) {
         title={t(`settings.export.${kind}.title`)}
         subtitle={t(`settings.export.${kind}.about`)}
         aria-busy={isRunning}
-        trailing={
-          isRunning ? <ActivityIndicator aria-hidden color={colors.brandText} /> : undefined
-        }
+        trailing={isRunning ? <Spinner /> : undefined}
         onPress={() => {
           if (!isRunning) run();
         }}

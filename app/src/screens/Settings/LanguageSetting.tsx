@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/content/Icon';
-import { ListCard, ListRow } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
+import { ListRow } from '@/components/ui/layout/ListRow';
 import { LANGUAGES, type LanguageChoice } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { languageChosen, selectLanguageChoice } from '@/store/preferences/preferencesSlice';

@@ -10,7 +10,7 @@ export const useStyles = makeStyles(({ space }) => ({
     gap: space.xs,
     paddingVertical: space.lg,
   },
-  name: { marginTop: space.md, fontSize: 30, lineHeight: 40 },
+  name: { marginTop: space.md },
   privacy: { alignSelf: 'center', marginVertical: -space.sm },
   forgot: { alignSelf: 'flex-end', margin: -space.sm },
 }));

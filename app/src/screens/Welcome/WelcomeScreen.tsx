@@ -44,7 +44,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
       <FadeIn style={styles.main}>
         <View style={[styles.hero, isRoomy && { minHeight: height * HERO_SHARE_OF_HEIGHT }]}>
           <Mark size={isRoomy ? 88 : 48} />
-          <Text role="heading" variant="display" style={styles.name}>
+          <Text role="heading" variant="wordmark" style={styles.name}>
             {t('common.appName')}
           </Text>
           <Text tone="muted" centered>

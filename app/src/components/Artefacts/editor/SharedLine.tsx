@@ -16,17 +16,16 @@ export function SharedLine({ artefact }: { artefact: Artefact }) {
     <Card style={styles.line}>
       <SharedMark />
       <Button
+        flush
         variant="link"
         label={t('classwork.stopSharing')}
         loading={stopping.isRunning}
         onPress={stopping.run}
-        style={styles.link}
       />
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(() => ({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  link: { marginHorizontal: -space.sm, marginVertical: -space.md },
 }));

@@ -35,7 +35,7 @@ export function CodeBlock({ language, source }: CodeProps) {
         />
       </View>
       <Sideways>
-        <Text variant="small" style={styles.code}>
+        <Text variant="code" style={styles.code}>
           {language ? <Highlighted language={language} source={source} /> : source}
         </Text>
       </Sideways>

@@ -2,11 +2,17 @@ import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from './Text';
 
-export function Badge({ label }: { label: string }) {
+interface BadgeProps {
+  label: string;
+  /** Grey, to stand back from the badges near it. */
+  quiet?: boolean;
+}
+
+export function Badge({ label, quiet }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
-      <Text variant="captionStrong" tone="brand">
+    <View style={[styles.badge, quiet && styles.quiet]}>
+      <Text variant="captionStrong" tone={quiet ? 'muted' : 'brand'}>
         {label}
       </Text>
     </View>
@@ -15,9 +21,11 @@ export function Badge({ label }: { label: string }) {
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   badge: {
+    alignSelf: 'center',
     paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingVertical: space.xxs,
     borderRadius: radius.small,
     backgroundColor: colors.brandTint,
   },
+  quiet: { backgroundColor: colors.inset },
 }));

@@ -1,27 +1,32 @@
 import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { makeStyles, type Tone } from '@/theme';
 import { Card } from '../layout/Card';
+import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface FactsCardProps {
   title: string;
-  facts: { icon: IconName; text: string }[];
+  facts: { icon: IconName; text: string; detail?: string }[];
+  iconTone?: Tone;
 }
 
-export function FactsCard({ title, facts }: FactsCardProps) {
+export function FactsCard({ title, facts, iconTone = 'brand' }: FactsCardProps) {
   const styles = useStyles();
   return (
     <Card>
-      <Text role="heading" aria-level={2} variant="label">
-        {title}
-      </Text>
-      {facts.map(({ icon, text }) => (
-        <View key={text} style={styles.fact}>
-          <Icon name={icon} tone="brand" />
+      <Heading>{title}</Heading>
+      {facts.map(({ icon, text, detail }) => (
+        <View key={text} accessible style={styles.fact}>
+          <Icon name={icon} tone={iconTone} />
           <Text variant="small" style={styles.text}>
             {text}
           </Text>
+          {detail !== undefined && (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          )}
         </View>
       ))}
     </Card>

@@ -20,8 +20,8 @@ const useStyles = makeStyles(({ space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
+    gap: space.sm,
+    padding: space.sm,
   },
   message: { flexShrink: 1 },
 }));

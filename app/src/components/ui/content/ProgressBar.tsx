@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { Bar } from './Bar';
 
 interface ProgressBarProps {
   /** What a screen reader calls the bar. */
@@ -9,30 +8,16 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, value, max }: ProgressBarProps) {
-  const styles = useStyles();
   const shown = Math.min(value, max);
   return (
-    <View
+    <Bar
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={shown}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { flexGrow: shown }]} />
-      <View style={{ flexGrow: max - shown }} />
-    </View>
+      percent={max > 0 ? (100 * shown) / max : 0}
+    />
   );
 }
-
-const useStyles = makeStyles(({ colors, radius }) => ({
-  track: {
-    height: 6,
-    flexDirection: 'row',
-    borderRadius: radius.pill,
-    backgroundColor: colors.line,
-  },
-  fill: { borderRadius: radius.pill, backgroundColor: colors.brandText },
-}));

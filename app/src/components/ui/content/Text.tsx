@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles, useToneStyles, type TextVariant, type Tone } from '@/theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;

@@ -1,8 +1,8 @@
-import { ActivityIndicator } from 'react-native';
-import { makeStyles, radius, toneColor, useTheme, type Tone } from '@/theme';
+import { makeStyles, radius, type Tone } from '@/theme';
 import { BrandGradient } from '../content/BrandGradient';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
+import { Spinner } from '../status/Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const TONES = {
@@ -12,11 +12,13 @@ const TONES = {
   link: 'brand',
 } as const satisfies Record<string, Tone>;
 
-interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'feedback'> {
   label: string;
   variant?: keyof typeof TONES;
   /** A pill, for an action inside a card or a row. */
   small?: boolean;
+  /** A link's words line up with the text around it, while its larger target reaches past that. */
+  flush?: boolean;
   icon?: IconName;
   /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
   loading?: boolean;
@@ -26,6 +28,7 @@ export function Button({
   label,
   variant = 'gradient',
   small = variant === 'link',
+  flush,
   icon,
   loading = false,
   onPress,
@@ -33,7 +36,6 @@ export function Button({
   ...props
 }: ButtonProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const tone = TONES[variant];
   const borderRadius = small ? radius.pill : radius.button;
 
@@ -47,12 +49,13 @@ export function Button({
         small && styles.small,
         { borderRadius },
         styles[variant],
+        flush && styles.flush,
         props.disabled && styles.disabled,
         style,
       ]}
     >
       {variant === 'gradient' && <BrandGradient borderRadius={borderRadius} />}
-      {loading && <ActivityIndicator aria-hidden color={toneColor(colors, tone)} />}
+      {loading && <Spinner tone={tone} />}
       {icon && !loading && <Icon name={icon} size={18} tone={tone} />}
       <Text variant={small ? 'label' : 'bodyStrong'} tone={tone} centered style={styles.label}>
         {label}
@@ -61,9 +64,9 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size }) => ({
+const useStyles = makeStyles(({ colors, space, size, disabled }) => ({
   button: {
-    minHeight: 52,
+    minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -76,6 +79,7 @@ const useStyles = makeStyles(({ colors, space, size }) => ({
   tint: { backgroundColor: colors.brandTint },
   danger: { backgroundColor: colors.danger },
   link: { paddingHorizontal: space.sm },
-  disabled: { opacity: 0.45 },
+  flush: { marginHorizontal: -space.sm, marginVertical: -space.md },
+  disabled,
   label: { flexShrink: 1 },
 }));

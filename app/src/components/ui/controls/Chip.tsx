@@ -40,20 +40,18 @@ export function Chip({ label, icon, selected, quiet, style, ...props }: ChipProp
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size, outlined, disabled }) => ({
   chip: {
+    ...outlined,
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
   quiet: { paddingHorizontal: space.md, backgroundColor: 'transparent' },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
-  disabled: { opacity: 0.45 },
+  disabled,
   label: { flexShrink: 1 },
 }));

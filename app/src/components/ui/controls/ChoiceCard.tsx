@@ -14,14 +14,8 @@ export function ChoiceCard({ chosen, style, ...props }: TouchableProps & { chose
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  card: {
-    padding: space.md,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+const useStyles = makeStyles(({ colors, space, radius, outlined }) => ({
+  card: { ...outlined, padding: space.md, borderRadius: radius.button },
   chosen: {
     borderColor: colors.brandText,
     boxShadow: `inset 0 0 0 1px ${colors.brandText}`,

@@ -1,5 +1,6 @@
 import { makeStyles, type Tone } from '@/theme';
 import { Icon, type IconName } from '../content/Icon';
+import { Spinner } from '../status/Spinner';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
@@ -9,23 +10,36 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** The icon's size. The target is always large enough for a thumb. */
   size?: number;
   tone?: Tone;
+  /** Shows a spinner and ignores presses, but keeps the keyboard's focus. */
+  loading?: boolean;
 }
 
-export function IconButton({ icon, label, size = 24, tone, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  size = 24,
+  tone,
+  loading,
+  onPress,
+  style,
+  ...props
+}: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
       feedback="wash"
       {...props}
       aria-label={label}
+      aria-busy={loading}
+      onPress={loading ? undefined : onPress}
       style={[styles.button, props.disabled && styles.disabled, style]}
     >
-      <Icon name={icon} size={size} tone={tone} />
+      {loading ? <Spinner /> : <Icon name={icon} size={size} tone={tone} />}
     </Touchable>
   );
 }
 
-const useStyles = makeStyles(({ size, radius }) => ({
+const useStyles = makeStyles(({ size, radius, disabled }) => ({
   button: {
     width: size.target,
     height: size.target,
@@ -33,5 +47,5 @@ const useStyles = makeStyles(({ size, radius }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  disabled: { opacity: 0.45 },
+  disabled,
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
-import { RowDivider } from './ListRow';
+import { RowDivider } from './ListCard';
 
 interface CardSliceProps {
   isFirst: boolean;

@@ -1,12 +1,15 @@
-import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { makeStyles } from '@/theme';
+import { Chevron } from '../content/Chevron';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
-import { Card } from './Card';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-expanded' | 'onPress'> {
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-busy' | 'aria-checked' | 'aria-expanded' | 'onPress'
+> {
   title: string;
   subtitle?: string;
   /** The present value of a setting. */
@@ -26,7 +29,7 @@ export function ListRow({
   leading,
   destructive,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={16} tone="muted" />,
+  trailing = onPress && <Chevron />,
   ...control
 }: ListRowProps) {
   const styles = useStyles();
@@ -64,38 +67,9 @@ export function ListRow({
   );
 }
 
-export function RowDivider() {
-  const styles = useStyles();
-  return <View style={styles.divider} />;
-}
-
-/** A card of rows, with a line between each two. */
-export function ListCard({ children, ...props }: Omit<ViewProps, 'style'>) {
-  const styles = useStyles();
-  return (
-    <Card {...props} style={styles.card}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <>
-          {index > 0 && <RowDivider />}
-          {row}
-        </>
-      ))}
-    </Card>
-  );
-}
-
-const useStyles = makeStyles(({ colors, space, radius }) => ({
-  card: { gap: 0, padding: space.xs },
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.button,
-  },
+const useStyles = makeStyles(({ row }) => ({
+  row,
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   value: { flex: 1, textAlign: 'right' },
-  divider: { height: 1, marginHorizontal: space.md, backgroundColor: colors.line },
 }));

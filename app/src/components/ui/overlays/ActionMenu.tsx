@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAfterDismissal } from '@/hooks/useAfterDismissal';
 import type { IconName } from '../content/Icon';
-import { ListCard, ListRow } from '../layout/ListRow';
+import { ListCard } from '../layout/ListCard';
+import { ListRow } from '../layout/ListRow';
 import { Dialog } from './Dialog';
 
 export interface MenuAction {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '@/hooks/useIsWide';
 import { makeStyles, space } from '@/theme';
-import { Text } from '../content/Text';
+import { Heading } from '../content/Heading';
 import { IconButton } from '../controls/IconButton';
 import { FadeIn } from '../motion/FadeIn';
 import { Overlay } from './Overlay';
@@ -49,9 +49,9 @@ export function Dialog({
     >
       <FadeIn style={[styles.panel, styles[kind], isDocked && styles.docked, tall && styles.tall]}>
         <View style={styles.titleRow}>
-          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+          <Heading variant="heading" style={styles.title}>
             {title}
-          </Text>
+          </Heading>
           {kind === 'sheet' && (
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
+import { Heading } from '../content/Heading';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { FadeIn } from '../motion/FadeIn';
@@ -29,9 +30,9 @@ export function EmptyState({ icon, title, message, compact, children }: EmptySta
         icon
       )}
       <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant="title" centered>
+        <Heading variant="title" centered>
           {title}
-        </Text>
+        </Heading>
         <Text variant="small" tone="muted" centered>
           {message}
         </Text>

@@ -1,15 +1,15 @@
 import { QUESTION_COUNT } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/content/ProgressBar';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
+import { Spinner } from '@/components/ui/status/Spinner';
 import { useCached } from '@/hooks/useCached';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
 import type { Exchange } from '@/store/chat/exchanges';
 import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useTheme } from '@/theme';
 import { useStyles } from './ArtefactCard.styles';
 import { CardLine } from './CardLine';
 import { ReadyLine } from './ReadyLine';
@@ -18,7 +18,6 @@ import { ReadyLine } from './ReadyLine';
 export function ArtefactCard({ botId, state, request, artefactId }: Exchange & { botId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { phase, retry } = useCached('artefact', artefactId);
   const artefact = useAppSelector((store) => selectArtefact(store, artefactId ?? ''));
@@ -63,7 +62,7 @@ export function ArtefactCard({ botId, state, request, artefactId }: Exchange & {
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <CardLine type={type} title={title} detail={detail} faded={!isBuilding}>
-        {isBuilding && <ActivityIndicator aria-label={detail} color={colors.brandText} />}
+        {isBuilding && <Spinner label={detail} />}
         {stop}
         {phase === 'failed' && (
           <Button variant="link" label={t('common.tryAgain')} onPress={retry} />

@@ -2,6 +2,7 @@ import type { Artefact } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { artefactFacts } from '@/components/Artefacts/artefactFacts';
 import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
+import { scoreText } from '@/components/Progress/scoreText';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -49,9 +50,7 @@ function QuizLine({ quiz, onOpen }: { quiz: Artefact; onOpen: () => void }) {
             small
             variant="tint"
             label={
-              attempt.score === null
-                ? t('artefacts.card.result')
-                : t('artefacts.card.score', { score: attempt.score })
+              attempt.score === null ? t('artefacts.card.result') : scoreText(t, attempt.score)
             }
             onPress={() => navigation.navigate('QuizResult', { attemptId: attempt.id })}
           />

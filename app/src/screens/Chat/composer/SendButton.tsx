@@ -37,7 +37,7 @@ export function SendButton({ botId, isReplying, canSend, onSend }: SendButtonPro
       aria-label={t(isReplying ? 'chat.stop' : 'chat.send')}
       disabled={disabled}
       onPress={() => (isReplying ? dispatch(stopReply(botId)) : onSend())}
-      style={[styles.action, !isReplying && disabled && styles.idle]}
+      style={[styles.action, !isReplying && disabled && styles.disabled]}
     >
       <BrandGradient borderRadius={radius.pill} />
       <Icon name={isReplying ? 'stop' : 'arrow-up'} size={isReplying ? 18 : 22} tone="onBrand" />
@@ -45,7 +45,7 @@ export function SendButton({ botId, isReplying, canSend, onSend }: SendButtonPro
   );
 }
 
-const useStyles = makeStyles(({ size }) => ({
+const useStyles = makeStyles(({ size, disabled }) => ({
   action: {
     width: size.target,
     height: size.target,
@@ -53,5 +53,5 @@ const useStyles = makeStyles(({ size }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  idle: { opacity: 0.55 },
+  disabled,
 }));

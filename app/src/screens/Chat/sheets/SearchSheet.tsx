@@ -6,7 +6,7 @@ import { replyWords } from '@/components/RichText/plainText';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { SearchField } from '@/components/ui/fields/SearchField';
-import { ListCard } from '@/components/ui/layout/ListRow';
+import { ListCard } from '@/components/ui/layout/ListCard';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { Notice } from '@/components/ui/status/Notice';
 import { failureText, formatWhen, messageText } from '@/i18n';

@@ -1,69 +1,42 @@
-import { BOT_STYLES, type Bot, type BotStyle } from '@lorefinch/core';
+import type { Bot, BotStyle } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleChoices } from '@/components/Bots/StyleChoices';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
-import { Text } from '@/components/ui/content/Text';
-import { ChoiceCard } from '@/components/ui/controls/ChoiceCard';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { Notice } from '@/components/ui/status/Notice';
+import { useAction } from '@/hooks/useAction';
 import { useToast } from '@/hooks/useToast';
-import { failureText } from '@/i18n';
-import { toFailure, type FailureCode } from '@/services/failure';
 import { updateBot } from '@/store/bots/botsThunks';
 import { useAppDispatch } from '@/store/hooks';
-import { makeStyles } from '@/theme';
 
 export function StyleChooser({ bot, onClose }: { bot: Bot; onClose: () => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [{ saving, failure }, setChange] = useState<{ saving?: BotStyle; failure?: FailureCode }>(
-    {},
-  );
+  const [wanted, setWanted] = useState(bot.style);
 
-  const choose = async (style: BotStyle) => {
-    if (saving) return;
-    if (style === bot.style) {
-      onClose();
-      return;
-    }
-    setChange({ saving: style });
-    try {
+  const change = useAction(async (style: BotStyle) => {
+    setWanted(style);
+    if (style !== bot.style) {
       await dispatch(updateBot(bot.id, { style }));
       showToast({ message: t('chat.styleChanged', { style: t(`bots.styles.${style}.name`) }) });
-      onClose();
-    } catch (error) {
-      setChange({ failure: toFailure(error).code });
     }
-  };
+    onClose();
+  });
 
   return (
     <Dialog visible title={t('chat.changeStyle')} onClose={onClose}>
       <NeedsServer />
-      <Notice message={failure && failureText(failure)} />
-      <View
-        role="radiogroup"
-        aria-label={t('chat.changeStyle')}
-        aria-busy={saving !== undefined}
-        style={styles.choices}
-      >
-        {BOT_STYLES.map((style) => (
-          <ChoiceCard
-            key={style}
-            chosen={style === (saving ?? bot.style)}
-            onPress={() => void choose(style)}
-          >
-            <Text variant="label">{t(`bots.styles.${style}.name`)}</Text>
-            <Text variant="caption" tone="muted">
-              {t(`bots.styles.${style}.hint`)}
-            </Text>
-          </ChoiceCard>
-        ))}
-      </View>
+      <Notice message={change.error} />
+      <StyleChoices
+        label={t('chat.changeStyle')}
+        value={change.isRunning ? wanted : bot.style}
+        isBusy={change.isRunning}
+        onChange={(style) => {
+          if (!change.isRunning) change.run(style);
+        }}
+      />
     </Dialog>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({ choices: { gap: space.sm } }));

@@ -57,9 +57,10 @@ export function Citations({ citations, opened, onOpen }: CitationsProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size, outlined }) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
   source: {
+    ...outlined,
     maxWidth: '100%',
     minHeight: size.target,
     flexDirection: 'row',
@@ -67,14 +68,11 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
   number: {
     minWidth: 22,
     flexShrink: 0,
-    padding: 2,
+    padding: space.xxs,
     overflow: 'hidden',
     borderRadius: radius.pill,
     backgroundColor: colors.brandTint,

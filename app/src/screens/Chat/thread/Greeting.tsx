@@ -48,21 +48,10 @@ export function Greeting({ bot }: { bot: Bot }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space, outlined, row, disabled }) => ({
   avatar: { alignItems: 'center', paddingTop: space.xxl, paddingBottom: space.md },
   words: { alignSelf: 'stretch', maxWidth: '100%' },
-  opener: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  disabled: { opacity: 0.45 },
+  opener: { ...row, ...outlined, paddingHorizontal: space.lg },
+  disabled,
   openerText: { flex: 1 },
 }));

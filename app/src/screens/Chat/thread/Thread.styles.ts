@@ -3,7 +3,11 @@ import { makeStyles } from '@/theme';
 export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   thread: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
   fill: { flex: 1 },
-  row: { paddingHorizontal: space.gutter, paddingVertical: 6, borderRadius: radius.field },
+  row: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md / 2,
+    borderRadius: radius.field,
+  },
   highlighted: { backgroundColor: colors.streakTint },
   actions: {
     flexDirection: 'row',
@@ -14,7 +18,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   buttonRow: { minHeight: size.target },
   followUps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
   holdable: { cursor: 'auto' },
-  bubble: { paddingHorizontal: space.lg, paddingVertical: 10, borderRadius: radius.card },
+  bubble: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius.card },
   own: {
     alignSelf: 'flex-end',
     maxWidth: '85%',
@@ -25,7 +29,6 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   reply: {
     alignSelf: 'flex-start',
     maxWidth: '96%',
-    paddingVertical: space.md,
     borderTopStartRadius: space.xs,
     backgroundColor: colors.card,
   },

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/content/Text';
+import { Heading } from '@/components/ui/content/Heading';
 import { formatDay } from '@/i18n';
 import { useAppSelector } from '@/store/hooks';
 import { ArtefactCard } from '../artefacts/ArtefactCard';
@@ -43,8 +43,8 @@ function DayHeading({ instant }: { instant: string }) {
   // From the store, so that "Today" turns into "Yesterday" at midnight.
   const today = useAppSelector((state) => state.usage.deviceDay);
   return (
-    <Text role="heading" aria-level={2} variant="caption" tone="muted" centered>
+    <Heading variant="caption" tone="muted" centered>
       {formatDay(instant, parseISO(today))}
-    </Text>
+    </Heading>
   );
 }
