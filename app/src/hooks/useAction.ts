@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { failureText } from '@/i18n';
-import { toFailure } from '@/services/failure';
+import { errorText } from '@/i18n/errorText';
 
 /** Tracks something that a button starts and that may fail. A form has `useSubmit` instead. */
 export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
@@ -12,7 +11,7 @@ export function useAction<Args extends unknown[]>(action: (...args: Args) => Pro
     clearError();
     setRunning(true);
     action(...args)
-      .catch((cause: unknown) => setError(failureText(toFailure(cause).code)))
+      .catch((cause: unknown) => setError(errorText(cause)))
       .finally(() => setRunning(false));
   };
 

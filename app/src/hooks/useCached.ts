@@ -1,10 +1,15 @@
 import { useCallback, useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { readFromCache } from '@/store/readings/readFromCache';
-import { selectReadingPhase, type Scope } from '@/store/readings/readingsSlice';
+import { selectReadingPhase, type ReadingPhase, type Scope } from '@/store/readings/readingsSlice';
+
+export interface CacheReading {
+  phase: ReadingPhase;
+  retry: () => void;
+}
 
 /** Brings a part of the cache into the store. Until it is `read`, selectors may lack some of it. */
-export function useCached(scope: Scope, id: string | null | undefined) {
+export function useCached(scope: Scope, id: string | null | undefined): CacheReading {
   const dispatch = useAppDispatch();
   const phase = useAppSelector((state) =>
     id ? (selectReadingPhase(state, scope, id) ?? 'reading') : 'read',

@@ -1,4 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useAppNavigation } from './useAppNavigation';
 import { useUnloadWarning } from './useUnloadWarning';
@@ -6,21 +6,24 @@ import { useUnloadWarning } from './useUnloadWarning';
 /** Holds up every way of leaving a screen with unsaved changes, so that the user can be asked. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useAppNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction>();
+  const [held, setHeld] = useState<{ leave: () => void }>();
   const isReleased = useRef(false);
 
   useUnloadWarning(hasChanges);
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isReleased.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
+    const leave = () => navigation.dispatch(data.action);
+    if (isReleased.current) leave();
+    else setHeld({ leave });
   });
 
   return {
-    isAsking: heldAction !== undefined,
-    stay: () => setHeldAction(undefined),
+    isAsking: held !== undefined,
+    /** Guards a way out that is no navigation, such as a form's Cancel. */
+    askBefore: (leave: () => void) => (hasChanges ? setHeld({ leave }) : leave()),
+    stay: () => setHeld(undefined),
     leave: () => {
-      setHeldAction(undefined);
-      if (heldAction) navigation.dispatch(heldAction);
+      setHeld(undefined);
+      held?.leave();
     },
     /** Lets the screen go unasked, once its changes are saved. */
     release: () => {

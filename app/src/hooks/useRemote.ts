@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { failureText } from '@/i18n';
-import { toFailure } from '@/services/failure';
+import { errorText } from '@/i18n/errorText';
 import type { AsyncThunk } from '@/store/context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectIsOffline } from '@/store/sync/syncSlice';
@@ -29,7 +28,7 @@ export function useRemote<Data>(read: () => AsyncThunk<Data>, refreshMs?: number
     dispatch(read()).then(
       (data) => isCurrent && setOutcome({ read, data }),
       (cause: unknown) => {
-        const error = failureText(toFailure(cause).code);
+        const error = errorText(cause);
         if (isCurrent) setOutcome((last) => ({ ...(last?.read === read && last), read, error }));
       },
     );

@@ -37,3 +37,5 @@ export function useSubmit<Values extends FieldValues, Output>(
 
   return { submit, isSubmitting, error: errors.root?.message };
 }
+
+export type Submission = ReturnType<typeof useSubmit>;

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useHasBeen } from '@/hooks/useHasBeen';
 import { FirstSignInScreen } from '@/screens/FirstSignIn/FirstSignInScreen';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';
@@ -11,8 +12,7 @@ export function RootNavigator() {
   const isSignedIn = useAppSelector((state) => selectUser(state) !== null);
   const isOnboarded = useAppSelector((state) => selectUser(state)?.onboarded);
   const hasExpired = useAppSelector(selectExpiredEmail) !== null;
-  const [wasSignedIn, setWasSignedIn] = useState(isSignedIn);
-  if (isSignedIn && !wasSignedIn) setWasSignedIn(true);
+  const wasSignedIn = useHasBeen(isSignedIn);
 
   const store = useAppStore();
   useEffect(() => store.dispatch(watchReminder(store)), [store]);

@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/controls/Button';
 import { Screen } from '@/components/ui/layout/Screen';
 import { lazyComponent, type StandbyProps } from '@/components/ui/lazy/lazyComponent';
-import { EmptyState } from '@/components/ui/status/EmptyState';
+import { FailedState } from '@/components/ui/status/FailedState';
 import { LoadingScreen } from '@/components/ui/status/LoadingScreen';
 import { failureText } from '@/i18n';
 
@@ -12,13 +11,12 @@ function ScreenStandby({ hasFailed, onRetry }: StandbyProps) {
   if (!hasFailed) return <LoadingScreen />;
   return (
     <Screen>
-      <EmptyState
+      <FailedState
         icon="cloud-offline-outline"
         title={t('startUp.screenFailed')}
         message={failureText('network')}
-      >
-        <Button small label={t('common.tryAgain')} onPress={onRetry} />
-      </EmptyState>
+        onRetry={onRetry}
+      />
     </Screen>
   );
 }

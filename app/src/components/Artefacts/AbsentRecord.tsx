@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { AbsenceGate } from '@/components/Connection/AbsenceGate';
 import { Button } from '@/components/ui/controls/Button';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/status/EmptyState';
 import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { ReadingPhase } from '@/store/readings/readingsSlice';
+import type { CacheReading } from '@/hooks/useCached';
 import { makeStyles } from '@/theme';
 
 /** The screen of an artefact or attempt that is still being read, couldn't be, or is gone. */
-export function AbsentRecord({ phase, retry }: { phase: ReadingPhase; retry: () => void }) {
+export function AbsentRecord(reading: CacheReading) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -19,37 +19,21 @@ export function AbsentRecord({ phase, retry }: { phase: ReadingPhase; retry: () 
   const skeleton = (
     <View style={styles.skeleton}>
       <Skeleton width="60%" height={28} />
-      <Skeleton width="100%" height={220} />
+      <Skeleton height={220} />
     </View>
   );
 
   return (
     <Screen header={<Header title={t('common.appName')} onBack={goBack} />}>
-      {phase === 'reading' && (
-        <View role="progressbar" aria-label={t('common.loading')}>
-          {skeleton}
-        </View>
-      )}
-      {phase === 'failed' && (
+      <AbsenceGate reading={reading} skeleton={skeleton} failureTitle={t('artefacts.unread')}>
         <EmptyState
-          icon="alert-circle-outline"
-          title={t('artefacts.unread.title')}
-          message={t('artefacts.unread.message')}
+          icon="help-circle-outline"
+          title={t('artefacts.missing.title')}
+          message={t('artefacts.missing.message')}
         >
-          <Button small label={t('common.tryAgain')} onPress={retry} />
+          <Button small label={t('artefacts.missing.leave')} onPress={goBack} />
         </EmptyState>
-      )}
-      {phase === 'read' && (
-        <FirstSyncGate skeleton={skeleton} failureTitle={t('artefacts.unread.title')}>
-          <EmptyState
-            icon="help-circle-outline"
-            title={t('artefacts.missing.title')}
-            message={t('artefacts.missing.message')}
-          >
-            <Button small label={t('artefacts.missing.leave')} onPress={goBack} />
-          </EmptyState>
-        </FirstSyncGate>
-      )}
+      </AbsenceGate>
     </Screen>
   );
 }

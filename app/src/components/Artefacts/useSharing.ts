@@ -2,8 +2,7 @@ import type { Artefact } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { useBot } from '@/hooks/useBot';
 import { useToast } from '@/hooks/useToast';
-import { failureText } from '@/i18n';
-import { toFailure } from '@/services/failure';
+import { errorText } from '@/i18n/errorText';
 import { setShared } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -20,7 +19,7 @@ export function useSharing({ id, botId, type, shared, building }: Artefact) {
       await dispatch(setShared(artefactId, shares));
       showToast({ message });
     } catch (error) {
-      const reason = failureText(toFailure(error).code);
+      const reason = errorText(error);
       showToast({
         message: t(shares ? 'classwork.notShared' : 'classwork.stillShared', { reason }),
       });

@@ -1,11 +1,10 @@
 import type { Bot } from '@lorefinch/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
 import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
-import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useToast } from '@/hooks/useToast';
 import { deleteBot } from '@/store/bots/botsThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -28,17 +27,15 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const [isConfirming, setConfirming] = useState(false);
   const { id: botId, readOnly: isMember } = bot;
-  const deletionWarning = useDeletionWarning(bot, isConfirming && !isMember);
   const wording = isMember ? 'join.leaving' : 'bots.deletion';
 
-  const removal = useAction(async () => {
+  const removal = useConfirmation(async () => {
     await dispatch(isMember ? leaveLesson(botId) : deleteBot(botId));
-    setConfirming(false);
     showToast({ message: t(`${wording}.done`) });
     onDeleted?.();
   });
+  const deletionWarning = useDeletionWarning(bot, removal.dialog.visible && !isMember);
 
   const openLesson: MenuAction = {
     label: t('lesson.open'),
@@ -58,10 +55,7 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
       label: t(isMember ? 'join.leave' : 'bots.delete'),
       icon: isMember ? 'exit-outline' : 'trash-outline',
       destructive: true,
-      onPress: () => {
-        removal.clearError();
-        setConfirming(true);
-      },
+      onPress: removal.ask,
     },
   ];
 
@@ -69,15 +63,11 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
     <>
       <ActionMenu visible={visible} title={bot.name} actions={actions} onClose={onClose} />
       <ConfirmDialog
+        {...removal.dialog}
         notice={<NeedsServer />}
-        visible={isConfirming}
         title={t(`${wording}.title`, { name: bot.name })}
         message={isMember ? t('join.leaving.message') : deletionWarning}
         confirmLabel={t(`${wording}.confirm`)}
-        loading={removal.isRunning}
-        error={removal.error}
-        onConfirm={removal.run}
-        onCancel={() => setConfirming(false)}
       />
     </>
   );

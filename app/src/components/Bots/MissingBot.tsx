@@ -5,10 +5,11 @@ import { Button } from '@/components/ui/controls/Button';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/status/EmptyState';
+import { CardSkeleton } from '@/components/ui/status/Skeleton';
 import { useGoHome } from '@/hooks/useAppNavigation';
 
 /** A link can name a bot that this device has yet to sync, or one that is gone. */
-export function MissingBot({ skeleton }: { skeleton: ReactNode }) {
+export function MissingBot({ skeleton = <CardSkeleton /> }: { skeleton?: ReactNode }) {
   const { t } = useTranslation();
   const goHome = useGoHome();
 

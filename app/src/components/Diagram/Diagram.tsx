@@ -1,31 +1,16 @@
 import { diagramLines, parseDiagram } from '@lorefinch/core';
-import { memo, use, useEffect, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
-import { IsLayingOutContext } from '@/components/ui/lazy/lazyModule';
+import { lazyModule } from '@/components/ui/lazy/lazyModule';
 import { makeStyles } from '@/theme';
 import { Figure } from './Figure';
 import { outlineOf } from './outline';
 import { OutlineList } from './OutlineList';
 
-const importDagre = () => import('@dagrejs/dagre');
-let loaded: Awaited<ReturnType<typeof importDagre>> | undefined;
-
-/** The web fetches the layout library on first use, and again for the next diagram if that fails. */
-function useDagre() {
-  const [outcome, setOutcome] = useState<typeof loaded | 'failed'>(loaded);
-  const isLayingOut = use(IsLayingOutContext);
-  useEffect(() => {
-    if (outcome ?? isLayingOut) return;
-    importDagre().then(
-      (module) => setOutcome((loaded = module)),
-      () => setOutcome('failed'),
-    );
-  }, [outcome, isLayingOut]);
-  return outcome;
-}
+const useDagre = lazyModule(() => import('@dagrejs/dagre'));
 
 interface DiagramProps {
   /** The inside of a fenced `mermaid` block. */
@@ -37,7 +22,7 @@ interface DiagramProps {
 export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dagre = useDagre();
+  const { module: dagre, hasFailed } = useDagre();
   const [width, setWidth] = useState(0);
   const diagram = useMemo(
     () => (streaming ? undefined : parseDiagram(source)),
@@ -48,7 +33,7 @@ export const Diagram = memo(function Diagram({ source, streaming }: DiagramProps
     return <OutlineList items={diagramLines(source).map((text) => ({ text }))} />;
   const outline = diagram ? outlineOf(diagram) : [];
   const asText = <OutlineList items={outline} />;
-  if (dagre === 'failed') return asText;
+  if (hasFailed) return asText;
 
   return (
     // A screen that is covered by another reports no width.

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Badge } from '@/components/ui/content/Badge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
 import { useStyles } from './Flashcard.styles';
 
@@ -24,7 +24,7 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
   const wordsRef = useRef<View>(null);
   const side = t(isFlipped ? 'flashcards.answer' : 'flashcards.question');
   const text = isFlipped ? back : front;
-  const words = useMemo(() => plainText(text, { inline: true }), [text]);
+  const words = useMemo(() => phraseWords(text), [text]);
   const isHeadline = words.length <= HEADLINE_LENGTH;
 
   useAnnouncement(words);

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/content/Text';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Card } from '@/components/ui/layout/Card';
 import { useBot } from '@/hooks/useBot';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { formatDay } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { FoldedText } from './FoldedText';
@@ -23,7 +24,7 @@ export const NoteCard = memo(function NoteCard({ note, namesBot, onMenu }: NoteC
   const origin = namesBot
     ? (bot?.name ?? t(note.botId ? 'notes.fromLeftLesson' : 'notes.fromDeletedBot'))
     : note.messageId && t('notes.fromReply');
-  const day = formatDay(note.createdAt);
+  const day = formatDay(note.createdAt, useDeviceDate());
 
   return (
     <Card role="listitem" style={styles.card}>

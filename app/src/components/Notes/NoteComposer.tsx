@@ -1,16 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTH, notePatchSchema } from '@lorefinch/core';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
+import { Input } from '@/components/ui/fields/Input';
 import { LengthCounter } from '@/components/ui/fields/LengthCounter';
+import { useLateFocus } from '@/components/ui/fields/useLateFocus';
 import { Card } from '@/components/ui/layout/Card';
 import { Notice } from '@/components/ui/status/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { problemText } from '@/i18n';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 
 interface NoteComposerProps {
   label: string;
@@ -33,33 +35,23 @@ export function NoteComposer({
 }: NoteComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
   const form = useForm({ resolver: yupResolver(notePatchSchema), values: { text } });
   const { submit, isSubmitting, error } = useSubmit(form, (note) => onSave(note.text));
   const problem = form.formState.errors.text?.message;
-  const input = useRef<TextInput>(null);
-
-  // `autoFocus` comes too early: a dialog gives the focus to its first button as it opens.
-  useEffect(() => {
-    if (!isEditing) return;
-    const frame = requestAnimationFrame(() => input.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, [isEditing]);
+  const input = useLateFocus(isEditing);
 
   return (
     <Card style={[styles.card, isFocused && styles.focused]}>
-      <TextInput
+      <Input
         multiline
         ref={input}
         aria-label={label}
         aria-invalid={problem !== undefined}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={text}
         onChangeText={onChangeText}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocusChange={setFocused}
         style={[styles.input, isEditing && styles.tall]}
       />
       <Notice message={problem === undefined ? error : problemText(problem)} />
@@ -78,15 +70,14 @@ export function NoteComposer({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, typography }) => ({
-  card: { gap: space.sm, paddingVertical: space.md, borderWidth: 1, borderColor: colors.line },
+const useStyles = makeStyles(({ colors, space, typography, outlined }) => ({
+  card: { ...outlined, gap: space.sm, paddingVertical: space.md },
   focused: { borderColor: colors.brandText },
   input: {
     ...typography.body,
     minHeight: 72,
     maxHeight: 144,
     padding: 0,
-    color: colors.text,
     textAlignVertical: 'top',
   },
   tall: { minHeight: 216, maxHeight: 216 },

@@ -5,8 +5,7 @@ import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu
 import { useBot } from '@/hooks/useBot';
 import { useCopy } from '@/hooks/useCopy';
 import { useToast } from '@/hooks/useToast';
-import { failureText } from '@/i18n';
-import { toFailure } from '@/services/failure';
+import { errorText } from '@/i18n/errorText';
 import { useAppDispatch } from '@/store/hooks';
 import { deleteNote, saveNote } from '@/store/notes/notesThunks';
 import { NoteEditor } from './NoteEditor';
@@ -29,7 +28,7 @@ export function NoteMenu({ note, visible, onClose, onShowSource }: NoteMenuProps
 
   const offerRetry = (onPress: () => void) => (error: unknown) =>
     showToast({
-      message: failureText(toFailure(error).code),
+      message: errorText(error),
       action: { label: t('common.tryAgain'), onPress },
     });
 

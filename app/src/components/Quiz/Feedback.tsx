@@ -2,6 +2,7 @@ import { TIMED_OUT, type Question } from '@lorefinch/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
@@ -29,7 +30,7 @@ export function Feedback({
   const styles = useStyles();
   const verdict = answer === question.correctIndex ? 'right' : 'wrong';
   const title = t(`quiz.verdict.${answer === TIMED_OUT ? 'timedOut' : verdict}`);
-  const rightAnswer = plainText(question.options[question.correctIndex] ?? '', { inline: true });
+  const rightAnswer = phraseWords(question.options[question.correctIndex] ?? '');
   useAnnouncement(t('quiz.verdict.spoken', { title, rightAnswer, message: plainText(message) }));
 
   return (

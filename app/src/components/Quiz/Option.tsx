@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { makeStyles } from '@/theme';
-import { plainText } from '../RichText/plainText';
 import { RichText } from '../RichText/RichText';
 import { VERDICT_ICONS, type Verdict } from './verdicts';
 
@@ -24,7 +24,7 @@ interface OptionProps {
 export function Option({ letter, text, verdict, disabled, onPress }: OptionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const words = useMemo(() => plainText(text, { inline: true }), [text]);
+  const words = useMemo(() => phraseWords(text), [text]);
 
   return (
     <Touchable

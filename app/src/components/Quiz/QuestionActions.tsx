@@ -1,11 +1,10 @@
 import type { Artefact, Question } from '@lorefinch/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsSavedAsNote } from '@/hooks/useIsSavedAsNote';
 import { selectReported } from '@/store/attempts/attemptsSlice';
 import { setReported } from '@/store/attempts/attemptsThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -25,15 +24,17 @@ export function QuestionActions({ quiz, question, questionIndex }: QuestionActio
   const isReported = useAppSelector((state) =>
     selectReported(state, quiz.id).includes(questionIndex),
   );
-  const [isSaved, setSaved] = useState(false);
-  useAnnouncement(isSaved ? t('quiz.noteSaved') : undefined);
+  const { prompt, options, correctIndex, explanation } = question;
+  const note = {
+    botId: quiz.botId,
+    text: t('quiz.note', { prompt, rightAnswer: options[correctIndex], explanation }),
+  };
+  const isSaved = useIsSavedAsNote(note);
 
   const report = useAction(() => dispatch(setReported(quiz.id, questionIndex, !isReported)));
   const save = useAction(async () => {
-    const { prompt, options, correctIndex, explanation } = question;
-    const text = t('quiz.note', { prompt, rightAnswer: options[correctIndex], explanation });
-    await dispatch(saveNote({ botId: quiz.botId, text }));
-    setSaved(true);
+    await dispatch(saveNote(note));
+    AccessibilityInfo.announceForAccessibility(t('quiz.noteSaved'));
   });
 
   return (

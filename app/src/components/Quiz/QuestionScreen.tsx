@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
-import { Screen } from '@/components/ui/layout/Screen';
+import { Screen, type ScreenScroller } from '@/components/ui/layout/Screen';
 import { useReducedMotion } from '@/components/ui/motion/motion';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { makeStyles } from '@/theme';
@@ -28,7 +28,7 @@ export function QuestionScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const isStill = useReducedMotion();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ScreenScroller>(null);
   // The page ends with the feedback, so this shows all of a short one and the top of a long one.
   const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isStill });
@@ -46,16 +46,13 @@ export function QuestionScreen({
   );
 
   return (
-    <Screen header={header} footer={footer} scroll={false}>
-      <ScrollView ref={scroller} contentContainerStyle={styles.page}>
-        {children}
-        {feedback ? <TapGuard onLayout={reveal}>{feedback}</TapGuard> : null}
-      </ScrollView>
+    <Screen header={header} footer={footer} scrollRef={scroller}>
+      {children}
+      {feedback ? <TapGuard onLayout={reveal}>{feedback}</TapGuard> : null}
     </Screen>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  page: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  hint: { minHeight: 52, justifyContent: 'center' },
+const useStyles = makeStyles(({ size }) => ({
+  hint: { minHeight: size.control, justifyContent: 'center' },
 }));

@@ -1,24 +1,22 @@
 import type { Artefact } from '@lorefinch/core';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Header } from '@/components/ui/layout/Header';
-import { Screen } from '@/components/ui/layout/Screen';
+import { Screen, type ScreenScroller } from '@/components/ui/layout/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCopy } from '@/hooks/useCopy';
-import { shareText } from '@/services/sharing';
-import { makeStyles, space } from '@/theme';
+import { useSaveAsNote } from '@/hooks/useSaveAsNote';
+import { useShare } from '@/hooks/useShare';
 import { RichText } from '../RichText/RichText';
-import { SaveAsNote } from './SaveAsNote';
 
 interface ReaderProps {
   artefact: Artefact<'summary' | 'steps'>;
   /** All of it below the title, as it is copied, shared and saved. */
   markdown: string;
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScreenScroller>;
   children: ReactNode;
 }
 
@@ -32,14 +30,10 @@ export function Reader({
 }: ReaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const styles = useStyles();
-  const foot = { paddingBottom: useBottomInset() + space.lg };
   const copy = useCopy();
+  const share = useShare();
   const text = `## ${title}\n\n${markdown}`;
-
-  const share = async () => {
-    if (!(await shareText(title, text))) copy(text);
-  };
+  const bookmark = useSaveAsNote({ botId, text });
 
   const header = (
     <Header
@@ -47,7 +41,7 @@ export function Reader({
       onBack={() => navigation.goBack()}
       trailing={
         <>
-          <SaveAsNote botId={botId} text={text} />
+          <IconButton {...bookmark} size={22} />
           <IconButton
             icon="copy-outline"
             size={22}
@@ -58,7 +52,7 @@ export function Reader({
             icon="share-outline"
             size={22}
             label={t('reader.share')}
-            onPress={() => void share()}
+            onPress={() => share(title, text)}
           />
         </>
       }
@@ -66,17 +60,11 @@ export function Reader({
   );
 
   return (
-    <Screen header={header} footer={footer} scroll={false}>
-      <ScrollView ref={scrollRef} contentContainerStyle={[styles.page, !footer && foot]}>
-        <View role="heading" aria-level={2}>
-          <RichText inline variant="title" text={title} />
-        </View>
-        {children}
-      </ScrollView>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+      <View role="heading" aria-level={2}>
+        <RichText inline variant="title" text={title} />
+      </View>
+      {children}
     </Screen>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  page: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-}));

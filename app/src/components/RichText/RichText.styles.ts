@@ -8,7 +8,7 @@ export const useStyles = makeStyles(({ colors, space, radius, typography, outlin
   rowBody: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   list: { gap: space.xs },
   listMarker: { flexShrink: 0, minWidth: 18, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  taskMarker: { paddingTop: 3 },
+  taskMarker: { paddingTop: space.xxs },
   quoteBar: { width: 3, borderRadius: radius.pill, backgroundColor: colors.brand },
   rule: { height: 1, backgroundColor: colors.line },
   struck: { textDecorationLine: 'line-through' },

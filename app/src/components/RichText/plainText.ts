@@ -59,6 +59,9 @@ export function plainText(
   return prose || linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
 }
 
+/** The words of a title, an option or a label, in which "1990." or "- 5" starts no list. */
+export const phraseWords = (markdown: string) => plainText(markdown, { inline: true });
+
 export const replyWords = (
   { text, citations }: Pick<Message, 'text' | 'citations'>,
   options?: WordsOptions,

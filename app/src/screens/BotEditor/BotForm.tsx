@@ -7,7 +7,7 @@ import { useMaterial } from '@/components/Sources/useMaterial';
 import { Button } from '@/components/ui/controls/Button';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
-import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { Notice } from '@/components/ui/status/Notice';
 import type { Starter } from '@/config/starters';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -97,15 +97,7 @@ export function BotForm({ bot, starter, navigation }: BotFormProps) {
           onOpenLesson={toLesson.submit}
         />
       )}
-      <ConfirmDialog
-        visible={guard.isAsking}
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message')}
-        cancelLabel={t('editor.discard.cancel')}
-        confirmLabel={t('editor.discard.confirm')}
-        onCancel={guard.stay}
-        onConfirm={guard.leave}
-      />
+      <DiscardDialog guard={guard} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { scoreText } from '@/components/Progress/scoreText';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Chevron } from '@/components/ui/content/Chevron';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/layout/ListRow';
@@ -15,7 +16,7 @@ export function AttemptRow({ attempt }: { attempt: Attempt }) {
 
   return (
     <ListRow
-      title={title}
+      title={phraseWords(title)}
       subtitle={t(questionIndexes ? 'progress.attempts.retry' : 'progress.attempts.full', when)}
       onPress={() => navigation.navigate('QuizResult', { attemptId: id })}
       trailing={

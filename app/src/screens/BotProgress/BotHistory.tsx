@@ -1,18 +1,15 @@
 import type { Bot } from '@lorefinch/core';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
 import { NoQuizzes } from '@/components/Progress/NoQuizzes';
 import { ScoreChart } from '@/components/Progress/ScoreChart';
 import { ScoreFigures } from '@/components/Progress/ScoreFigures';
-import { Unread } from '@/components/Progress/Unread';
 import { useFigures } from '@/components/Progress/useFigures';
 import { CardSlice } from '@/components/ui/layout/CardSlice';
+import { List } from '@/components/ui/layout/List';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { readBotProgress, readPastAttempts } from '@/store/progress/progressThunks';
-import { space } from '@/theme';
 import { AttemptRow } from './AttemptRow';
 import { useStyles } from './BotProgress.styles';
 import { Topics } from './Topics';
@@ -22,23 +19,13 @@ const PAGE_SIZE = 30;
 export function BotHistory({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingBottom = useBottomInset() + space.lg;
   const [limit, setLimit] = useState(PAGE_SIZE);
   const progress = useFigures(useCallback(() => readBotProgress(bot.id), [bot.id]));
   const past = useFigures(useCallback(() => readPastAttempts(bot.id, limit), [bot.id, limit]));
   const { figures } = progress;
-  const { figures: attempts } = past;
+  const attempts = (figures && past.figures) ?? [];
 
-  if (!figures || !attempts) {
-    return (
-      <View style={styles.list}>
-        <Unread reading={figures ? past : progress} />
-      </View>
-    );
-  }
-  if (attempts.length === 0) return <NoQuizzes botId={bot.id} />;
-
-  const summary = (
+  const summary = figures && attempts.length > 0 && (
     <FadeIn style={styles.summary}>
       <ScoreFigures scores={figures} />
       <ScoreChart days={figures.days} />
@@ -48,19 +35,17 @@ export function BotHistory({ bot }: { bot: Bot }) {
   );
 
   return (
-    <FlatList
-      role="list"
-      aria-label={t('progress.attempts.title')}
+    <List
+      label={t('progress.attempts.title')}
       data={attempts}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === attempts.length - 1}>
           <AttemptRow attempt={item} />
         </CardSlice>
       )}
-      ListHeaderComponent={summary}
+      header={summary}
+      empty={<NoQuizzes botId={bot.id} reading={figures ? past : progress} />}
       onEndReached={() => setLimit(attempts.length + PAGE_SIZE)}
-      onEndReachedThreshold={1}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
     />
   );
 }

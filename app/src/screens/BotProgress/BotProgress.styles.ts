@@ -1,7 +1,6 @@
 import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ space }) => ({
-  list: { paddingHorizontal: space.gutter, paddingTop: space.xs },
   summary: { gap: space.md, paddingBottom: space.md },
   topic: { paddingHorizontal: space.md, paddingTop: space.md },
   topicFoot: {

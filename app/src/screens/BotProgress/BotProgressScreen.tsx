@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BotAvatar } from '@/components/Bots/BotAvatar';
 import { MissingBot } from '@/components/Bots/MissingBot';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
-import { CardSkeleton } from '@/components/Progress/Unread';
-import { Header } from '@/components/ui/layout/Header';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
@@ -12,18 +10,15 @@ import { BotHistory } from './BotHistory';
 export function BotProgressScreen({ route, navigation }: AppScreenProps<'BotProgress'>) {
   const { t } = useTranslation();
   const bot = useBot(route.params.botId);
-  if (!bot) return <MissingBot skeleton={<CardSkeleton />} />;
+  if (!bot) return <MissingBot />;
 
   const header = (
-    <>
-      <Header
-        title={bot.name}
-        subtitle={t('common.tabs.Progress')}
-        leading={<BotAvatar bot={bot} size={40} />}
-        onBack={() => navigation.goBack()}
-      />
-      <OfflineLine />
-    </>
+    <StatusHeader
+      title={bot.name}
+      subtitle={t('common.tabs.Progress')}
+      leading={<BotAvatar bot={bot} size={40} />}
+      onBack={() => navigation.goBack()}
+    />
   );
 
   return (

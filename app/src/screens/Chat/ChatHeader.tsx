@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BotAvatar } from '@/components/Bots/BotAvatar';
 import { BotMenu } from '@/components/Bots/BotMenu';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { IconButton } from '@/components/ui/controls/IconButton';
-import { Header } from '@/components/ui/layout/Header';
 import type { MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { useAppNavigation, useGoHome } from '@/hooks/useAppNavigation';
 import { useHasBeen } from '@/hooks/useHasBeen';
@@ -37,7 +36,7 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
 
   return (
     <>
-      <Header
+      <StatusHeader
         title={bot.name}
         subtitle={bot.isLesson ? t('chat.lesson', { tagline }) : tagline}
         onBack={isWide ? undefined : () => navigation.goBack()}
@@ -62,7 +61,6 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
           </>
         }
       />
-      <OfflineLine />
       {hasMenu && (
         <BotMenu
           bot={bot}

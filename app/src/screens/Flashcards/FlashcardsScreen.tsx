@@ -4,6 +4,7 @@ import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
 import { OfflineLine } from '@/components/Connection/OfflineLine';
 import { Flashcard } from '@/components/Flashcard/Flashcard';
 import { SittingProgress } from '@/components/Flashcard/SittingProgress';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
@@ -46,7 +47,7 @@ function Deck({ deck }: { deck: Artefact<'flashcards'> }) {
   const header = (
     <>
       <Header
-        title={deck.title}
+        title={phraseWords(deck.title)}
         backKind="close"
         onBack={() => navigation.goBack()}
         trailing={

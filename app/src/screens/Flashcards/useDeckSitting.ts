@@ -1,8 +1,7 @@
 import type { Artefact, ReviewRating } from '@lorefinch/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useIsVisible } from '@/hooks/useIsVisible';
-import { failureText } from '@/i18n';
-import { toFailure } from '@/services/failure';
+import { errorText } from '@/i18n/errorText';
 import { selectDeckRun } from '@/store/artefacts/artefactsSlice';
 import type { AsyncThunk } from '@/store/context';
 import { rateCard, selectCanUndo, setDeckRatings, undoRating } from '@/store/decks/deckThunks';
@@ -28,7 +27,7 @@ export function useDeckSitting(deck: Artefact<'flashcards'>) {
   const save = useCallback(
     (change: AsyncThunk) => {
       setError(undefined);
-      dispatch(change).catch((cause: unknown) => setError(failureText(toFailure(cause).code)));
+      dispatch(change).catch((cause: unknown) => setError(errorText(cause)));
     },
     [dispatch],
   );

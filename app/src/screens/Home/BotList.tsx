@@ -1,17 +1,17 @@
 import { matchesSearch, type Bot } from '@lorefinch/core';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { BotMenu } from '@/components/Bots/BotMenu';
 import { Chip } from '@/components/ui/controls/Chip';
 import { SearchField } from '@/components/ui/fields/SearchField';
+import { List } from '@/components/ui/layout/List';
 import { EmptyState } from '@/components/ui/status/EmptyState';
 import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { useItemMenu } from '@/hooks/useItemMenu';
 import { useAppDispatch } from '@/store/hooks';
 import { sync } from '@/store/sync/syncThunks';
-import { space } from '@/theme';
 import { BotRow } from './BotRow';
 import { useStyles } from './Home.styles';
 
@@ -30,7 +30,6 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const paddingBottom = useBottomInset() + space.lg;
   const refresh = useAction(() => dispatch(sync()));
 
   const [typed, setTyped] = useState('');
@@ -40,8 +39,8 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
     [bots, query],
   );
 
-  const [menu, setMenu] = useState<{ bot: Bot; visible: boolean }>();
-  const showMenu = useCallback((bot: Bot) => setMenu({ bot, visible: true }), []);
+  const menu = useItemMenu<Bot>();
+  const { item: menuBot } = menu;
 
   return (
     <>
@@ -55,9 +54,8 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
           onPress={() => navigation.navigate('Join')}
         />
       </View>
-      <FlatList
-        role="list"
-        aria-label={t('home.title')}
+      <List
+        label={t('home.title')}
         data={matches}
         renderItem={({ item, index }) => (
           <BotRow
@@ -66,10 +64,10 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
             isLast={index === matches.length - 1}
             isOpen={item.id === openBotId}
             onOpen={onOpen}
-            onMenu={showMenu}
+            onMenu={menu.open}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <EmptyState
             icon="search"
             title={t('home.noMatch.title')}
@@ -77,17 +75,10 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
           />
         }
         windowSize={SCREENS_OF_ROWS_KEPT}
-        refreshing={refresh.isRunning}
-        onRefresh={refresh.run}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom }]}
+        refreshControl={<RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.run} />}
       />
-      {menu && (
-        <BotMenu
-          {...menu}
-          onClose={() => setMenu({ ...menu, visible: false })}
-          onDeleted={() => onDeleted?.(menu.bot.id)}
-        />
+      {menuBot && (
+        <BotMenu {...menu.props} bot={menuBot} onDeleted={() => onDeleted?.(menuBot.id)} />
       )}
     </>
   );

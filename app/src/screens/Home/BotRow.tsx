@@ -1,5 +1,4 @@
 import type { Bot } from '@lorefinch/core';
-import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,8 +9,8 @@ import { Text } from '@/components/ui/content/Text';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { CardSlice } from '@/components/ui/layout/CardSlice';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { formatWhen } from '@/i18n';
-import { useAppSelector } from '@/store/hooks';
 import { useStyles } from './Home.styles';
 import { usePreview } from './usePreview';
 
@@ -35,8 +34,7 @@ export const BotRow = memo(function BotRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const preview = usePreview(bot, t);
-  // From the store, so that a time turns into a weekday at midnight.
-  const today = useAppSelector((state) => state.usage.deviceDay);
+  const today = useDeviceDate();
 
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
@@ -56,7 +54,7 @@ export const BotRow = memo(function BotRow({
               </Text>
               {bot.isLesson && <Badge label={t('lesson.title')} />}
               <Text variant="caption" tone="muted" style={styles.when}>
-                {formatWhen(bot.lastUsedAt, parseISO(today))}
+                {formatWhen(bot.lastUsedAt, today)}
               </Text>
             </View>
             <View style={styles.previewLine}>

@@ -35,10 +35,9 @@ export const useStyles = makeStyles(({ colors, space, radius, size, row }) => ({
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.md,
+    paddingBottom: space.sm,
   },
   searchField: { flex: 1, minWidth: 120 },
-  list: { flexGrow: 1, paddingHorizontal: space.gutter },
 
   row,
   openRow: { backgroundColor: colors.brandTint },

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
-import { Header } from '@/components/ui/layout/Header';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { Screen } from '@/components/ui/layout/Screen';
 import { selectBots } from '@/store/bots/botsSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -25,8 +24,7 @@ export function HomePane({ news, ...props }: HomePaneProps) {
 
   const header = (
     <>
-      <Header large title={t('home.title')} trailing={<StreakBadge />} />
-      <OfflineLine />
+      <StatusHeader large title={t('home.title')} trailing={<StreakBadge />} />
       {news}
       <ReviewBanner />
     </>

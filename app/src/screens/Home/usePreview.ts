@@ -1,7 +1,7 @@
 import { clip, type Bot } from '@lorefinch/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { plainText, replyWords } from '@/components/RichText/plainText';
+import { phraseWords, replyWords } from '@/components/RichText/plainText';
 import { useCached } from '@/hooks/useCached';
 import { botTagline, messageText } from '@/i18n';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
@@ -22,7 +22,7 @@ function useArtefactPreview(id: string | null | undefined, t: TFunction) {
   const artefact = useAppSelector((state) => (id ? selectArtefact(state, id) : undefined));
   const score = useAppSelector((state) => (id ? selectLastAttempt(state, id)?.score : undefined));
   if (!artefact) return undefined;
-  const named = { type: t(`artefacts.types.${artefact.type}`), title: plainText(artefact.title) };
+  const named = { type: t(`artefacts.types.${artefact.type}`), title: phraseWords(artefact.title) };
   return typeof score === 'number'
     ? t('home.scored', { ...named, score })
     : t('home.artefact', named);

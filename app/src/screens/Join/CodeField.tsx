@@ -1,8 +1,7 @@
-import { useController, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeIn } from '@/components/Lessons/joinLink';
-import { TextField } from '@/components/ui/fields/TextField';
-import { problemText } from '@/i18n';
+import { FormField } from '@/components/ui/fields/FormField';
 
 interface CodeFieldProps {
   control: Control<{ code: string }>;
@@ -11,24 +10,20 @@ interface CodeFieldProps {
 
 export function CodeField({ control, onSubmit }: CodeFieldProps) {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'code' });
-  const problem = error?.message && problemText(error.message);
+  const isEmpty = useWatch({ control, name: 'code' }) === '';
 
   return (
-    <TextField
-      ref={ref}
+    <FormField
+      control={control}
+      name="code"
       label={t('join.code')}
       hint={t('join.codeHint')}
-      value={value}
-      error={error?.type === 'not_found' ? t('join.notFound') : problem}
-      autoFocus={value === ''}
+      ownErrors={{ not_found: t('join.notFound') }}
+      parse={codeIn}
+      autoFocus={isEmpty}
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="go"
-      onChangeText={(text) => onChange(codeIn(text))}
       onSubmitEditing={onSubmit}
     />
   );

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
-import { Button } from '@/components/ui/controls/Button';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { Card } from '@/components/ui/layout/Card';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/status/EmptyState';
-import { Notice } from '@/components/ui/status/Notice';
 import type { AppScreenProps } from '@/navigation/types';
 import { CodeField } from './CodeField';
 import { Confirmation } from './Confirmation';
@@ -13,7 +11,7 @@ import { useCodeForm } from './useCodeForm';
 
 function JoinSteps({ linkedCode, onClose }: { linkedCode?: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const { form, found, forget, rejectCode, submit, isSubmitting, error } = useCodeForm(linkedCode);
+  const { form, found, forget, rejectCode, submission } = useCodeForm(linkedCode);
 
   if (found) return <Confirmation {...found} onBack={forget} onCodeGone={rejectCode} />;
   return (
@@ -24,12 +22,11 @@ function JoinSteps({ linkedCode, onClose }: { linkedCode?: string; onClose: () =
         title={t('join.prompt.title')}
         message={t('join.prompt.message')}
       />
-      <NeedsServer to="join" />
-      <Card>
-        <CodeField control={form.control} onSubmit={submit} />
-      </Card>
-      <Notice message={error} />
-      <Button label={t('join.find')} loading={isSubmitting} onPress={submit} />
+      <ServerForm to="join" submission={submission} submitLabel={t('join.find')}>
+        <Card>
+          <CodeField control={form.control} onSubmit={submission.submit} />
+        </Card>
+      </ServerForm>
     </Screen>
   );
 }

@@ -41,5 +41,5 @@ export function useCodeForm(linkedCode = '') {
     if (linkedCode) lookUp();
   }, [linkedCode]);
 
-  return { form, found, forget, rejectCode, ...submission };
+  return { form, found, forget, rejectCode, submission };
 }

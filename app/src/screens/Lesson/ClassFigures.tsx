@@ -1,12 +1,12 @@
 import type { Bot } from '@lorefinch/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { scoreText } from '@/components/Progress/scoreText';
 import { FigureTile, FigureTiles } from '@/components/ui/content/FigureTiles';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
+import { Loading } from '@/components/ui/status/Loading';
 import { Notice } from '@/components/ui/status/Notice';
 import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useRemote } from '@/hooks/useRemote';
@@ -24,9 +24,9 @@ export function ClassFigures({ bot }: { bot: Bot }) {
   return (
     <>
       {isLoading && (
-        <View role="progressbar" aria-label={t('common.loading')}>
+        <Loading>
           <Skeleton height={70} />
-        </View>
+        </Loading>
       )}
       {error !== undefined && (
         <Card>

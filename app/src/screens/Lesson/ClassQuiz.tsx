@@ -1,6 +1,7 @@
 import { MIN_STUDENTS_FOR_FIGURES, type QuizStats } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
@@ -26,7 +27,7 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
   return (
     <Card role="group" aria-label={title}>
       <CardHeading
-        title={title}
+        title={phraseWords(title)}
         subtitle={t(questions ? 'classwork.quizzes.mostMissed' : 'classwork.quizzes.takenBy', {
           count: students,
         })}

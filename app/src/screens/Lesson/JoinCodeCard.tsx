@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { apiUrl } from '@/config/apiUrl';
 import { useCopy } from '@/hooks/useCopy';
-import { shareText } from '@/services/sharing';
+import { useShare } from '@/hooks/useShare';
 import { useStyles } from './Lesson.styles';
 import { QrCode } from './QrCode';
 
@@ -36,13 +36,9 @@ export function JoinCodeCard({ name, code }: { name: string; code: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const copy = useCopy();
+  const share = useShare();
   const [isQrOpen, setQrOpen] = useState(false);
   const link = joinLink(apiUrl, code);
-
-  const share = async () => {
-    const invitation = t('lesson.code.invitation', { name, code, link });
-    if (!(await shareText(name, invitation))) copy(invitation);
-  };
 
   return (
     <Card>
@@ -60,7 +56,7 @@ export function JoinCodeCard({ name, code }: { name: string; code: string }) {
         <Chip
           icon="share-outline"
           label={t('lesson.code.share')}
-          onPress={() => void share()}
+          onPress={() => share(name, t('lesson.code.invitation', { name, code, link }))}
           style={styles.action}
         />
         <Chip

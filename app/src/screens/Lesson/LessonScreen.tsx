@@ -4,7 +4,6 @@ import { MissingBot } from '@/components/Bots/MissingBot';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
 import { LessonHero } from '@/components/Lessons/LessonHero';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
-import { CardSkeleton } from '@/components/Progress/Unread';
 import { SourcesCard } from '@/components/Sources/SourcesCard';
 import { FactsCard } from '@/components/ui/content/FactsCard';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
@@ -41,7 +40,7 @@ function Admission({ bot }: { bot: Bot }) {
 export function LessonScreen({ route, navigation }: AppScreenProps<'Lesson'>) {
   const { t } = useTranslation();
   const bot = useBot(route.params.botId);
-  if (!bot) return <MissingBot skeleton={<CardSkeleton />} />;
+  if (!bot) return <MissingBot />;
 
   const header = (
     <Header title={t('lesson.heading', { name: bot.name })} onBack={() => navigation.goBack()} />

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharing } from '@/components/Artefacts/useSharing';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { phraseWords } from '@/components/RichText/plainText';
 import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { Dialog } from '@/components/ui/overlays/Dialog';
-import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useToast } from '@/hooks/useToast';
 import { deleteArtefact } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -28,19 +29,15 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
   const showToast = useToast();
   const navigation = useAppNavigation();
   const { canShare, share, stopSharing } = useSharing(artefact);
-  const [dialog, setDialog] = useState<'rename' | 'delete'>();
-  const closeDialog = () => setDialog(undefined);
-  const { id, title, type, shared, building } = artefact;
+  const [isRenaming, setRenaming] = useState(false);
+  const stopRenaming = () => setRenaming(false);
+  const { id, type, shared, building } = artefact;
+  const title = phraseWords(artefact.title);
 
-  const deletion = useAction(async () => {
+  const deletion = useConfirmation(async () => {
     await dispatch(deleteArtefact(id));
-    closeDialog();
     showToast({ message: t('library.deletion.done') });
   });
-  const askToDelete = () => {
-    deletion.clearError();
-    setDialog('delete');
-  };
 
   const actions: MenuAction[] = [];
   if ((type === 'quiz' || type === 'flashcards') && !building)
@@ -66,27 +63,23 @@ export function ArtefactMenu({ artefact, ...menu }: ArtefactMenuProps) {
       label: t('library.rename'),
       icon: 'text-outline',
       takesFocus: true,
-      onPress: () => setDialog('rename'),
+      onPress: () => setRenaming(true),
     },
-    { label: t('library.delete'), icon: 'trash-outline', destructive: true, onPress: askToDelete },
+    { label: t('library.delete'), icon: 'trash-outline', destructive: true, onPress: deletion.ask },
   );
 
   return (
     <>
-      <ActionMenu notice={<NeedsServer />} {...menu} title={title} actions={actions} />
-      <Dialog visible={dialog === 'rename'} title={t('library.rename')} onClose={closeDialog}>
-        <RenameForm key={id} artefact={artefact} onDone={closeDialog} />
+      <ActionMenu {...menu} notice={<NeedsServer />} title={title} actions={actions} />
+      <Dialog visible={isRenaming} title={t('library.rename')} onClose={stopRenaming}>
+        <RenameForm key={id} artefact={artefact} onDone={stopRenaming} />
       </Dialog>
       <ConfirmDialog
+        {...deletion.dialog}
         notice={<NeedsServer />}
-        visible={dialog === 'delete'}
         title={t('library.deletion.title', { title })}
         message={t(type === 'quiz' ? 'library.deletion.quizMessage' : 'library.deletion.message')}
         confirmLabel={t('library.delete')}
-        loading={deletion.isRunning}
-        error={deletion.error}
-        onConfirm={deletion.run}
-        onCancel={closeDialog}
       />
     </>
   );

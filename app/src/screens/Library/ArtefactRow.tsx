@@ -1,5 +1,4 @@
 import type { Artefact } from '@lorefinch/core';
-import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +7,14 @@ import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
 import { SharedMark } from '@/components/Artefacts/SharedMark';
 import { useIsFromTeacher } from '@/components/Artefacts/useIsFromTeacher';
 import { useOpenArtefact } from '@/components/Artefacts/useOpenArtefact';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Badge } from '@/components/ui/content/Badge';
 import { Chevron } from '@/components/ui/content/Chevron';
 import { Text } from '@/components/ui/content/Text';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { CardSlice } from '@/components/ui/layout/CardSlice';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { formatDay } from '@/i18n';
 import { selectLastAttempt } from '@/store/attempts/attemptsSlice';
 import { useAppSelector } from '@/store/hooks';
@@ -37,8 +38,9 @@ export const ArtefactRow = memo(function ArtefactRow({
   const styles = useStyles();
   const open = useOpenArtefact();
   const isFromTeacher = useIsFromTeacher(artefact);
-  const today = useAppSelector((state) => state.usage.deviceDay);
+  const today = useDeviceDate();
   const score = useAppSelector((state) => selectLastAttempt(state, artefact.id)?.score ?? null);
+  const title = phraseWords(artefact.title);
   const facts = score === null ? artefactFacts(artefact) : t('library.scored', { score });
 
   return (
@@ -53,12 +55,12 @@ export const ArtefactRow = memo(function ArtefactRow({
           <ArtefactTile type={artefact.type} />
           <View style={styles.fill}>
             <Text variant="label" numberOfLines={2}>
-              {artefact.title}
+              {title}
             </Text>
             <Text variant="caption" tone="muted">
               {t('library.factsAndDay', {
                 facts,
-                day: formatDay(artefact.createdAt, parseISO(today)),
+                day: formatDay(artefact.createdAt, today),
               })}
             </Text>
             {artefact.shared && <SharedMark isFromTeacher={isFromTeacher} />}
@@ -71,7 +73,7 @@ export const ArtefactRow = memo(function ArtefactRow({
         {!isFromTeacher && (
           <IconButton
             icon="ellipsis-horizontal"
-            label={t('library.options', { title: artefact.title })}
+            label={t('library.options', { title })}
             size={18}
             tone="muted"
             onPress={() => onMenu(artefact)}

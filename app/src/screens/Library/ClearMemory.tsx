@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
 import { Button } from '@/components/ui/controls/Button';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useToast } from '@/hooks/useToast';
 import { saveMemory } from '@/store/bots/botsThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -14,15 +13,10 @@ export function ClearMemory({ botId }: { botId: string }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [isAsking, setAsking] = useState(false);
-  const clear = useAction(async () => {
+  const clear = useConfirmation(async () => {
     await dispatch(saveMemory(botId, { memorySummary: '' }));
     showToast({ message: t('library.memory.cleared') });
   });
-  const ask = () => {
-    clear.clearError();
-    setAsking(true);
-  };
 
   return (
     <>
@@ -31,19 +25,15 @@ export function ClearMemory({ botId }: { botId: string }) {
         variant="link"
         icon="trash-outline"
         label={t('library.memory.clear')}
-        onPress={ask}
+        onPress={clear.ask}
         style={styles.atStart}
       />
       <ConfirmDialog
+        {...clear.dialog}
         notice={<NeedsServer />}
-        visible={isAsking}
         title={t('library.memory.confirmClear.title')}
         message={t('library.memory.confirmClear.message')}
         confirmLabel={t('library.memory.confirmClear.confirm')}
-        loading={clear.isRunning}
-        error={clear.error}
-        onConfirm={clear.run}
-        onCancel={() => setAsking(false)}
       />
     </>
   );

@@ -5,8 +5,7 @@ export const useStyles = makeStyles(({ space, row }) => ({
   atStart: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', gap: space.sm },
 
-  list: { flexGrow: 1, paddingHorizontal: space.gutter },
-  listHeader: { gap: space.sm, paddingVertical: space.xs },
+  listHeader: { paddingBottom: space.xs },
   edgeToEdge: { marginHorizontal: -space.gutter },
   row: { flexDirection: 'row', alignItems: 'center' },
   opener: { ...row, flex: 1 },

@@ -1,15 +1,15 @@
 import type { Artefact, ArtefactType, Bot } from '@lorefinch/core';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { FilterChips } from '@/components/ui/controls/FilterChips';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import { List } from '@/components/ui/layout/List';
 import { useCached } from '@/hooks/useCached';
+import { useItemMenu } from '@/hooks/useItemMenu';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
 import { selectArtefactsOfBot } from '@/store/artefacts/artefactsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { readDueByArtefact } from '@/store/reviews/readQueue';
-import { space } from '@/theme';
 import { ArtefactMenu } from './ArtefactMenu';
 import { ArtefactRow } from './ArtefactRow';
 import { useStyles } from './Library.styles';
@@ -18,7 +18,6 @@ import { NoArtefacts } from './NoArtefacts';
 
 type Filter = ArtefactType | 'all' | 'shared';
 const FILTERS: Filter[] = ['all', 'shared', 'quiz', 'flashcards', 'mindmap', 'summary', 'steps'];
-const SCREENS_OF_ROWS_KEPT = 7;
 
 const passes =
   (filter: Filter) =>
@@ -28,13 +27,11 @@ const passes =
 export function LibraryList({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingBottom = useBottomInset() + space.lg;
   const reading = useCached('library', bot.id);
   const artefacts = useAppSelector((state) => selectArtefactsOfBot(state, bot.id));
   const due = useReviewQuery(useMemo(() => readDueByArtefact(bot.id), [bot.id]));
   const [wanted, setWanted] = useState<Filter>('all');
-  const [menu, setMenu] = useState<{ artefact: Artefact; visible: boolean }>();
-  const showMenu = useCallback((artefact: Artefact) => setMenu({ artefact, visible: true }), []);
+  const menu = useItemMenu<Artefact>();
 
   const all = reading.phase === 'read' ? artefacts : [];
   const filters = FILTERS.filter((filter) => all.some(passes(filter)));
@@ -64,9 +61,8 @@ export function LibraryList({ bot }: { bot: Bot }) {
 
   return (
     <>
-      <FlatList
-        role="list"
-        aria-label={t('library.title')}
+      <List
+        label={t('library.title')}
         data={shown}
         renderItem={({ item, index }) => (
           <ArtefactRow
@@ -74,16 +70,13 @@ export function LibraryList({ bot }: { bot: Bot }) {
             dueCount={due?.find(({ artefactId }) => artefactId === item.id)?.count ?? 0}
             isFirst={index === 0}
             isLast={index === shown.length - 1}
-            onMenu={showMenu}
+            onMenu={menu.open}
           />
         )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<NoArtefacts botId={bot.id} reading={reading} />}
-        windowSize={SCREENS_OF_ROWS_KEPT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom }]}
+        header={header}
+        empty={<NoArtefacts botId={bot.id} reading={reading} />}
       />
-      {menu && <ArtefactMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+      {menu.item && <ArtefactMenu {...menu.props} artefact={menu.item} />}
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { MissingBot } from '@/components/Bots/MissingBot';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
-import { Header } from '@/components/ui/layout/Header';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { Screen } from '@/components/ui/layout/Screen';
-import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
@@ -17,17 +15,13 @@ export function LibraryScreen({ route, navigation }: AppScreenProps<'Library'>) 
   // The server rewrites the memory after a reply has come, so the device may not have it yet.
   useEffect(() => void dispatch(sync()), [dispatch]);
 
-  if (!bot) return <MissingBot skeleton={<Skeleton height={140} />} />;
-
-  const header = (
-    <>
-      <Header title={bot.name} onBack={() => navigation.goBack()} />
-      <OfflineLine />
-    </>
-  );
+  if (!bot) return <MissingBot />;
 
   return (
-    <Screen scroll={false} header={header}>
+    <Screen
+      scroll={false}
+      header={<StatusHeader title={bot.name} onBack={() => navigation.goBack()} />}
+    >
       <LibraryList key={bot.id} bot={bot} />
     </Screen>
   );

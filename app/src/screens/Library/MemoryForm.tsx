@@ -1,13 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTH, memoryInputSchema, type Bot } from '@lorefinch/core';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
 import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
-import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { Notice } from '@/components/ui/status/Notice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -25,9 +24,7 @@ export function MemoryForm({ bot, onClose }: { bot: Bot; onClose: () => void }) 
     resolver: yupResolver(memoryInputSchema),
     defaultValues: { memorySummary: bot.memorySummary },
   });
-  const { isDirty } = form.formState;
-  const guard = useLeaveGuard(isDirty);
-  const [isCancelling, setCancelling] = useState(false);
+  const guard = useLeaveGuard(form.formState.isDirty);
   const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
     await dispatch(saveMemory(bot.id, values));
     showToast({ message: t('library.memory.saved') });
@@ -53,7 +50,7 @@ export function MemoryForm({ bot, onClose }: { bot: Bot; onClose: () => void }) 
           small
           variant="tint"
           label={t('common.cancel')}
-          onPress={isDirty ? () => setCancelling(true) : onClose}
+          onPress={() => guard.askBefore(onClose)}
           style={styles.fill}
         />
         <Button
@@ -64,15 +61,7 @@ export function MemoryForm({ bot, onClose }: { bot: Bot; onClose: () => void }) 
           style={styles.fill}
         />
       </View>
-      <ConfirmDialog
-        visible={isCancelling || guard.isAsking}
-        onCancel={isCancelling ? () => setCancelling(false) : guard.stay}
-        onConfirm={isCancelling ? onClose : guard.leave}
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message')}
-        cancelLabel={t('editor.discard.cancel')}
-        confirmLabel={t('editor.discard.confirm')}
-      />
+      <DiscardDialog guard={guard} />
     </>
   );
 }

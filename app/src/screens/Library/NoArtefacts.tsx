@@ -1,36 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
+import { AbsenceGate } from '@/components/Connection/AbsenceGate';
 import { Button } from '@/components/ui/controls/Button';
 import { EmptyState } from '@/components/ui/status/EmptyState';
-import { Skeleton } from '@/components/ui/status/Skeleton';
+import { CardSkeleton } from '@/components/ui/status/Skeleton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { useCached } from '@/hooks/useCached';
+import type { CacheReading } from '@/hooks/useCached';
 
 interface NoArtefactsProps {
   botId: string;
-  reading: ReturnType<typeof useCached>;
+  reading: CacheReading;
 }
 
 /** Stands in for the list while it is read, if that fails, and when it is empty. */
 export function NoArtefacts({ botId, reading }: NoArtefactsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const skeleton = <Skeleton height={200} />;
-  const failureTitle = t('library.loadFailed');
-
-  if (reading.phase === 'reading') return skeleton;
-  if (reading.phase === 'failed')
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title={failureTitle}
-        message={t('artefacts.unread.message')}
-      >
-        <Button small label={t('common.tryAgain')} onPress={reading.retry} />
-      </EmptyState>
-    );
   return (
-    <FirstSyncGate skeleton={skeleton} failureTitle={failureTitle}>
+    <AbsenceGate
+      reading={reading}
+      skeleton={<CardSkeleton />}
+      failureTitle={t('library.loadFailed')}
+    >
       <EmptyState
         icon="albums-outline"
         title={t('library.empty.title')}
@@ -42,6 +32,6 @@ export function NoArtefacts({ botId, reading }: NoArtefactsProps) {
           onPress={() => navigation.navigate('Chat', { botId }, { pop: true })}
         />
       </EmptyState>
-    </FirstSyncGate>
+    </AbsenceGate>
   );
 }

@@ -2,11 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { artefactPatchSchema, MAX_LENGTH, type Artefact } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
-import { Button } from '@/components/ui/controls/Button';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Card } from '@/components/ui/layout/Card';
-import { Notice } from '@/components/ui/status/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { renameArtefact } from '@/store/artefacts/artefactsThunks';
 import { useAppDispatch } from '@/store/hooks';
@@ -17,14 +15,13 @@ export function RenameForm({ artefact, onDone }: { artefact: Artefact; onDone: (
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm({ resolver, defaultValues: { title: artefact.title } });
-  const { submit, isSubmitting, error } = useSubmit(form, async ({ title = artefact.title }) => {
+  const submission = useSubmit(form, async ({ title = artefact.title }) => {
     await dispatch(renameArtefact(artefact.id, title));
     onDone();
   });
 
   return (
-    <>
-      <NeedsServer to="save" />
+    <ServerForm to="save" submission={submission} submitLabel={t('common.save')}>
       <Card>
         <FormField
           autoFocus
@@ -34,11 +31,9 @@ export function RenameForm({ artefact, onDone }: { artefact: Artefact; onDone: (
           label={t('library.titleField')}
           limit={MAX_LENGTH.title}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
       </Card>
-      <Notice message={error} />
-      <Button label={t('common.save')} loading={isSubmitting} onPress={submit} />
-    </>
+    </ServerForm>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Camera } from '@/components/ui/drawing/PanZoom/camera';
 import { PanZoom } from '@/components/ui/drawing/PanZoom/PanZoom';
 import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
+import { useItemMenu } from '@/hooks/useItemMenu';
 import { DotGrid } from './DotGrid';
 import type { Idea } from './ideas';
 import { layOutMap, type MapLayout } from './layOutMap';
@@ -25,7 +26,7 @@ export function MapCanvas({ root, onAsk }: { root: Idea; onAsk: (idea: Idea) => 
   const [camera] = useState(() => new Camera());
   const [sizes, onMeasure] = useLabelSizes();
   const [foldedIds, setFoldedIds] = useState<string[]>([]);
-  const [menu, setMenu] = useState({ idea: root, visible: false });
+  const menu = useItemMenu<Idea>();
   const layout = useMemo(() => layOutMap(root, sizes, foldedIds), [root, sizes, foldedIds]);
 
   function toggleFold(idea: Idea) {
@@ -61,17 +62,18 @@ export function MapCanvas({ root, onAsk }: { root: Idea; onAsk: (idea: Idea) => 
           <MapDrawing
             layout={layout}
             onMeasure={onMeasure}
-            onChoose={(idea) => setMenu({ idea, visible: true })}
+            onChoose={menu.open}
             onUnfold={toggleFold}
           />
         </View>
       </PanZoom>
-      <ActionMenu
-        visible={menu.visible}
-        title={clip(menu.idea.words, MENU_TITLE_LENGTH)}
-        actions={actionsFor(menu.idea)}
-        onClose={() => setMenu({ ...menu, visible: false })}
-      />
+      {menu.item && (
+        <ActionMenu
+          {...menu.props}
+          title={clip(menu.item.words, MENU_TITLE_LENGTH)}
+          actions={actionsFor(menu.item)}
+        />
+      )}
     </View>
   );
 }

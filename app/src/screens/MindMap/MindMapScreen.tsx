@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
+import { phraseWords } from '@/components/RichText/plainText';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Header } from '@/components/ui/layout/Header';
 import { useAskBot } from '@/hooks/useAskBot';
@@ -42,7 +43,7 @@ function MindMap({ artefact, onBack }: { artefact: Artefact<'mindmap'>; onBack: 
 
   return (
     <SafeAreaView style={styles.screen}>
-      <Header title={title} onBack={onBack} trailing={actions} />
+      <Header title={phraseWords(title)} onBack={onBack} trailing={actions} />
       {showsOutline ? (
         <MapOutline root={root} onAsk={ask} />
       ) : (

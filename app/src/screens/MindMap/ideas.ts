@@ -1,6 +1,6 @@
 import { BOT_COLOURS, type MindNode } from '@lorefinch/core';
 import { createParser } from '@/components/RichText/parse/createParser';
-import { plainText } from '@/components/RichText/plainText';
+import { phraseWords } from '@/components/RichText/plainText';
 
 const [GREEN, BLUE, PINK, AMBER, VIOLET, TEAL] = BOT_COLOURS;
 const BRANCH_COLORS = [BLUE, GREEN, PINK, AMBER, TEAL];
@@ -29,7 +29,7 @@ export function toIdea(
   path: number[] = [],
   trail: string[] = [],
 ): Idea {
-  const words = plainText(label, { inline: true });
+  const words = phraseWords(label);
   const [branch = -1] = path;
   return {
     id: ['root', ...path].join('.'),

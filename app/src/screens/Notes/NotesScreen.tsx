@@ -1,20 +1,27 @@
+import type { Note } from '@lorefinch/core';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { NoteList } from '@/components/Notes/NoteList';
 import { FilterChips } from '@/components/ui/controls/FilterChips';
 import { SearchField } from '@/components/ui/fields/SearchField';
-import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/status/EmptyState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectNotes, selectNotesPhase } from '@/store/notes/notesSlice';
+import { selectNotes, selectNotesPhase, type NotesPhase } from '@/store/notes/notesSlice';
 import { loadNotes } from '@/store/notes/notesThunks';
+import type { ReadingPhase } from '@/store/readings/readingsSlice';
 import { useStyles } from './Notes.styles';
 import { searchNotes } from './searchNotes';
 import { useBotFilter } from './useBotFilter';
+
+/** The newest notes show while the older are read, but until then none can be said to be missing. */
+function phaseOfList(phase: NotesPhase, shown: Note[]): ReadingPhase {
+  if (phase === 'readingOlder') return shown.length > 0 ? 'read' : 'reading';
+  return phase === 'unread' ? 'reading' : phase;
+}
 
 export function NotesScreen() {
   const { t } = useTranslation();
@@ -33,15 +40,8 @@ export function NotesScreen() {
 
   useEffect(load, [load]);
 
-  const header = (
-    <>
-      <Header large title={t('common.tabs.Notes')} />
-      <OfflineLine />
-    </>
-  );
-
   return (
-    <Screen scroll={false} header={header}>
+    <Screen scroll={false} header={<StatusHeader large title={t('common.tabs.Notes')} />}>
       {hasNotes && (
         <View>
           <View style={styles.search}>
@@ -58,7 +58,7 @@ export function NotesScreen() {
       <NoteList
         namesBots
         notes={matches}
-        reading={{ phase, retry: load }}
+        reading={{ phase: phaseOfList(phase, matches), retry: load }}
         empty={
           <EmptyState
             icon={hasNotes ? 'search' : 'document-text-outline'}

@@ -2,9 +2,8 @@ import { PLANS } from '@lorefinch/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { FactsCard } from '@/components/ui/content/FactsCard';
-import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/status/Notice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -43,16 +42,10 @@ export function PlansScreen() {
 
   const goBack = () => navigation.goBack();
   const highlighted = isOnSale ? 'paid' : ownPlan;
-  const header = (
-    <>
-      <Header title={t('plans.title')} onBack={goBack} />
-      <OfflineLine />
-    </>
-  );
 
   return (
     <Screen
-      header={header}
+      header={<StatusHeader title={t('plans.title')} onBack={goBack} />}
       footer={isOnSale && <PurchaseActions ownPlan={ownPlan} onDone={goBack} />}
     >
       <UsageCard />

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { FirstSyncGate } from '@/components/Connection/FirstSyncGate';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { NoQuizzes } from '@/components/Progress/NoQuizzes';
 import { ScoreChart } from '@/components/Progress/ScoreChart';
 import { ScoreFigures } from '@/components/Progress/ScoreFigures';
-import { CardSkeleton, Unread } from '@/components/Progress/Unread';
 import { useFigures } from '@/components/Progress/useFigures';
-import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
+import { CardSkeleton } from '@/components/ui/status/Skeleton';
 import { selectBots } from '@/store/bots/botsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { readProgress } from '@/store/progress/progressThunks';
@@ -28,14 +27,14 @@ function Overview() {
   return (
     <FadeIn style={styles.overview}>
       {hasStudied && <StreakCard />}
-      {!figures && <Unread reading={reading} />}
-      {figures?.quizzesTaken === 0 && <NoQuizzes botId={lastBotId} />}
-      {figures && figures.quizzesTaken > 0 && (
+      {figures && figures.quizzesTaken > 0 ? (
         <>
           <ScoreFigures scores={figures} />
           <ScoreChart days={figures.days} />
           <BotAverages averages={figures.bots} />
         </>
+      ) : (
+        <NoQuizzes botId={lastBotId} reading={reading} />
       )}
       {figures && hasStudied && <StudyCalendar />}
     </FadeIn>
@@ -44,15 +43,9 @@ function Overview() {
 
 export function ProgressScreen() {
   const { t } = useTranslation();
-  const header = (
-    <>
-      <Header large title={t('common.tabs.Progress')} />
-      <OfflineLine />
-    </>
-  );
 
   return (
-    <Screen header={header}>
+    <Screen header={<StatusHeader large title={t('common.tabs.Progress')} />}>
       <FirstSyncGate skeleton={<CardSkeleton />} failureTitle={t('progress.loadFailed')}>
         <Overview />
       </FirstSyncGate>

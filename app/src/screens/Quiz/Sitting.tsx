@@ -1,9 +1,9 @@
 import { marksOf } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/controls/Button';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
-import { EmptyState } from '@/components/ui/status/EmptyState';
+import { FailedState } from '@/components/ui/status/FailedState';
 import { placeOf } from '@/store/quiz/runMachine';
 import { Countdown } from './Countdown';
 import { MarkStrip } from './MarkStrip';
@@ -24,15 +24,9 @@ export function Sitting({ onLeave, ...options }: RunOptions & { onLeave: () => v
 
   if (!run || failed) {
     return (
-      <Screen header={<Header title={quiz.title} backKind="close" onBack={onLeave} />}>
+      <Screen header={<Header title={phraseWords(quiz.title)} backKind="close" onBack={onLeave} />}>
         {failed?.error && (
-          <EmptyState
-            icon="alert-circle-outline"
-            title={t('quiz.saveFailed')}
-            message={failed.error}
-          >
-            <Button small label={t('common.tryAgain')} onPress={failed.run} />
-          </EmptyState>
+          <FailedState title={t('quiz.saveFailed')} message={failed.error} onRetry={failed.run} />
         )}
       </Screen>
     );

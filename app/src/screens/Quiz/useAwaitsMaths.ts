@@ -1,7 +1,9 @@
 import type { Question } from '@lorefinch/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useMathJax } from '@/components/RichText/maths/useMathJax';
 import { shield, SHIELDED_FORMULA } from '@/components/RichText/parse/shield';
+import { useHasBeen } from '@/hooks/useHasBeen';
+import { useHasLasted } from '@/hooks/useHasLasted';
 
 // After this, a formula's source is better than no question.
 const LONGEST_WAIT_MS = 8_000;
@@ -12,15 +14,8 @@ const hasFormula = ({ prompt, options }: Question) =>
 /** Loads MathJax ahead of a quiz's first formula, and says whether `current` must wait for it. */
 export function useAwaitsMaths(questions: Question[], current: Question | undefined): boolean {
   const withFormulas = useMemo(() => questions.filter(hasFormula), [questions]);
-  const mathJax = useMathJax(withFormulas.length > 0);
-  const [hasGivenUp, setGivenUp] = useState(false);
-  const awaits = !mathJax && !hasGivenUp && current !== undefined && withFormulas.includes(current);
-
-  useEffect(() => {
-    if (!awaits) return;
-    const timer = setTimeout(() => setGivenUp(true), LONGEST_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [awaits]);
-
-  return awaits;
+  const { module: mathJax } = useMathJax(withFormulas.length > 0);
+  const lacksMaths = !mathJax && current !== undefined && withFormulas.includes(current);
+  const hasGivenUp = useHasBeen(useHasLasted(lacksMaths, LONGEST_WAIT_MS));
+  return lacksMaths && !hasGivenUp;
 }

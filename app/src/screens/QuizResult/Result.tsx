@@ -1,11 +1,11 @@
 import { marksOf, type Attempt } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Heading } from '@/components/ui/content/Heading';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
-import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/status/Notice';
 import { formatDay } from '@/i18n';
@@ -38,10 +38,12 @@ export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps)
   return (
     <Screen
       header={
-        <>
-          <Header title={attempt.title} subtitle={subtitle} backKind="close" onBack={onClose} />
-          <OfflineLine />
-        </>
+        <StatusHeader
+          title={phraseWords(attempt.title)}
+          subtitle={subtitle}
+          backKind="close"
+          onBack={onClose}
+        />
       }
       footer={
         <TapGuard>

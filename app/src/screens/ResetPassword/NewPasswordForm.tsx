@@ -8,7 +8,7 @@ import {
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NEW_PASSWORD_FIELD } from '@/components/Account/credentialFields';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { Button } from '@/components/ui/controls/Button';
 import { FormField, onNext } from '@/components/ui/fields/FormField';
 import { Card } from '@/components/ui/layout/Card';
@@ -28,9 +28,7 @@ export function NewPasswordForm({ email }: { email: string }) {
     resolver: yupResolver(resetConfirmSchema),
     defaultValues: { email, code: '', password: '' },
   });
-  const { submit, isSubmitting, error } = useSubmit(form, (values) =>
-    dispatch(resetPassword(values)),
-  );
+  const submission = useSubmit(form, (values) => dispatch(resetPassword(values)));
   const resend = useAction(async () => {
     await dispatch(requestResetCode({ email }));
     form.resetField('code');
@@ -46,29 +44,29 @@ export function NewPasswordForm({ email }: { email: string }) {
         message={t('account.reset.sentMessage', { email, minutes: RESET_CODE_MINUTES })}
       />
 
-      <NeedsServer />
-      <Card>
-        <FormField
-          {...onNext(() => form.setFocus('password'))}
-          control={form.control}
-          name="code"
-          label={t('account.reset.code', { digits: RESET_CODE_DIGITS })}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          autoFocus
-        />
-        <FormField
-          {...NEW_PASSWORD_FIELD}
-          control={form.control}
-          name="password"
-          label={t('account.reset.newPassword')}
-          hint={t('account.passwordHint', { min: MIN_PASSWORD_LENGTH })}
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-      </Card>
-      <Notice message={error ?? resend.error} />
-      <Button label={t('account.reset.confirm')} loading={isSubmitting} onPress={submit} />
+      <ServerForm submission={submission} submitLabel={t('account.reset.confirm')}>
+        <Card>
+          <FormField
+            {...onNext(() => form.setFocus('password'))}
+            control={form.control}
+            name="code"
+            label={t('account.reset.code', { digits: RESET_CODE_DIGITS })}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+          />
+          <FormField
+            {...NEW_PASSWORD_FIELD}
+            control={form.control}
+            name="password"
+            label={t('account.reset.newPassword')}
+            hint={t('account.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+            enterKeyHint="go"
+            onSubmitEditing={submission.submit}
+          />
+        </Card>
+      </ServerForm>
+      <Notice message={resend.error} />
       <Button
         variant="link"
         label={t('account.reset.resend')}

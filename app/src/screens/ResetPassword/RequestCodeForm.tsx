@@ -3,12 +3,11 @@ import { RESET_CODE_DIGITS, resetRequestSchema } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EMAIL_FIELD } from '@/components/Account/credentialFields';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Card } from '@/components/ui/layout/Card';
 import { EmptyState } from '@/components/ui/status/EmptyState';
-import { Notice } from '@/components/ui/status/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useAppDispatch } from '@/store/hooks';
 import { requestResetCode } from '@/store/session/sessionThunks';
@@ -22,7 +21,7 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm({ resolver: yupResolver(resetRequestSchema), defaultValues: { email } });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     await dispatch(requestResetCode(values));
     onSent(values.email);
   });
@@ -38,20 +37,19 @@ export function RequestCodeForm({ email, onSent }: RequestCodeFormProps) {
         message={t('account.reset.askMessage', { digits: RESET_CODE_DIGITS })}
       />
 
-      <NeedsServer />
-      <Card>
-        <FormField
-          {...EMAIL_FIELD}
-          control={form.control}
-          name="email"
-          label={t('account.email')}
-          placeholder={t('account.emailExample')}
-          enterKeyHint="send"
-          onSubmitEditing={submit}
-        />
-      </Card>
-      <Notice message={error} />
-      <Button label={t('account.reset.send')} loading={isSubmitting} onPress={submit} />
+      <ServerForm submission={submission} submitLabel={t('account.reset.send')}>
+        <Card>
+          <FormField
+            {...EMAIL_FIELD}
+            control={form.control}
+            name="email"
+            label={t('account.email')}
+            placeholder={t('account.emailExample')}
+            enterKeyHint="send"
+            onSubmitEditing={submission.submit}
+          />
+        </Card>
+      </ServerForm>
       <Button variant="link" label={t('account.reset.haveCode')} onPress={() => void skip()} />
     </>
   );

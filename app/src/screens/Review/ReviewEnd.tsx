@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { SittingEnd } from '@/components/Flashcard/SittingEnd';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
-import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDueCount } from '@/hooks/useReviewQuery';
@@ -25,12 +24,7 @@ export function ReviewEnd({ firstRatings, onMore }: ReviewEndProps) {
 
   return (
     <Screen
-      header={
-        <>
-          <Header title={t('review.title')} backKind="close" onBack={leave} />
-          <OfflineLine />
-        </>
-      }
+      header={<StatusHeader title={t('review.title')} backKind="close" onBack={leave} />}
       footer={
         <TapGuard>
           {count > 0 && (

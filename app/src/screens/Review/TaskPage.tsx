@@ -9,6 +9,7 @@ import { Feedback } from '@/components/Quiz/Feedback';
 import { QuestionActions } from '@/components/Quiz/QuestionActions';
 import { QuestionScreen } from '@/components/Quiz/QuestionScreen';
 import { QuestionView } from '@/components/Quiz/QuestionView';
+import { phraseWords } from '@/components/RichText/plainText';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -38,7 +39,7 @@ export function TaskPage({ sitting, task }: { sitting: ReviewSitting; task: Task
     <>
       <Header
         title={bot?.name ?? t('review.title')}
-        subtitle={t('review.from', { title: task.source.title })}
+        subtitle={t('review.from', { title: phraseWords(task.source.title) })}
         leading={bot && <BotAvatar bot={bot} size={40} />}
         backKind="close"
         onBack={() => navigation.goBack()}

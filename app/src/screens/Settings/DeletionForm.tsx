@@ -3,9 +3,8 @@ import { accountDeletionSchema } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_FIELD } from '@/components/Account/credentialFields';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { FactsCard } from '@/components/ui/content/FactsCard';
-import { Button } from '@/components/ui/controls/Button';
 import { FormField } from '@/components/ui/fields/FormField';
 import { Card } from '@/components/ui/layout/Card';
 import { Notice } from '@/components/ui/status/Notice';
@@ -24,14 +23,13 @@ export function DeletionForm() {
     resolver: yupResolver(accountDeletionSchema),
     defaultValues: { password: '' },
   });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     await dispatch(deleteAccount(values));
     showToast({ message: t('settings.deletion.done') });
   });
 
   return (
-    <>
-      <NeedsServer />
+    <ServerForm destructive submission={submission} submitLabel={t('settings.deletion.confirm')}>
       <FactsCard
         title={t('settings.deletion.lost')}
         facts={[
@@ -49,13 +47,6 @@ export function DeletionForm() {
           label={t('account.password')}
         />
       </Card>
-      <Notice message={error} />
-      <Button
-        variant="danger"
-        label={t('settings.deletion.confirm')}
-        loading={isSubmitting}
-        onPress={submit}
-      />
-    </>
+    </ServerForm>
   );
 }

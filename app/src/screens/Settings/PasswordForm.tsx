@@ -3,12 +3,10 @@ import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@lorefinch/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '@/components/Account/credentialFields';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
-import { Button } from '@/components/ui/controls/Button';
 import { FormField, onNext } from '@/components/ui/fields/FormField';
 import { Card } from '@/components/ui/layout/Card';
-import { Notice } from '@/components/ui/status/Notice';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
@@ -22,15 +20,14 @@ export function PasswordForm({ onDone }: { onDone: () => void }) {
     resolver: yupResolver(passwordChangeSchema),
     defaultValues: { password: '', newPassword: '' },
   });
-  const { submit, isSubmitting, error } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     await dispatch(changePassword(values));
     onDone();
     showToast({ message: t('settings.password.done') });
   });
 
   return (
-    <>
-      <NeedsServer to="save" />
+    <ServerForm to="save" submission={submission} submitLabel={t('common.save')}>
       <Card>
         <FormField
           {...PASSWORD_FIELD}
@@ -47,12 +44,10 @@ export function PasswordForm({ onDone }: { onDone: () => void }) {
           label={t('account.reset.newPassword')}
           hint={t('account.passwordHint', { min: MIN_PASSWORD_LENGTH })}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
         />
       </Card>
       <PrivacyLine message={t('settings.password.otherDevices')} />
-      <Notice message={error} />
-      <Button label={t('common.save')} loading={isSubmitting} onPress={submit} />
-    </>
+    </ServerForm>
   );
 }

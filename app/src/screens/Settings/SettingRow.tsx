@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import type { IconName } from '@/components/ui/content/Icon';
-import { Button } from '@/components/ui/controls/Button';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Dialog } from '@/components/ui/overlays/Dialog';
-import { Notice } from '@/components/ui/status/Notice';
 import type { useSettingForm } from './useSettingForm';
 
 interface SettingRowProps {
@@ -24,10 +22,9 @@ export function SettingRow({ setting, children, ...row }: SettingRowProps) {
     <>
       <ListRow {...row} onPress={setting.open} />
       <Dialog visible={setting.isOpen} title={row.title} onClose={setting.close}>
-        <NeedsServer to="save" />
-        {children}
-        <Notice message={setting.error} />
-        <Button label={t('common.save')} loading={setting.isSubmitting} onPress={setting.submit} />
+        <ServerForm to="save" submission={setting} submitLabel={t('common.save')}>
+          {children}
+        </ServerForm>
       </Dialog>
     </>
   );

@@ -1,10 +1,9 @@
 import { THEME_CHOICES } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
-import { OfflineLine } from '@/components/Connection/OfflineLine';
+import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { Text } from '@/components/ui/content/Text';
 import { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 import { Card } from '@/components/ui/layout/Card';
-import { Header } from '@/components/ui/layout/Header';
 import { ListCard } from '@/components/ui/layout/ListCard';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -31,15 +30,8 @@ export function SettingsScreen() {
   const theme = useAppSelector(selectThemeChoice);
   if (!user) return null;
 
-  const header = (
-    <>
-      <Header large title={t('common.tabs.Settings')} />
-      <OfflineLine />
-    </>
-  );
-
   return (
-    <Screen header={header}>
+    <Screen header={<StatusHeader large title={t('common.tabs.Settings')} />}>
       <Card>
         <Text variant="label">{t('settings.theme')}</Text>
         <SegmentedControl

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/layout/ListRow';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { outbox } from '@/store/outbox/outboxSlice';
@@ -17,26 +16,16 @@ export function SignOutRow() {
     unsent > 0 && t('settings.signOut.unsent', { count: unsent }),
     unsynced > 0 && t('settings.signOut.unsynced', { count: unsynced }),
   ].filter(Boolean);
-  const [isAsking, setAsking] = useState(false);
-  const leaving = useAction(() => dispatch(signOut()));
-
-  const ask = () => {
-    leaving.clearError();
-    setAsking(true);
-  };
+  const leaving = useConfirmation(() => dispatch(signOut()));
 
   return (
     <>
-      <ListRow icon="log-out-outline" title={t('settings.signOut.action')} onPress={ask} />
+      <ListRow icon="log-out-outline" title={t('settings.signOut.action')} onPress={leaving.ask} />
       <ConfirmDialog
-        visible={isAsking}
+        {...leaving.dialog}
         title={t('settings.signOut.title')}
         message={warnings.join('\n\n') || t('settings.signOut.message')}
         confirmLabel={t('settings.signOut.action')}
-        loading={leaving.isRunning}
-        error={leaving.error}
-        onConfirm={leaving.run}
-        onCancel={() => setAsking(false)}
       />
     </>
   );

@@ -1,12 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { Screen } from '@/components/ui/layout/Screen';
 import { EmptyState } from '@/components/ui/status/EmptyState';
 import { LoadingScreen } from '@/components/ui/status/LoadingScreen';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSessionPhase } from '@/store/session/sessionSlice';
 import { watchDevice } from '@/store/watchDevice';
@@ -30,17 +31,11 @@ export function StartUpGate({ children }: { children: ReactNode }) {
   const phase = useAppSelector(selectSessionPhase);
   const hasWords = useLanguageSettled();
   const isStarting = !useFontsSettled() || !hasWords || phase === 'starting';
-  const [isSlow, setIsSlow] = useState(false);
+  // In a browser, the database never answers if its worker couldn't be fetched.
+  const isSlow = useHasLasted(isStarting, SLOW_START_MS);
   const isLoading = isStarting && !isSlow;
 
   useEffect(() => dispatch(watchDevice()), [dispatch]);
-
-  // In a browser, the database never answers if its worker couldn't be fetched.
-  useEffect(() => {
-    if (!isStarting) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_START_MS);
-    return () => clearTimeout(timer);
-  }, [isStarting]);
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();

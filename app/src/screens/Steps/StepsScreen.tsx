@@ -1,11 +1,11 @@
 import type { Artefact, Step } from '@lorefinch/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
 import { Reader } from '@/components/Reader/Reader';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
+import type { ScreenScroller } from '@/components/ui/layout/Screen';
 import { useReducedMotion } from '@/components/ui/motion/motion';
 import type { AppScreenProps } from '@/navigation/types';
 import { StepRow } from './StepRow';
@@ -27,7 +27,7 @@ export function StepsScreen({ route }: AppScreenProps<'Steps'>) {
 function Steps({ guide }: { guide: Artefact<'steps'> }) {
   const { t } = useTranslation();
   const isStill = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScreenScroller>(null);
   const soughtIndex = useRef<number>(undefined);
   const [shownCount, setShownCount] = useState(1);
   const { steps } = guide.payload;

@@ -7,7 +7,7 @@ import {
   NEW_PASSWORD_FIELD,
   PASSWORD_FIELD,
 } from '@/components/Account/credentialFields';
-import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { ServerForm } from '@/components/Connection/ServerForm';
 import { Mark } from '@/components/ui/content/Mark';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Text } from '@/components/ui/content/Text';
@@ -34,9 +34,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { height } = useSafeAreaFrame();
   const isRoomy = height >= ROOMY_HEIGHT;
   const expiredEmail = useAppSelector(selectExpiredEmail);
-  const { form, mode, changeMode, submit, isSubmitting, error } = useWelcomeForm(
-    expiredEmail ?? '',
-  );
+  const { form, mode, changeMode, submission } = useWelcomeForm(expiredEmail ?? '');
   const isNew = mode === 'signUp';
 
   return (
@@ -52,45 +50,44 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           </Text>
         </View>
         {expiredEmail !== null && <Notice kind="info" message={t('account.sessionExpired')} />}
-        <NeedsServer to="signIn" />
-        <SegmentedControl
-          label={t('account.modes')}
-          options={MODES}
-          labelOf={(option) => t(`account.${option}`)}
-          value={mode}
-          onChange={changeMode}
-        />
-        <Card>
-          <FormField
-            {...EMAIL_FIELD}
-            {...onNext(() => form.setFocus('password'))}
-            control={form.control}
-            name="email"
-            label={t('account.email')}
-            placeholder={t('account.emailExample')}
+        <ServerForm to="signIn" submission={submission} submitLabel={t(`account.${mode}`)}>
+          <SegmentedControl
+            label={t('account.modes')}
+            options={MODES}
+            labelOf={(option) => t(`account.${option}`)}
+            value={mode}
+            onChange={changeMode}
           />
-          <FormField
-            {...(isNew ? NEW_PASSWORD_FIELD : PASSWORD_FIELD)}
-            control={form.control}
-            name="password"
-            label={t('account.password')}
-            hint={isNew ? t('account.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
-            enterKeyHint="go"
-            onSubmitEditing={submit}
-          />
-          {!isNew && (
-            <Button
-              variant="link"
-              label={t('account.forgotPassword')}
-              onPress={() =>
-                navigation.navigate('ResetPassword', { email: form.getValues('email') })
-              }
-              style={styles.forgot}
+          <Card>
+            <FormField
+              {...EMAIL_FIELD}
+              {...onNext(() => form.setFocus('password'))}
+              control={form.control}
+              name="email"
+              label={t('account.email')}
+              placeholder={t('account.emailExample')}
             />
-          )}
-        </Card>
-        <Notice message={error} />
-        <Button label={t(`account.${mode}`)} loading={isSubmitting} onPress={submit} />
+            <FormField
+              {...(isNew ? NEW_PASSWORD_FIELD : PASSWORD_FIELD)}
+              control={form.control}
+              name="password"
+              label={t('account.password')}
+              hint={isNew ? t('account.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
+              enterKeyHint="go"
+              onSubmitEditing={submission.submit}
+            />
+            {!isNew && (
+              <Button
+                variant="link"
+                label={t('account.forgotPassword')}
+                onPress={() =>
+                  navigation.navigate('ResetPassword', { email: form.getValues('email') })
+                }
+                style={styles.forgot}
+              />
+            )}
+          </Card>
+        </ServerForm>
       </FadeIn>
       <View>
         <PrivacyLine message={t('account.promise')} />

@@ -27,5 +27,5 @@ export function useWelcomeForm(email: string) {
     form.reset(form.getValues());
   };
 
-  return { form, mode, changeMode, ...submission };
+  return { form, mode, changeMode, submission };
 }

@@ -1,6 +1,7 @@
 import type { Artefact } from '@lorefinch/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Button } from '@/components/ui/controls/Button';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -36,7 +37,7 @@ function IfEditable({ artefact, children }: IfEditableProps) {
   const reason = isFromTeacher ? 'fromTeacher' : 'building';
   const goBack = () => navigation.goBack();
   return (
-    <Screen header={<Header title={artefact.title} onBack={goBack} />}>
+    <Screen header={<Header title={phraseWords(artefact.title)} onBack={goBack} />}>
       <EmptyState
         icon="lock-closed-outline"
         title={t(`library.editor.${reason}.title`)}

@@ -4,11 +4,12 @@ import type { FieldErrors, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Button } from '@/components/ui/controls/Button';
 import { FilterChips } from '@/components/ui/controls/FilterChips';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen, type ScreenScroller } from '@/components/ui/layout/Screen';
-import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { Notice } from '@/components/ui/status/Notice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -94,7 +95,7 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
     <>
       <Header
         title={words('title')}
-        subtitle={words('subtitle', { count: fields.length, title: artefact.title })}
+        subtitle={words('subtitle', { count: fields.length, title: phraseWords(artefact.title) })}
         backKind="close"
         onBack={() => navigation.goBack()}
         trailing={
@@ -179,18 +180,7 @@ export function ListEditor<Values extends FieldValues, Output, Item>({
           })}
         </View>
       ))}
-      <ConfirmDialog
-        visible={guard.isAsking}
-        title={t('editor.discard.title')}
-        message={words('unsaved')}
-        cancelLabel={t('editor.discard.cancel')}
-        confirmLabel={t('editor.discard.confirm')}
-        onCancel={guard.stay}
-        onConfirm={() => {
-          dropDraft();
-          guard.leave();
-        }}
-      />
+      <DiscardDialog guard={guard} message={words('unsaved')} onDiscard={dropDraft} />
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export function CodeBlock({ language, source }: CodeProps) {
 
 function Highlighted({ language, source }: CodeProps) {
   const { colors } = useTheme();
-  const stretches = useHighlighter()?.highlight(source, language);
+  const stretches = useHighlighter().module?.highlight(source, language);
   if (!stretches) return source;
   return stretches.map(({ text, tone }, index) => (
     <NativeText key={index} style={{ color: toneColor(colors, tone) }}>

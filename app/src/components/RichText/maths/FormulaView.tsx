@@ -28,7 +28,7 @@ export const FormulaView = memo(function FormulaView({
   const styles = useStyles();
   const { colors, typography } = useTheme();
   const { variant, tone } = use(LookContext);
-  const mathJax = useMathJax();
+  const { module: mathJax } = useMathJax();
   const formula = mathJax?.typeset(tex, display);
   if (!mathJax || !formula)
     return (

@@ -13,12 +13,18 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | undefined>;
+  /** The words for errors that are no schema's problem codes, by the error's type. */
+  ownErrors?: Record<string, string>;
+  /** Turns what was typed or pasted into the field's value. */
+  parse?: (text: string) => string;
 }
 
 /** A text field of a react-hook-form form, which words the problem that its schema reports. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
+  ownErrors,
+  parse = (text) => text,
   ...props
 }: FormFieldProps<Values, Output>) {
   const {
@@ -31,8 +37,8 @@ export function FormField<Values extends FieldValues, Output>({
       {...props}
       ref={ref}
       value={value}
-      error={error && problemText(error.message ?? '')}
-      onChangeText={onChange}
+      error={error && (ownErrors?.[error.type] ?? problemText(error.message ?? ''))}
+      onChangeText={(text) => onChange(parse(text))}
       onBlur={onBlur}
     />
   );

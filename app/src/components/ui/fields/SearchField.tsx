@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { View } from 'react-native';
+import { makeStyles } from '@/theme';
 import { Icon } from '../content/Icon';
 import { IconButton } from '../controls/IconButton';
+import { Input } from './Input';
+import { useLateFocus } from './useLateFocus';
 
 interface SearchFieldProps {
   /** The placeholder, and the name that a screen reader gives the field. */
@@ -16,16 +18,8 @@ interface SearchFieldProps {
 export function SearchField({ label, value, autoFocus, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
-  const input = useRef<TextInput>(null);
+  const input = useLateFocus(autoFocus);
   const [isFocused, setFocused] = useState(false);
-
-  // A frame late, so that a dialog around the field first notes where the focus came from.
-  useEffect(() => {
-    if (!autoFocus) return;
-    const frame = requestAnimationFrame(() => input.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, [autoFocus]);
 
   const clear = () => {
     onChangeText('');
@@ -35,16 +29,14 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       <Icon name="search" size={18} tone="muted" />
-      <TextInput
+      <Input
         ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocusChange={setFocused}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -64,7 +56,7 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, typography }) => ({
+const useStyles = makeStyles(({ colors, space, radius }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,12 +65,5 @@ const useStyles = makeStyles(({ colors, space, radius, size, typography }) => ({
     backgroundColor: colors.inset,
   },
   focused: { boxShadow: `inset 0 0 0 2px ${colors.brandText}` },
-  input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.target,
-    paddingHorizontal: space.sm,
-    color: colors.text,
-  },
+  input: { flex: 1, paddingHorizontal: space.sm },
 }));

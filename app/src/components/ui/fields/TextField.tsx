@@ -1,9 +1,10 @@
 import { useId, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
+import { Input } from './Input';
 import { LengthCounter } from './LengthCounter';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
@@ -23,14 +24,11 @@ export function TextField({
   error,
   limit,
   secureTextEntry,
-  onFocus,
-  onBlur,
   style,
   ...input
 }: TextFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const noteId = useId();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
@@ -52,23 +50,15 @@ export function TextField({
           isFocused && (hasError ? styles.focusedInvalid : styles.focused),
         ]}
       >
-        <TextInput
+        <Input
           autoComplete="off"
           {...input}
           aria-label={label}
           aria-invalid={hasError}
           aria-describedby={note === undefined ? undefined : noteId}
           accessibilityHint={note}
-          placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !isRevealed}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocusChange={setFocused}
           style={[styles.input, input.multiline && styles.multiline]}
         />
         {secureTextEntry && (
@@ -95,7 +85,7 @@ export function TextField({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, typography }) => ({
+const useStyles = makeStyles(({ colors, space, radius, typography }) => ({
   field: { gap: space.xs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flex: 1 },
@@ -110,14 +100,6 @@ const useStyles = makeStyles(({ colors, space, radius, size, typography }) => ({
   invalid: { borderColor: colors.wrong },
   focused: { borderColor: colors.brandText, boxShadow: `0 0 0 1px ${colors.brandText}` },
   focusedInvalid: { boxShadow: `0 0 0 1px ${colors.wrong}` },
-  input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.target,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    color: colors.text,
-  },
+  input: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
   multiline: { ...typography.body, minHeight: 112, maxHeight: 240, textAlignVertical: 'top' },
 }));

@@ -14,18 +14,23 @@ export const IsLayingOutContext = createContext(false);
  */
 export function lazyModule<Module>(load: () => Promise<Module>) {
   const listeners = new Set<() => void>();
-  let loaded: Module | undefined;
+  let outcome: { module?: Module; hasFailed?: boolean } = {};
   let isStarted = false;
+
+  function settle(next: typeof outcome) {
+    outcome = next;
+    listeners.forEach((notify) => notify());
+  }
 
   function attempt(retryMs: number) {
     isStarted = listeners.size > 0;
     if (!isStarted) return;
     load().then(
-      (module) => {
-        loaded = module;
-        listeners.forEach((notify) => notify());
+      (module) => settle({ module }),
+      () => {
+        if (!outcome.hasFailed) settle({ hasFailed: true });
+        setTimeout(() => attempt(Math.min(retryMs * 2, SLOWEST_RETRY_MS)), retryMs);
       },
-      () => setTimeout(() => attempt(Math.min(retryMs * 2, SLOWEST_RETRY_MS)), retryMs),
     );
   }
 
@@ -37,6 +42,6 @@ export function lazyModule<Module>(load: () => Promise<Module>) {
 
   return function useModule(isNeeded = true) {
     const mayLoad = !use(IsLayingOutContext) && isNeeded;
-    return useSyncExternalStore(mayLoad ? subscribe : subscribeToNothing, () => loaded);
+    return useSyncExternalStore(mayLoad ? subscribe : subscribeToNothing, () => outcome);
   };
 }

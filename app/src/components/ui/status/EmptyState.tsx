@@ -50,6 +50,10 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     gap: space.lg,
     padding: space.lg,
   },
-  tile: { padding: 20, borderRadius: radius.sheet, backgroundColor: colors.brandTint },
+  tile: {
+    padding: space.lg + space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.brandTint,
+  },
   words: { width: '100%', maxWidth: 340, gap: space.xs },
 }));

@@ -21,6 +21,8 @@ export function Skeleton({ width = '100%', height, style }: SkeletonProps) {
   );
 }
 
+export const CardSkeleton = () => <Skeleton height={168} />;
+
 const useStyles = makeStyles(({ colors, radius }) => ({
   shape: { borderRadius: radius.card, backgroundColor: colors.line },
   disc: { borderRadius: radius.pill },

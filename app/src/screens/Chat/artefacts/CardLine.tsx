@@ -2,7 +2,7 @@ import type { ArtefactType } from '@lorefinch/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ArtefactTile } from '@/components/Artefacts/ArtefactTile';
-import { plainText } from '@/components/RichText/plainText';
+import { phraseWords } from '@/components/RichText/plainText';
 import { Text } from '@/components/ui/content/Text';
 import { useStyles } from './ArtefactCard.styles';
 
@@ -24,7 +24,7 @@ export function CardLine({ type, title, detail, faded, children }: CardLineProps
       </View>
       <View style={styles.words}>
         <Text variant="bodyStrong" tone={faded ? 'muted' : 'default'} numberOfLines={2}>
-          {plainText(title)}
+          {phraseWords(title)}
         </Text>
         <Text variant="caption" tone="muted">
           {detail}

@@ -2,11 +2,12 @@ import { isLongerThan, MAX_LENGTH } from '@lorefinch/core';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { Input } from '@/components/ui/fields/Input';
 import { LengthCounter } from '@/components/ui/fields/LengthCounter';
 import { selectIsAtLimit, selectIsReplying } from '@/store/chat/chatSelectors';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { composerInputProps } from './composerInput';
 import { SendButton } from './SendButton';
 import { useMessageField } from './useMessageField';
@@ -27,7 +28,6 @@ interface ComposerProps {
 export function Composer({ botId, ref, intercept }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const isReplying = useAppSelector((state) => selectIsReplying(state, botId));
   const isAtLimit = useAppSelector(selectIsAtLimit);
@@ -53,8 +53,8 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
   return (
     <View testID="composer" style={styles.composer}>
       <LengthCounter text={field.countedText} limit={MAX_LENGTH.message} />
-      <View style={[styles.pill, isAtLimit ? styles.idle : isFocused && styles.focused]}>
-        <TextInput
+      <View style={[styles.pill, isAtLimit ? styles.disabled : isFocused && styles.focused]}>
+        <Input
           key={field.key}
           {...platformProps}
           {...field.props}
@@ -64,9 +64,7 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
           aria-disabled={isAtLimit}
           aria-label={t('chat.message')}
           placeholder={t('chat.placeholder')}
-          placeholderTextColor={colors.muted}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocusChange={setFocused}
           style={[styles.input, style]}
         />
         <SendButton botId={botId} isReplying={isReplying} canSend={canSend} onSend={send} />
@@ -75,27 +73,19 @@ export function Composer({ botId, ref, intercept }: ComposerProps) {
   );
 }
 
-const useStyles = makeStyles(({ colors, space, size, typography }) => ({
+const useStyles = makeStyles(({ colors, space, size, outlined, disabled }) => ({
   composer: { gap: space.sm },
   pill: {
+    ...outlined,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: space.sm,
     padding: space.xs,
     paddingStart: space.lg,
-    borderRadius: 27,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    // Follows the curve of the button inside it, however many lines the text has.
+    borderRadius: size.target / 2 + space.xs,
   },
-  focused: { borderColor: colors.brand },
-  input: {
-    ...typography.input,
-    flex: 1,
-    minHeight: size.target,
-    maxHeight: 160,
-    paddingVertical: space.md,
-    color: colors.text,
-  },
-  idle: { opacity: 0.55 },
+  focused: { borderColor: colors.brandText },
+  input: { flex: 1, maxHeight: 160, paddingVertical: space.md },
+  disabled,
 }));

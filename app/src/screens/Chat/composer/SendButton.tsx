@@ -1,14 +1,12 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandGradient } from '@/components/ui/content/BrandGradient';
 import { Icon } from '@/components/ui/content/Icon';
+import { DOUBLE_TAP_MS } from '@/components/ui/controls/TapGuard';
 import { Touchable } from '@/components/ui/controls/Touchable';
+import { useHasLasted } from '@/hooks/useHasLasted';
 import { stopReply } from '@/store/chat/turnThunks';
 import { useAppDispatch } from '@/store/hooks';
 import { makeStyles, radius } from '@/theme';
-
-// Stop takes the place of Send, so it waits out the second half of a double tap.
-const DOUBLE_TAP_MS = 500;
 
 interface SendButtonProps {
   botId: string;
@@ -22,15 +20,9 @@ export function SendButton({ botId, isReplying, canSend, onSend }: SendButtonPro
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [canStop, setCanStop] = useState(isReplying);
-  if (canStop && !isReplying) setCanStop(false);
+  // Stop takes the place of Send, so it waits out the second half of a double tap.
+  const canStop = useHasLasted(isReplying, DOUBLE_TAP_MS);
   const disabled = !(isReplying ? canStop : canSend);
-
-  useEffect(() => {
-    if (!isReplying) return;
-    const timer = setTimeout(() => setCanStop(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isReplying]);
 
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import type { Bot } from '@lorefinch/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { NoteComposer } from '@/components/Notes/NoteComposer';
 import { NoteList } from '@/components/Notes/NoteList';
 import { Sheet } from '@/components/ui/overlays/Sheet/Sheet';
@@ -11,9 +12,11 @@ import { useDraft } from '@/hooks/useDraft';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectNotes } from '@/store/notes/notesSlice';
 import { saveNote } from '@/store/notes/notesThunks';
+import { makeStyles } from '@/theme';
 
 function NewNote({ botId }: { botId: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useDraft(`note:${botId}`, botId);
 
@@ -23,7 +26,9 @@ function NewNote({ botId }: { botId: string }) {
   };
 
   return (
-    <NoteComposer label={t('notes.write')} text={draft} onChangeText={setDraft} onSave={save} />
+    <View style={styles.newNote}>
+      <NoteComposer label={t('notes.write')} text={draft} onChangeText={setDraft} onSave={save} />
+    </View>
   );
 }
 
@@ -67,3 +72,5 @@ export function NotesSheet({ bot, onClose }: NotesSheetProps) {
     </Sheet>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ newNote: { paddingBottom: space.md } }));

@@ -52,7 +52,7 @@ function Failed({ botId, id, text, request, failure, isLocal, composer }: Questi
 
   const remove = () => {
     dispatch(withdrawMessage(id)).then((undo) => {
-      const action = { label: t('chat.undo'), onPress: () => void undo().catch(showFailure) };
+      const action = { label: t('common.undo'), onPress: () => void undo().catch(showFailure) };
       showToast({ message: t('chat.removed'), action });
     }, showFailure);
   };

@@ -2,7 +2,6 @@ import { makeStyles } from '@/theme';
 
 export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   thread: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
-  fill: { flex: 1 },
   row: {
     paddingHorizontal: space.gutter,
     paddingVertical: space.md / 2,

@@ -1,5 +1,6 @@
 import type { Bot } from '@lorefinch/core';
 import { useEffect, useMemo, type RefObject } from 'react';
+import { Loading } from '@/components/ui/status/Loading';
 import { selectExchanges } from '@/store/chat/exchanges';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { loadMessages } from '@/store/chat/threadThunks';
@@ -31,7 +32,13 @@ export function Thread({ bot, messageId, composer }: ThreadProps) {
     if (!isOpen) void dispatch(loadMessages(bot.id));
   }, [dispatch, bot.id, isOpen]);
 
-  if (!isOpen || jump.isPending) return <ThreadSkeleton />;
+  if (!isOpen || jump.isPending) {
+    return (
+      <Loading>
+        <ThreadSkeleton />
+      </Loading>
+    );
+  }
   if (rows.length === 0) return <Greeting bot={bot} />;
   return (
     <ThreadList

@@ -1,11 +1,10 @@
 import type { BotStyle } from '@lorefinch/core';
-import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Heading } from '@/components/ui/content/Heading';
+import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { formatDay } from '@/i18n';
-import { useAppSelector } from '@/store/hooks';
 import { ArtefactCard } from '../artefacts/ArtefactCard';
 import { Answer } from './Answer';
 import { FollowUps } from './FollowUps';
@@ -40,11 +39,10 @@ export const ThreadRow = memo(function ThreadRow({
 function DayHeading({ instant }: { instant: string }) {
   // Subscribes to the language, which `formatDay` follows.
   useTranslation();
-  // From the store, so that "Today" turns into "Yesterday" at midnight.
-  const today = useAppSelector((state) => state.usage.deviceDay);
+  const today = useDeviceDate();
   return (
     <Heading variant="caption" tone="muted" centered>
-      {formatDay(instant, parseISO(today))}
+      {formatDay(instant, today)}
     </Heading>
   );
 }

@@ -1,13 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useStyles } from './Thread.styles';
 
 export function ThreadSkeleton() {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.thread}>
+    <View style={styles.thread}>
       <Skeleton width="45%" height={44} style={[styles.bubble, styles.atEnd]} />
       <Skeleton width="85%" height={140} style={styles.bubble} />
     </View>

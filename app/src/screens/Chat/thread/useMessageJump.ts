@@ -6,6 +6,7 @@ import { useToast } from '@/hooks/useToast';
 import type { AppScreenProps } from '@/navigation/types';
 import { loadBackTo } from '@/store/chat/threadThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectHasSynced } from '@/store/sync/syncSlice';
 import { keyOfMessage } from './threadRows';
 
 const HIGHLIGHT_MS = 2_500;
@@ -17,7 +18,7 @@ export function useMessageJump(botId: string, messageId: string | undefined) {
   const navigation = useNavigation<AppScreenProps<'Chat'>['navigation']>();
   const showToast = useToast();
   const showFailure = useFailureToast();
-  const hasSynced = useAppSelector((state) => state.sync.hasSynced);
+  const hasSynced = useAppSelector(selectHasSynced);
   const [jump, setJump] = useState<{ count: number; rowKey?: string; isFresh?: boolean }>({
     count: 0,
   });

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+
+/** Tells a screen reader that the skeletons inside it stand for content on its way. */
+export function Loading(props: ViewProps) {
+  const { t } = useTranslation();
+  return <View accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
