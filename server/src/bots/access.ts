@@ -28,7 +28,7 @@ export async function requireOwned(
 ): Promise<ThreadEntity> {
   const thread = await requireThread(db, userId, botId);
   if (thread.bot.ownerId === userId) return thread;
-  throw new ApiError('forbidden', "Only the bot's owner can do ");
+  throw new ApiError('forbidden', "Only the bot's owner can do this.");
 }
 
 /** A condition that hides the records of the lessons that a user has left. */

@@ -46,8 +46,9 @@ export class ChatService {
 
   private async outcomeOf(turn: OpenTurn | Exchange, listener: ChatListener): Promise<TurnOutcome> {
     const { request } = turn.userMessage;
-    if (!('claim' in turn))
+    if (!('claim' in turn)) {
       return (request ? this.artefactTurn : this.replyTurn).replay(turn, listener);
+    }
     return request
       ? this.artefactTurn.run(turn, request, listener)
       : this.replyTurn.run(turn, listener);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { MEMORY_EVERY_MESSAGES } from '@lorefinch/core';
 import { reviewItemId } from '@lorefinch/core/schedule';
 import { Hold, MISHAPS } from '@lorefinch/dev-server/model';

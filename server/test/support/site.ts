@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createScratchDatabase } from '@lorefinch/dev-server/database';
 import { startMailbox } from '@lorefinch/dev-server/mail';
 import { Hold, startStandInModel } from '@lorefinch/dev-server/model';
