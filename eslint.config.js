@@ -28,6 +28,14 @@ const IMPORT_DIRECTIONS = [
   },
 ];
 
+const NOT_IN_HERMES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'crypto' },
+  ...['formatRange', 'fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'].map((property) => ({
+    property,
+  })),
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/test-results/']),
   js.configs.recommended,
@@ -71,6 +79,10 @@ export default defineConfig(
         'date-fns',
         '@expo/vector-icons',
         '@expo-google-fonts/inter',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((use) => ({ ...use, message: "A phone's Hermes lacks it." })),
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,0 +1,6 @@
+import { once } from 'node:events';
+
+export default async function stopServer() {
+  globalThis.server.disconnect();
+  await once(globalThis.server, 'exit');
+}
