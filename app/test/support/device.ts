@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import { createAccount } from '@lorefinch/dev-server/client';
 import { startStack } from '@lorefinch/dev-server/stack';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, afterEach, vi } from 'vitest';
 import { createApi } from '@/services/api';
 import { DeviceCache } from '@/services/cache/deviceCache';
 import { selectExchanges } from '@/store/chat/exchanges';
@@ -14,6 +14,9 @@ import { closeAccount } from '@/store/session/accountLifecycle';
 import { launch, signIn } from '@/store/session/sessionThunks';
 import { openSqlite } from './sqlite.ts';
 import { Timers } from './timers.ts';
+
+// Nothing here is timed, so the limit only has to end a test that hangs.
+vi.setConfig({ testTimeout: 120_000, hookTimeout: 120_000 });
 
 export const stack = await startStack();
 const switchedOn = new Set<Device>();

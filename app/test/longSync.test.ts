@@ -1,3 +1,4 @@
+import { MAX_LENGTH } from '@lorefinch/core';
 import { createAccount } from '@lorefinch/dev-server/client';
 import { expect, it } from 'vitest';
 import { artefacts } from '@/store/artefacts/artefactsSlice';
@@ -10,53 +11,55 @@ import { readFromCache } from '@/store/readings/readFromCache';
 import { selectHasSynced } from '@/store/sync/syncSlice';
 import { sync } from '@/store/sync/syncThunks';
 import { Device, deviceOf, stack } from './support/device.ts';
+import { createQuiz } from './support/studyAids.ts';
 
-async function failQuiz(account, botId) {
-  const questions = Array.from({ length: 20 }, (_, index) => ({
-    prompt: `${index} × 0?`,
-    options: ['0', '1', '2', '3'],
-    correctIndex: 0,
-    explanation: 'None.',
-  }));
-  const quiz = await account.call('POST', '/artefacts', {
-    botId,
-    type: 'quiz',
-    title: 'Sums',
-    payload: { questions },
-  });
+async function studyElsewhere(account, bot) {
+  const { id: artefactId, createdAt: finishedAt } = await createQuiz(account, bot);
   await account.call('POST', '/attempts', {
-    artefactId: quiz.id,
-    answers: questions.map(() => 1),
+    artefactId,
+    answers: [0, 1],
     durationSec: 5,
-    finishedAt: quiz.createdAt,
+    finishedAt,
   });
-  await account.call('POST', '/notes', { botId, text: 'Carry the one' });
+  await account.call('POST', '/notes', { botId: bot.id, text: 'Carry the one' });
 }
 
-const QUIZZES = 25;
-
-/** Each miss is a review item, so this overfills a page. */
-async function studyElsewhere(account, botId) {
-  for (let sat = 0; sat < QUIZZES; sat += 1) await failQuiz(account, botId);
+/** Two decks of over a megabyte each fill a page. */
+async function fillPage(account, bot) {
+  const side = 'x'.repeat(MAX_LENGTH.artefactPassage);
+  const payload = { cards: Array(70).fill({ front: side, back: side }) };
+  for (const title of ['Large', 'As large']) {
+    await account.call('POST', '/artefacts', { botId: bot.id, type: 'flashcards', title, payload });
+  }
 }
 
 it('keeps a long sync out of memory until a screen asks, and then follows them', async () => {
   const account = await createAccount(stack.url);
   const bot = await account.createBot();
-  await studyElsewhere(account, bot.id);
-  const device = await deviceOf(account);
+  await studyElsewhere(account, bot);
+  const device = new Device();
+  // Every page that brings something is followed by another, as in a long sync.
+  device.link = (api) => {
+    const page = async (cursor) => {
+      const served = await api.sync.page(cursor);
+      return { ...served, hasMore: served.cursor !== cursor };
+    };
+    return { ...api, sync: { page } };
+  };
+  await device.switchOn();
+  await device.signIn(account);
   const held = () => [artefacts, attempts, notes].map((kind) => device.select(kind.selectTotal));
   expect(held()).toEqual([0, 0, 0]);
 
   const scoreSources = device.select(selectScoreSources);
-  await device.run(changesApplied(await account.call('GET', '/sync')));
+  await device.run(changesApplied({ ...(await account.call('GET', '/sync')), hasMore: true }));
   expect(device.select(selectScoreSources)).not.toBe(scoreSources);
 
   await device.run(readFromCache('library', bot.id));
   await device.run(loadNotes());
-  await studyElsewhere(account, bot.id);
+  await studyElsewhere(account, bot);
   await device.run(sync());
-  expect(held()).toEqual(Array(3).fill(2 * QUIZZES));
+  expect(held()).toEqual([2, 2, 2]);
 });
 
 it("reads one bot's notes alone, and all of them across pages that split one instant", async () => {
@@ -75,7 +78,9 @@ it("reads one bot's notes alone, and all of them across pages that split one ins
 
 it('counts a first sync as done only at its last page, across restarts', async () => {
   const account = await createAccount(stack.url);
-  await studyElsewhere(account, (await account.createBot()).id);
+  const bot = await account.createBot();
+  await studyElsewhere(account, bot);
+  await fillPage(account, bot);
   const device = new Device();
   let isCut = true;
   device.link = (api) => {
@@ -100,10 +105,10 @@ it('counts a first sync as done only at its last page, across restarts', async (
 
 it('brings the end of a chat with its bot, ahead of a long backfill', async () => {
   const account = await createAccount(stack.url);
-  const { id: botId } = await account.createBot();
+  const bot = await account.createBot();
   for (const text of ['One', 'Two', 'Three'])
-    await account.call('POST', '/messages', { botId, text });
-  await studyElsewhere(account, botId);
+    await account.call('POST', '/messages', { botId: bot.id, text });
+  await fillPage(account, bot);
 
   const { hasMore, changed } = await account.call('GET', '/sync');
   expect(hasMore).toBe(true);
