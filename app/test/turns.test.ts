@@ -1,5 +1,6 @@
 import { Hold, MISHAPS } from '@lorefinch/dev-server/model';
 import { expect, it, vi } from 'vitest';
+import { Failure } from '@/services/failure';
 import { selectUnsentCount } from '@/store/chat/chatSelectors';
 import { selectLiveTurn } from '@/store/chat/repliesSlice';
 import { regenerateReply, sendMessage, sendTurn, stopReply } from '@/store/chat/turnThunks';
@@ -46,7 +47,50 @@ it('stores a message that was stopped before it had left', async () => {
   expect((await account.call('GET', `/messages?botId=${bot.id}`)).items).toMatchObject([
     { text: 'Explain osmosis' },
   ]);
+  expect(await device.chat(bot)).toMatchObject([{ state: 'done', stopped: true }]);
 });
+
+it('says on every device that a reply was stopped before its first word', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  stack.model.queue(MISHAPS.hang);
+  const sent = device.start(sendMessage(bot.id, 'Explain osmosis'));
+  await stack.model.waitForRequest(0);
+  device.start(stopReply(bot.id));
+  await sent;
+  await device.untilSettled();
+
+  for (const each of [device, await deviceOf(account)]) {
+    expect(await each.chat(bot)).toMatchObject([{ state: 'done', stopped: true }]);
+  }
+});
+
+it.each(['is stopped', 'breaks'])(
+  'shows the whole reply that a sync has brought when its stalled stream %s',
+  async (ending) => {
+    const { bot, device } = await learnerOnDevice();
+    const stall = new Hold();
+    device.link = (api) => {
+      const ask = async (botId, body, stop, onProgress) => {
+        await api.chat.ask(botId, body, stop, () => undefined);
+        onProgress({ event: 'delta', data: { text: 'Water' } });
+        await stall.pass();
+        throw new Failure('network');
+      };
+      return { ...api, chat: { ask } };
+    };
+    await device.restart();
+    stack.model.queue('Water moves.');
+    const sent = device.start(sendMessage(bot.id, 'Explain osmosis'));
+    await stall.reached;
+    await device.run(sync());
+    if (ending === 'is stopped') device.start(stopReply(bot.id));
+    stall.release();
+    await sent;
+
+    expect(await device.chat(bot)).toMatchObject([{ state: 'done', replyText: 'Water moves.' }]);
+    expect(device.timers.count).toBe(0);
+  },
+);
 
 it('fails a message that was sending at a restart, and a retry answers it once', async () => {
   const { bot, device } = await learnerOnDevice();

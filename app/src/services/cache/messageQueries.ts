@@ -27,3 +27,15 @@ export const searchMessages = (cache: UserCache, botId: string, query: string, l
     JSON.stringify(searchTerms(query)),
     limit,
   );
+
+/** A user's message and the reply that follows it, as far as the cache has them. */
+export async function messageWithReply(cache: UserCache, botId: string, id: string) {
+  const [message, next] = await cache.bodies<Message>(
+    `${CHAT} AND position >=
+       (SELECT position FROM records WHERE userId = ?1 AND kind = 'messages' AND id = ?3)
+     ORDER BY position LIMIT 2`,
+    botId,
+    id,
+  );
+  return { message, reply: next?.replyToId === id ? next : undefined };
+}

@@ -31,8 +31,12 @@ const STATE_OF_MESSAGE = { sending: 'waiting', failed: 'failed', sent: 'done' } 
 
 function ofMessage(
   { id, text, createdAt, status, refusal, request }: Message,
-  reply?: Message,
+  reply: Message | undefined,
+  isLast = false,
 ): Exchange {
+  // In the app, only Stop leaves a message with neither a reply nor a refusal. The API can also
+  // store a plain one without asking, so that is marked only where a reply would be awaited.
+  const isUnanswered = status === 'sent' && refusal === null && (isLast || request !== null);
   return {
     id,
     text,
@@ -43,8 +47,7 @@ function ofMessage(
     state: STATE_OF_MESSAGE[status],
     replyId: reply?.id,
     replyText: reply?.text,
-    // Only Stop settles a request with neither a reply nor a refusal.
-    stopped: reply ? reply.stopped : Boolean(request) && status === 'sent' && refusal === null,
+    stopped: reply ? reply.stopped : isUnanswered,
   };
 }
 
@@ -66,7 +69,7 @@ function exchangesOf(messages: Message[], unsettled: Turn[]): Exchange[] {
     if (message.role !== 'user') continue;
     placed.set(message.id, {
       place: message.seq,
-      exchange: ofMessage(message, replies.get(message.id)),
+      exchange: ofMessage(message, replies.get(message.id), message === messages[0]),
     });
   }
   for (const [id, reply] of replies) {

@@ -1,5 +1,6 @@
 import { selectIsStreaming } from '../chat/chatSelectors';
-import { turns, turnsSettledBy } from '../chat/turnsSlice';
+import { settleTurns } from '../chat/settleTurns';
+import { turns } from '../chat/turnsSlice';
 import { commit } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
@@ -8,22 +9,23 @@ import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
 export const pullChanges =
   (account: Account): AsyncThunk =>
   async (dispatch, getState, context) => {
+    const turnsBefore = turns.selectAll(getState());
     let hasMore = true;
     while (hasMore && context.account === account) {
       const { writesAnswered } = account;
       const page = await nextPage(account);
       // The page may have been read before a write whose answer is already on the screen.
       if (writesAnswered !== account.writesAnswered) continue;
-      const settled = turnsSettledBy(page.changed.messages ?? [], turns.selectAll(getState()));
       const artefacts = page.changed.artefacts?.filter(
         (artefact) => !selectIsStreaming(getState(), artefact),
       );
       const changed = { ...page.changed, artefacts };
       const marks = account.sync.isAfresh ? marksSettledBy(page) : [];
-      const deleted = [...page.deleted, ...settled, ...marks];
+      const deleted = [...page.deleted, ...marks];
       await dispatch(commit(account, { ...page, changed, deleted }));
       account.cursor = page.cursor;
       hasMore = page.hasMore;
     }
     if (account.sync.isAfresh) await dispatch(finishFreshSync(account));
+    await dispatch(settleTurns(account, turnsBefore));
   };
