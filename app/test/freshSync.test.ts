@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createAccount } from '@lorefinch/dev-server/client';
 import { expect, it } from 'vitest';
+import { Failure } from '@/services/failure';
 import { selectBots } from '@/store/bots/botsSlice';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { commit } from '@/store/commit';
 import { saveNote } from '@/store/notes/notesThunks';
-import { stack } from './support/device.ts';
+import { learnerOnDevice, stack } from './support/device.ts';
 import { steppedDeviceOf } from './support/steppedDevice.ts';
 
 it('syncs afresh from a refused cursor, across a restart, and loses no work', async () => {
@@ -35,4 +36,22 @@ it('syncs afresh from a refused cursor, across a restart, and loses no work', as
     expect(texts).toEqual(['After the backup', 'In the backup', 'Unsent note']);
   }
   expect([...(await cache.all('outbox')), ...(await cache.all('unconfirmed'))]).toEqual([]);
+});
+
+it.each(['a retry', 'a restart'])('never goes back to a refused cursor after %s', async (next) => {
+  const { bot, device } = await learnerOnDevice();
+  // A restored server takes the cursor again once it has numbered as many changes.
+  const answers = [
+    new Failure('invalid_input', { problems: { cursor: 'wrong_type' } }),
+    new Failure('network'),
+  ];
+  device.link = (api) => {
+    const page = (cursor) =>
+      answers.length > 0 ? Promise.reject(answers.shift()) : api.sync.page(cursor);
+    return { ...api, sync: { page } };
+  };
+  await device.restart();
+  await (next === 'a retry' ? device.untilSettled() : device.restart());
+
+  expect(device.select(selectBots)).toMatchObject([{ id: bot.id }]);
 });

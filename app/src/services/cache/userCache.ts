@@ -61,14 +61,15 @@ export class UserCache {
           JSON.stringify(GOES_WITH_ARTEFACT),
         );
       }
-      if (user ?? usage ?? cursor) {
+      if (user || usage || cursor !== undefined) {
         await run(
           `UPDATE accounts
-           SET user = coalesce(?2, user), usage = coalesce(?3, usage), cursor = coalesce(?4, cursor),
-               hasSynced = hasSynced OR ?5
+           SET user = coalesce(?2, user), usage = coalesce(?3, usage),
+               cursor = iif(?4, ?5, cursor), hasSynced = hasSynced OR ?6
            WHERE userId = ?1`,
           jsonOrNull(user),
           jsonOrNull(usage),
+          Number(cursor !== undefined),
           cursor ?? null,
           Number(hasMore === false),
         );

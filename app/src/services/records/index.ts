@@ -53,7 +53,8 @@ export interface Changes {
   deleted?: { kind: Kind; id: string }[];
   user?: User;
   usage?: Usage;
-  cursor?: string;
+  /** Null starts the next sync from the beginning. */
+  cursor?: string | null;
   /** Set on a page of a sync, and false on its last. */
   hasMore?: boolean;
 }

@@ -20,7 +20,9 @@ export async function nextPage(account: Account): Promise<SyncPage> {
     if (!('cursor' in toFailure(error).problems)) throw error;
   }
   const unconfirmed = (await syncedKeys(cache)).map((record) => ({ id: markId(record), record }));
-  await cache.apply({ changed: { unconfirmed } });
+  // The server would take the old cursor again once its own count of changes has passed it.
+  await cache.apply({ changed: { unconfirmed }, cursor: null });
+  account.cursor = null;
   account.sync.isAfresh = true;
   return api.sync.page(null);
 }
