@@ -1,9 +1,13 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { rescueDrafts } from '@/services/cache/draftRescue';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { readChatsAhead, searchChat } from '@/store/chat/threadThunks';
+import { signOut } from '@/store/session/sessionThunks';
 import { sync } from '@/store/sync/syncThunks';
 import { watchDevice } from '@/store/watchDevice';
 import { learnerOnDevice, stack } from './support/device.ts';
+
+vi.mock('@/services/cache/draftRescue', { spy: true });
 
 it('keeps the latest draft through an expired session and a restart', async () => {
   const { account, device } = await learnerOnDevice();
@@ -49,6 +53,26 @@ it('writes text that is moved into a draft at once', async () => {
   drafts.append({ id: 'kept', text: 'Unsent' });
 
   expect(await cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half\n\nUnsent' }]);
+});
+
+it('writes a draft that a full disk refused, once there is room', async () => {
+  const { device } = await learnerOnDevice();
+  device.disk.isFull = true;
+  device.account.drafts.set({ id: 'kept', text: 'Half' });
+  await device.untilSettled();
+  device.disk.isFull = false;
+  device.account.drafts.flush();
+
+  expect(await device.account.cache.all('drafts')).toEqual([{ id: 'kept', text: 'Half' }]);
+});
+
+it('never leaves a draft in a browser’s local storage while signing out', async () => {
+  const { device } = await learnerOnDevice();
+  device.account.drafts.set({ id: 'typed', text: 'Private' });
+  rescueDrafts.mockClear();
+  await device.run(signOut());
+
+  expect(rescueDrafts.mock.calls).toEqual([[expect.any(String), []]]);
 });
 
 it('reads a recent chat ahead, and keeps it in step with later messages', async () => {

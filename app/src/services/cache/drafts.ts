@@ -53,19 +53,27 @@ export class Drafts {
     this.rescue();
   }
 
+  /** Forgets what is unwritten, once the account has been wiped from the device. */
+  discard(): void {
+    this.cancelWrite?.();
+    this.unwritten.clear();
+    this.rescue();
+  }
+
   private async write() {
     this.cancelWrite?.();
     this.cancelWrite = undefined;
     const drafts = [...this.unwritten.values()];
-    await this.cache
-      .apply({
+    try {
+      await this.cache.apply({
         changed: { drafts: drafts.filter(({ text }) => text) },
         deleted: drafts.flatMap(({ id, text }) => (text ? [] : [{ kind: 'drafts', id }])),
-      })
-      // The text is still in its field, and sending or saving it reports the disk's failure.
-      .catch(() => undefined);
-    for (const draft of drafts) {
-      if (this.unwritten.get(draft.id) === draft) this.unwritten.delete(draft.id);
+      });
+      for (const draft of drafts) {
+        if (this.unwritten.get(draft.id) === draft) this.unwritten.delete(draft.id);
+      }
+    } catch {
+      // The next write takes these too. Sending or saving the text reports the disk's failure.
     }
     this.rescue();
   }

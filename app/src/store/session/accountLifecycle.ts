@@ -25,6 +25,7 @@ export const forgetAccount =
   (account: Account): AsyncThunk =>
   async (dispatch, _, { services }) => {
     await account.cache.wipe();
+    account.drafts.discard();
     services.deleteFileCopies();
     dispatch(closeAccount(account, null));
   };
