@@ -6,6 +6,7 @@ export function connectionTo(database) {
     isFull: false,
     // No statement waits for anything, so one turn of the event loop ends any chain of them.
     untilIdle: () => setImmediate(),
+    toFile: () => Buffer.from(database.export()),
     execAsync: async (script) => void database.exec(script),
     runAsync: async (statement, values) => {
       if (connection.isFull) throw new Error('database or disk is full');

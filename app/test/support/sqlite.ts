@@ -3,5 +3,6 @@ import { connectionTo } from './sqlConnection.ts';
 
 const sqlite = await initSqlJs();
 
-/** A real SQLite database in memory. */
-export const openSqlite = () => connectionTo(new sqlite.Database());
+/** A real SQLite database in memory, empty or a copy of `file`. */
+export const openSqlite = (file?) =>
+  connectionTo(new sqlite.Database(file && new Uint8Array(file)));

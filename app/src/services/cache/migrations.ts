@@ -1,3 +1,4 @@
+import { Failure } from '../failure';
 import type { Database } from './database';
 import { SCORE_TOTALS_SCHEMA } from './scoreTotals';
 
@@ -37,7 +38,12 @@ const STEPS = [
 
 export async function migrate(database: Database): Promise<void> {
   const [row] = await database.read<{ user_version: number }>('PRAGMA user_version');
-  const pending = STEPS.slice(row?.user_version);
+  const version = row?.user_version ?? 0;
+  // A sync would move its cursor past kinds that are unknown here, and the outbox may hold some.
+  if (version > STEPS.length) {
+    throw new Failure('storage', { cause: 'The database is from a newer release.' });
+  }
+  const pending = STEPS.slice(version);
   if (pending.length === 0) return;
   await database.write((sql) =>
     sql.execAsync(`${pending.join('\n')} PRAGMA user_version = ${STEPS.length};`),
