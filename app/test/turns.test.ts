@@ -167,6 +167,22 @@ it('keeps what came of a regenerated reply that was stopped', async () => {
   ]);
 });
 
+it('fetches a reply that was stored while the page with its message was being read', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  stack.model.queue('Water moves.');
+  const { userMessage } = await account.chat(bot, 'Explain osmosis');
+  const early = { changed: { messages: [userMessage] }, deleted: [], hasMore: false };
+  device.link = (api) => ({
+    ...api,
+    sync: {
+      page: vi.fn(api.sync.page).mockImplementationOnce(async (cursor) => ({ ...early, cursor })),
+    },
+  });
+  await device.restart();
+
+  expect(await device.chat(bot)).toMatchObject([{ replyText: 'Water moves.' }]);
+});
+
 it('shows a reply whose question lies beyond the loaded page', async () => {
   const { account, bot, device } = await learnerOnDevice();
   stack.model.queue('Water moves.');

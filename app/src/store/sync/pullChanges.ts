@@ -1,9 +1,18 @@
+import type { Message } from '@lorefinch/core';
 import { selectIsStreaming } from '../chat/chatSelectors';
 import { settleTurns } from '../chat/settleTurns';
 import { turns } from '../chat/turnsSlice';
 import { commit } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
+
+/** If a turn ends while a page is being read, the page can have its message but not its reply. */
+function mayLackReply(messages: Message[] = []): boolean {
+  const answered = new Set(messages.map(({ replyToId }) => replyToId));
+  return messages.some(
+    ({ id, role, status }) => role === 'user' && status === 'sent' && !answered.has(id),
+  );
+}
 
 /** Commits the server's pages until there are no more. */
 export const pullChanges =
@@ -24,7 +33,7 @@ export const pullChanges =
       const deleted = [...page.deleted, ...marks];
       await dispatch(commit(account, { ...page, changed, deleted }));
       account.cursor = page.cursor;
-      hasMore = page.hasMore;
+      hasMore = page.hasMore || mayLackReply(page.changed.messages);
     }
     if (account.sync.isAfresh) await dispatch(finishFreshSync(account));
     await dispatch(settleTurns(account, turnsBefore));
