@@ -55,7 +55,7 @@ async function studentInLesson() {
 }
 
 /** Lets the teacher act while the student's work waits on the device. */
-async function studyUnsent({ device, study }, meanwhile?) {
+async function studyUnsent({ study }, meanwhile?) {
   stack.faults.add({ route: /POST .(notes|attempts)/, drop: 'request' });
   await study();
   await meanwhile?.();
