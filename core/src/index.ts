@@ -62,13 +62,11 @@ export {
   joinInputSchema,
   lessonPreviewSchema,
   lessonStatsSchema,
-  normaliseJoinCode,
 } from './schemas/lesson.ts';
 export type * from './schemas/lesson.ts';
 export { BAD_CURSOR, pageOf, pageQuerySchema, type Page, type PageQuery } from './schemas/list.ts';
 export {
   MESSAGE_ROLES,
-  MESSAGE_STATUSES,
   messageInputSchema,
   messageQuerySchema,
   messageSchema,
@@ -105,7 +103,6 @@ export { reviewDetailSchema, reviewInputSchema, reviewItemSchema } from './schem
 export type * from './schemas/review.ts';
 export {
   REFUSAL_REASONS,
-  SOURCE_FORMATS,
   citationSchema,
   pastedSourceInputSchema,
   sourceParamsSchema,

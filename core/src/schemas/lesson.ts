@@ -11,7 +11,7 @@ export const JOIN_CODE_LENGTH = 6;
 export const MIN_STUDENTS_FOR_FIGURES = 3;
 
 /** A typed or pasted code without its case, spaces, dashes and invisible marks. */
-export const normaliseJoinCode = (typed: string) =>
+const normaliseJoinCode = (typed: string) =>
   typed
     .normalize('NFKC')
     .replace(/[\s\p{Pd}\p{Cf}−]/gu, '')

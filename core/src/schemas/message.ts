@@ -14,7 +14,7 @@ import { ARTEFACT_TYPES } from './payloads.ts';
 import { citationSchema } from './source.ts';
 
 export const MESSAGE_ROLES = ['user', 'bot'] as const;
-export const MESSAGE_STATUSES = ['sending', 'sent', 'failed'] as const;
+const MESSAGE_STATUSES = ['sending', 'sent', 'failed'] as const;
 
 export type MessageRole = (typeof MESSAGE_ROLES)[number];
 export type MessageStatus = (typeof MESSAGE_STATUSES)[number];

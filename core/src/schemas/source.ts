@@ -10,7 +10,7 @@ import {
   uuid,
 } from '../validation/fields.ts';
 
-export const SOURCE_FORMATS = ['text', 'pdf', 'docx', 'pptx'] as const;
+const SOURCE_FORMATS = ['text', 'pdf', 'docx', 'pptx'] as const;
 
 /** Why a file or text was not taken as material. An error gives it as `reason`. */
 export const REFUSAL_REASONS = [
