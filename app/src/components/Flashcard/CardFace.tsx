@@ -2,9 +2,9 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { phraseWords } from '@/components/RichText/plainText';
+import { RichText } from '@/components/RichText/RichText';
 import { Badge } from '@/components/ui/content/Badge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { RichText } from '../RichText/RichText';
 import { useStyles } from './Flashcard.styles';
 
 /** A longer side is set as a passage, since centred headline type would be hard to read. */

@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RichText } from '@/components/RichText/RichText';
 import { Button } from '@/components/ui/controls/Button';
 import { makeStyles, useTheme } from '@/theme';
-import { RichText } from '../RichText/RichText';
 
 const FOLDED_HEIGHT = 176;
 // Far more than a folded note shows, and little enough to draw while the list scrolls.

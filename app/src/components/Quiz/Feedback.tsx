@@ -2,14 +2,13 @@ import { TIMED_OUT, type Question } from '@lorefinch/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { phraseWords } from '@/components/RichText/plainText';
+import { phraseWords, plainText } from '@/components/RichText/plainText';
+import { RichText } from '@/components/RichText/RichText';
 import { Text } from '@/components/ui/content/Text';
 import { Card } from '@/components/ui/layout/Card';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { makeStyles } from '@/theme';
-import { plainText } from '../RichText/plainText';
-import { RichText } from '../RichText/RichText';
 
 interface FeedbackProps {
   question: Question;

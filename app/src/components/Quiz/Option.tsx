@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { phraseWords } from '@/components/RichText/plainText';
+import { RichText } from '@/components/RichText/RichText';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { makeStyles } from '@/theme';
-import { RichText } from '../RichText/RichText';
 import { VERDICT_ICONS, type Verdict } from './verdicts';
 
 const BADGE = 34;

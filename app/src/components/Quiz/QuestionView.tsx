@@ -1,13 +1,13 @@
 import type { Question } from '@lorefinch/core';
 import { View } from 'react-native';
+import { directionOf } from '@/components/RichText/parse/direction';
+import { shield } from '@/components/RichText/parse/shield';
+import { flowing } from '@/components/RichText/platform';
+import { RichText } from '@/components/RichText/RichText';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { tapRight, tapWrong } from '@/services/haptics';
 import { makeStyles } from '@/theme';
-import { directionOf } from '../RichText/parse/direction';
-import { shield } from '../RichText/parse/shield';
-import { flowing } from '../RichText/platform';
-import { RichText } from '../RichText/RichText';
 import { letterOf } from './letterOf';
 import { Option } from './Option';
 

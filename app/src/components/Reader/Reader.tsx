@@ -2,6 +2,7 @@ import type { Artefact } from '@lorefinch/core';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RichText } from '@/components/RichText/RichText';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen, type ScreenScroller } from '@/components/ui/layout/Screen';
@@ -9,7 +10,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCopy } from '@/hooks/useCopy';
 import { useSaveAsNote } from '@/hooks/useSaveAsNote';
 import { useShare } from '@/hooks/useShare';
-import { RichText } from '../RichText/RichText';
 
 interface ReaderProps {
   artefact: Artefact<'summary' | 'steps'>;

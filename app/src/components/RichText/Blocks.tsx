@@ -1,9 +1,9 @@
 import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Diagram } from '@/components/Diagram/Diagram';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
-import { Diagram } from '../Diagram/Diagram';
 import { CodeBlock } from './code/CodeBlock';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';

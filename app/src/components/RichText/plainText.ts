@@ -1,5 +1,5 @@
 import { diagramLines, parseDiagram, type Message } from '@lorefinch/core';
-import { outlineOf } from '../Diagram/outline';
+import { outlineOf } from '@/components/Diagram/outline';
 import { readableTex } from './maths/readableTex';
 import { withoutCitations } from './parse/citations';
 import { createParser } from './parse/createParser';
