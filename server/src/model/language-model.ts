@@ -27,7 +27,10 @@ export interface ModelRequest {
 export interface ModelResult {
   /** `cut`: the model ran out of tokens. `stopped`: the signal aborted the call. */
   ending: 'complete' | 'cut' | 'stopped' | 'refused';
-  /** All that `onText` was given or, for a refusal, the provider's words, which may be none. */
+  /**
+   * What `onText` was given, less any that turned out to be reasoning. For a refusal, the provider's
+   * words, which may be none.
+   */
   text: string;
 }
 

@@ -1,6 +1,7 @@
 import { Agent, request } from 'undici';
 import { Answer } from './answer.ts';
 import { toWireMessages } from './conversation.ts';
+import { Habits } from './habits.ts';
 import { LanguageModel, type ModelRequest, type ModelResult } from './language-model.ts';
 import { connectionFailure, RejectedRequestError, TokenLimitFieldError } from './provider-error.ts';
 import { readAnswer } from './read-answer.ts';
@@ -30,6 +31,7 @@ export class OpenAiCompatibleModel extends LanguageModel {
   // Some servers ignore the newer field and others refuse the two together, so it is sent only
   // once a provider has asked for it.
   private readonly dialect: Dialect = { tokenLimitField: 'max_tokens', takesFormat: true };
+  private readonly habits = new Habits();
 
   constructor(private readonly settings: ModelSettings) {
     super();
@@ -93,10 +95,16 @@ export class OpenAiCompatibleModel extends LanguageModel {
       [tokenLimitField]: maxOutputTokens,
       response_format: format && { type: 'json_schema', json_schema: { ...format, strict: true } },
     };
+    const answer = new Answer({
+      maxTokens: maxOutputTokens,
+      habits: this.habits,
+      isProse: !call.format,
+      onText: call.onText,
+    });
     const watchdog = new Watchdog(this.settings, call.signal);
     try {
       const response = await this.post(body, watchdog.signal);
-      return await readAnswer(response, new Answer(maxOutputTokens, call.onText), watchdog);
+      return await readAnswer(response, answer, watchdog);
     } catch (error) {
       // A time-out looks like a broken connection, but isn't worth a second wait.
       watchdog.signal.throwIfAborted();

@@ -7,6 +7,9 @@ import { parseJson } from './wire.ts';
 
 type Body = Dispatcher.ResponseData['body'];
 
+/** The event that closes a stream. */
+export const DONE = '[DONE]';
+
 const MAX_PAYLOAD_LENGTH = 1024 * 1024;
 const DRAIN_MS = 100;
 
@@ -37,7 +40,7 @@ async function* eventsIn(body: Body): AsyncGenerator<unknown[]> {
   const parser = createParser({
     maxBufferSize: MAX_PAYLOAD_LENGTH,
     onEvent({ data }) {
-      if (data !== '' && data !== '[DONE]') batch.push(parseJson(data));
+      if (data !== '') batch.push(data === DONE ? DONE : parseJson(data));
     },
     onError({ type, field, value = '' }) {
       if (type === 'max-buffer-size-exceeded') throw oversized();

@@ -1,7 +1,7 @@
 import type { Dispatcher } from 'undici';
 import type { Answer } from './answer.ts';
 import type { ModelResult } from './language-model.ts';
-import { payloadsOf } from './payloads.ts';
+import { DONE, payloadsOf } from './payloads.ts';
 import { reportedFailure, TransientModelError } from './provider-error.ts';
 import type { Watchdog } from './watchdog.ts';
 import { errorIn, field, readChoice } from './wire.ts';
@@ -13,7 +13,7 @@ function refusalOrFailure(error: unknown, response: Dispatcher.ResponseData): Mo
   throw reportedFailure(error, response.statusCode, retryAfterMs);
 }
 
-/** Reads a response into `answer`, up to its finish reason. */
+/** Reads a response into `answer`, up to its finish reason or `[DONE]`. */
 export async function readAnswer(
   response: Dispatcher.ResponseData,
   answer: Answer,
@@ -27,6 +27,10 @@ export async function readAnswer(
       if (error || !isOk) return refusalOrFailure(error, response);
       // To read on past it would leave a hole in the answer.
       if (payload === undefined) throw new TransientModelError('The model sent invalid JSON.');
+      if (payload === DONE) {
+        answer.markDone();
+        return answer.result();
+      }
 
       const choice = readChoice(payload);
       if (choice.hasTokens) watchdog.sawToken();

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { StorablePieces } from './storable-text.ts';
 import { ThinkFilter } from './think-filter.ts';
+import { withoutUnmarkedReasoning } from './unmarked-reasoning.ts';
 
 const cuts = fc.array(fc.nat(), { maxLength: 40, size: 'max' });
 
@@ -39,6 +40,22 @@ describe('ThinkFilter', () => {
     ['<think>and so on', ''],
   ])('turns %j into %j', (output, answer) => {
     expect(withoutThinking(output.split(''))).toBe(answer);
+  });
+});
+
+describe('withoutUnmarkedReasoning', () => {
+  test.each(['Add them.\n</think>\n\nFour.', 'Use `+` here.</think>Four.'])('mends %j', (text) => {
+    expect(withoutUnmarkedReasoning(text)).toBe('Four.');
+  });
+
+  test.each([
+    'The </think> tag ends it.',
+    'It ends at `</think>`, as here.',
+    'Like so:\n```\n</think>\n```',
+    'A pair: <think>hm</think> and so on.',
+    'Four.\n</think>',
+  ])('keeps %j', (text) => {
+    expect(withoutUnmarkedReasoning(text)).toBe(text);
   });
 });
 

@@ -1,5 +1,5 @@
-const OPEN = '<think>';
-const CLOSE = '</think>';
+export const OPEN = '<think>';
+export const CLOSE = '</think>';
 
 /**
  * Takes the `<think>` blocks and blank space off the front of a streamed answer, however they are
