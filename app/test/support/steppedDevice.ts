@@ -4,7 +4,7 @@ import { Device } from './device.ts';
 import { Network } from './network.ts';
 
 /** A device whose requests and answers move only when the test moves them. */
-export class SteppedDevice extends Device {
+class SteppedDevice extends Device {
   network = new Network(() => this.untilIdle());
   link = this.network.link;
 

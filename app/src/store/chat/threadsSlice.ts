@@ -4,7 +4,7 @@ import { deletedIds } from '@/services/records';
 import { accountOpened, changesApplied } from '../events';
 
 /** The newest part of a chat. Until the chat is opened, that is its last message alone. */
-export interface Thread {
+interface Thread {
   /** Newest first, with no gaps. */
   messages: Message[];
   isOpen: boolean;
