@@ -6,6 +6,7 @@ import { selectBots } from '@/store/bots/botsSlice';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { commit } from '@/store/commit';
 import { saveNote } from '@/store/notes/notesThunks';
+import { sync } from '@/store/sync/syncThunks';
 import { learnerOnDevice, stack } from './support/device.ts';
 import { steppedDeviceOf } from './support/steppedDevice.ts';
 
@@ -54,4 +55,23 @@ it.each(['a retry', 'a restart'])('never goes back to a refused cursor after %s'
   await (next === 'a retry' ? device.untilSettled() : device.restart());
 
   expect(device.select(selectBots)).toMatchObject([{ id: bot.id }]);
+});
+
+it('sends an edit again that a restored server has lost, and takes one that is newer', async () => {
+  const { account, bot, device } = await learnerOnDevice();
+  const add = (text) => account.call('POST', '/notes', { botId: bot.id, text });
+  const [restored, overtaken] = [await add('In the backup'), await add('Old here')];
+  await device.run(sync());
+  stack.clock.advance(60_000);
+  const { updatedAt } = await account.call('PATCH', `/notes/${overtaken.id}`, {
+    text: 'New there',
+  });
+  const lostEdit = { ...restored, text: 'After the backup', revision: randomUUID(), updatedAt };
+  await device.run(commit(device.account, { changed: { notes: [lostEdit] }, cursor: 'unknown' }));
+  await device.restart();
+
+  const { items } = await account.call('GET', '/notes');
+  for (const notes of [await device.account.cache.all('notes'), items]) {
+    expect(notes.map(({ text }) => text).sort()).toEqual(['After the backup', 'New there']);
+  }
 });

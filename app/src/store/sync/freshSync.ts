@@ -5,6 +5,9 @@ import type { OutboxEntry } from '@/services/records/outbox';
 import { commit } from '../commit';
 import type { Account, AsyncThunk } from '../context';
 
+// The queue may hold later edits of a note that is sent again.
+const AHEAD_OF_QUEUE = 0;
+
 const markId = ({ kind, id }: Deletion) => `${kind}/${id}`;
 const markOf = (record: Deletion) => ({ kind: 'unconfirmed' as const, id: markId(record) });
 
@@ -33,6 +36,18 @@ export const marksSettledBy = ({ changed, deleted }: SyncPage) =>
     .concat(deleted)
     .map(markOf);
 
+/** Edits that a restored server has lost, to be sent again before its older texts replace them. */
+export async function lostEdits({ cache }: Account, { changed }: SyncPage) {
+  const entries: OutboxEntry[] = [];
+  for (const { id, revision, updatedAt } of changed.notes ?? []) {
+    const note = await cache.find('notes', id);
+    if (!note || note.revision === revision || note.updatedAt <= updatedAt) continue;
+    const change = { type: 'editNote', note, baseRevision: revision } as const;
+    entries.push({ id: note.revision, position: AHEAD_OF_QUEUE, change });
+  }
+  return entries;
+}
+
 /** Drops what the server has lost. A note may exist nowhere else, so it is sent again. */
 export const finishFreshSync =
   (account: Account): AsyncThunk =>
@@ -40,10 +55,9 @@ export const finishFreshSync =
     const lost = (await account.cache.all('unconfirmed')).map(({ record }) => record);
     const lostIds = new Set(lost.map(({ id }) => id));
     const notes = (await account.cache.all('notes')).filter(({ id }) => lostIds.has(id));
-    // Ahead of the queue, which may hold edits of these notes.
     const outbox = notes.map((note, place): OutboxEntry => ({
       id: services.newId(),
-      position: -place,
+      position: AHEAD_OF_QUEUE - place,
       change: { type: 'createNote', note },
     }));
     await dispatch(

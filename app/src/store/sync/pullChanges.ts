@@ -4,7 +4,7 @@ import { settleTurns } from '../chat/settleTurns';
 import { turns } from '../chat/turnsSlice';
 import { commit } from '../commit';
 import type { Account, AsyncThunk } from '../context';
-import { finishFreshSync, marksSettledBy, nextPage } from './freshSync';
+import { finishFreshSync, lostEdits, marksSettledBy, nextPage } from './freshSync';
 
 /** If a turn ends while a page is being read, the page can have its message but not its reply. */
 function mayLackReply(messages: Message[] = []): boolean {
@@ -23,12 +23,13 @@ export const pullChanges =
     while (hasMore && context.account === account) {
       const { writesAnswered } = account;
       const page = await nextPage(account);
+      const outbox = account.sync.isAfresh ? await lostEdits(account, page) : undefined;
       // The page may have been read before a write whose answer is already on the screen.
       if (writesAnswered !== account.writesAnswered) continue;
       const artefacts = page.changed.artefacts?.filter(
         (artefact) => !selectIsStreaming(getState(), artefact),
       );
-      const changed = { ...page.changed, artefacts };
+      const changed = { ...page.changed, artefacts, outbox };
       const marks = account.sync.isAfresh ? marksSettledBy(page) : [];
       const deleted = [...page.deleted, ...marks];
       await dispatch(commit(account, { ...page, changed, deleted }));
