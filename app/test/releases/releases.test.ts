@@ -84,7 +84,7 @@ it('refuses the database of a newer release, and changes none of it', async () =
   const database = newer.toFile();
 
   const device = await openOffline({ ...present, database });
-  expect(device.select(selectSessionPhase)).toBe('storageFailed');
+  expect(device.select(selectSessionPhase)).toBe('outdated');
   await device.switchOff();
   expect(device.disk.toFile().equals(database)).toBe(true);
   expect(device.storage).toEqual(present.storage);

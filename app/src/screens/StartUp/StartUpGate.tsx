@@ -20,6 +20,7 @@ const SLOW_START_MS = 10_000;
 const ICONS = {
   starting: 'hourglass-outline',
   needsHttps: 'lock-open-outline',
+  outdated: 'download-outline',
   storageFailed: 'file-tray-full-outline',
   waitingForOtherTab: 'browsers-outline',
 } as const;

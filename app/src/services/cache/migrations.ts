@@ -1,4 +1,3 @@
-import { Failure } from '../failure';
 import type { Database } from './database';
 import { SCORE_TOTALS_SCHEMA } from './scoreTotals';
 
@@ -36,13 +35,14 @@ const STEPS = [
      WHERE kind = 'notes';`,
 ];
 
+/** A later release has migrated this database. */
+export class NewerDatabase extends Error {}
+
 export async function migrate(database: Database): Promise<void> {
   const [row] = await database.read<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   // A sync would move its cursor past kinds that are unknown here, and the outbox may hold some.
-  if (version > STEPS.length) {
-    throw new Failure('storage', { cause: 'The database is from a newer release.' });
-  }
+  if (version > STEPS.length) throw new NewerDatabase();
   const pending = STEPS.slice(version);
   if (pending.length === 0) return;
   await database.write((sql) =>

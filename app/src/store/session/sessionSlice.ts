@@ -2,7 +2,8 @@ import type { User } from '@lorefinch/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountClosed, accountOpened, changesApplied } from '../events';
 
-type SessionPhase = 'starting' | 'waitingForOtherTab' | 'storageFailed' | 'signedOut' | 'signedIn';
+type SessionPhase =
+  'starting' | 'waitingForOtherTab' | 'storageFailed' | 'outdated' | 'signedOut' | 'signedIn';
 
 const initialState: { phase: SessionPhase; user: User | null } = { phase: 'starting', user: null };
 

@@ -6,6 +6,7 @@ import type {
   SignInInput,
   UserPatch,
 } from '@lorefinch/core';
+import { NewerDatabase } from '@/services/cache/migrations';
 import { Failure, isUnknownTimeZone } from '@/services/failure';
 import { signedInAccount, withAccount, type AsyncThunk } from '../context';
 import { accountDeleted } from '../events';
@@ -20,8 +21,8 @@ export const launch = (): AsyncThunk => async (dispatch, _, context) => {
       dispatch(phaseChanged('waitingForOtherTab')),
     );
     await dispatch(openSavedAccount(context.device));
-  } catch {
-    dispatch(phaseChanged('storageFailed'));
+  } catch (error) {
+    dispatch(phaseChanged(error instanceof NewerDatabase ? 'outdated' : 'storageFailed'));
   }
 };
 
