@@ -40,7 +40,7 @@ const CRAFT: Record<ArtefactType, string> = {
 
 const MANNER = `# How to write
 - Keep to the topic, pitched at the learner's level. Where the conversation or your notes touch on it, use their terms and notation, and give most weight to what the learner found hard.
-- Write every text in the language that the learner writes in or, if their own words don't show it, the language of the topic. The JSON keys stay in English.
+- Write every text in the language that the learner writes in or, if their own words don't show it, the language of the topic. A language being learnt is the exception: its words and examples stay in it. The JSON keys stay in English.
 - Reply with one JSON object and nothing else, minified: on one line, with no space outside its strings. "title" comes first, and names the content in a few plain words.`;
 
 const RICH_TEXT = String.raw`# Notation
