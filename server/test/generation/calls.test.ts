@@ -66,14 +66,27 @@ test('asks each time for what is missing and three spares, in the prompt and the
   ]);
 });
 
-test('asks for the explanation before the key, in the prompt and the schema', async () => {
+test('asks for the explanation before the options and the key, in the prompt and the schema', async () => {
   provider.queue(quizOf(sum(1)));
   await generate('quiz');
   const [{ system, body }] = provider.requests;
-  const order = ['prompt', 'options', 'explanation', 'correctIndex'];
+  const order = ['prompt', 'explanation', 'options', 'correctText', 'correctIndex'];
   expect(Object.keys(JSON.parse(/^\{.*/m.exec(system)[0]).questions[0])).toEqual(order);
   const { items } = body.response_format.json_schema.schema.properties.questions;
   expect(Object.keys(items.properties)).toEqual(order);
+});
+
+test.each([
+  ['Delta', 'Delta'],
+  [' Delta ', 'Delta'],
+  ['A', 'Gorge'],
+  [undefined, 'Gorge'],
+])('takes the option quoted as right (%j) over the place given', async (correctText, key) => {
+  const options = ['Delta', 'Gorge', 'Spring', 'Oxbow'];
+  provider.queue(quizOf(sum(1, { options, correctText, correctIndex: 1 })));
+  const [question] = (await generate('quiz')).built.payload.questions;
+  expect(question.options[question.correctIndex]).toBe(key);
+  expect(question).not.toHaveProperty('correctText');
 });
 
 test.each([

@@ -6,6 +6,12 @@ import { withoutLabels } from './labels.ts';
 import { asRead } from './notation.ts';
 import { hasPointingOption } from './pointing-options.ts';
 
+/** Models often count places from 1, or miscount, but can copy the option that they mean. */
+function keyOf({ options, correctIndex }: Question, correctText: string): number {
+  const quoted = options.map(asRead).indexOf(asRead(correctText));
+  return quoted === -1 ? correctIndex : quoted;
+}
+
 /** Mends a question so that its options can stand in any order. Gives nothing for an unsound one. */
 export function readQuestion(item: unknown): Question | undefined {
   const options = field(item, 'options');
@@ -19,5 +25,10 @@ export function readQuestion(item: unknown): Question | undefined {
   if (!question) return undefined;
   const isSound =
     new Set(question.options.map(asRead)).size === QUIZ_OPTIONS && !hasPointingOption(question);
-  return isSound ? { ...question, explanation: withOptionsNamed(question) } : undefined;
+  if (!isSound) return undefined;
+  return {
+    ...question,
+    explanation: withOptionsNamed(question),
+    correctIndex: keyOf(question, asText(field(item, 'correctText'))),
+  };
 }

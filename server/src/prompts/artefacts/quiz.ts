@@ -6,6 +6,9 @@ Questions
 - Each is a direct question, not a statement to judge true or false.
 - Each stands alone: it refers to no other question, no picture and nothing "said earlier".
 
+Explanation
+- Write it before the options. In one to three sentences, work out the answer, and say what is wrong with the most tempting mistake. Never refer to an option by letter or place.
+
 Options
 - Give exactly four that differ, each a term, a value or a phrase of at most about eight words.
 - Words that all four would share go in the question. To "What does a thermostat control?", an option is "Temperature", not "A thermostat controls the temperature."
@@ -14,8 +17,5 @@ Options
 - No reasons, examples or qualifiers inside an option: all reasoning belongs in the explanation. The right one doesn't echo the question's wording.
 - They will be shuffled. So give them no letters or numbers, and never write "all of the above", "none of these" or "both A and B".
 
-Explanation
-- In one to three sentences, say why the answer is right and what is wrong with the most tempting other one. Name an option by its words, never by letter or place.
-
-"correctIndex" is the right option's place, counted from 0. The form:
-{"title":"…","questions":[{"prompt":"…","options":["…","…","…","…"],"explanation":"…","correctIndex":0}]}`;
+"correctText" is the right option, copied word for word, and "correctIndex" is its place, counted from 0. The form:
+{"title":"…","questions":[{"prompt":"…","explanation":"…","options":["…","…","…","…"],"correctText":"…","correctIndex":0}]}`;
