@@ -1,5 +1,7 @@
 import { useRef } from 'react';
 import { MissingBot } from '@/components/Bots/MissingBot';
+import { TrialBanner } from '@/components/Lessons/TrialBanner';
+import { UntakenQuizzes } from '@/components/Lessons/UntakenQuizzes';
 import { Screen } from '@/components/ui/layout/Screen';
 import { useBot } from '@/hooks/useBot';
 import type { AppScreenProps } from '@/navigation/types';
@@ -19,7 +21,14 @@ export function ChatScreen({ route, navigation }: AppScreenProps<'Chat'>) {
     <Screen
       scroll={false}
       header={
-        <ChatHeader bot={bot} onShowMessage={(messageId) => navigation.setParams({ messageId })} />
+        <>
+          <ChatHeader
+            bot={bot}
+            onShowMessage={(messageId) => navigation.setParams({ messageId })}
+          />
+          {bot.readOnly && <UntakenQuizzes bot={bot} />}
+          {!bot.isLesson && <TrialBanner bot={bot} />}
+        </>
       }
       footer={<ChatFooter bot={bot} composer={composer} />}
     >

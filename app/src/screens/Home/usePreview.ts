@@ -1,6 +1,7 @@
 import { clip, type Bot } from '@lorefinch/core';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
+import { useUntakenQuizzes } from '@/components/Lessons/useUntakenQuizzes';
 import { phraseWords, replyWords } from '@/components/RichText/plainText';
 import { useCached } from '@/hooks/useCached';
 import { botTagline, messageText } from '@/i18n';
@@ -33,6 +34,7 @@ export function usePreview(bot: Bot, t: TFunction) {
   const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
   const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
   const artefact = useArtefactPreview(latest?.artefactId, t);
+  const untaken = useUntakenQuizzes(bot).length;
 
   const lastWords = useMemo(() => {
     if (!latest) return '';
@@ -46,5 +48,8 @@ export function usePreview(bot: Bot, t: TFunction) {
 
   if (isReplying) return { text: t('home.replying'), tone: 'brand' } as const;
   if (hasFailed) return { text: t('home.notSent'), tone: 'wrong' } as const;
+  if (untaken > 0) {
+    return { text: t('classwork.untaken.title', { count: untaken }), tone: 'brand' } as const;
+  }
   return { text: artefact ?? (lastWords || botTagline(bot)), tone: 'muted' } as const;
 }

@@ -14,6 +14,19 @@ export async function recordsOfArtefact(cache: UserCache, artefactId: string) {
   return records;
 }
 
+/** What a teacher has shared in a lesson, with the student's attempts and unfinished quizzes. */
+export async function classworkOf(cache: UserCache, botId: string) {
+  const [records = {}] = await cache.bodies<DeviceRecords>(
+    groupedByKind(
+      `SELECT kind, body FROM records
+       WHERE userId = ?1 AND botId = ?2 AND kind IN ('artefacts', 'attempts', 'quizRuns')
+         AND (kind <> 'artefacts' OR body ->> 'shared')`,
+    ),
+    botId,
+  );
+  return records;
+}
+
 /** A bot's records of one kind, whose ids come next after `afterId`. */
 export const pageOfLibrary = (
   cache: UserCache,

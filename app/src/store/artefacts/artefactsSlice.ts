@@ -6,7 +6,11 @@ import type { RootState } from '../rootReducer';
 
 // These hold what `useCached` has asked for, and what has changed since the launch.
 export const artefacts = mirrorRecords('artefacts', {
-  onDemand: onceRead(({ id, botId }) => ({ artefact: id, library: botId })),
+  onDemand: onceRead(({ id, botId, shared }) => ({
+    artefact: id,
+    classwork: shared ? botId : null,
+    library: botId,
+  })),
 });
 export const quizRuns = mirrorRecords('quizRuns');
 export const deckRuns = mirrorRecords('deckRuns');

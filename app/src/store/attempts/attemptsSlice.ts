@@ -10,6 +10,7 @@ export const attempts = mirrorRecords('attempts', {
   onDemand: onceRead(({ id, artefactId, botId }) => ({
     attempt: id,
     artefact: artefactId,
+    classwork: botId,
     library: botId,
   })),
 });

@@ -1,4 +1,4 @@
-import { pageOfLibrary, recordsOfArtefact } from '@/services/cache/artefactQueries';
+import { classworkOf, pageOfLibrary, recordsOfArtefact } from '@/services/cache/artefactQueries';
 import { notesOfBot } from '@/services/cache/noteQueries';
 import type { UserCache } from '@/services/cache/userCache';
 import type { DeviceRecords, Kind } from '@/services/records';
@@ -27,6 +27,7 @@ const READERS: Record<Scope, (cache: UserCache, id: string, show: Show) => Promi
     const attempt = await cache.find('attempts', id);
     if (attempt) show({ attempts: [attempt] });
   },
+  classwork: async (cache, botId, show) => show(await classworkOf(cache, botId)),
   async library(cache, botId, show) {
     for (const kind of LIBRARY_KINDS) await readOfBot(cache, kind, botId, show);
   },

@@ -2,9 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /**
  * A part of the cache that the store gets only when a screen needs it: an `artefact` with its
- * attempts, reports and run, one `attempt`, a bot's whole `library`, or a bot's `notes`.
+ * attempts, reports and run, one `attempt`, a lesson's `classwork`, a bot's whole `library`, or a
+ * bot's `notes`.
  */
-export type Scope = 'artefact' | 'attempt' | 'library' | 'notes';
+export type Scope = 'artefact' | 'attempt' | 'classwork' | 'library' | 'notes';
 export type ReadingPhase = 'reading' | 'read' | 'failed';
 
 export const partKey = (scope: string, id: string) => `${scope}:${id}`;
