@@ -20,6 +20,13 @@ const ICONS = {
 // A label has a fifth of a phone's width, so it can follow the system's text size only so far.
 const MAX_LABEL_SCALE = 1.2;
 
+const CREATE_SIZE = 48;
+const SLOT = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.button,
+} as const;
+
 interface TabBarProps {
   activeTab: string | undefined;
   onSelect: (tab: Tab) => void;
@@ -42,7 +49,7 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
         aria-selected={isActive}
         feedback="wash"
         onPress={() => onSelect(tab)}
-        style={[styles.slot, styles.tab]}
+        style={styles.tab}
       >
         <Icon name={isActive ? ICONS[tab] : `${ICONS[tab]}-outline`} size={22} tone={tone} />
         <Text
@@ -62,21 +69,21 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
       onLayout={({ nativeEvent }) => onLayout?.(nativeEvent.layout)}
       style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
-      <View role="tablist" style={styles.bar}>
-        <View style={styles.pair}>
-          {renderTab('Home')}
-          {renderTab('Notes')}
-        </View>
-        <Touchable aria-label={t('bots.new')} onPress={onCreate} style={styles.slot}>
-          <View style={styles.create}>
-            <BrandGradient borderRadius={radius.button} />
-            <Icon name="add" size={26} tone="onBrand" />
+      <View style={styles.bar}>
+        <View role="tablist" style={styles.tabs}>
+          <View style={styles.pair}>
+            {renderTab('Home')}
+            {renderTab('Notes')}
           </View>
-        </Touchable>
-        <View style={styles.pair}>
-          {renderTab('Progress')}
-          {renderTab('Settings')}
+          <View style={styles.pair}>
+            {renderTab('Progress')}
+            {renderTab('Settings')}
+          </View>
         </View>
+        <Touchable aria-label={t('bots.new')} onPress={onCreate} style={styles.create}>
+          <BrandGradient borderRadius={radius.button} />
+          <Icon name="add" size={26} tone="onBrand" />
+        </Touchable>
       </View>
     </View>
   );
@@ -95,19 +102,16 @@ const useStyles = makeStyles(({ colors, size, floating }) => ({
     ...floating,
     width: '100%',
     maxWidth: size.narrowColumn,
-    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.sheet,
     backgroundColor: colors.raised,
   },
+  // A list of tabs may hold nothing else, so the button lies over a gap in it.
+  tabs: { alignSelf: 'stretch', flexDirection: 'row', gap: CREATE_SIZE },
   // A long label borrows room from its neighbour, and the button between the pairs stays central.
   pair: { flex: 1, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: size.target },
-  slot: {
-    minHeight: size.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.button,
-  },
-  create: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
+  tab: { ...SLOT, flexGrow: 1, flexShrink: 1, minWidth: size.target, minHeight: size.control },
+  create: { ...SLOT, position: 'absolute', width: CREATE_SIZE, height: CREATE_SIZE },
 }));

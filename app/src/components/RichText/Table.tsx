@@ -32,7 +32,7 @@ export function Table({ rows, align, direction }: TableBlock) {
   return (
     <LookContext value={CELL_LOOK}>
       <View {...flowing(direction, styles.panel)}>
-        <Sideways>
+        <Sideways holds="table">
           <View role="table" style={[styles.grow, { width }]}>
             {rows.map((cells, row) => (
               <View key={row} role="row" style={row === 0 ? styles.tableHead : styles.tableRow}>

@@ -34,7 +34,7 @@ export function CodeBlock({ language, source }: CodeProps) {
           onPress={() => copy(source)}
         />
       </View>
-      <Sideways>
+      <Sideways holds="code">
         <Text variant="code" style={styles.code}>
           {language ? <Highlighted language={language} source={source} /> : source}
         </Text>

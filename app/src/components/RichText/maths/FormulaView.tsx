@@ -49,5 +49,10 @@ export const FormulaView = memo(function FormulaView({
       <mathJax.Drawing svg={formula.svg} color={toneColor(colors, tone)} />
     </View>
   );
-  return ownLine ? <Sideways contentStyle={styles.formula}>{picture}</Sideways> : picture;
+  if (!ownLine) return picture;
+  return (
+    <Sideways holds="formula" contentStyle={styles.formula}>
+      {picture}
+    </Sideways>
+  );
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { makeStyles, space } from '@/theme';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { useKeyboardScrolling } from './useKeyboardScrolling';
 
 export type ScreenScroller = ComponentRef<typeof KeyboardAwareScrollView>;
 
@@ -35,6 +36,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const keyboardScrolling = useKeyboardScrolling();
   const foot = { paddingBottom: useBottomInset() + space.lg };
   const column = [styles.column, narrow && styles.narrow];
 
@@ -48,6 +50,7 @@ export function Screen({
       {scroll ? (
         <KeyboardAwareScrollView
           key={page}
+          {...keyboardScrolling}
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scroller}

@@ -6,6 +6,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { makeStyles, space } from '@/theme';
 import { Heading } from '../content/Heading';
 import { IconButton } from '../controls/IconButton';
+import { useKeyboardScrolling } from '../layout/useKeyboardScrolling';
 import { FadeIn } from '../motion/FadeIn';
 import { Overlay } from './Overlay';
 
@@ -37,6 +38,7 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const keyboardScrolling = useKeyboardScrolling();
   const isDocked = !useIsWide() && kind === 'sheet';
 
   return (
@@ -57,6 +59,7 @@ export function Dialog({
           )}
         </View>
         <ScrollView
+          {...keyboardScrolling}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.body, isDocked && { paddingBottom: bottom + space.lg }]}

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, type ReactNode } from 'react';
-import { Modal as NativeModal } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { Modal as NativeModal, Platform } from 'react-native';
 import { ToastLayer } from './Toast';
 
 export interface ModalProps {
@@ -12,9 +12,20 @@ export interface ModalProps {
   children: ReactNode;
 }
 
+/** Lets a modal tell the one that it was opened from that it lies over it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** Lies over the whole app and holds the focus. Escape and Back close it. */
 export function Modal({ visible, label, onClose, onDismiss, children }: ModalProps) {
   const screen = use(NavigationContext);
+  const cover = use(CoverContext);
+  const [isCovered, setCovered] = useState(false);
+
+  useEffect(() => {
+    if (!visible) return;
+    cover?.(true);
+    return () => cover?.(false);
+  }, [cover, visible]);
 
   // A browser's Back can change the screen beneath.
   useEffect(
@@ -26,6 +37,8 @@ export function Modal({ visible, label, onClose, onDismiss, children }: ModalPro
     <NativeModal
       visible={visible}
       aria-label={label}
+      // react-native-web takes a covered modal's role away, but leaves it marked as modal.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -33,7 +46,7 @@ export function Modal({ visible, label, onClose, onDismiss, children }: ModalPro
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      {children}
+      <CoverContext value={setCovered}>{children}</CoverContext>
       {/* At the foot, a toast would cover a menu's rows. */}
       <ToastLayer edge="top" />
     </NativeModal>

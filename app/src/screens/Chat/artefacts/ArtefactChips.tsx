@@ -18,7 +18,8 @@ export function ArtefactChips({ botId, onChoose }: ArtefactChipsProps) {
   const canAsk = useAppSelector((state) => selectCanAsk(state, botId));
 
   return (
-    <ChipStrip role="group" aria-label={t('artefacts.chips')}>
+    // While no chip can take the focus, the strip does, so that keys can still scroll it.
+    <ChipStrip role="group" aria-label={t('artefacts.chips')} tabIndex={canAsk ? undefined : 0}>
       {ARTEFACT_TYPES.map((type) => (
         <Chip
           key={type}
