@@ -12,7 +12,6 @@ const phrase = requiredText(MAX_LENGTH.artefactPhrase);
 export const questionSchema = record({
   prompt: passage,
   options: listOf(phrase, QUIZ_OPTIONS, QUIZ_OPTIONS),
-  // A model writes the fields in this order, and so reasons before it names the key.
   explanation: passage,
   correctIndex: wholeNumber(0, QUIZ_OPTIONS - 1).defined(problem('required')),
 });

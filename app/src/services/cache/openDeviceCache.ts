@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { openAlone } from './databaseLock';
 import { DeviceCache } from './deviceCache';
+import { keepAlive } from './keepAlive';
 
 const DATABASE_NAME = 'lorefinch.db';
 
@@ -28,5 +29,6 @@ export const startDatabase = (): Promise<unknown> => currentOpening().mustWait;
 export async function openDeviceCache(onWaiting: () => void): Promise<DeviceCache> {
   const { mustWait, connection } = currentOpening();
   if (await mustWait) onWaiting();
+  keepAlive(await connection);
   return DeviceCache.open(await connection);
 }
