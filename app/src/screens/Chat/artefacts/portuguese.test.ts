@@ -53,6 +53,8 @@ it.each([
   ['por quê?', undefined],
   ['e se a água for salgada?', undefined],
   ['valeu!', undefined],
+  ['Minha prova é amanhã. O que é inércia?', 'Inércia'],
+  ['sou do terceiro ano', undefined],
 ])('finds the topic of “%s”', (text, topic) => {
   expect(topicOfMessage(text, cues)).toBe(topic);
 });

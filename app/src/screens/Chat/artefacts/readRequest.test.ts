@@ -45,6 +45,13 @@ it.each([
   ['Explain that again', undefined],
   ['And at night?', undefined],
   ['B', undefined],
+  ['I’m Jo, and my exam is on 3 June. How do I find a gradient?', 'Find a gradient'],
+  ['What are isotopes? The test is tomorrow. Thanks!', 'Isotopes'],
+  ['I don’t get it. Explain E. coli vs. yeast', 'E. coli vs. yeast'],
+  ['Tell me about St. Helena', 'St. Helena'],
+  ['My name is Jo', undefined],
+  ['That took ages. Time for a break', undefined],
+  ['Why did the water in the second beaker get colder when we stirred the salt in?', undefined],
 ])('finds the topic of “%s”', (text, topic) => {
   expect(topicOfMessage(text, cues)).toBe(topic);
 });

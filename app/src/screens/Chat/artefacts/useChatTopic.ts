@@ -16,7 +16,11 @@ export function useChatTopic(bot: Bot) {
       ...Object.values(t(`chat.openers.${style}`, { returnObjects: true })),
       ...Object.values(t(`chat.followUps.${style}`, { returnObjects: true })),
     ]);
-    for (const { text, request } of [...selectExchanges(store.getState(), bot.id)].reverse()) {
+    // Nothing was taught in answer to a failed message. A failed request's topic was chosen.
+    const exchanges = selectExchanges(store.getState(), bot.id).filter(
+      ({ state, request }) => state !== 'failed' || request,
+    );
+    for (const { text, request } of exchanges.reverse()) {
       const wish = request ?? readRequest(text, cues);
       const topic = wish ? wish.topic : topicOfMessage(text, cues);
       if (topic && !suggestions.includes(text)) return topic;
