@@ -4,6 +4,8 @@ const shared = {
   gradientEnd: '#5D3FD3',
   /** Text and icons on the brand fill, the gradient, the danger fill or a bot's colour. */
   onBrand: '#FFFFFF',
+  /** An icon on a bot's colour that is too pale for white. */
+  onPale: '#17151F',
   danger: '#C81E1E',
   flame: '#F59E0B',
   onFlame: '#3A2300',
@@ -64,6 +66,7 @@ const TONE_COLORS = {
   muted: 'muted',
   brand: 'brandText',
   onBrand: 'onBrand',
+  onPale: 'onPale',
   right: 'right',
   wrong: 'wrong',
   streak: 'streak',

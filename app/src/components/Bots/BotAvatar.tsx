@@ -2,6 +2,7 @@ import type { Bot } from '@lorefinch/core';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/content/Icon';
 import { makeStyles } from '@/theme';
+import { iconTone } from './iconTone';
 
 interface BotAvatarProps {
   bot: Pick<Bot, 'colour' | 'icon'>;
@@ -14,7 +15,7 @@ export function BotAvatar({ bot, size = 52, ringed }: BotAvatarProps) {
   const styles = useStyles();
   const disc = (
     <View style={[styles.disc, { width: size, height: size, backgroundColor: bot.colour }]}>
-      <Icon name={bot.icon} size={Math.round(size / 2)} tone="onBrand" />
+      <Icon name={bot.icon} size={Math.round(size / 2)} tone={iconTone(bot.colour)} />
     </View>
   );
   return ringed ? <View style={[styles.ring, { borderColor: bot.colour }]}>{disc}</View> : disc;
