@@ -2,9 +2,11 @@ import type { ArtefactRequest, Bot } from '@lorefinch/core';
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { ClearOfToasts } from '@/components/ui/overlays/Toast';
 import { selectThread } from '@/store/chat/threadsSlice';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { makeStyles } from '@/theme';
 import { ArtefactChips } from './artefacts/ArtefactChips';
 import { readRequest, type Wish } from './artefacts/readRequest';
 import { RequestSheet } from './artefacts/RequestSheet';
@@ -22,6 +24,7 @@ interface ChatFooterProps {
 /** The ways to ask. A chip and a typed request for an artefact open the same sheet. */
 export function ChatFooter({ bot, composer }: ChatFooterProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const chatTopic = useChatTopic(bot);
   // The sheet waits for the messages, since its topic is read from them.
@@ -51,9 +54,11 @@ export function ChatFooter({ bot, composer }: ChatFooterProps) {
 
   return (
     <>
-      <LimitNotice />
-      <ArtefactChips botId={bot.id} onChoose={(artefactType) => open({ artefactType })} />
-      <Composer ref={composer} botId={bot.id} intercept={intercept} />
+      <ClearOfToasts style={styles.footer}>
+        <LimitNotice />
+        <ArtefactChips botId={bot.id} onChoose={(artefactType) => open({ artefactType })} />
+        <Composer ref={composer} botId={bot.id} intercept={intercept} />
+      </ClearOfToasts>
       {sheet && isLoaded && (
         <RequestSheet
           wish={{ ...sheet.wish, topic: sheet.wish.topic ?? chatTopic() }}
@@ -65,3 +70,5 @@ export function ChatFooter({ bot, composer }: ChatFooterProps) {
     </>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({ footer: { gap: space.sm } }));

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
   useId,
   useState,
@@ -8,7 +10,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ToastContext, type Toast } from '@/hooks/useToast';
@@ -20,7 +22,7 @@ import { FadeIn } from '../motion/FadeIn';
 
 const SHOWN_MS = 4_000;
 const SHOWN_WITH_ACTION_MS = 8_000;
-// Clears the tab bar, a pinned button or the composer.
+// Clears the tab bar or a pinned button.
 const FOOT_CLEARANCE = 96;
 
 interface Layers {
@@ -28,13 +30,23 @@ interface Layers {
   dismiss: () => void;
   topId: string | undefined;
   setIds: Dispatch<SetStateAction<string[]>>;
+  clearance: number;
+  setClearance: (clearance: number) => void;
 }
 
 const LayersContext = createContext<Layers | null>(null);
 
+function useLayers() {
+  const layers = use(LayersContext);
+  if (!layers) throw new Error('A toast needs a ToastProvider above it');
+  return layers;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
   const [ids, setIds] = useState<string[]>([]);
+  const [clearance, setClearance] = useState(FOOT_CLEARANCE);
+  const dismiss = () => setToast(undefined);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -46,9 +58,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      <LayersContext
-        value={{ toast, dismiss: () => setToast(undefined), topId: ids.at(-1), setIds }}
-      >
+      <LayersContext value={{ toast, dismiss, topId: ids.at(-1), setIds, clearance, setClearance }}>
         {children}
         <ToastLayer />
       </LayersContext>
@@ -56,14 +66,27 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
+/** Holds a tall footer's content, and keeps toasts above it while its screen is in front. */
+export function ClearOfToasts(props: ViewProps) {
+  const { setClearance } = useLayers();
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setClearance(Math.max(FOOT_CLEARANCE, height + space.xl));
+      return () => setClearance(FOOT_CLEARANCE);
+    }, [height, setClearance]),
+  );
+
+  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
+}
+
 /** Nothing can be drawn over a modal, so each has a layer, and the newest shows the toast. */
 export function ToastLayer({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const id = useId();
-  const layers = use(LayersContext);
-  if (!layers) throw new Error('ToastLayer needs a ToastProvider above it');
-  const { toast, dismiss, topId, setIds } = layers;
+  const { toast, dismiss, topId, setIds, clearance } = useLayers();
 
   useEffect(() => {
     setIds((ids) => [...ids, id]);
@@ -84,7 +107,7 @@ export function ToastLayer({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
         style={[
           styles.slot,
           !toast?.action && styles.passive,
-          { marginTop: top + space.sm, marginBottom: bottom + FOOT_CLEARANCE },
+          { marginTop: top + space.sm, marginBottom: bottom + clearance },
         ]}
       >
         {toast && (
