@@ -6,10 +6,17 @@ import { CitationMark } from './CitationMark';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';
 import type { Direction, Span } from './parse/types';
-import { flowing, linesWithFormulas, linkTo } from './platform';
+import { flowing, linesWithFormulas, linkTo, unbroken } from './platform';
 import { useStyles } from './RichText.styles';
 
 const REGULAR_VARIANTS: TextVariant[] = ['body', 'input', 'small', 'smallMedium', 'caption'];
+
+/** The punctuation that stays on the line of the formula at this place, if one is there. */
+function marksAfterFormula(spans: Span[], index: number) {
+  const next = spans[index + 1];
+  if (!spans[index]?.formula || !next || next.code) return '';
+  return /^[,.;:!?)]{1,3}/.exec(next.text)?.[0] ?? '';
+}
 
 interface ParagraphProps extends TextProps {
   spans: Span[];
@@ -24,22 +31,27 @@ export function Paragraph({ spans, direction, variant, style, ...props }: Paragr
   return (
     <LookContext value={look}>
       <Text {...look} {...props} {...flowing(direction, [hasFormula && linesWithFormulas, style])}>
-        {spans.map((span, index) =>
-          span.citation ? (
-            <CitationMark key={index} number={span.citation} />
-          ) : (
-            <SpanView key={index} {...span} />
-          ),
-        )}
+        {spans.map((span, index) => {
+          if (span.citation) return <CitationMark key={index} number={span.citation} />;
+          if (span.formula) {
+            return (
+              <NativeText key={index} style={unbroken}>
+                <FormulaView {...span.formula} source={span.text} />
+                {marksAfterFormula(spans, index)}
+              </NativeText>
+            );
+          }
+          const text = span.text.slice(marksAfterFormula(spans, index - 1).length);
+          return <SpanView key={index} {...span} text={text} />;
+        })}
       </Text>
     </LookContext>
   );
 }
 
-function SpanView({ text, formula, bold, italic, struck, code, href }: Span) {
+function SpanView({ text, bold, italic, struck, code, href }: Span) {
   const styles = useStyles();
   const { variant, tone } = use(LookContext);
-  if (formula) return <FormulaView {...formula} source={text} />;
   if (![bold, italic, struck, code, href].some(Boolean)) return text;
 
   const [plainWeight, boldWeight] = REGULAR_VARIANTS.includes(variant)

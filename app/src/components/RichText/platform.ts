@@ -24,6 +24,9 @@ export function onBaseline(box: { width: number; height: number }, depth: number
 /** A fixed line height would cut a tall formula off. */
 export const linesWithFormulas: TextStyle = { lineHeight: undefined };
 
+/** A phone has no style that keeps a stretch of text on one line. */
+export const unbroken: TextStyle = {};
+
 export const linkTo = (href: string) => ({
   role: 'link' as const,
   onPress: () => void Linking.openURL(href),

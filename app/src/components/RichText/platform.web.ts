@@ -12,6 +12,9 @@ export const onBaseline = (box: { width: number; height: number }, depth: number
 /** A browser grows a line to hold what is in it. */
 export const linesWithFormulas = {};
 
+/** A browser would break a line after a picture, whatever follows it. */
+export const unbroken = { whiteSpace: 'nowrap' };
+
 export const linkTo = (href: string) => ({
   href,
   hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' },
