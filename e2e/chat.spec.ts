@@ -1,6 +1,6 @@
 import { composer, openChat, send, thread } from './support/chat.ts';
 import { expect, Hold, MISHAPS, test } from './support/index.ts';
-import { button } from './support/locators.ts';
+import { button, field } from './support/locators.ts';
 
 test.beforeEach(({ page, account }) => openChat(page, account));
 
@@ -47,6 +47,26 @@ test('a failed message outlives a reload, and is sent only when asked', async ({
   await button(page, 'Retry').click();
   await expect(thread(page)).toContainText(/What is turgor\?.*The push of water/);
   expect(stack.model.requests).toHaveLength(1);
+});
+
+test('a lost connection is told of once, and only while it lasts', async ({ page, context }) => {
+  await expect(button(page, 'Start with the basics')).toBeVisible();
+  await context.setOffline(true);
+  for (const [index, text] of ['What is turgor?', 'What is xylem?'].entries()) {
+    await send(page, text);
+    await expect(button(page, 'Retry')).toHaveCount(index + 1);
+  }
+  await expect(thread(page).getByText('Can’t reach Lorefinch')).toHaveCount(1);
+  await button(page, 'Quiz').click();
+  await expect(field(page, 'Topic')).not.toHaveValue('Xylem');
+  await expect(button(page, 'Start quiz')).toBeDisabled();
+
+  await context.setOffline(false);
+  await expect(button(page, 'Start quiz')).toBeEnabled();
+  await page.keyboard.press('Escape');
+  await expect(thread(page)).toContainText('Lorefinch was out of reach');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('listitem')).toContainText('2 messages weren’t sent');
 });
 
 test('a refusal is a notice, and the chat goes on without it', async ({ page, stack }) => {

@@ -155,7 +155,7 @@ test('a quiz that is stopped before its first question says so', async ({
   await button(page, 'Start quiz').click();
   await stack.model.waitForRequest(0);
   await button(page, 'Stop building').click();
-  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
+  await expect(page.getByText('No reply', { exact: true })).toBeVisible();
   await page.reload();
-  await expect(page.getByText('Stopped', { exact: true })).toBeVisible();
+  await expect(page.getByText('No reply', { exact: true })).toBeVisible();
 });

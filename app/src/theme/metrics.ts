@@ -16,6 +16,8 @@ export const size = {
   /** The least height of a screen's header. */
   header: 64,
   sidebar: 380,
+  /** Under this window width, ornaments give their room to names. */
+  roomy: 375,
   /** From this window width, Home stands beside the open screen. */
   wide: 900,
 } as const;

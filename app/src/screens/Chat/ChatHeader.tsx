@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import type { MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { useAppNavigation, useGoHome } from '@/hooks/useAppNavigation';
 import { useHasBeen } from '@/hooks/useHasBeen';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsCramped, useIsWide } from '@/hooks/useIsWide';
 import { botTagline } from '@/i18n';
 import { NotesSheet } from './sheets/NotesSheet';
 import { SearchSheet } from './sheets/SearchSheet';
@@ -24,10 +24,13 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
   const navigation = useAppNavigation();
   const goHome = useGoHome();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'search' | 'style'>();
   const close = () => setSheet(undefined);
   const hasMenu = useHasBeen(sheet === 'menu');
-  const tagline = botTagline(bot);
+  const subtitle = bot.isLesson
+    ? t('chat.lesson', { style: t(`bots.styles.${bot.style}.name`) })
+    : botTagline(bot);
   const changeStyle: MenuAction = {
     label: t('chat.changeStyle'),
     icon: 'options-outline',
@@ -38,9 +41,9 @@ export function ChatHeader({ bot, onShowMessage }: ChatHeaderProps) {
     <>
       <StatusHeader
         title={bot.name}
-        subtitle={bot.isLesson ? t('chat.lesson', { tagline }) : tagline}
+        subtitle={subtitle}
         onBack={isWide ? undefined : () => navigation.goBack()}
-        leading={<BotAvatar bot={bot} size={40} />}
+        leading={!isCramped && <BotAvatar bot={bot} size={40} />}
         trailing={
           <>
             <IconButton

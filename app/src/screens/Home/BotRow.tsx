@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { CardSlice } from '@/components/ui/layout/CardSlice';
 import { useDeviceDate } from '@/hooks/useDeviceDate';
+import { useIsCramped } from '@/hooks/useIsWide';
 import { formatWhen } from '@/i18n';
 import { useStyles } from './Home.styles';
 import { usePreview } from './usePreview';
@@ -35,6 +36,8 @@ export const BotRow = memo(function BotRow({
   const styles = useStyles();
   const preview = usePreview(bot, t);
   const today = useDeviceDate();
+  const isCramped = useIsCramped();
+  const badge = bot.isLesson && <Badge label={t('lesson.title')} />;
 
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
@@ -46,18 +49,19 @@ export const BotRow = memo(function BotRow({
           onLongPress={() => onMenu(bot)}
           style={[styles.row, isOpen && styles.openRow]}
         >
-          <BotAvatar bot={bot} />
+          <BotAvatar bot={bot} size={isCramped ? 40 : undefined} />
           <View style={styles.fill}>
             <View style={styles.nameLine}>
-              <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              <Text variant="bodyStrong" numberOfLines={isCramped ? 2 : 1} style={styles.name}>
                 {bot.name}
               </Text>
-              {bot.isLesson && <Badge label={t('lesson.title')} />}
+              {!isCramped && badge}
               <Text variant="caption" tone="muted" style={styles.when}>
                 {formatWhen(bot.lastUsedAt, today)}
               </Text>
             </View>
             <View style={styles.previewLine}>
+              {isCramped && badge}
               {preview.tone === 'wrong' && <Icon name="alert-circle" size={16} tone="wrong" />}
               <Text variant="small" tone={preview.tone} numberOfLines={1} style={styles.fill}>
                 {preview.text}

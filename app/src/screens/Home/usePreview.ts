@@ -8,7 +8,7 @@ import { botTagline, messageText } from '@/i18n';
 import { selectArtefact } from '@/store/artefacts/artefactsSlice';
 import { selectLastAttempt } from '@/store/attempts/attemptsSlice';
 import {
-  selectHasFailedMessage,
+  selectFailedCount,
   selectIsReplying,
   selectLatestMessage,
 } from '@/store/chat/chatSelectors';
@@ -23,16 +23,16 @@ function useArtefactPreview(id: string | null | undefined, t: TFunction) {
   const artefact = useAppSelector((state) => (id ? selectArtefact(state, id) : undefined));
   const score = useAppSelector((state) => (id ? selectLastAttempt(state, id)?.score : undefined));
   if (!artefact) return undefined;
-  const named = { type: t(`artefacts.types.${artefact.type}`), title: phraseWords(artefact.title) };
+  const title = phraseWords(artefact.title);
   return typeof score === 'number'
-    ? t('home.scored', { ...named, score })
-    : t('home.artefact', named);
+    ? t('home.scored', { title, score })
+    : t('home.artefact', { type: t(`artefacts.types.${artefact.type}`), title });
 }
 
 export function usePreview(bot: Bot, t: TFunction) {
   const latest = useAppSelector((state) => selectLatestMessage(state, bot.id));
   const isReplying = useAppSelector((state) => selectIsReplying(state, bot.id));
-  const hasFailed = useAppSelector((state) => selectHasFailedMessage(state, bot.id));
+  const unsent = useAppSelector((state) => selectFailedCount(state, bot.id));
   const artefact = useArtefactPreview(latest?.artefactId, t);
   const untaken = useUntakenQuizzes(bot).length;
 
@@ -47,7 +47,7 @@ export function usePreview(bot: Bot, t: TFunction) {
   }, [latest, t]);
 
   if (isReplying) return { text: t('home.replying'), tone: 'brand' } as const;
-  if (hasFailed) return { text: t('home.notSent'), tone: 'wrong' } as const;
+  if (unsent > 0) return { text: t('home.notSent', { count: unsent }), tone: 'wrong' } as const;
   if (untaken > 0) {
     return { text: t('classwork.untaken.title', { count: untaken }), tone: 'brand' } as const;
   }

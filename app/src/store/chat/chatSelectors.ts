@@ -18,8 +18,8 @@ export const selectIsAtLimit = (state: RootState) => selectAllowance(state)?.lef
 export const selectCanAsk = (state: RootState, botId: string) =>
   !selectIsReplying(state, botId) && !selectIsAtLimit(state);
 
-export const selectHasFailedMessage = (state: RootState, botId: string) =>
-  turns.selectAll(state).some((turn) => turn.botId === botId && turn.state === 'failed');
+export const selectFailedCount = (state: RootState, botId: string) =>
+  turns.selectAll(state).filter((turn) => turn.botId === botId && turn.state === 'failed').length;
 
 /** While a quiz streams to this device, the stream knows more of it than a sync page does. */
 export const selectIsStreaming = (state: RootState, { id, botId, building }: Artefact) =>

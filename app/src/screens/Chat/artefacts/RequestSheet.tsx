@@ -7,6 +7,7 @@ import {
   TIMER_SECONDS,
   type ArtefactRequest,
 } from '@lorefinch/core';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { boolean, number, object } from 'yup';
@@ -19,6 +20,8 @@ import { Card } from '@/components/ui/layout/Card';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { quizSetUp, selectQuizSetup } from '@/store/preferences/preferencesSlice';
+import { selectIsOffline } from '@/store/sync/syncSlice';
+import { sync } from '@/store/sync/syncThunks';
 import type { Wish } from './readRequest';
 
 const TIMER_STEP_SEC = 15;
@@ -43,6 +46,7 @@ export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const last = useAppSelector(selectQuizSetup);
+  const isOffline = useAppSelector(selectIsOffline);
   const { artefactType } = wish;
   const isQuiz = artefactType === 'quiz';
   const { control, handleSubmit, setValue } = useForm({
@@ -58,7 +62,13 @@ export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps
     name: ['questionCount', 'isTimed', 'timerSec'],
   });
 
+  // The server may be back already, and the button shouldn't wait for the next sync to find out.
+  useEffect(() => {
+    if (isOffline) void dispatch(sync());
+  }, [dispatch, isOffline]);
+
   const send = handleSubmit(({ topic, ...setup }) => {
+    if (isOffline) return;
     if (isQuiz) dispatch(quizSetUp(setup));
     const text =
       typed && topic === wish.topic ? typed : t(`artefacts.ask.${artefactType}.message`, { topic });
@@ -107,7 +117,11 @@ export function RequestSheet({ wish, typed, onSend, onClose }: RequestSheetProps
           )}
         </Card>
       )}
-      <Button label={t(`artefacts.ask.${artefactType}.submit`)} onPress={submit} />
+      <Button
+        label={t(`artefacts.ask.${artefactType}.submit`)}
+        disabled={isOffline}
+        onPress={submit}
+      />
       {typed ? (
         <Button
           variant="link"

@@ -91,7 +91,7 @@ export function Answer({
           ) : null}
           {stopped && (
             <Text variant="caption" tone="muted">
-              {t('chat.stopped')}
+              {t(text ? 'chat.stopped' : 'chat.noReply')}
             </Text>
           )}
         </View>

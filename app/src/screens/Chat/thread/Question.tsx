@@ -7,15 +7,18 @@ import { Button } from '@/components/ui/controls/Button';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useToast } from '@/hooks/useToast';
 import { failureText } from '@/i18n';
+import type { FailureCode } from '@/services/failure';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import type { Exchange } from '@/store/chat/exchanges';
 import { sendTurn, withdrawMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectIsOffline } from '@/store/sync/syncSlice';
 import type { ComposerHandle } from '../composer/Composer';
 import { useStyles } from './Thread.styles';
 
 export interface QuestionProps extends Exchange {
   botId: string;
+  isLast: boolean;
   composer: RefObject<ComposerHandle | null>;
 }
 
@@ -35,15 +38,23 @@ export function Question(props: QuestionProps) {
   );
 }
 
-function Failed({ botId, id, text, request, failure, isLocal, composer }: QuestionProps) {
+/** A lost connection is told of once, under the last message, and as past once it is back. */
+function useCause(code: FailureCode | undefined, isLast: boolean) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  if (code !== 'network') return code && failureText(code);
+  if (!isLast) return undefined;
+  return isOffline ? failureText(code) : t('chat.wasOffline');
+}
+
+function Failed({ botId, id, text, request, failure, isLocal, isLast, composer }: QuestionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showFailure = useFailureToast();
   const canAsk = useAppSelector((state) => selectCanAsk(state, botId));
-
-  const cause = failure ?? (request && 'artefact_failed');
+  const cause = useCause(failure ?? (request ? 'artefact_failed' : undefined), isLast);
 
   const edit = () => {
     composer.current?.append(text);
@@ -75,7 +86,7 @@ function Failed({ botId, id, text, request, failure, isLocal, composer }: Questi
       </View>
       {cause && (
         <Text variant="caption" tone="muted" style={styles.cause}>
-          {failureText(cause)}
+          {cause}
         </Text>
       )}
     </View>

@@ -33,7 +33,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   },
   remark: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   atEnd: { alignSelf: 'flex-end' },
-  cause: { alignSelf: 'flex-end', maxWidth: '85%', marginTop: -space.sm, textAlign: 'right' },
+  cause: { marginTop: -space.sm, textAlign: 'right' },
   refusal: {
     flexDirection: 'row',
     alignSelf: 'center',

@@ -29,7 +29,7 @@ export const ThreadRow = memo(function ThreadRow({
   return (
     <View aria-current={isHighlighted} style={[styles.row, isHighlighted && styles.highlighted]}>
       {kind === 'day' && <DayHeading instant={exchange.createdAt} />}
-      {kind === 'question' && <Question {...exchange} composer={composer} />}
+      {kind === 'question' && <Question {...exchange} isLast={isLast} composer={composer} />}
       {kind === 'answer' && (isCard ? <ArtefactCard {...exchange} /> : <Answer {...exchange} />)}
       {endsOnReply && <FollowUps botId={exchange.botId} botStyle={botStyle} />}
     </View>
