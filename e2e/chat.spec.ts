@@ -63,7 +63,7 @@ test('a lost connection is told of once, and only while it lasts', async ({ page
 
   await context.setOffline(false);
   await expect(button(page, 'Start quiz')).toBeEnabled();
-  await page.keyboard.press('Escape');
+  await button(page.getByRole('dialog'), 'Close').click();
   await expect(thread(page)).toContainText('Lorefinch was out of reach');
   await button(page, 'Back').click();
   await expect(page.getByRole('listitem')).toContainText('2 messages weren’t sent');

@@ -3,6 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import { font, type TextVariant } from '@/theme';
 import { CitationMark } from './CitationMark';
+import { withFormulaMarks } from './formulaMarks';
 import { LookContext } from './look';
 import { FormulaView } from './maths/FormulaView';
 import type { Direction, Span } from './parse/types';
@@ -10,13 +11,6 @@ import { flowing, linesWithFormulas, linkTo, unbroken } from './platform';
 import { useStyles } from './RichText.styles';
 
 const REGULAR_VARIANTS: TextVariant[] = ['body', 'input', 'small', 'smallMedium', 'caption'];
-
-/** The punctuation that stays on the line of the formula at this place, if one is there. */
-function marksAfterFormula(spans: Span[], index: number) {
-  const next = spans[index + 1];
-  if (!spans[index]?.formula || !next || next.code) return '';
-  return /^[,.;:!?)]{1,3}/.exec(next.text)?.[0] ?? '';
-}
 
 interface ParagraphProps extends TextProps {
   spans: Span[];
@@ -31,18 +25,18 @@ export function Paragraph({ spans, direction, variant, style, ...props }: Paragr
   return (
     <LookContext value={look}>
       <Text {...look} {...props} {...flowing(direction, [hasFormula && linesWithFormulas, style])}>
-        {spans.map((span, index) => {
+        {withFormulaMarks(spans).map(({ opening, closing, ...span }, index) => {
           if (span.citation) return <CitationMark key={index} number={span.citation} />;
           if (span.formula) {
             return (
               <NativeText key={index} style={unbroken}>
+                {opening}
                 <FormulaView {...span.formula} source={span.text} />
-                {marksAfterFormula(spans, index)}
+                {closing}
               </NativeText>
             );
           }
-          const text = span.text.slice(marksAfterFormula(spans, index - 1).length);
-          return <SpanView key={index} {...span} text={text} />;
+          return <SpanView key={index} {...span} />;
         })}
       </Text>
     </LookContext>
