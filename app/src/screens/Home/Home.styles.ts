@@ -43,7 +43,8 @@ export const useStyles = makeStyles(({ colors, space, radius, size, row }) => ({
   openRow: { backgroundColor: colors.brandTint },
   fill: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1 },
+  // A browser won't shrink a text of several lines below its longest word unless told to.
+  name: { flexShrink: 1, minWidth: 0 },
   when: { flexShrink: 0, marginStart: 'auto' },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginEnd: space.xl },
   options: { position: 'absolute', end: -space.xs, bottom: space.xs },
