@@ -1,3 +1,4 @@
+import { expectGlimpse } from './support/actions.ts';
 import { question, storeArtefact } from './support/artefacts.ts';
 import { passDays } from './support/clocks.ts';
 import { expect, signIn, test } from './support/index.ts';
@@ -60,7 +61,10 @@ test('a missed question comes back tomorrow, and recedes once it is known', asyn
   await banner(page).click();
   await heading(page, 'Stargazer').waitFor();
   await option(page, 'Mercury').click();
-  await button(page, 'Finish').click();
+  await button(page, 'Finish').waitFor();
+  const cheer = { text: '2 days in a row' };
+  expect(await page.getByText(cheer.text).count()).toBe(0);
+  await expectGlimpse(page, cheer, () => button(page, 'Finish').click());
   await heading(page, 'Review complete').waitFor();
   await expect(page.getByText('In 3 days')).toBeVisible();
   await button(page, 'Done').click();

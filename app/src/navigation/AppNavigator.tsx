@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StreakCelebration } from '@/components/Progress/StreakCelebration';
 import { ChatRoute } from './ChatRoute';
 import { lazyScreen } from './lazyScreen';
 import { appLinking } from './linking';
@@ -119,7 +118,6 @@ export function AppNavigator() {
           options={{ title: t('privacy.title') }}
         />
       </Stack.Navigator>
-      <StreakCelebration />
       <ReminderTaps />
     </NavigationRoot>
   );

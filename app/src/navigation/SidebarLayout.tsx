@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
+import { StreakCelebration } from '@/components/Progress/StreakCelebration';
 import { useHasSidebar } from '@/hooks/useHasSidebar';
 import { HomePane } from '@/screens/Home/HomePane';
 import { makeStyles } from '@/theme';
@@ -65,6 +66,7 @@ export function SidebarLayout({ children, ...stack }: SidebarProps & { children:
       {hasSidebar && <Sidebar {...stack} />}
       <View role="main" style={styles.main}>
         {children}
+        <StreakCelebration screen={stack.state.routes[stack.state.index]?.name} />
       </View>
     </View>
   );

@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/content/Text';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { easeTo, useAnimatedValue, useReducedMotion } from '@/components/ui/motion/motion';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppStore } from '@/store/hooks';
+import { useAppSelector, useAppStore } from '@/store/hooks';
 import { watchStreakGrowth } from '@/store/progress/streakGrowth';
+import { selectReviewSitting } from '@/store/reviews/reviewSitting';
 import { makeStyles } from '@/theme';
 
 const SHOWN_MS = 2_800;
@@ -32,7 +33,7 @@ function BurstingFlame() {
             styles.spark,
             {
               opacity: through(0, 1, 0),
-              transform: [{ rotate: `${angle}deg` }, { translateY: through(6, 20, 28) }],
+              transform: [{ rotate: `${angle}deg` }, { translateY: through(6, 16, 22) }],
             },
           ]}
         />
@@ -44,54 +45,68 @@ function BurstingFlame() {
   );
 }
 
-export function StreakCelebration() {
+/** Waits while the open `screen` asks questions, where it would seem to cheer the last answer. */
+export function StreakCelebration({ screen }: { screen: string | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const store = useAppStore();
   const { top } = useSafeAreaInsets();
   const isStill = useReducedMotion();
   const [count, setCount] = useState<number>();
-  const message = count === undefined ? undefined : t('progress.grown', { count });
+  const isAsking = useAppSelector((state) =>
+    screen === 'Review'
+      ? Boolean(selectReviewSitting(state)?.task)
+      : screen === 'Quiz' || screen === 'Flashcards',
+  );
+  const message = count === undefined || isAsking ? undefined : t('progress.grown', { count });
   useAnnouncement(message);
 
   useEffect(() => watchStreakGrowth(store, setCount), [store]);
 
   useEffect(() => {
-    if (count === undefined) return;
+    if (message === undefined) return;
     const timer = setTimeout(() => setCount(undefined), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [count]);
+  }, [message]);
 
   return (
     <View aria-live="polite" style={[styles.layer, { top }]}>
       {message !== undefined && (
-        <FadeIn style={styles.pill}>
-          {isStill ? <Icon name="flame" tone="flame" /> : <BurstingFlame />}
-          <Text variant="label" tone="streak">
-            {message}
-          </Text>
+        <FadeIn style={styles.column}>
+          <View style={styles.banner}>
+            {isStill ? <Icon name="flame" tone="flame" /> : <BurstingFlame />}
+            <Text
+              variant="bodyStrong"
+              tone="streak"
+              maxFontSizeMultiplier={1.2}
+              style={styles.words}
+            >
+              {message}
+            </Text>
+          </View>
         </FadeIn>
       )}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
+const useStyles = makeStyles(({ colors, space, radius, size, column }) => ({
   layer: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
-  pill: {
-    ...floating,
+  // It takes the header's place, so that it hides nothing of the page.
+  column: { ...column, paddingHorizontal: space.sm, paddingTop: space.sm },
+  banner: {
+    minHeight: size.header - space.md,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm,
-    // Below the header, so that the screen's title stays readable.
-    marginTop: size.header,
-    paddingVertical: space.md,
     paddingHorizontal: space.lg,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.flame,
     backgroundColor: colors.streakTint,
   },
+  words: { flexShrink: 1 },
   flame: { alignItems: 'center', justifyContent: 'center' },
   spark: {
     position: 'absolute',
