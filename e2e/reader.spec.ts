@@ -26,6 +26,9 @@ test('steps show one at a time, and what is read can be copied, shared and saved
   await expect(shown).toHaveCount(1);
   await button(page, 'Show step 2').click();
   await expect(shown).toHaveCount(2);
+  await expect(page).toHaveURL(/shown=2/);
+  await page.reload();
+  await expect(shown).toHaveCount(2);
   await button(page, 'Copy').click();
   await expect.poll(clipboard).toContain('4. Serve\n\nServe with care.');
   await button(page, 'Show all').click();

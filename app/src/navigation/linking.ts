@@ -34,6 +34,8 @@ function parseTimer(text: string) {
   return seconds >= TIMER_SECONDS.min && seconds <= TIMER_SECONDS.max ? seconds : undefined;
 }
 
+const parseStepCount = (text: string) => Math.max(1, parseInt(text, 10) || 1);
+
 export const appLinking: LinkingOptions<AppStackParamList> = {
   prefixes,
   config: {
@@ -55,7 +57,7 @@ export const appLinking: LinkingOptions<AppStackParamList> = {
       DeckEditor: 'flashcards/:artefactId/edit',
       MindMap: 'mindmap/:artefactId',
       Summary: 'summary/:artefactId',
-      Steps: 'steps/:artefactId',
+      Steps: { path: 'steps/:artefactId', parse: { shown: parseStepCount } },
       Plans: 'plans',
       Privacy: 'privacy',
       BotEditor: 'editor/:botId?',

@@ -29,7 +29,8 @@ export type AppStackParamList = {
   QuizEditor: { artefactId: string; questionIndex?: number };
   MindMap: { artefactId: string };
   Summary: { artefactId: string };
-  Steps: { artefactId: string };
+  /** `shown` counts the steps revealed so far, so that a reload keeps them. */
+  Steps: { artefactId: string; shown?: number };
   Library: { botId: string };
   BotProgress: { botId: string };
   Lesson: { botId: string };

@@ -1,5 +1,5 @@
 import type { Artefact, Step } from '@lorefinch/core';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArtefactGate } from '@/components/Artefacts/ArtefactGate';
 import { Reader } from '@/components/Reader/Reader';
@@ -16,26 +16,33 @@ const LEAD_IN = 96;
 const stepsMarkdown = (steps: Step[]) =>
   steps.map(({ title, text }, index) => `### ${index + 1}. ${title}\n\n${text}`).join('\n\n');
 
-export function StepsScreen({ route }: AppScreenProps<'Steps'>) {
+export function StepsScreen({ route, navigation }: AppScreenProps<'Steps'>) {
+  const { artefactId, shown = 1 } = route.params;
+  const show = (count: number) => navigation.setParams({ shown: count });
   return (
-    <ArtefactGate artefactId={route.params.artefactId} type="steps">
-      {(guide) => <Steps guide={guide} />}
+    <ArtefactGate artefactId={artefactId} type="steps">
+      {(guide) => <Steps guide={guide} shownCount={shown} onShow={show} />}
     </ArtefactGate>
   );
 }
 
-function Steps({ guide }: { guide: Artefact<'steps'> }) {
+interface StepsProps {
+  guide: Artefact<'steps'>;
+  shownCount: number;
+  onShow: (count: number) => void;
+}
+
+function Steps({ guide, shownCount, onShow }: StepsProps) {
   const { t } = useTranslation();
   const isStill = useReducedMotion();
   const scrollRef = useRef<ScreenScroller>(null);
   const soughtIndex = useRef<number>(undefined);
-  const [shownCount, setShownCount] = useState(1);
   const { steps } = guide.payload;
   const hasMore = shownCount < steps.length;
 
   const showUpTo = (count: number) => {
     soughtIndex.current = shownCount;
-    setShownCount(count);
+    onShow(count);
   };
 
   // The page can scroll as far as a step only once that step has grown.
