@@ -96,6 +96,7 @@ test('4. a wrong option shows the right one and why, before moving on', async ({
   await expect(button(page, 'A: Xylem, correct answer')).toHaveCSS('border-color', GREEN);
   await expect(button(page, 'B: Phloem, your answer, wrong')).toBeDisabled();
   await expect(explanation).toBeInViewport();
+  await expect(page.getByRole('alert').getByText('Xylem', { exact: true })).toBeInViewport();
   await page.clock.fastForward(60_000);
   await expect(heading(page, 'Question 1 of 5')).toBeVisible();
   await button(page, 'Next question').click();

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { makeStyles } from '@/theme';
+import { MarkedAnswer } from './MarkedAnswer';
 
 interface FeedbackProps {
   question: Question;
@@ -29,7 +30,8 @@ export function Feedback({
   const styles = useStyles();
   const verdict = answer === question.correctIndex ? 'right' : 'wrong';
   const title = t(`quiz.verdict.${answer === TIMED_OUT ? 'timedOut' : verdict}`);
-  const rightAnswer = phraseWords(question.options[question.correctIndex] ?? '');
+  const rightOption = question.options[question.correctIndex] ?? '';
+  const rightAnswer = phraseWords(rightOption);
   useAnnouncement(t('quiz.verdict.spoken', { title, rightAnswer, message: plainText(message) }));
 
   return (
@@ -39,6 +41,8 @@ export function Feedback({
           <Text variant="bodyStrong" tone={verdict}>
             {title}
           </Text>
+          {/* On a small screen, the options may have scrolled out of sight. */}
+          {verdict === 'wrong' && <MarkedAnswer verdict="right" text={rightOption} />}
           <RichText variant="small" text={message} />
         </View>
         {children}

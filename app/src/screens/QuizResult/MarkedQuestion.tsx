@@ -1,29 +1,13 @@
 import type { Artefact, Mark } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MarkedAnswer } from '@/components/Quiz/MarkedAnswer';
 import { QuestionActions } from '@/components/Quiz/QuestionActions';
-import { VERDICT_ICONS, type Verdict } from '@/components/Quiz/verdicts';
 import { RichText } from '@/components/RichText/RichText';
-import { Icon } from '@/components/ui/content/Icon';
 import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { useAskBot } from '@/hooks/useAskBot';
 import { useStyles } from './QuizResult.styles';
-
-function Answer({ verdict, text }: { verdict: Verdict; text: string }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View style={styles.answer}>
-      <View accessible role="img" aria-label={t(`quiz.result.answer.${verdict}`)}>
-        <Icon name={VERDICT_ICONS[verdict]} size={18} tone={verdict} />
-      </View>
-      <View style={styles.answerText}>
-        <RichText inline variant="small" tone={verdict} text={text} />
-      </View>
-    </View>
-  );
-}
 
 export function MarkedQuestion({ quiz, mark }: { quiz: Artefact<'quiz'>; mark: Mark }) {
   const { t } = useTranslation();
@@ -42,8 +26,10 @@ export function MarkedQuestion({ quiz, mark }: { quiz: Artefact<'quiz'>; mark: M
     <Card role="listitem">
       <View style={styles.words}>
         <RichText variant="label" text={prompt} />
-        {!mark.isRight && <Answer verdict="wrong" text={chosen ?? t('quiz.result.timedOut')} />}
-        <Answer verdict="right" text={rightAnswer} />
+        {!mark.isRight && (
+          <MarkedAnswer verdict="wrong" text={chosen ?? t('quiz.result.timedOut')} />
+        )}
+        <MarkedAnswer verdict="right" text={rightAnswer} />
         <RichText variant="small" text={explanation} />
       </View>
       {!mark.isRight && (

@@ -4,6 +4,4 @@ export const useStyles = makeStyles(({ space }) => ({
   centered: { alignSelf: 'center' },
   list: { gap: space.md },
   words: { gap: space.sm },
-  answer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  answerText: { flex: 1 },
 }));

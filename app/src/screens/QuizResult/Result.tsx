@@ -4,6 +4,7 @@ import { StatusHeader } from '@/components/Connection/StatusHeader';
 import { ShortQuizNotice } from '@/components/Quiz/ShortQuizNotice';
 import { phraseWords } from '@/components/RichText/plainText';
 import { Heading } from '@/components/ui/content/Heading';
+import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
 import { TapGuard } from '@/components/ui/controls/TapGuard';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -72,6 +73,11 @@ export function Result({ attempt, onClose, onRetry, onBackToChat }: ResultProps)
         <>
           {!attempt.questionIndexes && <ShortQuizNotice quiz={quiz} />}
           <MarkedList title={t('quiz.result.missed')} quiz={quiz} marks={missed} />
+          {missed.length > 0 && (
+            <Text variant="caption" tone="muted" centered>
+              {t('quiz.result.mayBeWrong')}
+            </Text>
+          )}
           <MarkedList
             title={t('quiz.result.reported')}
             quiz={quiz}
