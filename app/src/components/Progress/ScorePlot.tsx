@@ -90,6 +90,8 @@ export function ScorePlot({ points, chosen, onChoose }: ScorePlotProps) {
               xAxisLabelsHeight={0}
               yAxisThickness={0}
               yAxisLabelWidth={AXIS_WIDTH}
+              // Larger figures would be cut off, and the heading gives each score in full.
+              allowFontScaling={false}
               yAxisTextStyle={styles.axisText}
             />
           </View>

@@ -25,7 +25,9 @@ export function PlanCard({ plan, isOwn, isHighlighted }: PlanCardProps) {
         {isOwn && <Badge label={t('plans.yours')} />}
       </View>
       <View>
-        <Text variant="figure">{DAILY_AI_CALLS[plan]}</Text>
+        <Text variant="figure" maxFontSizeMultiplier={1.4}>
+          {DAILY_AI_CALLS[plan]}
+        </Text>
         <Text variant="small" tone="muted">
           {t('plans.callsADay')}
         </Text>

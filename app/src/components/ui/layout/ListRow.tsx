@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Chevron } from '../content/Chevron';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
+
+/** Any larger, and a title would leave no room for a value beside it. */
+const MAX_SIDE_BY_SIDE_SCALE = 1.25;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -33,11 +36,17 @@ export function ListRow({
   ...control
 }: ListRowProps) {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_SCALE;
+  const valueText = value !== undefined && (
+    <Text variant="small" tone="muted" numberOfLines={1} style={!isStacked && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={destructive ? 'wrong' : 'brand'} />}
       {leading}
-      <View style={value === undefined ? styles.fill : styles.shrink}>
+      <View style={valueText && !isStacked ? styles.shrink : styles.fill}>
         <Text
           variant={subtitle === undefined ? 'body' : 'label'}
           tone={destructive ? 'wrong' : 'default'}
@@ -49,12 +58,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="small" tone="muted" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isStacked && valueText}
       {trailing}
     </>
   );
