@@ -1,4 +1,4 @@
-import { choose, expectGlimpse } from './support/actions.ts';
+import { choose, expectGlimpse, overhear } from './support/actions.ts';
 import { composer, HIGHLIGHTED, openChat, send, thread } from './support/chat.ts';
 import { expect, Hold, MISHAPS, test } from './support/index.ts';
 import { button, menuItem, radio } from './support/locators.ts';
@@ -84,12 +84,7 @@ test('a reply is saved with a mouse, read aloud, regenerated and followed up in 
     .poll(async () => (await account.call('GET', '/notes')).items)
     .toMatchObject([{ text: reply.text }]);
 
-  const spoken = await page.evaluateHandle(() => {
-    const queue = [];
-    speechSynthesis.speak = ({ lang, text }) => queue.push([lang, text]);
-    speechSynthesis.cancel = () => queue.splice(0);
-    return queue;
-  });
+  const spoken = await overhear(page);
   await button(page, 'Read aloud').click();
   await expect.poll(() => spoken.jsonValue()).toEqual([['ja', '水は膜を通ります。']]);
   await button(page, 'Library').click();

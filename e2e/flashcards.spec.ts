@@ -1,4 +1,4 @@
-import { choose, download, expectGlimpse } from './support/actions.ts';
+import { choose, download, expectGlimpse, overhear } from './support/actions.ts';
 import { storeArtefact } from './support/artefacts.ts';
 import { expect, signIn, test } from './support/index.ts';
 import { button, field, heading, menuItem, radio } from './support/locators.ts';
@@ -49,9 +49,13 @@ test('"Again" cards loop until all are known, and no back shows before its flip'
 
   await question.click();
   await expect(group(page, 'Answer')).toContainText('Lima');
+  const spoken = await overhear(page);
+  await button(page, 'Read aloud').click();
+  await expect.poll(() => spoken.jsonValue()).toEqual([['', 'Lima']]);
   await button(page, 'Again').click();
   await expect(question).toHaveText('Capital of Ghana');
   expect((await everShown.jsonValue()).join()).not.toContain('Accra');
+  await expect.poll(() => spoken.jsonValue()).toEqual([]);
 
   await page.keyboard.press('Space');
   await expect(group(page, 'Answer')).toContainText('Accra');

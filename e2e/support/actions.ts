@@ -28,6 +28,15 @@ export async function download(control: Locator) {
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
+/** Takes the voice's place. The handle holds each language and sentence that is still to be said. */
+export const overhear = (page: Page) =>
+  page.evaluateHandle(() => {
+    const queue = [];
+    speechSynthesis.speak = ({ lang, text }) => queue.push([lang, text]);
+    speechSynthesis.cancel = () => queue.splice(0);
+    return queue;
+  });
+
 /** For what goes by itself, such as a toast. The page keeps watch, so no slow check can miss it. */
 export async function expectGlimpse(
   page: Page,

@@ -4,8 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { phraseWords } from '@/components/RichText/plainText';
 import { RichText } from '@/components/RichText/RichText';
 import { Badge } from '@/components/ui/content/Badge';
+import { IconButton } from '@/components/ui/controls/IconButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useVoice } from '@/hooks/useVoice';
 import { useStyles } from './Flashcard.styles';
+import { keepsItsTouch } from './useTap';
 
 /** A longer side is set as a passage, since centred headline type would be hard to read. */
 const HEADLINE_LENGTH = 160;
@@ -26,6 +29,7 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
   const text = isFlipped ? back : front;
   const words = useMemo(() => phraseWords(text), [text]);
   const isHeadline = words.length <= HEADLINE_LENGTH;
+  const [reading, read] = useVoice();
 
   useAnnouncement(words);
   // Otherwise Space would press the last button again, and rate a card unseen.
@@ -53,6 +57,15 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
           />
         </View>
       </ScrollView>
+      <IconButton
+        {...keepsItsTouch}
+        icon={reading ? 'stop-circle' : 'volume-medium-outline'}
+        size={22}
+        tone="muted"
+        label={t(reading ? 'chat.reply.stopReading' : 'chat.reply.read')}
+        onPress={() => read(reading ? undefined : { words })}
+        style={styles.voice}
+      />
     </>
   );
 }

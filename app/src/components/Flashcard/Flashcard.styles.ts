@@ -4,7 +4,7 @@ const PILE_STEP = 12;
 
 export const useStyles = makeStyles(({ colors, space, radius, size, floating }) => ({
   flashcard: { flex: 1, justifyContent: 'space-between', gap: space.lg },
-  pile: { flex: 1, minHeight: 220, maxHeight: 520, paddingBottom: 2 * PILE_STEP },
+  pile: { flex: 1, maxHeight: 520, paddingBottom: 2 * PILE_STEP },
   under: {
     position: 'absolute',
     top: 2 * PILE_STEP,
@@ -32,6 +32,7 @@ export const useStyles = makeStyles(({ colors, space, radius, size, floating }) 
     paddingVertical: space.md,
   },
   words: { gap: space.lg },
+  voice: { position: 'absolute', top: space.md, end: space.md },
   flip: {
     minHeight: size.target,
     flexDirection: 'row',
@@ -51,5 +52,5 @@ export const useStyles = makeStyles(({ colors, space, radius, size, floating }) 
   },
   knew: { alignItems: 'flex-start', borderColor: colors.right },
   again: { alignItems: 'flex-end', borderColor: colors.brandText },
-  buttons: { flexDirection: 'row', gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

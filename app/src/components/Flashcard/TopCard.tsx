@@ -10,7 +10,7 @@ import { CardFace, type Sides } from './CardFace';
 import { useStyles } from './Flashcard.styles';
 import { useFlip } from './useFlip';
 import { SWIPE_DISTANCE, useSwipe } from './useSwipe';
-import { useTap } from './useTap';
+import { keepsItsTouch, useTap } from './useTap';
 
 const inputRange = [-SWIPE_DISTANCE, 0, SWIPE_DISTANCE];
 const STAMPS = [
@@ -38,13 +38,7 @@ export function TopCard({ onRate, ...sides }: TopCardProps) {
     <FadeIn {...tapHandlers} style={styles.fill}>
       <Animated.View {...panHandlers} style={[styles.card, { transform }]}>
         <CardFace key={String(isFlipped)} {...sides} isFlipped={isFlipped} />
-        <Touchable
-          feedback="wash"
-          onPress={flip}
-          // The card would take the same touch for a second tap.
-          onTouchEndCapture={(event) => event.stopPropagation()}
-          style={styles.flip}
-        >
+        <Touchable {...keepsItsTouch} feedback="wash" onPress={flip} style={styles.flip}>
           <Icon name="sync-outline" size={14} tone="muted" />
           <Text variant="caption" tone="muted">
             {t('flashcards.flip')}

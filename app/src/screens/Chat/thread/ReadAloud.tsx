@@ -1,21 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import { plainText } from '@/components/RichText/plainText';
-import { useToast } from '@/hooks/useToast';
-import { speak } from '@/services/speech';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { useVoice } from '@/hooks/useVoice';
 
 interface Reading {
   id: string;
-  text: string;
+  words: string;
 }
 
 interface Reader {
@@ -34,19 +22,7 @@ export function useReadAloud() {
 
 /** The voice belongs to the screen, so it goes on when its row scrolls out of the list. */
 export function ReadAloudProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const [reading, read] = useState<Reading>();
-  const reader = useMemo(() => ({ readingId: reading?.id, read }), [reading]);
-
-  useFocusEffect(useCallback(() => () => read(undefined), []));
-  useEffect(() => {
-    if (!reading) return;
-    return speak(plainText(reading.text), (outcome) => {
-      read(undefined);
-      if (outcome === 'failed') showToast({ message: t('chat.reply.readFailed') });
-    });
-  }, [reading, showToast, t]);
-
+  const [reading, read] = useVoice<Reading>();
+  const reader = useMemo(() => ({ readingId: reading?.id, read }), [reading, read]);
   return <ReaderContext value={reader}>{children}</ReaderContext>;
 }

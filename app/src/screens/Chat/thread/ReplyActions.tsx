@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { plainText } from '@/components/RichText/plainText';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { ActionMenu, type MenuAction } from '@/components/ui/overlays/ActionMenu';
 import { useCopy } from '@/hooks/useCopy';
@@ -50,7 +51,7 @@ function useReplyActions({ botId, id, text }: Reply): ReplyAction[] {
       key: 'read',
       label: t(isRead ? 'chat.reply.stopReading' : 'chat.reply.read'),
       icon: isRead ? 'stop-circle' : 'volume-medium-outline',
-      onPress: () => read(isRead ? undefined : { id, text }),
+      onPress: () => read(isRead ? undefined : { id, words: plainText(text) }),
     },
     ...(isLatest ? [regenerate] : []),
   ];
