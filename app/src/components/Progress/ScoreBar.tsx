@@ -30,5 +30,5 @@ export function ScoreBar({ name, score, colour }: ScoreBarProps) {
 const useStyles = makeStyles(({ space }) => ({
   bar: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   words: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 }));
