@@ -43,6 +43,15 @@ function diagramWords(block: Block): string[] {
   return diagram ? outlineOf(diagram).map(({ text }) => text) : diagramLines(block.source);
 }
 
+/** For one line, where a heading needs a colon to stand apart from what follows it. */
+function proseOf(blocks: Block[]): string {
+  const prose = blocks.filter(({ kind }) => kind !== 'table');
+  const lines = prose.map((block) =>
+    block.kind === 'heading' ? wordsOf(block).replace(/[\p{L}\p{N}]$/u, '$&:') : wordsOf(block),
+  );
+  return lines.filter(Boolean).join('\n').replace(/:$/, '');
+}
+
 interface WordsOptions {
   inline?: boolean;
   /** Tables count only when alone, for a place too small to make sense of their cells. */
@@ -55,7 +64,7 @@ export function plainText(
   { prefersProse, ...options }: WordsOptions = {},
 ): string {
   const blocks = createParser()(markdown, options);
-  const prose = prefersProse ? linesOf(blocks.filter(({ kind }) => kind !== 'table')) : '';
+  const prose = prefersProse ? proseOf(blocks) : '';
   return prose || linesOf(blocks) || blocks.flatMap(diagramWords).join('\n');
 }
 

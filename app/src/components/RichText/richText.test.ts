@@ -157,6 +157,14 @@ test('highlighting keeps every character', () => {
   );
 });
 
+test.each([
+  ['## Tides\n\nThe Moon pulls.', 'Tides:\nThe Moon pulls.'],
+  ['## Why tides?\n\nThe Moon pulls.', 'Why tides?\nThe Moon pulls.'],
+  ['## Tides', 'Tides'],
+])('a preview sets the heading of %j apart', (text, words) => {
+  expect(plainText(text, { prefersProse: true })).toBe(words);
+});
+
 test('a preview has no citation marks, and a table only when there is no prose', () => {
   const table = '| Tide | Moon |\n|---|---|\n| Neap | Half |';
   const preview = (text) =>
