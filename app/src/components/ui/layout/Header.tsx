@@ -6,6 +6,8 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 
 const LEAVE_ICONS = { back: 'chevron-back', close: 'close' } as const;
+// Any larger, and the one line would lose its end, such as a question's number.
+const MAX_LINE_SCALE = 1.3;
 
 interface HeaderProps {
   title: string;
@@ -50,11 +52,18 @@ export function Header({
           role="heading"
           variant={large ? 'display' : compactVariant}
           numberOfLines={large ? 2 : 1}
+          maxFontSizeMultiplier={large ? undefined : MAX_LINE_SCALE}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.subtitle}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LINE_SCALE}
+            style={styles.subtitle}
+          >
             {subtitle}
           </Text>
         )}
