@@ -1,6 +1,8 @@
 import type { ReviewRating } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
+import { useMathJax } from '@/components/RichText/maths/useMathJax';
+import { shield, SHIELDED_FORMULA } from '@/components/RichText/parse/shield';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
@@ -32,6 +34,8 @@ export function TopCard({ onRate, ...sides }: TopCardProps) {
   const rotate = offset.interpolate({ inputRange, outputRange: ['-3deg', '0deg', '3deg'] });
   const transform = [{ perspective: 1200 }, { translateX: offset }, { rotate }, { rotateY }];
 
+  // Loads while the front is read, so that the flip doesn't show a formula's source.
+  useMathJax(SHIELDED_FORMULA.test(shield(sides.back)));
   useShortcuts({ ' ': flip, Enter: flip });
 
   return (
