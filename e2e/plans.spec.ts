@@ -35,8 +35,8 @@ test('the day’s last call closes the chat, which keeps its draft and reopens a
   await expect(page.getByText('That’s today’s 30 AI calls')).toBeVisible();
   await expect(composer(page)).toBeDisabled();
   await expect(composer(page)).not.toBeEditable();
-  for (const name of ['Send', 'Regenerate', 'Even simpler'])
-    await expect(button(page, name)).toBeDisabled();
+  for (const name of ['Send', 'Regenerate']) await expect(button(page, name)).toBeDisabled();
+  await expect(button(page, 'Even simpler')).toBeHidden();
 
   const midnight = new Date((await account.call('GET', '/usage')).resetsAt);
   stack.clock.set(midnight);
