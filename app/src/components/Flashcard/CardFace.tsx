@@ -5,6 +5,7 @@ import { phraseWords } from '@/components/RichText/plainText';
 import { RichText } from '@/components/RichText/RichText';
 import { Badge } from '@/components/ui/content/Badge';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { useKeyboardScrolling } from '@/components/ui/layout/useKeyboardScrolling';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useVoice } from '@/hooks/useVoice';
 import { useStyles } from './Flashcard.styles';
@@ -25,6 +26,7 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
   const { t } = useTranslation();
   const styles = useStyles();
   const wordsRef = useRef<View>(null);
+  const keyboardScrolling = useKeyboardScrolling();
   const side = t(isFlipped ? 'flashcards.answer' : 'flashcards.question');
   const text = isFlipped ? back : front;
   const words = useMemo(() => phraseWords(text), [text]);
@@ -38,7 +40,12 @@ export function CardFace({ front, back, isFlipped }: Sides & { isFlipped: boolea
   return (
     <>
       <Badge label={side} quiet={!isFlipped} />
-      <ScrollView nestedScrollEnabled persistentScrollbar contentContainerStyle={styles.face}>
+      <ScrollView
+        {...keyboardScrolling}
+        nestedScrollEnabled
+        persistentScrollbar
+        contentContainerStyle={styles.face}
+      >
         <View
           ref={wordsRef}
           role="group"
