@@ -101,7 +101,10 @@ export function ToastLayer({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }) {
   };
 
   return (
-    <KeyboardAvoidingView style={[StyleSheet.absoluteFill, styles.layer, styles[edge]]}>
+    <KeyboardAvoidingView
+      testID="toasts"
+      style={[StyleSheet.absoluteFill, styles.layer, styles[edge]]}
+    >
       <View
         role="status"
         style={[
