@@ -7,8 +7,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useToast } from '@/hooks/useToast';
 import { deleteBot } from '@/store/bots/botsThunks';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { leaveLesson } from '@/store/lessons/lessonsThunks';
+import { selectIsTeacher } from '@/store/session/sessionSlice';
 import { useDeletionWarning } from './useDeletionWarning';
 
 interface BotMenuProps {
@@ -27,6 +28,7 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const isTeacher = useAppSelector(selectIsTeacher);
   const { id: botId, readOnly: isMember } = bot;
   const wording = isMember ? 'join.leaving' : 'bots.deletion';
 
@@ -38,14 +40,14 @@ export function BotMenu({ bot, visible, leadingActions = [], onClose, onDeleted 
   const deletionWarning = useDeletionWarning(bot, removal.dialog.visible && !isMember);
 
   const openLesson: MenuAction = {
-    label: t('lesson.open'),
+    label: t(bot.isLesson ? 'lesson.open' : 'editor.unpublished.title'),
     icon: 'people-outline',
     onPress: () => navigation.navigate('Lesson', { botId }),
   };
 
   const actions: MenuAction[] = [
     ...leadingActions,
-    ...(bot.isLesson && !isMember ? [openLesson] : []),
+    ...((bot.isLesson || isTeacher) && !isMember ? [openLesson] : []),
     {
       label: t(isMember ? 'join.about' : 'bots.edit'),
       icon: isMember ? 'information-circle-outline' : 'create-outline',

@@ -13,7 +13,7 @@ import { starterBot, type Starter } from '@/config/starters';
 import { selectBots } from '@/store/bots/botsSlice';
 import { createBot, updateBot } from '@/store/bots/botsThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session/sessionSlice';
+import { selectIsTeacher } from '@/store/session/sessionSlice';
 
 /** Sending only what was edited leaves alone what another device has changed meanwhile. */
 function editedFields(before: BotInput, after: BotInput): BotPatch {
@@ -29,7 +29,7 @@ export function useBotForm(bot: Bot | undefined, starter: Starter | undefined) {
   const colour = useAppSelector(
     (state) => BOT_COLOURS[selectBots(state).length % BOT_COLOURS.length],
   );
-  const isTeacher = useAppSelector((state) => selectUser(state)?.role === 'teacher');
+  const isTeacher = useAppSelector(selectIsTeacher);
   const [savedId, setSavedId] = useState(bot?.id);
   // One id for every try, so that a save whose answer was lost can't make a second bot.
   const [newId] = useState(randomUUID);

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MAX_LENGTH, userPatchSchema } from '@lorefinch/core';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RolePicker } from '@/components/Account/RolePicker';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
@@ -27,6 +27,7 @@ export function FirstSignInScreen() {
     resolver: yupResolver(userPatchSchema),
     defaultValues: { role: 'learner', goal: '' },
   });
+  const isTeacher = useWatch({ control: form.control, name: 'role' }) === 'teacher';
   const { submit, isSubmitting, error } = useSubmit(form, (values) => dispatch(updateUser(values)));
 
   // Under the thumb on a phone, but next to the form in a wide window.
@@ -55,11 +56,10 @@ export function FirstSignInScreen() {
             control={form.control}
             name="goal"
             label={t('profile.optionalGoal')}
-            placeholder={t('profile.goalExample')}
+            placeholder={t(isTeacher ? 'profile.teachingGoalExample' : 'profile.goalExample')}
             hint={t('profile.firstGoalHint')}
             limit={MAX_LENGTH.goal}
-            enterKeyHint="done"
-            onSubmitEditing={submit}
+            multiline
           />
         </Card>
         {isWide && action}

@@ -10,6 +10,8 @@ import { EmptyState } from '@/components/ui/status/EmptyState';
 import { starterBot, STARTERS } from '@/config/starters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { botTagline } from '@/i18n';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsTeacher } from '@/store/session/sessionSlice';
 import { Emblem } from './Emblem';
 import { useStyles } from './Home.styles';
 
@@ -17,17 +19,23 @@ export function NoBots() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isTeacher = useAppSelector(selectIsTeacher);
+  const pitch = isTeacher ? 'home.empty.teacher' : 'home.empty';
 
   return (
     <View style={styles.noBots}>
       <EmptyState
         compact
         icon={<Emblem />}
-        title={t('home.empty.title')}
-        message={t('home.empty.message')}
+        title={t(`${pitch}.title`)}
+        message={t(`${pitch}.message`)}
       />
       <Button label={t('home.empty.create')} onPress={() => navigation.navigate('BotEditor')} />
-      <Button variant="tint" label={t('join.open')} onPress={() => navigation.navigate('Join')} />
+      <Button
+        variant={isTeacher ? 'link' : 'tint'}
+        label={t('join.open')}
+        onPress={() => navigation.navigate('Join')}
+      />
       <SectionHeading title={t('home.empty.starters')} />
       <ListCard>
         {STARTERS.map((starter) => {

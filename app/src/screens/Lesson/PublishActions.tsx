@@ -6,13 +6,13 @@ import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setPublished } from '@/store/lessons/lessonsThunks';
-import { selectUser } from '@/store/session/sessionSlice';
+import { selectIsTeacher } from '@/store/session/sessionSlice';
 
 export function PublishActions({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const isTeacher = useAppSelector((state) => selectUser(state)?.role === 'teacher');
+  const isTeacher = useAppSelector(selectIsTeacher);
   const publishing = useAction(() => dispatch(setPublished(bot.id, true)));
 
   if (!isTeacher) return <Notice kind="info" message={t('lesson.teachersOnly')} />;

@@ -26,8 +26,9 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSessionPhase: (state) => state.phase,
     selectUser: (state) => state.user,
+    selectIsTeacher: (state) => state.user?.role === 'teacher',
   },
 });
 
 export const { phaseChanged } = sessionSlice.actions;
-export const { selectSessionPhase, selectUser } = sessionSlice.selectors;
+export const { selectIsTeacher, selectSessionPhase, selectUser } = sessionSlice.selectors;
