@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
+import { useIsShort } from '@/hooks/useIsShort';
 import { selectCanAsk } from '@/store/chat/chatSelectors';
 import { sendMessage } from '@/store/chat/turnThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -18,15 +19,18 @@ export function Greeting({ bot }: { bot: Bot }) {
   const [styles, chat] = [useStyles(), useChatStyles()];
   const dispatch = useAppDispatch();
   const canAsk = useAppSelector((state) => selectCanAsk(state, bot.id));
+  const isShort = useIsShort();
   const { level, subject } = bot;
   const course = level ? t('chat.course', { level, subject }) : subject;
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <FadeIn style={chat.thread}>
-        <View style={styles.avatar}>
-          <BotAvatar bot={bot} size={92} ringed />
-        </View>
+        {!isShort && (
+          <View style={styles.avatar}>
+            <BotAvatar bot={bot} size={92} ringed />
+          </View>
+        )}
         <View style={[chat.bubble, chat.reply, styles.words]}>
           <Text>{t(`chat.greeting.${bot.style}`, { course })}</Text>
         </View>
