@@ -170,6 +170,8 @@ test('7. a join code gives a student a read-only bot, and the teacher counts one
   await field(student, 'Join code').fill(code);
   await button(student, 'Find lesson').click();
   await button(student, 'Join lesson').click();
+  await expect(composer(student)).toBeVisible();
+  await button(student, 'Back').click();
 
   await expect(button(listItems(student, 'Your bots'), /^Titration Lesson/)).toBeVisible();
   await button(student, 'Options for Titration').click();

@@ -53,7 +53,7 @@ test('a join link outlasts signing up, and its teacher stays a teacher', async (
   await button(page, 'QR code').click();
 
   await student.goto(await page.getByText('/join/').textContent());
-  await radio(student, 'Create account').click();
+  await expect(student.getByText('You’re invited to a lesson')).toBeVisible();
   await field(student, 'E-mail').fill(`${crypto.randomUUID()}@example.com`);
   await field(student, 'Password').fill('burette and pipette');
   await button(student, 'Create account').click();
@@ -61,7 +61,7 @@ test('a join link outlasts signing up, and its teacher stays a teacher', async (
   await button(student, 'Continue').click();
   await expect(heading(student, 'Titration')).toBeVisible();
   await button(student, 'Join lesson').click();
-  await expect(button(student, 'Options for Titration')).toBeVisible();
+  await expect(composer(student)).toBeVisible();
 
   await page.goto('settings');
   await button(page, 'Role Teacher').click();
@@ -83,8 +83,11 @@ test('a chat that lies under a trial of itself follows its draft', async ({
   await expect(composer(page)).toHaveValue('What is a');
   await composer(page).fill('Why swirl?');
 
-  await button(page, 'Back').click();
+  await button(page, /trying it out/).click();
   await expect(button(page, 'Try it first')).toBeVisible();
   await button(page, 'Back').click();
   await expect(composer(page)).toHaveValue('Why swirl?');
+  await expect(button(page, /trying it out/)).toBeHidden();
+  await choose(page, 'Options for Titration', 'Share with your class');
+  await expect(button(page, 'Publish')).toBeVisible();
 });

@@ -66,8 +66,9 @@ test('a teacher builds a lesson from a file, and its link brings a student in', 
   await signIn(student);
   await see('Create your first study bot');
   const { joinCode } = await teacher.call('GET', `/bots/${bot.id}`);
+  await teacher.call('POST', `/artefacts/${quiz.id}/share`);
   await openLink(`lorefinch://join/${joinCode}`);
   await tap('Join lesson');
-  await find('button', 'Options for Rivers');
+  await see('Bends');
   expect(await teacher.call('GET', `/bots/${bot.id}/stats`)).toMatchObject({ students: 1 });
 });

@@ -7,7 +7,6 @@ import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { Notice } from '@/components/ui/status/Notice';
 import { useAction } from '@/hooks/useAction';
-import { useGoHome } from '@/hooks/useAppNavigation';
 import { useToast } from '@/hooks/useToast';
 import { ignoreNotFound } from '@/services/failure';
 import { useAppDispatch } from '@/store/hooks';
@@ -16,15 +15,15 @@ import type { FoundLesson } from './useCodeForm';
 
 interface ConfirmationProps extends FoundLesson {
   onBack: () => void;
+  onJoined: (botId: string) => void;
   /** The lesson was unpublished while the student was reading. */
   onCodeGone: () => void;
 }
 
-export function Confirmation({ code, lesson, onBack, onCodeGone }: ConfirmationProps) {
+export function Confirmation({ code, lesson, onBack, onJoined, onCodeGone }: ConfirmationProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const goHome = useGoHome();
 
   const joining = useAction(async () => {
     const bot = await dispatch(joinLesson(code)).catch(ignoreNotFound);
@@ -33,7 +32,7 @@ export function Confirmation({ code, lesson, onBack, onCodeGone }: ConfirmationP
       return;
     }
     showToast({ message: t(bot.readOnly ? 'join.done' : 'join.ownLesson', { name: bot.name }) });
-    goHome();
+    onJoined(bot.id);
   });
 
   const footer = (

@@ -9,11 +9,19 @@ import { CodeField } from './CodeField';
 import { Confirmation } from './Confirmation';
 import { useCodeForm } from './useCodeForm';
 
-function JoinSteps({ linkedCode, onClose }: { linkedCode?: string; onClose: () => void }) {
+interface JoinStepsProps {
+  linkedCode?: string;
+  onJoined: (botId: string) => void;
+  onClose: () => void;
+}
+
+function JoinSteps({ linkedCode, onJoined, onClose }: JoinStepsProps) {
   const { t } = useTranslation();
   const { form, found, forget, rejectCode, submission } = useCodeForm(linkedCode);
 
-  if (found) return <Confirmation {...found} onBack={forget} onCodeGone={rejectCode} />;
+  if (found) {
+    return <Confirmation {...found} onBack={forget} onJoined={onJoined} onCodeGone={rejectCode} />;
+  }
   return (
     <Screen narrow header={<Header title={t('join.title')} backKind="close" onBack={onClose} />}>
       <EmptyState
@@ -34,5 +42,12 @@ function JoinSteps({ linkedCode, onClose }: { linkedCode?: string; onClose: () =
 export function JoinScreen({ route, navigation }: AppScreenProps<'Join'>) {
   const code = route.params?.code;
   // A second link starts afresh.
-  return <JoinSteps key={code} linkedCode={code} onClose={() => navigation.goBack()} />;
+  return (
+    <JoinSteps
+      key={code}
+      linkedCode={code}
+      onJoined={(botId) => navigation.popTo('Chat', { botId })}
+      onClose={() => navigation.goBack()}
+    />
+  );
 }

@@ -8,6 +8,7 @@ import {
   PASSWORD_FIELD,
 } from '@/components/Account/credentialFields';
 import { ServerForm } from '@/components/Connection/ServerForm';
+import { isJoinLink } from '@/components/Lessons/joinLink';
 import { Mark } from '@/components/ui/content/Mark';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Text } from '@/components/ui/content/Text';
@@ -18,6 +19,7 @@ import { Card } from '@/components/ui/layout/Card';
 import { Screen } from '@/components/ui/layout/Screen';
 import { FadeIn } from '@/components/ui/motion/FadeIn';
 import { Notice } from '@/components/ui/status/Notice';
+import { useIsShort } from '@/hooks/useIsShort';
 import type { AuthScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectExpiredEmail } from '@/store/preferences/preferencesSlice';
@@ -25,16 +27,17 @@ import { MODES, useWelcomeForm } from './useWelcomeForm';
 import { useStyles } from './Welcome.styles';
 
 const HERO_SHARE_OF_HEIGHT = 0.37;
-// Below this height, a full-size hero would push the button off the screen.
-const ROOMY_HEIGHT = 640;
 
-export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
+export function WelcomeScreen({ route, navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useSafeAreaFrame();
-  const isRoomy = height >= ROOMY_HEIGHT;
+  const isRoomy = !useIsShort();
   const expiredEmail = useAppSelector(selectExpiredEmail);
-  const { form, mode, changeMode, submission } = useWelcomeForm(expiredEmail ?? '');
+  const isInvited = isJoinLink(route.path);
+  // Nearly everyone who follows a teacher's link is new.
+  const firstMode = isInvited && expiredEmail === null ? 'signUp' : 'signIn';
+  const { form, mode, changeMode, submission } = useWelcomeForm(expiredEmail ?? '', firstMode);
   const isNew = mode === 'signUp';
 
   return (
@@ -45,8 +48,8 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           <Text role="heading" variant="wordmark" style={styles.name}>
             {t('common.appName')}
           </Text>
-          <Text tone="muted" centered>
-            {t('account.tagline')}
+          <Text tone={isInvited ? 'brand' : 'muted'} centered>
+            {t(isInvited ? 'account.invited' : 'account.tagline')}
           </Text>
         </View>
         {expiredEmail !== null && <Notice kind="info" message={t('account.sessionExpired')} />}

@@ -15,9 +15,9 @@ const WAYS_IN = {
 };
 
 /** One form serves both ways in, so that what was typed carries over from one to the other. */
-export function useWelcomeForm(email: string) {
+export function useWelcomeForm(email: string, firstMode: Mode) {
   const dispatch = useAppDispatch();
-  const [mode, setMode] = useState<Mode>('signIn');
+  const [mode, setMode] = useState(firstMode);
   const { schema, enter } = WAYS_IN[mode];
   const form = useForm({ resolver: yupResolver(schema), defaultValues: { email, password: '' } });
   const submission = useSubmit(form, (values) => dispatch(enter(values)));
