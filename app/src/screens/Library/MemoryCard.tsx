@@ -1,6 +1,7 @@
 import { MEMORY_EVERY_MESSAGES, type Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RichText } from '@/components/RichText/RichText';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
@@ -28,9 +29,7 @@ export function MemoryCard({ bot }: { bot: Bot }) {
         {isEditing && <MemoryForm bot={bot} onClose={() => setEditing(false)} />}
         {showsMemory && (
           <>
-            <Text selectable variant="small">
-              {bot.memorySummary}
-            </Text>
+            <RichText variant="small" text={bot.memorySummary} />
             <ClearMemory botId={bot.id} />
           </>
         )}
