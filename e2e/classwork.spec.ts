@@ -1,7 +1,9 @@
 import { choose } from './support/actions.ts';
 import { question, storeArtefact, storeAttempt } from './support/artefacts.ts';
+import { composer } from './support/chat.ts';
 import { expect, signIn, test } from './support/index.ts';
 import { button, field, heading, listItems } from './support/locators.ts';
+import { answer } from './support/quiz.ts';
 
 test('a teacher corrects and shares a quiz, which a student finds but cannot change', async ({
   page,
@@ -52,6 +54,40 @@ test('a teacher corrects and shares a quiz, which a student finds but cannot cha
   await expect(heading(otherDevice, 'Only your teacher can edit this')).toBeVisible();
 });
 
+test('Home and the chat tell a student of shared quizzes until they are taken', async ({
+  page,
+  account,
+  createAccount,
+}) => {
+  const teacher = await createAccount({ role: 'teacher' });
+  const bot = await teacher.createBot({ name: 'Tables' });
+  const { joinCode } = await teacher.call('POST', `/bots/${bot.id}/publish`);
+  await account.call('POST', '/join', { code: joinCode });
+  const share = async (title) => {
+    const questions = [question('7 × 8?', ['56', '54', '58', '64'])];
+    const quiz = await storeArtefact(teacher, bot, 'quiz', title, { questions });
+    await teacher.call('POST', `/artefacts/${quiz.id}/share`);
+    return quiz;
+  };
+  const sixes = await share('Sixes');
+  await share('Sevens');
+  await page.goto('');
+  await signIn(page, account);
+
+  await button(page, /^Tables.*2 quizzes from your teacher/).click();
+  await button(page, /^2 quizzes from your teacher/).click();
+  await expect(listItems(page, 'Library')).toHaveCount(2);
+
+  await storeAttempt(account, sixes, [0]);
+  await page.goto(`bots/${bot.id}`);
+  await button(page, 'Quiz from your teacher Sevens Start').click();
+  await answer(page, '56');
+  await expect(page).toHaveURL(/results/);
+  await page.goBack();
+  await expect(composer(page)).toBeVisible();
+  await expect(page.getByText('from your teacher')).toHaveCount(0);
+});
+
 test('a report opens the editor at its question, and Space turns hints off', async ({
   page,
   createAccount,
@@ -67,12 +103,15 @@ test('a report opens the editor at its question, and Space turns hints off', asy
   const students = await Promise.all(Array.from({ length: 3 }, () => createAccount()));
   for (const student of students) {
     await student.call('POST', '/join', { code: joinCode });
-    await storeAttempt(student, quiz, Array(questions.length).fill(0));
+    await storeAttempt(student, quiz, [2, 0, 0, 0, 0, 0, 0, 0, 0]);
   }
   await students[0].call('PUT', `/artefacts/${quiz.id}/reports/6`);
   await page.goto(`bots/${bot.id}/lesson`);
   await signIn(page, teacher);
 
+  await expect(page.getByRole('group', { name: 'Zero' })).toContainText(
+    /Average 89%.*100% missed itRight answer:0Most picked wrong answer:2/,
+  );
   await page.getByText('1 report · check question 7').click();
   await expect(page.getByRole('group', { name: 'Question 7' })).toBeInViewport({ ratio: 0.95 });
 

@@ -1,4 +1,4 @@
-import { MIN_STUDENTS_FOR_FIGURES, type QuizStats } from '@lorefinch/core';
+import { MIN_STUDENTS_FOR_FIGURES, type QuestionStats, type QuizStats } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { phraseWords } from '@/components/RichText/plainText';
@@ -7,14 +7,27 @@ import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { CardHeading } from '@/components/ui/layout/CardHeading';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCached } from '@/hooks/useCached';
+import { selectArtefactOfType } from '@/store/artefacts/artefactsSlice';
+import { useAppSelector } from '@/store/hooks';
 import { MissedQuestion } from './MissedQuestion';
 
 const SHOWN_AT_FIRST = 3;
+
+function averageOf(questions: QuestionStats[]) {
+  const missed = questions.reduce((sum, { missedShare }) => sum + missedShare, 0);
+  return Math.round(100 - (100 * missed) / questions.length);
+}
 
 export function ClassQuiz({ artefactId, title, students, questions }: QuizStats) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [showsAll, setShowsAll] = useState(false);
+  useCached('artefact', artefactId);
+  const quiz = useAppSelector((state) => selectArtefactOfType(state, artefactId, 'quiz'));
+  const rightOptions = quiz?.payload.questions.map(
+    ({ options, correctIndex }) => options[correctIndex],
+  );
   const edit = (questionIndex?: number) =>
     navigation.navigate('QuizEditor', { artefactId, questionIndex });
 
@@ -28,9 +41,11 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
     <Card role="group" aria-label={title}>
       <CardHeading
         title={phraseWords(title)}
-        subtitle={t(questions ? 'classwork.quizzes.mostMissed' : 'classwork.quizzes.takenBy', {
-          count: students,
-        })}
+        subtitle={
+          questions
+            ? t('classwork.quizzes.firstTries', { count: students, average: averageOf(questions) })
+            : t('classwork.quizzes.takenBy', { count: students })
+        }
         link={{
           label: t('classwork.editor.edit'),
           'aria-label': t('classwork.quizzes.edit', { title }),
@@ -48,6 +63,7 @@ export function ClassQuiz({ artefactId, title, students, questions }: QuizStats)
         <MissedQuestion
           key={question.index}
           question={question}
+          rightOption={rightOptions?.[question.index]}
           onCheck={() => edit(question.index)}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { Bot, QuizStats } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/content/Text';
+import { Button } from '@/components/ui/controls/Button';
 import { Card } from '@/components/ui/layout/Card';
 import { CardHeading } from '@/components/ui/layout/CardHeading';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,17 +11,29 @@ import { ClassQuiz } from './ClassQuiz';
 export function ClassQuizzes({ bot, quizzes }: { bot: Bot; quizzes: QuizStats[] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (quizzes.length > 0)
-    return quizzes.map((quiz) => <ClassQuiz key={quiz.artefactId} {...quiz} />);
+  const openLibrary = () => navigation.navigate('Library', { botId: bot.id });
+
+  if (quizzes.length > 0) {
+    return (
+      <>
+        {quizzes.map((quiz) => (
+          <ClassQuiz key={quiz.artefactId} {...quiz} />
+        ))}
+        <Button
+          variant="link"
+          icon="albums-outline"
+          label={t('classwork.quizzes.shareAnother')}
+          onPress={openLibrary}
+        />
+      </>
+    );
+  }
 
   return (
     <Card>
       <CardHeading
         title={t('classwork.quizzes.title')}
-        link={{
-          label: t('classwork.quizzes.openLibrary'),
-          onPress: () => navigation.navigate('Library', { botId: bot.id }),
-        }}
+        link={{ label: t('classwork.quizzes.openLibrary'), onPress: openLibrary }}
       />
       <Text variant="small" tone="muted">
         {t('classwork.quizzes.empty')}

@@ -56,15 +56,13 @@ export function LessonScreen({ route, navigation }: AppScreenProps<'Lesson'>) {
   }
 
   return (
-    <Screen
-      header={header}
-      footer={bot.published ? <UnpublishButton bot={bot} /> : <PublishActions bot={bot} />}
-    >
+    <Screen header={header} footer={!bot.published && <PublishActions bot={bot} />}>
       <NeedsServer to="teach" />
       <Admission bot={bot} />
       {bot.isLesson && <ClassFigures bot={bot} />}
       <SourcesCard botId={bot.id} />
       <PrivacyLine message={t('lesson.privacy')} />
+      {bot.published && <UnpublishButton bot={bot} />}
     </Screen>
   );
 }

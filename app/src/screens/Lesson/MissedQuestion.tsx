@@ -1,7 +1,6 @@
 import type { QuestionStats } from '@lorefinch/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { scoreText } from '@/components/Progress/scoreText';
 import { RichText } from '@/components/RichText/RichText';
 import { Bar } from '@/components/ui/content/Bar';
 import { Chevron } from '@/components/ui/content/Chevron';
@@ -10,12 +9,28 @@ import { Text } from '@/components/ui/content/Text';
 import { Touchable } from '@/components/ui/controls/Touchable';
 import { makeStyles, useTheme } from '@/theme';
 
+function Answer({ label, text }: { label: string; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.answer}>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <View style={styles.shrink}>
+        <RichText inline variant="caption" text={text} />
+      </View>
+    </View>
+  );
+}
+
 interface MissedQuestionProps {
   question: QuestionStats;
+  /** Unknown until the quiz has reached this device. */
+  rightOption?: string;
   onCheck: () => void;
 }
 
-export function MissedQuestion({ question, onCheck }: MissedQuestionProps) {
+export function MissedQuestion({ question, rightOption, onCheck }: MissedQuestionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -24,30 +39,20 @@ export function MissedQuestion({ question, onCheck }: MissedQuestionProps) {
 
   return (
     <View style={styles.question}>
+      <RichText variant="small" text={prompt} />
       <View style={styles.spread}>
-        <View style={styles.fill}>
-          <RichText variant="small" text={prompt} />
+        <View aria-hidden style={styles.fill}>
+          <Bar percent={percent} color={colors.wrong} />
         </View>
-        <Text aria-hidden variant="label">
-          {scoreText(t, percent)}
+        <Text variant="captionStrong" tone="wrong" style={styles.missed}>
+          {t('classwork.quizzes.missed', { percent })}
         </Text>
       </View>
-      <Bar
-        accessible
-        role="img"
-        aria-label={t('classwork.quizzes.missed', { percent })}
-        percent={percent}
-        color={colors.wrong}
-      />
+      {rightOption !== undefined && (
+        <Answer label={t('classwork.quizzes.rightOption')} text={rightOption} />
+      )}
       {commonWrongOption !== null && (
-        <View style={styles.wrongOption}>
-          <Text variant="caption" tone="muted">
-            {t('classwork.quizzes.wrongOption')}
-          </Text>
-          <View style={styles.shrink}>
-            <RichText inline variant="caption" text={commonWrongOption} />
-          </View>
-        </View>
+        <Answer label={t('classwork.quizzes.wrongOption')} text={commonWrongOption} />
       )}
       {reports > 0 && (
         <Touchable onPress={onCheck} style={[styles.spread, styles.reports]}>
@@ -71,8 +76,10 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     justifyContent: 'space-between',
     gap: space.md,
   },
-  question: { gap: space.xs },
-  wrongOption: {
+  question: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line },
+  // As wide as the longest figure, so that the bars share one scale.
+  missed: { minWidth: 88, textAlign: 'right' },
+  answer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

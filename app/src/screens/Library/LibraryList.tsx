@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FilterChips } from '@/components/ui/controls/FilterChips';
 import { List } from '@/components/ui/layout/List';
+import { Notice } from '@/components/ui/status/Notice';
 import { useCached } from '@/hooks/useCached';
 import { useItemMenu } from '@/hooks/useItemMenu';
 import { useReviewQuery } from '@/hooks/useReviewQuery';
@@ -43,9 +44,11 @@ export function LibraryList({ bot }: { bot: Bot }) {
       ? t('classwork.fromTeacher')
       : t(`library.filters.${filter}`);
 
+  const isOwnLesson = bot.isLesson && !bot.readOnly;
   const header = (
     <View style={styles.listHeader}>
-      <MemoryCard bot={bot} />
+      {isOwnLesson && <Notice kind="info" message={t('classwork.howToShare')} />}
+      {(!isOwnLesson || bot.memorySummary !== '') && <MemoryCard bot={bot} />}
       {filters.length > 0 && (
         <View style={styles.edgeToEdge}>
           <FilterChips
