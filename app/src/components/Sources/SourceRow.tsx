@@ -62,6 +62,7 @@ export function SourceRow({ source, onRemove }: { source: Source; onRemove: () =
       {open === 'preview' && (
         <Excerpt
           sourceName={name}
+          format={source.format}
           place={t('sources.preview.place', { extent: extentOf(source) })}
           text={source.preview}
           onClose={close}

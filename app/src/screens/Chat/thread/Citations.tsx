@@ -48,6 +48,7 @@ export function Citations({ citations, opened, onOpen }: CitationsProps) {
       {passage && (
         <Excerpt
           sourceName={passage.sourceName}
+          format={passage.format}
           place={placeOf(passage)}
           text={passage.quote}
           onClose={() => onOpen(undefined)}
