@@ -10,7 +10,9 @@ import { Loading } from '@/components/ui/status/Loading';
 import { Notice } from '@/components/ui/status/Notice';
 import { Skeleton } from '@/components/ui/status/Skeleton';
 import { useRemote } from '@/hooks/useRemote';
+import { useAppSelector } from '@/store/hooks';
 import { readLessonStats } from '@/store/lessons/lessonsThunks';
+import { selectIsOffline } from '@/store/sync/syncSlice';
 import { ClassQuizzes } from './ClassQuizzes';
 
 // A teacher keeps this screen open to watch the class arrive.
@@ -20,6 +22,8 @@ export function ClassFigures({ bot }: { bot: Bot }) {
   const { t } = useTranslation();
   const read = useCallback(() => readLessonStats(bot.id), [bot.id]);
   const { data: stats, error, isLoading, retry } = useRemote(read, REFRESH_MS);
+  // The screen's own notice says so, and the figures come back with the connection.
+  const isOffline = useAppSelector(selectIsOffline);
 
   return (
     <>
@@ -28,7 +32,7 @@ export function ClassFigures({ bot }: { bot: Bot }) {
           <Skeleton height={70} />
         </Loading>
       )}
-      {error !== undefined && (
+      {error !== undefined && !isOffline && (
         <Card>
           <Text variant="label">{t(stats ? 'lesson.figuresStale' : 'lesson.figuresFailed')}</Text>
           <Notice message={error} />
