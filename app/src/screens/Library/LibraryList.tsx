@@ -47,8 +47,8 @@ export function LibraryList({ bot }: { bot: Bot }) {
   const isOwnLesson = bot.isLesson && !bot.readOnly;
   const header = (
     <View style={styles.listHeader}>
-      {isOwnLesson && <Notice kind="info" message={t('classwork.howToShare')} />}
       {(!isOwnLesson || bot.memorySummary !== '') && <MemoryCard bot={bot} />}
+      {isOwnLesson && <Notice kind="info" message={t('classwork.howToShare')} />}
       {filters.length > 0 && (
         <View style={styles.edgeToEdge}>
           <FilterChips
