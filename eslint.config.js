@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -22,6 +23,14 @@ const IMPORT_DIRECTIONS = [
   },
   { target: inApp('store'), from: inApp('screens', 'components', 'navigation', 'hooks') },
   { target: inApp('components', 'hooks', 'theme'), from: inApp('screens') },
+  { target: inApp('hooks', 'theme'), from: inApp('components') },
+  { target: inApp('components/ui'), from: inApp('store', 'services') },
+  { target: inApp('components/ui'), from: inApp('components'), except: ['./ui'] },
+  ...readdirSync(new URL('app/src/screens', import.meta.url)).map((screen) => ({
+    target: inApp(`screens/${screen}`),
+    from: inApp('screens'),
+    except: [`./${screen}`],
+  })),
   {
     target: inApp('screens', 'components', 'hooks'),
     from: inApp('services/api', 'services/cache'),
@@ -99,6 +108,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: {
       'import-x/no-restricted-paths': 'off',
+      'no-restricted-properties': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
   },

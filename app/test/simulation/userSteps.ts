@@ -21,8 +21,7 @@ export async function notesOn(device) {
   return device.select(selectNotes).toSorted((a, b) => a.text.localeCompare(b.text));
 }
 
-const botsOn = (device, world) =>
-  world.bots.filter(({ id }) => device.select(bots.selectById, id));
+const botsOn = (device, world) => world.bots.filter(({ id }) => device.select(bots.selectById, id));
 
 export async function failedMessagesOn(device, world) {
   const failed = [];

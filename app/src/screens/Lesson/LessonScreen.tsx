@@ -4,7 +4,6 @@ import { MissingBot } from '@/components/Bots/MissingBot';
 import { NeedsServer } from '@/components/Connection/NeedsServer';
 import { LessonHero } from '@/components/Lessons/LessonHero';
 import { WhatTeacherSees } from '@/components/Lessons/WhatTeacherSees';
-import { SourcesCard } from '@/components/Sources/SourcesCard';
 import { FactsCard } from '@/components/ui/content/FactsCard';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Header } from '@/components/ui/layout/Header';
@@ -15,6 +14,7 @@ import type { AppScreenProps } from '@/navigation/types';
 import { ClassFigures } from './ClassFigures';
 import { JoinCodeCard } from './JoinCodeCard';
 import { PublishActions } from './PublishActions';
+import { SourcesCard } from './SourcesCard';
 import { UnpublishButton } from './UnpublishButton';
 
 /** How students get in: the code, or why there is none. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { MaterialCard } from '@/components/Sources/MaterialCard';
+import { useMaterial } from '@/components/Sources/useMaterial';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { MaterialCard } from './MaterialCard';
-import { useMaterial } from './useMaterial';
 
 /** A bot's material, for a screen that has no form of its own to guard. */
 export function SourcesCard({ botId }: { botId: string }) {
