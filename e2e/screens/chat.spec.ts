@@ -30,7 +30,7 @@ tour('a conversation', async ({ page, account, stack, show }) => {
   await enter(page, account, `bots/${bot.id}`);
   await show('loading', button(page, 'Back'));
   sync.release();
-  await show('greeting', text(page, 'Where shall we start?'));
+  await show('greeting', text(page, 'AI can be wrong'));
 
   await send(page, 'Explain osmosis');
   await figure(page, 'H₂O').waitFor();
@@ -50,6 +50,8 @@ tour('a conversation', async ({ page, account, stack, show }) => {
   stack.model.queue({ chunks: [thinking, 'A plant cell has a **wall**, which ', new Hold()] });
   await send(page, 'Why don’t plant cells burst?');
   await show('waiting for a reply', page.getByRole('progressbar', { name: 'The bot is writing' }));
+  await letTimePass(page);
+  await show('a long wait', text(page, 'Still thinking'));
   thinking.release();
   await show('streaming', thread(page).getByText('A plant cell has'));
   await button(page, 'Stop').click();

@@ -48,11 +48,13 @@ export function BotList({ bots, openBotId, onOpen, onDeleted }: BotListProps) {
         <View style={styles.searchField}>
           <SearchField label={t('home.search')} value={typed} onChangeText={setTyped} />
         </View>
-        <Chip
-          icon="key-outline"
-          label={t('join.open')}
-          onPress={() => navigation.navigate('Join')}
-        />
+        {!typed && (
+          <Chip
+            icon="key-outline"
+            label={t('join.open')}
+            onPress={() => navigation.navigate('Join')}
+          />
+        )}
       </View>
       <List
         label={t('home.title')}

@@ -47,6 +47,9 @@ export function Greeting({ bot }: { bot: Bot }) {
             <Icon name="arrow-forward" size={16} tone="brand" />
           </Touchable>
         ))}
+        <Text variant="caption" tone="muted" centered>
+          {t('chat.mayBeWrong')}
+        </Text>
       </FadeIn>
     </ScrollView>
   );
