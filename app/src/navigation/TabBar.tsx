@@ -69,6 +69,7 @@ export function TabBar({ activeTab, onSelect, onCreate, onLayout }: TabBarProps)
       onLayout={({ nativeEvent }) => onLayout?.(nativeEvent.layout)}
       style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
     >
+      <View style={styles.backing} />
       <View style={styles.bar}>
         <View role="tablist" style={styles.tabs}>
           <View style={styles.pair}>
@@ -97,6 +98,15 @@ const useStyles = makeStyles(({ colors, size, floating }) => ({
     alignItems: 'center',
     paddingHorizontal: space.gutter,
     pointerEvents: 'box-none',
+  },
+  // Hides the half line of text that would show beneath the bar.
+  backing: {
+    position: 'absolute',
+    top: radius.sheet,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     ...floating,

@@ -2,6 +2,7 @@ import type { Note } from '@lorefinch/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FoldedText } from '@/components/RichText/FoldedText';
 import { Text } from '@/components/ui/content/Text';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Card } from '@/components/ui/layout/Card';
@@ -9,7 +10,6 @@ import { useBot } from '@/hooks/useBot';
 import { useDeviceDate } from '@/hooks/useDeviceDate';
 import { formatDay } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { FoldedText } from './FoldedText';
 
 interface NoteCardProps {
   note: Note;

@@ -1,7 +1,7 @@
 import { MEMORY_EVERY_MESSAGES, type Bot } from '@lorefinch/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RichText } from '@/components/RichText/RichText';
+import { FoldedText } from '@/components/RichText/FoldedText';
 import { PrivacyLine } from '@/components/ui/content/PrivacyLine';
 import { Text } from '@/components/ui/content/Text';
 import { Button } from '@/components/ui/controls/Button';
@@ -29,7 +29,7 @@ export function MemoryCard({ bot }: { bot: Bot }) {
         {isEditing && <MemoryForm bot={bot} onClose={() => setEditing(false)} />}
         {showsMemory && (
           <>
-            <RichText variant="small" text={bot.memorySummary} />
+            <FoldedText text={bot.memorySummary} />
             <ClearMemory botId={bot.id} />
           </>
         )}

@@ -68,9 +68,11 @@ export const readProgress =
   (): AsyncThunk<Scores & { bots: BotAverage[] }> => async (dispatch, getState) => {
     const queries = await dispatch(queriesWithOutbox());
     const totals = await queries.totalsBy('botId');
+    const totalOf = new Map(totals.map((total) => [total.botId, total]));
+    const inHomesOrder = bots.selectAll(getState()).flatMap(({ id }) => totalOf.get(id) ?? []);
     return {
       ...(await scoresOf(queries, totals, selectToday(getState()))),
-      bots: totals.map((total) => ({
+      bots: inHomesOrder.map((total) => ({
         botId: total.botId,
         quizzesTaken: total.taken,
         averageScore: averageScoreOf([total]),

@@ -32,6 +32,7 @@ export function Chip({ label, icon, selected, quiet, style, ...props }: ChipProp
       <Text
         variant={quiet ? 'small' : 'smallMedium'}
         tone={selected ? 'onBrand' : restingTone}
+        numberOfLines={selected === undefined ? undefined : 1}
         style={styles.label}
       >
         {label}

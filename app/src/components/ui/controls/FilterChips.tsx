@@ -6,6 +6,7 @@ import { Chip } from './Chip';
 // More than these would crowd out the list, so they stay in one row.
 const MOST_WRAPPED_CHIPS = 15;
 const SCREENS_OF_CHIPS_KEPT = 7;
+const WIDEST_CHIP = 220;
 
 interface FilterChipsProps<Key extends string> {
   label: string;
@@ -29,6 +30,7 @@ export function FilterChips<Key extends string>({
       label={filter.label}
       selected={filter.key === chosen}
       onPress={() => onChoose(filter.key)}
+      style={styles.chip}
     />
   );
 
@@ -58,6 +60,7 @@ const useStyles = makeStyles(({ space }) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
+  chip: { maxWidth: WIDEST_CHIP },
   // A mouse can't swipe a row sideways.
   wrapped: { flexWrap: 'wrap' },
 }));

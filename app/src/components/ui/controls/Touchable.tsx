@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { Platform, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { useReducedMotion } from '../motion/motion';
 import { keysForRole } from './keysForRole';
@@ -60,7 +60,8 @@ export function Touchable({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  dim: { opacity: 0.92 },
+  // A pointer can rest on a control, and fading it would cost its text too much contrast.
+  dim: Platform.OS === 'web' ? { filter: 'brightness(0.96)' } : { opacity: 0.92 },
   wash: { backgroundColor: colors.hover },
   ringOutside: { outlineOffset: 2 },
   ringInside: { outlineOffset: -2 },

@@ -2,12 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RichText } from '@/components/RichText/RichText';
 import { Button } from '@/components/ui/controls/Button';
 import { makeStyles, useTheme } from '@/theme';
+import { RichText } from './RichText';
 
 const FOLDED_HEIGHT = 176;
-// Far more than a folded note shows, and little enough to draw while the list scrolls.
+// Far more than a folded text shows, and little enough to draw while the list scrolls.
 const FOLDED_LENGTH = 2_000;
 
 /** Rich text, of which a long one shows only its start until it is asked for. */
@@ -33,7 +33,7 @@ export function FoldedText({ text }: { text: string }) {
         <Button
           variant="link"
           aria-expanded={isOpen}
-          label={t(isOpen ? 'notes.showLess' : 'notes.showMore')}
+          label={t(isOpen ? 'richText.showLess' : 'richText.showMore')}
           onPress={() => setOpen(!isOpen)}
           style={styles.toggle}
         />
